@@ -1,0 +1,112 @@
+export interface Category {
+  /** Two digits. */
+  id: string;
+  name: string;
+  sortOrder: number;
+  sectionCount: number;
+  itemCount: number;
+}
+
+export interface Section {
+  /** Four digits. */
+  id: string;
+  categoryId: string;
+  name: string;
+  subsectionCount: number;
+  itemCount: number;
+}
+
+/** A run of consecutive codes in one section that form a product family. */
+export interface Subsection {
+  /** The first code of the run. */
+  id: string;
+  lastCode: string;
+  sectionId: string;
+  name: string;
+  itemCount: number;
+}
+
+/** The fields of an item that a list row needs. */
+export interface ItemSummary {
+  code: string;
+  name: string;
+  unit: string;
+  imageKeys: string[];
+}
+
+export interface Item extends ItemSummary {
+  /** Empty if the item has none. */
+  description: string;
+}
+
+export interface ItemDetail extends Item {
+  category: Category;
+  section: Section;
+  subsection: Subsection;
+}
+
+export interface CatalogueInfo {
+  itemCount: number;
+  notice: string | null;
+}
+
+/** Everything that the publisher writes to a database. Each array is in code order. */
+export interface CatalogueContent {
+  notice: string | null;
+  categories: Category[];
+  sections: Section[];
+  subsections: Subsection[];
+  items: Item[];
+}
+
+/** In rank order. */
+export type MatchKind = 'exactCode' | 'codePrefix' | 'name' | 'description';
+
+export interface Match extends ItemSummary {
+  kind: MatchKind;
+}
+
+export interface MatchResult {
+  matches: Match[];
+  /** True if more items match than `matches` holds. */
+  isTruncated: boolean;
+}
+
+export interface Substitution {
+  typedText: string;
+  searchedText: string;
+}
+
+export interface FuzzyMatchResult {
+  /** Most relevant first. */
+  items: ItemSummary[];
+  /** The corrections and synonyms that were searched in place of typed words. */
+  substitutions: Substitution[];
+  /** Every index term that was searched, for highlighting. */
+  searchedTerms: string[];
+}
+
+export interface SearchOptions {
+  categoryId?: string;
+}
+
+export interface FuzzySearchOptions extends SearchOptions {
+  excludedCodes?: string[];
+  limit?: number;
+}
+
+export interface CatalogueDb {
+  getInfo(): Promise<CatalogueInfo>;
+  listCategories(): Promise<Category[]>;
+  listSections(categoryId: string): Promise<Section[]>;
+  listSubsections(sectionId: string): Promise<Subsection[]>;
+  listItems(subsectionId: string): Promise<ItemSummary[]>;
+  getItemDetail(code: string): Promise<ItemDetail | null>;
+  /** Returns the items that exist, in the order of `codes`. */
+  getItems(codes: string[]): Promise<Item[]>;
+  /** Returns the distinct image keys of a category's items. */
+  listImageKeys(categoryId: string): Promise<string[]>;
+  findMatches(query: string, options?: SearchOptions): Promise<MatchResult>;
+  findFuzzyMatches(query: string, options?: FuzzySearchOptions): Promise<FuzzyMatchResult>;
+  close(): Promise<void>;
+}

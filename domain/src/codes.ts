@@ -1,0 +1,35 @@
+export const CODE_LENGTH = 6;
+export const SECTION_ID_LENGTH = 4;
+export const CATEGORY_ID_LENGTH = 2;
+
+const CODE_LABEL = /^impa\s*(?:code|no\.?)?[\s:#.-]*/i;
+const CODE_DIGITS = /^(\d\d)[\s.-]?(\d\d)[\s.-]?(\d\d)$/;
+
+/** Removes a leading "IMPA" label and normalises full-width digits, dashes and white space. */
+export function normalizeCodeText(text: string): string {
+  return text
+    .normalize('NFKC')
+    .replace(/[\u2010-\u2015]/g, '-')
+    .replace(/\s+/g, ' ')
+    .trim()
+    .replace(CODE_LABEL, '');
+}
+
+/** Returns the six-digit code that `text` spells (`23 29 08`, `23.2908`, `IMPA 232908`), or null. */
+export function parseCode(text: string): string | null {
+  const match = CODE_DIGITS.exec(normalizeCodeText(text));
+  return match ? match.slice(1).join('') : null;
+}
+
+/** Converts a code's numeric form, such as a rowid, to text with its leading zeros. */
+export function formatCode(codeNumber: number): string {
+  return String(codeNumber).padStart(CODE_LENGTH, '0');
+}
+
+export function getCategoryId(code: string): string {
+  return code.slice(0, CATEGORY_ID_LENGTH);
+}
+
+export function getSectionId(code: string): string {
+  return code.slice(0, SECTION_ID_LENGTH);
+}

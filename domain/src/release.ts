@@ -1,0 +1,61 @@
+import { z } from 'zod';
+
+/** The database's `PRAGMA user_version`. It covers the tables and the tokenizer's output. */
+export const CATALOGUE_SCHEMA_VERSION = 1;
+
+/** The file in a releases directory that describes the latest release. */
+export const LATEST_MANIFEST_FILE_NAME = 'latest.json';
+
+/** The two entries of a catalogue archive. */
+export const ARCHIVE_DATABASE_NAME = 'catalogue.sqlite';
+export const ARCHIVE_MANIFEST_NAME = 'manifest.json';
+
+export const MAX_DATABASE_BYTES = 500_000_000;
+
+/** A content hash and an extension. A key is safe as a file name and as a URL path segment. */
+export const IMAGE_KEY_PATTERN = /^[0-9a-f]{16,64}\.(?:webp|jpg|png|gif|svg)$/;
+
+const fileDigestSchema = z.object({
+  sizeBytes: z.int().positive(),
+  sha256: z
+    .string()
+    .toLowerCase()
+    .regex(/^[0-9a-f]{64}$/),
+});
+
+/** `url` is absolute, or relative to the URL of `GET /catalogue/latest`. */
+export const remoteFileSchema = fileDigestSchema.extend({ url: z.string().min(1) });
+export type RemoteFile = z.infer<typeof remoteFileSchema>;
+
+/** A zip of every image in one category. Each entry is named by its image key. */
+export const imageArchiveSchema = remoteFileSchema.extend({
+  categoryId: z.string().regex(/^\d\d$/),
+  imageCount: z.int().positive(),
+  extractedBytes: z.int().positive(),
+});
+export type ImageArchive = z.infer<typeof imageArchiveSchema>;
+
+/** `sizeBytes` and `sha256` describe the uncompressed database. */
+export const archiveManifestSchema = fileDigestSchema.extend({
+  version: z.string().min(1).max(40),
+  publishedAt: z.union([z.iso.datetime({ offset: true }), z.iso.date()]),
+  schemaVersion: z.int().positive(),
+});
+export type ArchiveManifest = z.infer<typeof archiveManifestSchema>;
+
+/** The response of `GET /catalogue/latest`. */
+export const releaseSchema = archiveManifestSchema.partial({ schemaVersion: true }).extend({
+  url: remoteFileSchema.shape.url,
+  archive: remoteFileSchema.optional(),
+  imageArchives: z.array(imageArchiveSchema).optional(),
+});
+export type Release = z.infer<typeof releaseSchema>;
+
+type ReleaseIdentity = Pick<Release, 'version' | 'publishedAt'>;
+
+export function isNewerRelease(candidate: ReleaseIdentity, installed: ReleaseIdentity): boolean {
+  return (
+    candidate.version !== installed.version &&
+    Date.parse(candidate.publishedAt) > Date.parse(installed.publishedAt)
+  );
+}

@@ -1,0 +1,89 @@
+import { z } from 'zod';
+
+import { MAX_QUANTITY } from '../quantities';
+
+export const MAX_LINE_COUNT = 999;
+
+/** Limits of typed text, in UTF-16 code units as `TextInput.maxLength` counts them. */
+export const MAX_TEXT_LENGTHS = {
+  vesselName: 60,
+  reference: 30,
+  note: 500,
+  deliveryPort: 60,
+  requestedBy: 60,
+  approvedBy: 60,
+  remark: 200,
+  description: 500,
+  unit: 20,
+  maker: 60,
+  partNumber: 60,
+} as const;
+
+export const DEPARTMENTS = ['deck', 'engine', 'galley', 'cabin', 'other'] as const;
+export type Department = (typeof DEPARTMENTS)[number];
+
+export const DEPARTMENT_LABELS: Record<Department, string> = {
+  deck: 'Deck',
+  engine: 'Engine',
+  galley: 'Galley',
+  cabin: 'Cabin',
+  other: 'Other',
+};
+
+export const PRIORITIES = ['routine', 'urgent', 'critical'] as const;
+export type Priority = (typeof PRIORITIES)[number];
+
+export const PRIORITY_LABELS: Record<Priority, string> = {
+  routine: 'Routine',
+  urgent: 'Urgent',
+  critical: 'Critical',
+};
+
+/** An optional text field is the empty string when it is not filled. */
+export const requisitionHeaderSchema = z.object({
+  vesselName: z.string().max(MAX_TEXT_LENGTHS.vesselName),
+  reference: z.string().max(MAX_TEXT_LENGTHS.reference),
+  department: z.enum(DEPARTMENTS),
+  note: z.string().max(MAX_TEXT_LENGTHS.note),
+  imoNumber: z.string().regex(/^(?:\d{7})?$/),
+  deliveryPort: z.string().max(MAX_TEXT_LENGTHS.deliveryPort),
+  requiredByDate: z.iso.date().nullable(),
+  priority: z.enum(PRIORITIES).nullable(),
+  requestedBy: z.string().max(MAX_TEXT_LENGTHS.requestedBy),
+  approvedBy: z.string().max(MAX_TEXT_LENGTHS.approvedBy),
+});
+export type RequisitionHeader = z.infer<typeof requisitionHeaderSchema>;
+
+/** The fields of a line that are edited, exported and imported. */
+export const lineContentSchema = z.object({
+  /** Null for a non-catalogue line, whose snapshots hold the typed description and unit. */
+  itemCode: z
+    .string()
+    .regex(/^\d{6}$/)
+    .nullable(),
+  nameSnapshot: z.string().min(1).max(MAX_TEXT_LENGTHS.description),
+  unitSnapshot: z.string().min(1).max(MAX_TEXT_LENGTHS.unit),
+  quantity: z.number().positive().max(MAX_QUANTITY),
+  remark: z.string().max(MAX_TEXT_LENGTHS.remark),
+  remainingOnBoard: z.number().nonnegative().max(MAX_QUANTITY).nullable(),
+  maker: z.string().max(MAX_TEXT_LENGTHS.maker),
+  partNumber: z.string().max(MAX_TEXT_LENGTHS.partNumber),
+});
+export type LineContent = z.infer<typeof lineContentSchema>;
+
+export const cartLineSchema = lineContentSchema.extend({
+  id: z.uuid(),
+  addedAt: z.iso.datetime(),
+});
+export type CartLine = z.infer<typeof cartLineSchema>;
+
+export const requisitionSchema = z.object({
+  id: z.uuid(),
+  header: requisitionHeaderSchema,
+  /** In the order added. */
+  lines: z.array(cartLineSchema).max(MAX_LINE_COUNT),
+  lineOrder: z.enum(['added', 'code']),
+  updatedAt: z.iso.datetime(),
+  exportedAt: z.iso.datetime().nullable(),
+});
+export type Requisition = z.infer<typeof requisitionSchema>;

@@ -1,0 +1,101 @@
+/** Each row lists the spellings of one unit. The first is the canonical spelling. */
+const WHOLE_COUNT_UNITS = [
+  'PCS PC PCE PS PIECE PIECES EA EACH NO NOS UNIT UNITS',
+  'SET SETS',
+  'PRS PR PAIR PAIRS',
+  'BAG BAGS',
+  'BAR BARS',
+  'BDL BUNDLE BUNDLES',
+  'BLT',
+  'BOX BX BOXES',
+  'BTL BTLS BOT BOTTLE BOTTLES',
+  'C/L CL COIL COILS',
+  'C/S CS CASE CASES',
+  'CAN CANS',
+  'CTN CT CTNS CARTON CARTONS',
+  'CUP CUPS',
+  'CYL CYLINDER CYLINDERS',
+  'DOZ DZ DOZEN DOZENS',
+  'DRM DR DRUM DRUMS',
+  'HNK HANK HANKS',
+  'JAR JARS',
+  'KEG KEGS',
+  'KIT KITS',
+  'LGH LGTH LENGTH LENGTHS',
+  'LOT LOTS',
+  'LOV LOVS LOAF LOAVES',
+  'PAD PADS',
+  'PKT PKTS PK PKG PACK PACKS PACKET PACKETS',
+  'PL PAIL PAILS',
+  'RLS RL ROL ROLL ROLLS',
+  'RM REAM REAMS',
+  'SHT SHTS SHEET SHEETS',
+  'SPL SPOOL SPOOLS',
+  'TIN TINS',
+  'TUB TUBE TUBES',
+  'VOL VOLS VOLUME VOLUMES',
+];
+
+/** Units of mass, length, area and volume, in the same format. */
+const MEASURED_UNITS = [
+  'KG KGS KILO KILOS KILOGRAM KILOGRAMS',
+  'GRM G GR GM GRAM GRAMS',
+  'TON TONS TONNE TONNES',
+  'LB LBS POUND POUNDS',
+  'MTR M MTRS METER METERS METRE METRES',
+  'CM',
+  'FT FOOT FEET',
+  'YD YDS YARD YARDS',
+  'M2 SQM',
+  'M3 CBM',
+  'LTR L LT LTRS LITER LITERS LITRE LITRES',
+  'ML',
+  'GAL GALS GALLON GALLONS',
+];
+
+interface UnitDefinition {
+  canonicalSpelling: string;
+  isWholeCount: boolean;
+}
+
+function getLookupKey(unit: string): string {
+  return unit
+    .normalize('NFKC')
+    .toUpperCase()
+    .replace(/[\s./()']/g, '');
+}
+
+function listDefinitions(rows: string[], isWholeCount: boolean): [string, UnitDefinition][] {
+  return rows.flatMap(row => {
+    const spellings = row.split(' ');
+    const definition = { canonicalSpelling: spellings[0] ?? row, isWholeCount };
+    return spellings.map((spelling): [string, UnitDefinition] => [
+      getLookupKey(spelling),
+      definition,
+    ]);
+  });
+}
+
+const DEFINITIONS = new Map([
+  ...listDefinitions(WHOLE_COUNT_UNITS, true),
+  ...listDefinitions(MEASURED_UNITS, false),
+]);
+
+export function isKnownUnit(unit: string): boolean {
+  return DEFINITIONS.has(getLookupKey(unit));
+}
+
+/** Returns whether quantities of `unit` must be integers. An unknown unit allows decimals. */
+export function isWholeCountUnit(unit: string): boolean {
+  return DEFINITIONS.get(getLookupKey(unit))?.isWholeCount ?? false;
+}
+
+function getCanonicalSpelling(unit: string): string {
+  const lookupKey = getLookupKey(unit);
+  return DEFINITIONS.get(lookupKey)?.canonicalSpelling ?? lookupKey;
+}
+
+/** Returns whether two spellings name one unit, as PRS and "pair" do. */
+export function areUnitsEqual(firstUnit: string, secondUnit: string): boolean {
+  return getCanonicalSpelling(firstUnit) === getCanonicalSpelling(secondUnit);
+}

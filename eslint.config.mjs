@@ -1,0 +1,119 @@
+import js from '@eslint/js';
+import { defineConfig } from 'eslint/config';
+import { createTypeScriptImportResolver } from 'eslint-import-resolver-typescript';
+import { importX } from 'eslint-plugin-import-x';
+import jest from 'eslint-plugin-jest';
+import reactHooks from 'eslint-plugin-react-hooks';
+import simpleImportSort from 'eslint-plugin-simple-import-sort';
+import globals from 'globals';
+import tseslint from 'typescript-eslint';
+
+const TEST_FILES = ['**/*.test.{ts,tsx}'];
+
+/** The native libraries behind the interfaces in app/services. */
+const SERVICE_LIBRARIES = [
+  '@op-engineering/op-sqlite',
+  '@react-native-async-storage/async-storage',
+  '@react-native-clipboard/clipboard',
+  '@react-native-community/netinfo',
+  '@react-native-documents/picker',
+  'react-native-blob-util',
+  'react-native-haptic-feedback',
+  'react-native-share',
+  'react-native-zip-archive',
+];
+
+const IMPORT_ZONES = [
+  {
+    target: ['./app', './domain', './packages', './index.js'],
+    from: ['./dev', './test', './bench'],
+  },
+  { target: './domain', from: ['./app', './packages'] },
+  { target: './packages', from: './app' },
+  { target: './app', from: './packages' },
+  { target: ['./app/!(platform)/**', './app/*.tsx', './dev/**'], from: './app/platform' },
+  { target: './app/components', from: ['./app/features', './app/store'] },
+];
+
+export default defineConfig(
+  { ignores: ['.cache', '.expo', 'android', 'coverage', 'ios'] },
+  js.configs.recommended,
+  {
+    plugins: { 'import-x': importX, 'simple-import-sort': simpleImportSort },
+    settings: {
+      'import-x/extensions': ['.js', '.ts', '.tsx'],
+      'import-x/parsers': { '@typescript-eslint/parser': ['.ts', '.tsx'] },
+      'import-x/resolver-next': [createTypeScriptImportResolver()],
+    },
+    rules: {
+      eqeqeq: 'error',
+      'import-x/no-cycle': ['error', { ignoreExternal: true }],
+      'import-x/no-duplicates': 'error',
+      'no-nested-ternary': 'error',
+      'simple-import-sort/imports': [
+        'error',
+        {
+          groups: [
+            ['^\\u0000'],
+            ['^node:'],
+            ['^react$', '^react-native$', '^@?\\w'],
+            ['^@forepeak/'],
+            ['^@app/', '^@dev/', '^@test/'],
+            ['^\\.'],
+          ],
+        },
+      ],
+    },
+  },
+  { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
+  {
+    files: ['**/*.{ts,tsx}'],
+    extends: [tseslint.configs.strict, reactHooks.configs.flat.recommended],
+    rules: {
+      '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
+      '@typescript-eslint/no-import-type-side-effects': 'error',
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-floating-promises': 'error',
+    },
+  },
+  {
+    ignores: TEST_FILES,
+    rules: { 'import-x/no-restricted-paths': ['error', { zones: IMPORT_ZONES }] },
+  },
+  {
+    files: ['app/**', 'dev/**'],
+    ignores: ['app/platform/**'],
+    rules: { 'no-restricted-imports': ['error', { patterns: SERVICE_LIBRARIES }] },
+  },
+  {
+    files: ['app/features/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { object: 'Platform', message: 'Platform differences belong in app/components.' },
+      ],
+    },
+  },
+  {
+    files: ['domain/**'],
+    ignores: TEST_FILES,
+    rules: { 'no-restricted-imports': ['error', { patterns: ['node:*', 'react', 'react-*'] }] },
+  },
+  {
+    files: TEST_FILES,
+    extends: [jest.configs['flat/recommended']],
+    rules: {
+      '@typescript-eslint/no-non-null-assertion': 'off',
+      'jest/expect-expect': ['error', { assertFunctionNames: ['expect', 'expect*'] }],
+    },
+  },
+);

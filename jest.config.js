@@ -1,0 +1,65 @@
+/** Packages that publish only ES modules or untranspiled React Native source. */
+const TRANSFORMED_PACKAGES = [
+  '@expo',
+  '@op-engineering',
+  '@react-native',
+  '@react-navigation',
+  '@reduxjs',
+  '@shopify/flash-list',
+  'expo',
+  'immer',
+  'react-native',
+  'react-redux',
+  'standard-navigation',
+  'uuid',
+  'content-disposition',
+  'cookie',
+];
+
+const sharedConfig = {
+  moduleNameMapper: { '^@(app|dev|test)/(.*)$': '<rootDir>/$1/$2' },
+  modulePathIgnorePatterns: ['<rootDir>/.cache/'],
+  transformIgnorePatterns: [
+    `node_modules/(?!(.*/node_modules/)?(${TRANSFORMED_PACKAGES.join('|')}))`,
+  ],
+};
+
+function createNodeProject(displayName, testMatch) {
+  return {
+    ...sharedConfig,
+    displayName,
+    testMatch,
+    setupFiles: ['<rootDir>/test/setup/propertyTests.ts'],
+  };
+}
+
+function createAppProject(platform, testMatch) {
+  return {
+    ...sharedConfig,
+    displayName: platform,
+    testMatch,
+    preset: '@react-native/jest-preset',
+    haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
+    resolver: 'react-native-reanimated/jest/resolver',
+    transform: { '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js' },
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup.js',
+      '@shopify/flash-list/jestSetup.js',
+      '<rootDir>/test/setup/propertyTests.ts',
+    ],
+    setupFilesAfterEnv: ['<rootDir>/test/setup/nativeLibraries.js'],
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    createNodeProject('node', ['<rootDir>/{bench,dev,domain,packages}/**/*.test.ts']),
+    createAppProject('ios', ['<rootDir>/{app,test/acceptance,test/app}/**/*.test.{ts,tsx}']),
+    createAppProject('android', [
+      '<rootDir>/{app/components,app/platform,test/acceptance}/**/*.test.{ts,tsx}',
+    ]),
+    createNodeProject('native', ['<rootDir>/test/native/**/*.test.ts']),
+    createNodeProject('browser', ['<rootDir>/test/browser/**/*.test.ts']),
+  ],
+};

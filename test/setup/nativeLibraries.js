@@ -1,0 +1,15 @@
+/* global jest */
+const { configure } = require('@testing-library/react-native');
+
+require('react-native-reanimated').setUpTests();
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+// expo-image publishes no mock, and throws on import without its native module.
+jest.mock('expo-image', () => ({ Image: require('react-native').Image }));
+
+// App tests use real files and real HTTP, which take longer than the default of one second.
+configure({ asyncUtilTimeout: 20_000 });
