@@ -1,3 +1,5 @@
+import type { ComponentType } from 'react';
+
 import type { SqlConnection } from '@forepeak/domain/catalogue/sqlConnection';
 import type { DecimalSeparator } from '@forepeak/domain/quantities';
 
@@ -124,6 +126,12 @@ export interface Connectivity {
   subscribe(listener: (isConnected: boolean) => void): () => void;
 }
 
+export interface DatePickerProps {
+  value: Date;
+  onSelect: (date: Date) => void;
+  onDismiss: () => void;
+}
+
 export interface AppConfig {
   /** The backend's base URL, without a trailing slash. */
   catalogueUrl: string;
@@ -136,6 +144,8 @@ export interface Services {
   config: AppConfig;
   clipboard: Clipboard;
   connectivity: Connectivity;
+  /** Shown while mounted: an inline calendar on iOS, a dialog on Android. */
+  DatePicker: ComponentType<DatePickerProps>;
   documentPicker: DocumentPicker;
   fileSystem: FileSystem;
   fileTransfer: FileTransfer;

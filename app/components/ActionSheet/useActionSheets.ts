@@ -1,0 +1,84 @@
+import { useMemo } from 'react';
+import { Keyboard } from 'react-native';
+import { useActionSheet } from '@expo/react-native-action-sheet';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useThemeColors } from '@app/theme/colors';
+import { BODY_FONT_SIZE, SHEET_SHAPE } from '@app/theme/metrics';
+
+export interface MenuOption {
+  label: string;
+  isDestructive?: boolean;
+  onSelect: () => void;
+}
+
+interface Menu {
+  title?: string;
+  message?: string;
+  options: MenuOption[];
+  cancelLabel?: string;
+  onCancel?: () => void;
+}
+
+interface Confirmation extends Pick<Menu, 'title' | 'message' | 'cancelLabel'> {
+  confirmLabel: string;
+  /** Defaults to true. */
+  isDestructive?: boolean;
+}
+
+interface ActionSheets {
+  showMenu: (menu: Menu) => void;
+  /** Resolves to whether the user confirmed. */
+  requestConfirmation: (confirmation: Confirmation) => Promise<boolean>;
+}
+
+export function useActionSheets(): ActionSheets {
+  const { showActionSheetWithOptions } = useActionSheet();
+  const colors = useThemeColors();
+  const bottomInset = useSafeAreaInsets().bottom;
+
+  return useMemo(() => {
+    function showMenu({ title, message, options, cancelLabel = 'Cancel', onCancel }: Menu): void {
+      // The Android sheet would open behind the keyboard.
+      Keyboard.dismiss();
+      showActionSheetWithOptions(
+        {
+          title,
+          message,
+          options: [...options.map(option => option.label), cancelLabel],
+          cancelButtonIndex: options.length,
+          destructiveButtonIndex: options.flatMap((option, index) =>
+            option.isDestructive ? [index] : [],
+          ),
+          destructiveColor: colors.danger,
+          containerStyle: {
+            ...SHEET_SHAPE,
+            backgroundColor: colors.surface,
+            paddingTop: 8,
+            paddingBottom: bottomInset + 8,
+          },
+          titleTextStyle: { color: colors.text, fontSize: 20, fontWeight: '700' },
+          messageTextStyle: { color: colors.secondaryText, fontSize: 15 },
+          textStyle: { color: colors.text, fontSize: BODY_FONT_SIZE },
+        },
+        (selectedIndex = options.length) => (options[selectedIndex]?.onSelect ?? onCancel)?.(),
+      );
+    }
+
+    function requestConfirmation({
+      confirmLabel,
+      isDestructive = true,
+      ...menu
+    }: Confirmation): Promise<boolean> {
+      return new Promise(resolve =>
+        showMenu({
+          ...menu,
+          options: [{ label: confirmLabel, isDestructive, onSelect: () => resolve(true) }],
+          onCancel: () => resolve(false),
+        }),
+      );
+    }
+
+    return { showMenu, requestConfirmation };
+  }, [showActionSheetWithOptions, colors, bottomInset]);
+}

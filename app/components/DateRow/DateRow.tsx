@@ -1,0 +1,64 @@
+import { type ReactNode, useState } from 'react';
+import { Keyboard } from 'react-native';
+import dayjs from 'dayjs';
+
+import { Icon } from '@app/components/Icon/Icon';
+import { IconButton } from '@app/components/IconButton/IconButton';
+import { ListRow } from '@app/components/ListRow/ListRow';
+import { useServices } from '@app/services/ServicesContext';
+import { formatDate } from '@app/text/format';
+
+interface DateRowProps {
+  label: string;
+  /** An ISO date, or null if none is set. */
+  value: string | null;
+  onChange: (value: string | null) => void;
+}
+
+/** A row that opens the system date picker. */
+export function DateRow({ label, value, onChange }: DateRowProps): ReactNode {
+  const { DatePicker } = useServices();
+  const [isOpen, setIsOpen] = useState(false);
+
+  function togglePicker(): void {
+    Keyboard.dismiss();
+    setIsOpen(!isOpen);
+  }
+
+  function selectDate(date: Date): void {
+    setIsOpen(false);
+    onChange(dayjs(date).format('YYYY-MM-DD'));
+  }
+
+  return (
+    <>
+      <ListRow
+        title={label}
+        detail={value === null ? 'Not set' : formatDate(value)}
+        aria-expanded={isOpen}
+        onPress={togglePicker}
+        trailing={value === null && <Icon name="calendar-blank-outline" size={20} />}
+        trailingButton={
+          value !== null && (
+            <IconButton
+              icon="close-circle"
+              color="secondaryText"
+              iconSize={20}
+              label="Clear date"
+              onPress={() => onChange(null)}
+            />
+          )
+        }
+      />
+      {isOpen && (
+        <DatePicker
+          value={dayjs(value ?? undefined)
+            .startOf('day')
+            .toDate()}
+          onSelect={selectDate}
+          onDismiss={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}

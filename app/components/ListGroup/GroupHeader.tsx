@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@app/components/AppText/AppText';
+import { TextButton, type TextButtonProps } from '@app/components/TextButton/TextButton';
+import { CONTENT_COLUMN, MIN_TOUCH_SIZE, PAGE_MARGIN } from '@app/theme/metrics';
+
+export interface GroupHeaderProps {
+  title?: string;
+  /** Shows a 20 pt bold title instead of the small upper-case one. */
+  hasLargeTitle?: boolean;
+  action?: TextButtonProps;
+}
+
+export function GroupHeader({ title, hasLargeTitle = false, action }: GroupHeaderProps): ReactNode {
+  if (!title) return null;
+  return (
+    <View style={[styles.header, hasLargeTitle && styles.largeHeader]}>
+      <AppText
+        role="heading"
+        variant={hasLargeTitle ? 'title' : 'footnote'}
+        color={hasLargeTitle ? 'text' : 'secondaryText'}
+        style={hasLargeTitle ? styles.largeTitle : styles.smallTitle}
+      >
+        {title}
+      </AppText>
+      {action && <TextButton {...action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    ...CONTENT_COLUMN,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  largeHeader: { minHeight: MIN_TOUCH_SIZE, alignContent: 'center' },
+  largeTitle: { flexShrink: 1, paddingHorizontal: 4 },
+  smallTitle: {
+    flexShrink: 1,
+    paddingHorizontal: PAGE_MARGIN,
+    paddingBottom: 6,
+    textTransform: 'uppercase',
+  },
+});

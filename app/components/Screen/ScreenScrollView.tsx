@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+
+import { SCREEN_SCROLL_PROPS } from './scrollProps';
+
+export function ScreenScrollView({ children }: { children: ReactNode }): ReactNode {
+  return <ScrollView {...SCREEN_SCROLL_PROPS}>{children}</ScrollView>;
+}
