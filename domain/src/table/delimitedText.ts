@@ -1,0 +1,71 @@
+import Papa from 'papaparse';
+
+import { assertWithinLimit, type TableLimits } from './limits';
+import type { Row } from './sheet';
+import { TableError } from './tableError';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const DETECTION_LINE_COUNT = 100;
+const DETECTION_CHARACTER_COUNT = 50_000;
+
+/** Rates how much a row's cell texts look like a header row; 0 is not at all. */
+export type HeaderScorer = (texts: string[]) => number;
+
+/**
+ * Returns the delimiter that reveals the best header row, or else the most frequent one. Papa
+ * Parse's own guess reads only ten rows, so title rows and decimal commas mislead it.
+ */
+function detectDelimiter(text: string, scoreHeader: HeaderScorer): string {
+  const sample = text.slice(0, DETECTION_CHARACTER_COUNT);
+  const lines = sample.replace(/"/g, '').split('\n', DETECTION_LINE_COUNT);
+  const candidates = DELIMITERS.map(delimiter => {
+    const rows = lines.map(line => line.split(delimiter)).filter(texts => texts.length > 1);
+    return { delimiter, score: Math.max(0, ...rows.map(scoreHeader)), rowCount: rows.length };
+  });
+  candidates.sort(
+    (first, second) => second.score - first.score || second.rowCount - first.rowCount,
+  );
+  return candidates[0]?.delimiter ?? ',';
+}
+
+/** Papa Parse recognises a quoted cell only if the quote directly follows the delimiter. */
+function trimQuotedCells(text: string, delimiter: string): string {
+  const boundary = `[${delimiter}\\n]`;
+  const quotedCell = new RegExp(
+    `(^|${boundary})[ \\xa0]*("[^"]*(?:""[^"]*){0,999}")[ \\xa0]*(?=${boundary}|$)`,
+    'g',
+  );
+  return text.replace(quotedCell, '$1$2');
+}
+
+/** Parses CSV or TSV text into its rows that are not empty. */
+export function parseDelimitedText(
+  text: string,
+  limits: TableLimits,
+  scoreHeader: HeaderScorer,
+): Row[] {
+  const normalizedText = text.replace(/\r\n?/g, '\n');
+  const delimiter = detectDelimiter(normalizedText, scoreHeader);
+  const rows: Row[] = [];
+  let rowNumber = 0;
+  let cellCount = 0;
+
+  Papa.parse<string[]>(trimQuotedCells(normalizedText, delimiter), {
+    delimiter,
+    newline: '\n',
+    step: ({ data: texts, errors }) => {
+      rowNumber += 1;
+      if (errors.length > 0) {
+        throw new TableError(
+          `Row ${rowNumber} has a cell that starts with a quotation mark (") but does not end with one. Remove the mark, or save the list as .xlsx.`,
+        );
+      }
+      if (texts.every(cellText => cellText.trim() === '')) return;
+      cellCount += texts.length;
+      assertWithinLimit(limits, 'rowCount', rows.length + 1);
+      assertWithinLimit(limits, 'cellCount', cellCount);
+      rows.push({ rowNumber, cells: texts.map(cellText => ({ text: cellText.trim() })) });
+    },
+  });
+  return rows;
+}

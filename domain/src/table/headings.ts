@@ -1,0 +1,90 @@
+import { isKnownUnit } from '../units';
+
+const QUANTITY = '(?:qty|qtty|qnty|qnt|quan|quant|quantity|quantities)';
+const REQUESTED = '(?:req|reqd|rqd|request|requested|required|requisition|requisitioned|needed)';
+const ON_BOARD = '(?:rob|(?:remaining|remain|stock)?onboard|(?:in|current|present)?stock|onhand)';
+const NUMBER = '(?:no|nr|num|number)';
+const ITEM = '(?:items?|products?|articles?|materials?|goods|stores?|parts?|impa)';
+const UNIT = '(?:units?|uom|um|unitofmeasure(?:ment)?|unitofissue|measureunit)';
+
+/**
+ * The patterns of each field's headings, matched against `getLabelKey`. Where several columns match
+ * one field, the earliest pattern wins, so that "IMPA No." is preferred to "Item Code".
+ */
+const HEADING_PATTERNS = {
+  code: [
+    `(?:code|issa(?:or)?)?impa(?:(?:or)?issa)?(?:item|part|ref|cat)?(?:codes?)?${NUMBER}?`,
+    `(?:${ITEM}|stock|catalog|catalogue)?codes?${NUMBER}?|(?:cat|catalog|catalogue)${NUMBER}`,
+    `(?:part|code|ref)${NUMBER}?impa(?:code|${NUMBER})?|impa(?:code|${NUMBER})part${NUMBER}`,
+  ],
+  name: [`${ITEM}name|nameof${ITEM}|(?:english)?name|nameen(?:glish)?`, `(?!impa)${ITEM}|title`],
+  description: [
+    `${ITEM}?(?:descriptions?|descr?|particulars?|designation)(?:of${ITEM})?`,
+    `(?:${ITEM}|name|full|long|short)?(?:and)?description(?:and)?(?:specifications?|specs?|size)?`,
+    'specifications?|specs?|details',
+  ],
+  unit: [`(?:${REQUESTED}|order)${UNIT}`, UNIT, `(?:impa|${QUANTITY}|base|sales|packing)${UNIT}`],
+  quantity: [
+    `${QUANTITY}${REQUESTED}|${REQUESTED}${QUANTITY}`,
+    `${QUANTITY}(?:to)?order|(?:to)?order${QUANTITY}|toorder|reqd?|requested|required`,
+    QUANTITY,
+    `${QUANTITY}ordered|ordered${QUANTITY}|order|request|demand`,
+  ],
+  remainingOnBoard: [`${QUANTITY}?${ON_BOARD}${QUANTITY}?`],
+  maker: ['(?:makers?|manufacturers?|mfr|mfg)(?:name)?', 'make|brand|maker(?:brand|type|model)'],
+  partNumber: [`(?:makers?|manufacturers?|mfr)?(?:pn|pno|parts?${NUMBER})|makers?ref(?:erence)?`],
+  remark: ['remarks?', 'comments?|notes?'],
+  category: ['(?:category|group|chapter)(?:name|title)', 'category|group|chapter'],
+  section: ['section(?:name|title)', 'section'],
+  subsection: ['subsection(?:name|title)', 'subsection'],
+  image: ['(?:images?|pictures?|photos?)(?:files?)?(?:names?)?'],
+  lineNumber: [`(?:s|sl|sr|ser|serial|line|item)?${NUMBER}|sn|pos|line`],
+};
+
+export type Field = keyof typeof HEADING_PATTERNS;
+
+export interface HeadingMatch {
+  field: Field;
+  /** Lower is preferred. */
+  rank: number;
+}
+
+const HEADING_RULES = Object.entries(HEADING_PATTERNS).flatMap(([field, patterns]) =>
+  patterns.map((pattern, rank) => ({
+    field: field as Field,
+    rank,
+    pattern: new RegExp(`^(?:${pattern})$`),
+  })),
+);
+
+const MAX_HEADING_LENGTH = 80;
+const BRACKETED_TEXT = /[([]([^)\]]*)[)\]]/;
+
+/** Reduces a heading or label to lower-case letters and digits: `Q'ty Req.` becomes `qtyreq`. */
+export function getLabelKey(label: string): string {
+  return label
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[^a-z0-9]/g, '');
+}
+
+/** Returns the unit of a heading such as "Qty (kg)", or the empty string. */
+export function getHeadingUnit(heading: string): string {
+  const bracketedText = BRACKETED_TEXT.exec(heading)?.[1]?.trim() ?? '';
+  return isKnownUnit(bracketedText) ? bracketedText : '';
+}
+
+function findRule(heading: string): HeadingMatch | null {
+  const labelKey = getLabelKey(heading);
+  return HEADING_RULES.find(rule => rule.pattern.test(labelKey)) ?? null;
+}
+
+export function matchHeading(heading: string): HeadingMatch | null {
+  if (heading === '' || heading.length > MAX_HEADING_LENGTH) return null;
+  const exactMatch = findRule(heading);
+  if (exactMatch || !BRACKETED_TEXT.test(heading)) return exactMatch;
+
+  // Brackets usually hold a hint, but "Qty (approved)" is not the requested quantity.
+  const match = findRule(heading.replace(BRACKETED_TEXT, ''));
+  return match?.field === 'quantity' && getHeadingUnit(heading) === '' ? null : match;
+}

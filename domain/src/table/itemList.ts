@@ -1,0 +1,187 @@
+import { parseCode } from '../codes';
+import { isKnownUnit } from '../units';
+import { readCodeCell } from './codeCell';
+import { matchHeading } from './headings';
+import { ITEM_LIST_LIMITS } from './limits';
+import { readSheets } from './readSheets';
+import {
+  formatRowLocation,
+  listFilledTexts,
+  type Row,
+  type RowLocation,
+  type Sheet,
+} from './sheet';
+import { TableError } from './tableError';
+import {
+  assertAlignedRow,
+  assertUnambiguousColumns,
+  findTables,
+  formatHeaderLocation,
+  getCell,
+  getHeaderScore,
+  hasColumn,
+  type HeadingMatcher,
+  quoteHeadings,
+  type Table,
+} from './tables';
+
+export const ITEM_FIELDS = [
+  'code',
+  'name',
+  'description',
+  'unit',
+  'category',
+  'section',
+  'subsection',
+  'image',
+] as const;
+export type ItemField = (typeof ITEM_FIELDS)[number];
+
+type ColumnHeadings = Partial<Record<ItemField, string>>;
+
+export interface ItemListOptions {
+  /** The heading of each column that the reader cannot know. */
+  columns?: ColumnHeadings;
+  encoding?: string;
+}
+
+/** A text field is the empty string if its cell is empty or its column is absent. */
+export interface ItemListRow extends RowLocation {
+  codeText: string;
+  /** Null if `codeText` spells no code. */
+  code: string | null;
+  name: string;
+  description: string;
+  unit: string;
+  category: string;
+  section: string;
+  subsection: string;
+  imageNames: string[];
+}
+
+const COLUMN_OPTION_HINT = 'Name other headings with --column FIELD=HEADER.';
+
+/** Unlike `getLabelKey`, keeps the letters of every script. */
+function normalizeHeading(heading: string): string {
+  return heading
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[\s.:_-]/g, '');
+}
+
+function createHeadingMatcher(columns: ColumnHeadings): HeadingMatcher {
+  const namedFields = new Map<string, ItemField>();
+  for (const field of ITEM_FIELDS) {
+    if (columns[field]) namedFields.set(normalizeHeading(columns[field]), field);
+  }
+  return heading => {
+    const field = namedFields.get(normalizeHeading(heading));
+    return field ? { field, rank: -1 } : matchHeading(heading);
+  };
+}
+
+function findMissingField(table: Table): ItemField | undefined {
+  if (!hasColumn(table, 'code')) return 'code';
+  if (!hasColumn(table, 'name') && !hasColumn(table, 'description')) return 'name';
+  return hasColumn(table, 'unit') ? undefined : 'unit';
+}
+
+function createMissingColumnError(table: Table): TableError {
+  const field = findMissingField(table);
+  return new TableError(
+    `${formatHeaderLocation(table)} has no ${field} column among ${quoteHeadings(table.headings)}. Add one, or name it with --column ${field}=HEADER.`,
+  );
+}
+
+function hasCodeAndUnit(row: Row): boolean {
+  const texts = listFilledTexts(row);
+  return texts.some(isKnownUnit) && texts.some(text => readCodeCell(text).code !== null);
+}
+
+/** Returns a sheet's tables, after checking that no item lies outside those with all columns. */
+function findCheckedTables(sheet: Sheet, matchItemHeading: HeadingMatcher): Table[] {
+  const tables = findTables(sheet, matchItemHeading);
+  const headerRowNumber = tables[0]?.headerRowNumber ?? Infinity;
+  const strayRow = sheet.rows.find(row => row.rowNumber < headerRowNumber && hasCodeAndUnit(row));
+  if (strayRow) {
+    const location = formatRowLocation({ sheetName: sheet.name, rowNumber: strayRow.rowNumber });
+    throw new TableError(
+      `${location} holds an item, but no header row above it names the code, name and unit columns. ${COLUMN_OPTION_HINT}`,
+    );
+  }
+  for (const table of tables.filter(findMissingField)) {
+    const hasItem = table.rows.some(
+      row => parseCode(getCell(table, row, 'code').text) !== null || hasCodeAndUnit(row),
+    );
+    if (hasItem) throw createMissingColumnError(table);
+  }
+  return tables;
+}
+
+/** Section titles, totals and signatures have neither a unit nor anything like a code. */
+function isItemRow({ code, codeText, name, unit }: ItemListRow): boolean {
+  if (code !== null || isKnownUnit(unit)) return true;
+  return name !== '' && (unit !== '' || /\d{3}/.test(codeText));
+}
+
+function readItemRow(table: Table, row: Row): ItemListRow {
+  const getText = (field: ItemField): string => getCell(table, row, field).text;
+  const hasNameColumn = hasColumn(table, 'name');
+  return {
+    sheetName: table.sheetName,
+    rowNumber: row.rowNumber,
+    codeText: getText('code'),
+    code: readCodeCell(getText('code')).code,
+    name: getText(hasNameColumn ? 'name' : 'description'),
+    description: hasNameColumn ? getText('description') : '',
+    unit: getText('unit'),
+    category: getText('category'),
+    section: getText('section'),
+    subsection: getText('subsection'),
+    imageNames: getText('image')
+      .split(/[,;|\n]/)
+      .map(imageName => imageName.trim())
+      .filter(imageName => imageName !== ''),
+  };
+}
+
+function readItemRows(table: Table): ItemListRow[] {
+  assertUnambiguousColumns(table, ITEM_FIELDS);
+  return table.rows.flatMap(row => {
+    const itemRow = readItemRow(table, row);
+    if (!isItemRow(itemRow)) return [];
+    assertAlignedRow(table, row);
+    return itemRow;
+  });
+}
+
+/** Returns the item rows of every sheet, valid or not, in file order. Throws `TableError`. */
+export async function readItemList(
+  bytes: Uint8Array,
+  { columns = {}, encoding }: ItemListOptions = {},
+): Promise<ItemListRow[]> {
+  const matchItemHeading = createHeadingMatcher(columns);
+  const sheets = await readSheets(bytes, {
+    limits: ITEM_LIST_LIMITS,
+    scoreHeader: texts => getHeaderScore(texts, matchItemHeading),
+    encoding,
+  });
+  const tables = sheets.flatMap(sheet => findCheckedTables(sheet, matchItemHeading));
+  if (!tables[0]) {
+    throw new TableError(
+      `No header row names the code, name and unit columns. ${COLUMN_OPTION_HINT}`,
+    );
+  }
+
+  const headings = [...new Set(tables.flatMap(table => table.headings))];
+  for (const [field, heading] of Object.entries(columns)) {
+    if (headings.map(normalizeHeading).includes(normalizeHeading(heading))) continue;
+    throw new TableError(
+      `--column ${field}=${heading} matches none of the headings ${quoteHeadings(headings)}.`,
+    );
+  }
+
+  const itemTables = tables.filter(table => !findMissingField(table));
+  if (itemTables.length === 0) throw createMissingColumnError(tables[0]);
+  return itemTables.flatMap(readItemRows);
+}

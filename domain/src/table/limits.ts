@@ -1,0 +1,46 @@
+import { TableError } from './tableError';
+
+export interface TableLimits {
+  fileBytes: number;
+  /** The size of a workbook's sheets, strings and styles once inflated. Pictures do not count. */
+  uncompressedBytes: number;
+  /** Rows that are not empty, over all sheets. */
+  rowCount: number;
+  cellCount: number;
+}
+
+const MEGABYTE = 1_000_000;
+
+/** Sized for a phone's memory. */
+export const REQUISITION_LIMITS: TableLimits = {
+  fileBytes: 10 * MEGABYTE,
+  uncompressedBytes: 20 * MEGABYTE,
+  rowCount: 10_000,
+  cellCount: 250_000,
+};
+
+export const ITEM_LIST_LIMITS: TableLimits = {
+  fileBytes: 60 * MEGABYTE,
+  uncompressedBytes: 120 * MEGABYTE,
+  rowCount: 200_000,
+  cellCount: 2_000_000,
+};
+
+const LIMIT_DESCRIPTIONS: Record<keyof TableLimits, (limit: number) => string> = {
+  fileBytes: limit => `is larger than ${limit / MEGABYTE} MB`,
+  uncompressedBytes: limit => `is larger than ${limit / MEGABYTE} MB once uncompressed`,
+  rowCount: limit => `has more than ${limit.toLocaleString('en')} rows`,
+  cellCount: limit => `has more than ${limit.toLocaleString('en')} cells`,
+};
+
+export function assertWithinLimit(
+  limits: TableLimits,
+  limitName: keyof TableLimits,
+  value: number,
+): void {
+  if (value <= limits[limitName]) return;
+  const description = LIMIT_DESCRIPTIONS[limitName](limits[limitName]);
+  throw new TableError(
+    `The list ${description}, which is the limit. Copy only the item rows into a new file.`,
+  );
+}

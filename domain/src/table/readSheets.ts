@@ -1,0 +1,50 @@
+import { type HeaderScorer, parseDelimitedText } from './delimitedText';
+import { assertWithinLimit, type TableLimits } from './limits';
+import type { Sheet } from './sheet';
+import { TableError } from './tableError';
+import { readWorkbookSheets } from './workbookSheets';
+
+const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
+/** The container of .xls files and of password-protected .xlsx files. */
+const COMPOUND_FILE_SIGNATURE = [0xd0, 0xcf, 0x11, 0xe0];
+
+interface ReadOptions {
+  limits: TableLimits;
+  scoreHeader: HeaderScorer;
+  /** A `TextDecoder` label. Workbooks ignore it. */
+  encoding?: string;
+}
+
+function hasSignature(bytes: Uint8Array, signature: number[]): boolean {
+  return signature.every((byte, index) => bytes[index] === byte);
+}
+
+function decodeText(bytes: Uint8Array, encoding: string): string {
+  try {
+    const text = new TextDecoder(encoding, { fatal: true }).decode(bytes);
+    if (text.includes('\0')) throw new Error('decoded text contains U+0000');
+    return text;
+  } catch (error) {
+    throw new TableError(
+      `The file cannot be read as an Excel workbook or as ${encoding} text. Open it and save it as "Excel Workbook (.xlsx)" or "CSV UTF-8".`,
+      { cause: error },
+    );
+  }
+}
+
+/** Reads an .xlsx, CSV or TSV file. The content decides the format, not the file's name. */
+export async function readSheets(
+  bytes: Uint8Array,
+  { limits, scoreHeader, encoding = 'UTF-8' }: ReadOptions,
+): Promise<Sheet[]> {
+  assertWithinLimit(limits, 'fileBytes', bytes.length);
+  if (hasSignature(bytes, ZIP_SIGNATURE)) return readWorkbookSheets(bytes, limits);
+  if (hasSignature(bytes, COMPOUND_FILE_SIGNATURE)) {
+    throw new TableError(
+      'The file is an old Excel file (.xls) or has a password. Open it and save it as "Excel Workbook (.xlsx)" without a password.',
+    );
+  }
+  return [
+    { name: null, rows: parseDelimitedText(decodeText(bytes, encoding), limits, scoreHeader) },
+  ];
+}

@@ -1,0 +1,39 @@
+export interface Cell {
+  /** Trimmed. A workbook's date cell is written as YYYY-MM-DD. */
+  text: string;
+  /** The value of a workbook's numeric cell, whose decimal separator is never ambiguous. */
+  number?: number;
+  /** True if the value belongs to a merged range that starts in an earlier row. */
+  isInherited?: boolean;
+}
+
+export interface Row {
+  /** One-based, as a spreadsheet program shows it. */
+  rowNumber: number;
+  cells: Cell[];
+  isHidden?: boolean;
+}
+
+export interface Sheet {
+  /** Null for CSV and pasted text. */
+  name: string | null;
+  /** The rows that are not empty. */
+  rows: Row[];
+  isHidden?: boolean;
+}
+
+export interface RowLocation {
+  sheetName: string | null;
+  rowNumber: number;
+}
+
+export const EMPTY_CELL: Cell = { text: '' };
+
+/** Returns `Row 7` or `Sheet "Deck", row 7`. */
+export function formatRowLocation({ sheetName, rowNumber }: RowLocation): string {
+  return sheetName === null ? `Row ${rowNumber}` : `Sheet "${sheetName}", row ${rowNumber}`;
+}
+
+export function listFilledTexts(row: Row): string[] {
+  return row.cells.map(cell => cell.text).filter(text => text !== '');
+}

@@ -1,0 +1,4 @@
+/** A file or pasted text that cannot be read. The message is for users: it names cause and remedy. */
+export class TableError extends Error {
+  override readonly name = 'TableError';
+}

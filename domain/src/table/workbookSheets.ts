@@ -1,0 +1,80 @@
+import type { CellValue, Worksheet } from 'exceljs';
+
+import type { TableLimits } from './limits';
+import { loadExcelJs } from './loadExcelJs';
+import { reduceWorkbook, type VerticalMerge } from './reducedWorkbook';
+import { type Cell, EMPTY_CELL, type Row, type Sheet } from './sheet';
+import { TableError } from './tableError';
+
+/** Excel's precision. Rounding to it removes a formula's binary error, as in 0.1 + 0.2. */
+const SIGNIFICANT_DIGITS = 15;
+
+function convertNumber(value: number, numberFormat: string): Cell {
+  const number = Number(value.toPrecision(SIGNIFICANT_DIGITS));
+  if (numberFormat.endsWith('%')) return { text: `${number * 100}%` };
+
+  // Formats such as 000000 and 00.0000 show zeros of a code that the value lacks.
+  if (/^0+\.0000$/.test(numberFormat)) return { text: number.toFixed(4).padStart(7, '0'), number };
+  const digitCount = /^0+$/.test(numberFormat) ? numberFormat.length : 0;
+  return { text: String(number).padStart(digitCount, '0'), number };
+}
+
+function convertValue(value: CellValue, numberFormat: string): Cell {
+  if (value === null || value === undefined) return EMPTY_CELL;
+  if (typeof value === 'number') return convertNumber(value, numberFormat);
+  if (typeof value !== 'object') return { text: String(value).replace(/\r\n?/g, '\n').trim() };
+  if (value instanceof Date) return { text: value.toJSON()?.slice(0, 10) ?? '#VALUE!' };
+  if ('richText' in value) return convertValue(value.richText.map(run => run.text).join(''), '');
+  return 'error' in value ? { text: value.error } : EMPTY_CELL;
+}
+
+function readRows(worksheet: Worksheet): Row[] {
+  const { ValueType } = loadExcelJs();
+  const rows: Row[] = [];
+  worksheet.eachRow((row, rowNumber) => {
+    const cells: Cell[] = new Array(row.cellCount).fill(EMPTY_CELL);
+    row.eachCell((cell, columnNumber) => {
+      const value = cell.type === ValueType.Formula ? cell.result : cell.value;
+      cells[columnNumber - 1] = convertValue(value, cell.numFmt ?? '');
+    });
+    if (cells.some(cell => cell.text !== '')) rows.push({ rowNumber, cells, isHidden: row.hidden });
+  });
+  return rows;
+}
+
+/** Repeats the value of each merged range in those of its later rows that have other content. */
+function fillMergedCells(rows: Row[], merges: VerticalMerge[], worksheet: Worksheet): void {
+  const rowIndexes = new Map(rows.map((row, index) => [row.rowNumber, index]));
+  for (const { columnLetters, firstRowNumber, lastRowNumber } of merges) {
+    const columnIndex = worksheet.getColumn(columnLetters).number - 1;
+    const firstRowIndex = rowIndexes.get(firstRowNumber) ?? -1;
+    const mergedCell = rows[firstRowIndex]?.cells[columnIndex];
+    if (!mergedCell?.text) continue;
+
+    for (let rowIndex = firstRowIndex + 1; ; rowIndex++) {
+      const row = rows[rowIndex];
+      if (!row || row.rowNumber > lastRowNumber || row.cells[columnIndex]?.isInherited) break;
+      while (row.cells.length < columnIndex) row.cells.push(EMPTY_CELL);
+      row.cells[columnIndex] = { ...mergedCell, isInherited: true };
+    }
+  }
+}
+
+export async function readWorkbookSheets(bytes: Uint8Array, limits: TableLimits): Promise<Sheet[]> {
+  try {
+    const reducedWorkbook = reduceWorkbook(bytes, limits);
+    const { Workbook } = loadExcelJs();
+    const workbook = await new Workbook().xlsx.load(reducedWorkbook.bytes.buffer as ArrayBuffer);
+    return workbook.worksheets.map(worksheet => {
+      const rows = readRows(worksheet);
+      fillMergedCells(rows, reducedWorkbook.mergesBySheetId.get(worksheet.id) ?? [], worksheet);
+      return { name: worksheet.name, rows, isHidden: worksheet.state !== 'visible' };
+    });
+  } catch (error) {
+    if (error instanceof TableError) throw error;
+    throw new TableError(
+      'The file is damaged or is not an Excel workbook. Open it and save it as "Excel Workbook (.xlsx)".',
+      { cause: error },
+    );
+  }
+}
