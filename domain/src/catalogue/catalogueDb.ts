@@ -1,0 +1,129 @@
+import { CODE_LENGTH, SECTION_ID_LENGTH } from '../codes';
+import { CATALOGUE_SCHEMA_VERSION } from '../release';
+import { findMatches } from '../search/findMatches';
+import { getQueryTerms } from '../search/highlight';
+import { CODE_RANGE_SQL, getCodeRange, ITEM_SUMMARY_FIELDS, queryJsonValues } from './queries';
+import { CATALOGUE_APPLICATION_ID } from './schema';
+import type { SqlConnection } from './sqlConnection';
+import type { CatalogueDb, CatalogueInfo, ItemDetail } from './types';
+
+const CODE_PATTERN = /^\d{6}$/;
+
+const CATEGORY_JSON = `json_object(
+  'id', categories.id, 'name', categories.name, 'sortOrder', sort_order,
+  'sectionCount', section_count, 'itemCount', categories.item_count)`;
+
+const SECTION_JSON = `json_object(
+  'id', sections.id, 'categoryId', category_id, 'name', sections.name,
+  'subsectionCount', subsection_count, 'itemCount', sections.item_count)`;
+
+const SUBSECTION_ID = `format('%0${CODE_LENGTH}d', first_code)`;
+const SUBSECTION_SECTION_ID = `substr(${SUBSECTION_ID}, 1, ${SECTION_ID_LENGTH})`;
+const SUBSECTION_JSON = `json_object(
+  'id', ${SUBSECTION_ID}, 'lastCode', format('%0${CODE_LENGTH}d', last_code),
+  'sectionId', ${SUBSECTION_SECTION_ID}, 'name', subsections.name,
+  'itemCount', subsections.item_count)`;
+
+const ITEM_FIELDS = `${ITEM_SUMMARY_FIELDS},
+  'description', (SELECT text FROM descriptions WHERE descriptions.id = description_id)`;
+
+const HEADER_SQL = `
+  SELECT application_id AS applicationId, user_version AS schemaVersion
+  FROM pragma_application_id, pragma_user_version`;
+
+const INFO_SQL = 'SELECT item_count AS itemCount, notice FROM info';
+
+const CATEGORIES_SQL = `
+  SELECT json_group_array(${CATEGORY_JSON} ORDER BY sort_order, id) AS json FROM categories`;
+
+const SECTIONS_SQL = `
+  SELECT json_group_array(${SECTION_JSON} ORDER BY id) AS json FROM sections WHERE category_id = ?`;
+
+const SUBSECTIONS_SQL = `
+  SELECT json_group_array(${SUBSECTION_JSON} ORDER BY first_code) AS json
+  FROM subsections WHERE first_code ${CODE_RANGE_SQL}`;
+
+const SUBSECTION_ITEMS_SQL = `
+  SELECT json_group_array(json_object(${ITEM_SUMMARY_FIELDS}) ORDER BY code) AS json
+  FROM subsections JOIN items ON code BETWEEN first_code AND last_code WHERE first_code = ?`;
+
+const ITEMS_SQL = `
+  SELECT json_group_array(json_object(${ITEM_FIELDS}) ORDER BY codes.key) AS json
+  FROM json_each(?) AS codes CROSS JOIN items ON code = CAST(codes.value AS INTEGER)`;
+
+const ITEM_DETAIL_SQL = `
+  SELECT json_group_array(json_object(${ITEM_FIELDS},
+    'category', ${CATEGORY_JSON}, 'section', ${SECTION_JSON}, 'subsection', ${SUBSECTION_JSON}
+  )) AS json
+  FROM items
+  JOIN subsections ON first_code = (SELECT max(first_code) FROM subsections WHERE first_code <= code)
+  JOIN sections ON sections.id = ${SUBSECTION_SECTION_ID}
+  JOIN categories ON categories.id = category_id
+  WHERE code = ?`;
+
+const IMAGE_KEYS_SQL = `
+  SELECT json_group_array(DISTINCT value) AS json
+  FROM items, json_each(image_keys) WHERE code ${CODE_RANGE_SQL}`;
+
+async function readVerifiedInfo(connection: SqlConnection): Promise<CatalogueInfo> {
+  const [header] = await connection.queryRows<{ applicationId: number; schemaVersion: number }>(
+    HEADER_SQL,
+  );
+  if (header?.applicationId !== CATALOGUE_APPLICATION_ID) {
+    throw new Error(
+      `The database is not a catalogue: expected application_id ${CATALOGUE_APPLICATION_ID}, got ${header?.applicationId}`,
+    );
+  }
+  if (header.schemaVersion !== CATALOGUE_SCHEMA_VERSION) {
+    throw new Error(
+      `Unsupported catalogue schema: expected user_version ${CATALOGUE_SCHEMA_VERSION}, got ${header.schemaVersion}`,
+    );
+  }
+  const [info] = await connection.queryRows<CatalogueInfo>(INFO_SQL);
+  if (!info) throw new Error('The database is not a catalogue: table info has no row');
+  return { itemCount: info.itemCount, notice: info.notice };
+}
+
+/**
+ * Takes ownership of `connection`. Rejects and closes it if the database is not a catalogue of
+ * `CATALOGUE_SCHEMA_VERSION`.
+ */
+export async function openCatalogueDb(connection: SqlConnection): Promise<CatalogueDb> {
+  let info: CatalogueInfo;
+  try {
+    info = await readVerifiedInfo(connection);
+  } catch (error) {
+    await connection.close();
+    throw error;
+  }
+
+  return {
+    getInfo: async () => info,
+    listCategories: () => queryJsonValues(connection, CATEGORIES_SQL),
+    listSections: categoryId => queryJsonValues(connection, SECTIONS_SQL, [categoryId]),
+    listSubsections: sectionId =>
+      queryJsonValues(connection, SUBSECTIONS_SQL, getCodeRange(sectionId)),
+    listItems: subsectionId =>
+      queryJsonValues(connection, SUBSECTION_ITEMS_SQL, [Number(subsectionId)]),
+    async getItemDetail(code) {
+      if (!CODE_PATTERN.test(code)) return null;
+      const [item] = await queryJsonValues<ItemDetail>(connection, ITEM_DETAIL_SQL, [Number(code)]);
+      return item ?? null;
+    },
+    getItems(codes) {
+      const validCodes = codes.filter(code => CODE_PATTERN.test(code));
+      return queryJsonValues(connection, ITEMS_SQL, [JSON.stringify(validCodes)]);
+    },
+    listImageKeys: categoryId =>
+      queryJsonValues(connection, IMAGE_KEYS_SQL, getCodeRange(categoryId)),
+    findMatches: (query, options) => findMatches(connection, query, options),
+    findFuzzyMatches: async (query, options) => ({
+      items: (await findMatches(connection, query, options)).matches
+        .filter(match => !options?.excludedCodes?.includes(match.code))
+        .slice(0, options?.limit),
+      substitutions: [],
+      searchedTerms: getQueryTerms(query),
+    }),
+    close: () => connection.close(),
+  };
+}

@@ -1,0 +1,35 @@
+const STOP_WORDS = new Set(
+  'a an and as at by for from in including into is of on or per the to with x'.split(' '),
+);
+
+const IRREGULAR_SINGULARS = new Map([
+  ['feet', 'foot'],
+  ['halves', 'half'],
+  ['knives', 'knife'],
+  ['leaves', 'leaf'],
+  ['loaves', 'loaf'],
+  ['shelves', 'shelf'],
+  ['teeth', 'tooth'],
+]);
+
+const MIN_STEM_LENGTH = 3;
+
+export function isStopWord(word: string): boolean {
+  return STOP_WORDS.has(word);
+}
+
+/** Returns the possible singulars and plurals of a lower-case `word`. Some are not real words. */
+export function listPluralForms(word: string): string[] {
+  if (word.length < MIN_STEM_LENGTH) return [];
+  const forms = word.endsWith('s') ? [] : [`${word}s`];
+  if (/(?:[osxz]|[cs]h)$/.test(word)) forms.push(`${word}es`);
+  if (word.endsWith('y')) forms.push(`${word.slice(0, -1)}ies`);
+  if (/[^s]s$/.test(word)) forms.push(word.slice(0, -1));
+  if (/(?:[osxz]|[cs]h)es$/.test(word)) forms.push(word.slice(0, -2));
+  if (word.endsWith('ies')) forms.push(`${word.slice(0, -3)}y`);
+  IRREGULAR_SINGULARS.forEach((singular, plural) => {
+    if (word === plural) forms.push(singular);
+    if (word === singular) forms.push(plural);
+  });
+  return forms.filter(form => form.length >= MIN_STEM_LENGTH);
+}

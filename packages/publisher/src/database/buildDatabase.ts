@@ -1,0 +1,58 @@
+import Database from 'better-sqlite3';
+
+import { CATALOGUE_APPLICATION_ID, CATALOGUE_SCHEMA_SQL } from '@forepeak/domain/catalogue/schema';
+import type { CatalogueContent, Item } from '@forepeak/domain/catalogue/types';
+import { CATALOGUE_SCHEMA_VERSION } from '@forepeak/domain/release';
+
+import { writeSearchIndex } from './searchIndex';
+
+function writeHierarchy(database: Database.Database, content: CatalogueContent): void {
+  const insertCategory = database.prepare('INSERT INTO categories VALUES (?, ?, ?, ?, ?)');
+  for (const { id, name, sortOrder, sectionCount, itemCount } of content.categories) {
+    insertCategory.run(id, name, sortOrder, sectionCount, itemCount);
+  }
+  const insertSection = database.prepare('INSERT INTO sections VALUES (?, ?, ?, ?, ?)');
+  for (const { id, categoryId, name, subsectionCount, itemCount } of content.sections) {
+    insertSection.run(id, categoryId, name, subsectionCount, itemCount);
+  }
+  const insertSubsection = database.prepare('INSERT INTO subsections VALUES (?, ?, ?, ?)');
+  for (const { id, lastCode, name, itemCount } of content.subsections) {
+    insertSubsection.run(Number(id), Number(lastCode), name, itemCount);
+  }
+}
+
+function writeItems(database: Database.Database, items: Item[]): void {
+  const insertDescription = database.prepare('INSERT INTO descriptions VALUES (?, ?)');
+  const insertItem = database.prepare('INSERT INTO items VALUES (?, ?, ?, ?, ?)');
+  const descriptionIds = new Map<string, number>();
+  for (const { code, name, unit, imageKeys, description } of items) {
+    let descriptionId = descriptionIds.get(description);
+    if (descriptionId === undefined) {
+      descriptionId = descriptionIds.size;
+      descriptionIds.set(description, descriptionId);
+      insertDescription.run(descriptionId, description);
+    }
+    insertItem.run(Number(code), name, unit, JSON.stringify(imageKeys), descriptionId);
+  }
+}
+
+/** Returns the bytes of a catalogue database. The same `content` gives the same bytes. */
+export function buildDatabase(content: CatalogueContent): Buffer {
+  const database = new Database(':memory:');
+  try {
+    database.pragma(`application_id = ${CATALOGUE_APPLICATION_ID}`);
+    database.pragma(`user_version = ${CATALOGUE_SCHEMA_VERSION}`);
+    database.exec(CATALOGUE_SCHEMA_SQL);
+    database.transaction(() => {
+      database.prepare('INSERT INTO info VALUES (?, ?)').run(content.items.length, content.notice);
+      writeHierarchy(database, content);
+      writeItems(database, content.items);
+      writeSearchIndex(database, content.items);
+    })();
+    // Drops free pages and makes each table contiguous, which also compresses better.
+    database.exec('VACUUM');
+    return database.serialize();
+  } finally {
+    database.close();
+  }
+}
