@@ -6,11 +6,19 @@ export const CATALOGUE_SCHEMA_VERSION = 1;
 /** The file in a releases directory that describes the latest release. */
 export const LATEST_MANIFEST_FILE_NAME = 'latest.json';
 
+/** The served subdirectories of a releases directory. Each name is also the files' URL path. */
+export const RELEASE_FILES_DIRECTORY_NAME = 'catalogue';
+export const IMAGES_DIRECTORY_NAME = 'images';
+
+/** The name of a database or an archive in a releases directory. */
+export const RELEASE_FILE_NAME_PATTERN = /^[a-z][\w.-]*\.(?:sqlite|zip)$/;
+
 /** The two entries of a catalogue archive. */
 export const ARCHIVE_DATABASE_NAME = 'catalogue.sqlite';
 export const ARCHIVE_MANIFEST_NAME = 'manifest.json';
 
 export const MAX_DATABASE_BYTES = 500_000_000;
+export const MAX_VERSION_LENGTH = 40;
 
 /** A content hash and an extension. A key is safe as a file name and as a URL path segment. */
 export const IMAGE_KEY_PATTERN = /^[0-9a-f]{16,64}\.(?:webp|jpg|png|gif|svg)$/;
@@ -37,7 +45,7 @@ export type ImageArchive = z.infer<typeof imageArchiveSchema>;
 
 /** `sizeBytes` and `sha256` describe the uncompressed database. */
 export const archiveManifestSchema = fileDigestSchema.extend({
-  version: z.string().min(1).max(40),
+  version: z.string().min(1).max(MAX_VERSION_LENGTH),
   publishedAt: z.union([z.iso.datetime({ offset: true }), z.iso.date()]),
   schemaVersion: z.int().positive(),
 });

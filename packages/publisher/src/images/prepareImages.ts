@@ -1,0 +1,127 @@
+import { readFile, stat } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
+import path from 'node:path';
+
+import { groupBy } from '../collections';
+import type { RowLocation } from '@forepeak/domain/table/sheet';
+import type { OutputFile } from '../releases/files';
+import { runConcurrently } from '../runConcurrently';
+import { loadConversionCache, type PublishedImage } from './conversionCache';
+import { createImageFinder } from './imageDirectory';
+
+const MAX_SOURCE_MEGABYTES = 100;
+
+interface ImageRow extends RowLocation {
+  imageNames: string[];
+}
+
+export interface ImageProblem {
+  imageName: string;
+  message: string;
+  rows: RowLocation[];
+}
+
+export interface ImageReport {
+  /** Files with equal content count once. */
+  imageCount: number;
+  convertedCount: number;
+  sourceBytes: number;
+  outputBytes: number;
+  problems: ImageProblem[];
+}
+
+interface PreparedImages {
+  imagesByKey: Map<string, Uint8Array>;
+  /** Leaves out the images that have a problem. */
+  getImageKeys(row: ImageRow): string[];
+  cacheFile: OutputFile;
+  report: ImageReport;
+}
+
+interface ImageOptions {
+  imagesDirectory: string;
+  releasesDirectory: string;
+  onProgress(counts: { completedCount: number; totalCount: number }): void;
+}
+
+interface ConversionResults {
+  imagesByFile: Map<string, PublishedImage>;
+  errorsByFile: Map<string, string>;
+  sourceBytes: number;
+  cacheFile: OutputFile;
+}
+
+async function readSourceImage(filePath: string): Promise<Buffer> {
+  if ((await stat(filePath)).size > MAX_SOURCE_MEGABYTES * 1_000_000) {
+    throw new Error(`the file is larger than ${MAX_SOURCE_MEGABYTES} MB`);
+  }
+  return readFile(filePath);
+}
+
+async function convertFiles(files: string[], options: ImageOptions): Promise<ConversionResults> {
+  const cache = await loadConversionCache(options.releasesDirectory);
+  const imagesByFile = new Map<string, PublishedImage>();
+  const errorsByFile = new Map<string, string>();
+  let sourceBytes = 0;
+
+  await runConcurrently(files, availableParallelism(), async file => {
+    try {
+      const source = await readSourceImage(path.join(options.imagesDirectory, file));
+      imagesByFile.set(file, await cache.getOrConvertImage(source));
+      sourceBytes += source.length;
+    } catch (error) {
+      errorsByFile.set(file, (error as Error).message.replace(/\s+/g, ' ').trim());
+    }
+    const completedCount = imagesByFile.size + errorsByFile.size;
+    options.onProgress({ completedCount, totalCount: files.length });
+  });
+
+  return { imagesByFile, errorsByFile, sourceBytes, cacheFile: cache.createCacheFile() };
+}
+
+/** Finds and converts the images that `rows` name. It writes nothing. */
+export async function prepareImages(
+  rows: ImageRow[],
+  options: ImageOptions,
+): Promise<PreparedImages> {
+  const findFiles = await createImageFinder(options.imagesDirectory);
+  const references = rows.flatMap(row => row.imageNames.map(imageName => ({ imageName, row })));
+  const referencesByName = groupBy(references, reference => reference.imageName);
+  const unambiguousFiles = [...referencesByName.keys()]
+    .map(findFiles)
+    .filter(files => files.length === 1)
+    .flat();
+  const { imagesByFile, errorsByFile, sourceBytes, cacheFile } = await convertFiles(
+    [...new Set(unambiguousFiles)],
+    options,
+  );
+
+  const imageKeysByName = new Map<string, string>();
+  const problems: ImageProblem[] = [];
+  for (const [imageName, nameReferences] of referencesByName) {
+    const files = findFiles(imageName);
+    const [file = ''] = files;
+    const image = imagesByFile.get(file);
+    const problem = { imageName, rows: nameReferences.map(reference => reference.row) };
+    if (files.length > 1) problems.push({ ...problem, message: `matches ${files.join(' and ')}` });
+    else if (image) imageKeysByName.set(imageName, image.imageKey);
+    else problems.push({ ...problem, message: errorsByFile.get(file) ?? 'not found' });
+  }
+
+  const images = [...imagesByFile.values()];
+  const imagesByKey = new Map(images.map(image => [image.imageKey, image.bytes]));
+  return {
+    imagesByKey,
+    getImageKeys: row => [
+      ...new Set(row.imageNames.flatMap(imageName => imageKeysByName.get(imageName) ?? [])),
+    ],
+    cacheFile,
+    report: {
+      imageCount: imagesByKey.size,
+      convertedCount: images.filter(image => !image.isReused).length,
+      sourceBytes,
+      outputBytes: [...imagesByKey.values()].reduce((sum, bytes) => sum + bytes.length, 0),
+      problems,
+    },
+  };
+}

@@ -1,0 +1,86 @@
+import { MAX_TEXT_LENGTHS } from '@forepeak/domain/requisition/schema';
+import type { ItemListRow } from '@forepeak/domain/table/itemList';
+import { areUnitsEqual } from '@forepeak/domain/units';
+
+import { formatRowLocation } from '@forepeak/domain/table/sheet';
+import type { RowProblem } from './rowProblems';
+
+export interface ValidRow extends ItemListRow {
+  code: string;
+}
+
+interface ValidationResult {
+  /** The first valid row of each code, in file order. */
+  validRows: ValidRow[];
+  invalidRows: RowProblem[];
+  mergedDuplicateCount: number;
+}
+
+/** A cart line stores the name and the unit, so they have the limits of its snapshots. */
+const MAX_FIELD_LENGTHS = {
+  name: MAX_TEXT_LENGTHS.description,
+  unit: MAX_TEXT_LENGTHS.unit,
+  description: 20_000,
+  category: 200,
+  section: 200,
+  subsection: 200,
+};
+
+type TextField = keyof typeof MAX_FIELD_LENGTHS;
+
+const TEXT_FIELDS = Object.keys(MAX_FIELD_LENGTHS) as TextField[];
+const REQUIRED_FIELDS: TextField[] = ['name', 'unit'];
+
+function hasCode(row: ItemListRow): row is ValidRow {
+  return row.code !== null;
+}
+
+function describeInvalidCode({ codeText }: ItemListRow): string {
+  return codeText === '' ? 'the code is empty' : `code "${codeText}" is not a six-digit IMPA code`;
+}
+
+function findFieldProblem(row: ValidRow): string | undefined {
+  const emptyFields = REQUIRED_FIELDS.filter(field => row[field] === '');
+  if (emptyFields.length > 0) return `item ${row.code} has no ${emptyFields.join(' and no ')}`;
+
+  const longField = TEXT_FIELDS.find(field => row[field].length > MAX_FIELD_LENGTHS[field]);
+  return (
+    longField &&
+    `the ${longField} of item ${row.code} has ${row[longField].length} characters; ` +
+      `the limit is ${MAX_FIELD_LENGTHS[longField]}`
+  );
+}
+
+function findConflict(row: ValidRow, firstRow: ValidRow): string | undefined {
+  const differingFields: string[] = TEXT_FIELDS.filter(field =>
+    field === 'unit' ? !areUnitsEqual(row.unit, firstRow.unit) : row[field] !== firstRow[field],
+  );
+  if (row.imageNames.join().toLowerCase() !== firstRow.imageNames.join().toLowerCase()) {
+    differingFields.push('image');
+  }
+  if (differingFields.length === 0) return undefined;
+
+  const firstLocation = formatRowLocation(firstRow);
+  return `code ${row.code} is already listed with a different ${differingFields.join(' and ')} (${firstLocation})`;
+}
+
+export function validateRows(rows: ItemListRow[]): ValidationResult {
+  const rowsByCode = new Map<string, ValidRow>();
+  const invalidRows: RowProblem[] = [];
+  let mergedDuplicateCount = 0;
+
+  for (const row of rows) {
+    if (!hasCode(row)) {
+      invalidRows.push({ row, message: describeInvalidCode(row) });
+      continue;
+    }
+
+    const firstRow = rowsByCode.get(row.code);
+    const message = findFieldProblem(row) ?? (firstRow && findConflict(row, firstRow));
+    if (message) invalidRows.push({ row, message });
+    else if (firstRow) mergedDuplicateCount += 1;
+    else rowsByCode.set(row.code, row);
+  }
+
+  return { validRows: [...rowsByCode.values()], invalidRows, mergedDuplicateCount };
+}

@@ -1,0 +1,41 @@
+import { Command, CommanderError } from 'commander';
+
+import { TableError } from '@forepeak/domain/table/tableError';
+
+import { createPublishCommand } from './commands/publish';
+import { createSearchCommand } from './commands/search';
+import { PublishError } from './publishError';
+
+/** Not 1, which `check` uses for a file whose lines need attention. */
+const FAILURE_EXIT_CODE = 2;
+
+function createProgram(): Command {
+  const program = new Command('catalogue')
+    .description('Publish a Forepeak catalogue, search it, and check requisitions against it.')
+    .exitOverride();
+  for (const command of [createPublishCommand(), createSearchCommand()]) {
+    program.addCommand(command.copyInheritedSettings(program));
+  }
+  return program;
+}
+
+/** Bad input and failed system calls need only their message. Any other error is a bug. */
+function isExpectedError(error: unknown): error is Error {
+  const isSystemError = error instanceof Error && 'syscall' in error;
+  return isSystemError || error instanceof PublishError || error instanceof TableError;
+}
+
+function reportFailure(error: unknown): void {
+  if (error instanceof CommanderError) {
+    // Commander has already printed the usage error or the help text.
+    process.exitCode = error.exitCode === 0 ? 0 : FAILURE_EXIT_CODE;
+    return;
+  }
+  console.error(isExpectedError(error) ? `error: ${error.message}` : error);
+  process.exitCode = FAILURE_EXIT_CODE;
+}
+
+// npm runs scripts in the project root, and sets INIT_CWD to the directory where it was called.
+if (process.env.INIT_CWD) process.chdir(process.env.INIT_CWD);
+
+createProgram().parseAsync().catch(reportFailure);

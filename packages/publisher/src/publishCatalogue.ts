@@ -1,0 +1,138 @@
+import { readFile } from 'node:fs/promises';
+
+import { CATALOGUE_SCHEMA_VERSION, type Release } from '@forepeak/domain/release';
+import type { Item } from '@forepeak/domain/catalogue/types';
+import { type ItemListOptions, readItemList } from '@forepeak/domain/table/itemList';
+import { isKnownUnit } from '@forepeak/domain/units';
+
+import { countValues } from './collections';
+import { buildDatabase } from './database/buildDatabase';
+import { formatCount } from './formatCount';
+import { buildCatalogueContent } from './hierarchy/buildCatalogueContent';
+import { type ImageReport, prepareImages } from './images/prepareImages';
+import { compareItems, type ItemChanges, listAllItems } from './items/compareItems';
+import { formatRowProblem, type RowProblem } from './items/rowProblems';
+import { validateRows } from './items/validateRows';
+import { PublishError } from './publishError';
+import { buildRelease } from './releases/buildRelease';
+import { computeSha256 } from './releases/files';
+import { openLatestCatalogue, readLatestRelease } from './releases/latestCatalogue';
+import {
+  assertValidVersion,
+  assertVersionAvailable,
+  choosePublicationTime,
+} from './releases/versions';
+import { writeRelease } from './releases/writeRelease';
+
+export type PublishProgress =
+  | { stage: 'reading' | 'building' | 'writing' }
+  | { stage: 'images'; completedCount: number; totalCount: number };
+
+export interface PublishOptions extends ItemListOptions {
+  itemsFile: string;
+  version: string;
+  releasesDirectory: string;
+  /** Without it, the list's image column is ignored. */
+  imagesDirectory?: string;
+  notice?: string;
+  skipInvalid?: boolean;
+  /** An ISO 8601 date or time. Defaults to now. */
+  publishedAt?: string;
+  onProgress?(progress: PublishProgress): void;
+}
+
+export interface PublishResult {
+  release: Release;
+  previousRelease: Release | null;
+  itemCount: number;
+  /** Null if there is no previous release, or if its database cannot be read. */
+  changes: ItemChanges | null;
+  skippedRows: RowProblem[];
+  mergedDuplicateCount: number;
+  itemCountsByUnknownUnit: Map<string, number>;
+  /** Null without `imagesDirectory`. */
+  images: ImageReport | null;
+}
+
+function describeInvalidRows(invalidRows: RowProblem[]): string {
+  return [
+    `The item list has ${formatCount(invalidRows.length, 'invalid row')}:`,
+    ...invalidRows.map(formatRowProblem),
+    'Nothing was published. Correct the list, or pass --skip-invalid to publish the other rows.',
+  ].join('\n');
+}
+
+async function compareWithLatestRelease(
+  releasesDirectory: string,
+  items: Item[],
+): Promise<ItemChanges | null> {
+  try {
+    const catalogue = await openLatestCatalogue(releasesDirectory);
+    return compareItems(await listAllItems(catalogue).finally(() => catalogue.close()), items);
+  } catch {
+    // Publishing is how a damaged or outdated release is replaced, so it must not depend on one.
+    return null;
+  }
+}
+
+/** Publishes an item list. Every check runs before the first write to `releasesDirectory`. */
+export async function publishCatalogue(options: PublishOptions): Promise<PublishResult> {
+  const { itemsFile, releasesDirectory, imagesDirectory, columns, encoding, onProgress } = options;
+  const version = options.version.trim();
+  assertValidVersion(version);
+  const previousRelease = await readLatestRelease(releasesDirectory);
+
+  onProgress?.({ stage: 'reading' });
+  const rows = await readItemList(await readFile(itemsFile), { columns, encoding });
+  const { validRows, invalidRows, mergedDuplicateCount } = validateRows(rows);
+  if (invalidRows.length > 0 && !options.skipInvalid) {
+    throw new PublishError(describeInvalidRows(invalidRows));
+  }
+  if (validRows.length === 0) throw new PublishError(`${itemsFile} has no valid items.`);
+
+  const images = imagesDirectory
+    ? await prepareImages(validRows, {
+        imagesDirectory,
+        releasesDirectory,
+        onProgress: counts => onProgress?.({ stage: 'images', ...counts }),
+      })
+    : null;
+
+  onProgress?.({ stage: 'building' });
+  const sourceItems = validRows.map(row => ({
+    ...row,
+    imageKeys: images?.getImageKeys(row) ?? [],
+  }));
+  const content = buildCatalogueContent(sourceItems, options.notice?.trim() || null);
+  const database = buildDatabase(content);
+  const sha256 = computeSha256(database);
+  await assertVersionAvailable(releasesDirectory, version, sha256);
+  const changes = await compareWithLatestRelease(releasesDirectory, content.items);
+
+  onProgress?.({ stage: 'writing' });
+  const { release, files } = buildRelease({
+    manifest: {
+      version,
+      publishedAt: options.publishedAt ?? choosePublicationTime(version, previousRelease),
+      sizeBytes: database.length,
+      sha256,
+      schemaVersion: CATALOGUE_SCHEMA_VERSION,
+    },
+    database,
+    items: content.items,
+    imagesByKey: images?.imagesByKey ?? new Map(),
+  });
+  await writeRelease(releasesDirectory, release, images ? [...files, images.cacheFile] : files);
+
+  const unitCounts = [...countValues(content.items.map(item => item.unit))];
+  return {
+    release,
+    previousRelease,
+    itemCount: content.items.length,
+    changes,
+    skippedRows: invalidRows,
+    mergedDuplicateCount,
+    itemCountsByUnknownUnit: new Map(unitCounts.filter(([unit]) => !isKnownUnit(unit))),
+    images: images?.report ?? null,
+  };
+}

@@ -1,0 +1,20 @@
+import { LATEST_MANIFEST_FILE_NAME, type Release } from '@forepeak/domain/release';
+
+import { runConcurrently } from '../runConcurrently';
+import { encodeJson, type OutputFile, writeOutputFile } from './files';
+import { getVersionRecordPath } from './versions';
+
+const WRITE_CONCURRENCY = 16;
+
+/** Writes the manifest last, so that it never refers to a missing file. No file is removed. */
+export async function writeRelease(
+  releasesDirectory: string,
+  release: Release,
+  files: OutputFile[],
+): Promise<void> {
+  await runConcurrently(files, WRITE_CONCURRENCY, file => writeOutputFile(releasesDirectory, file));
+
+  for (const relativePath of [getVersionRecordPath(release.version), LATEST_MANIFEST_FILE_NAME]) {
+    await writeOutputFile(releasesDirectory, { relativePath, bytes: encodeJson(release) });
+  }
+}
