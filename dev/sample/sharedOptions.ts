@@ -1,0 +1,14 @@
+import { listSizes } from './sizeLists';
+
+export const FLANGE_RATINGS = ['JIS 5K', 'JIS 10K', 'JIS 16K', 'PN10', 'PN16', 'PN40', 'ANSI 150'];
+export const NOMINAL_BORES = listSizes('DN#', '15 20 25 32 40 50 65 80 100 125 150 200 250 300');
+export const SCHEDULES = listSizes('Sch #', '10 40 80 160');
+export const SECTION_METALS = [
+  'mild steel',
+  'galvanised',
+  'stainless 304',
+  'stainless 316',
+  'aluminium',
+];
+export const THREAD_FORMS = ['BSPT', 'NPT'];
+export const WELDED_METALS = ['carbon steel', 'galvanised', 'stainless 304', 'stainless 316'];
