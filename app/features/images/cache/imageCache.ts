@@ -1,0 +1,152 @@
+import type { FileSystem } from '@app/services/types';
+
+import { readCacheEntries, writeIndex } from './cacheIndex';
+
+export const MAX_CACHE_BYTES = 200_000_000;
+export const INDEX_WRITE_DELAY_MS = 2_000;
+
+const CACHE_DIRECTORY_NAME = 'images';
+
+/**
+ * A file for each image key, with least-recently-used eviction. Lookups are synchronous and read
+ * only memory; they find nothing until `loadEntries` has resolved.
+ */
+export class ImageCache {
+  readonly capacityBytes: number;
+  private readonly fileSystem: FileSystem;
+  private readonly directory: string;
+  private readonly listeners = new Set<() => void>();
+  /** Ordered from least to most recently used. */
+  private sizesByKey = new Map<string, number>();
+  private totalBytes = 0;
+  private pendingLoad: Promise<void> | undefined;
+  private lastMutation: Promise<unknown> = Promise.resolve();
+  private indexWriteTimer: ReturnType<typeof setTimeout> | undefined;
+
+  constructor(fileSystem: FileSystem, capacityBytes = MAX_CACHE_BYTES) {
+    this.fileSystem = fileSystem;
+    this.capacityBytes = capacityBytes;
+    this.directory = `${fileSystem.dataDirectory}/${CACHE_DIRECTORY_NAME}`;
+  }
+
+  /** Reads the directory once. After a failure, the next call tries again. */
+  loadEntries(): Promise<void> {
+    this.pendingLoad ??= readCacheEntries(this.fileSystem, this.directory).then(
+      sizesByKey => {
+        this.sizesByKey = sizesByKey;
+        sizesByKey.forEach(sizeBytes => (this.totalBytes += sizeBytes));
+        this.notifyListeners();
+      },
+      (error: unknown) => {
+        this.pendingLoad = undefined;
+        throw error;
+      },
+    );
+    return this.pendingLoad;
+  }
+
+  /** Calls `listener` when the set of cached images changes. Returns the unsubscribe function. */
+  readonly subscribe = (listener: () => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  hasImage(imageKey: string): boolean {
+    return this.sizesByKey.has(imageKey);
+  }
+
+  /** Returns 0 if the image is not cached. */
+  getImageBytes(imageKey: string): number {
+    return this.sizesByKey.get(imageKey) ?? 0;
+  }
+
+  getImageCount(): number {
+    return this.sizesByKey.size;
+  }
+
+  getTotalBytes(): number {
+    return this.totalBytes;
+  }
+
+  getFilePath(imageKey: string): string {
+    return `${this.directory}/${imageKey}`;
+  }
+
+  /** Makes the image the most recently used, if it is cached. */
+  markUsed(imageKey: string): void {
+    const sizeBytes = this.sizesByKey.get(imageKey);
+    if (sizeBytes === undefined) return;
+    this.sizesByKey.delete(imageKey);
+    this.sizesByKey.set(imageKey, sizeBytes);
+    this.scheduleIndexWrite();
+  }
+
+  /**
+   * Moves the file at `sourcePath` into the cache as the most recently used image. Returns false,
+   * and leaves the file, if its sha256 does not start with the hash in `imageKey`.
+   */
+  async addFile(imageKey: string, sourcePath: string): Promise<boolean> {
+    const [sha256, sizeBytes] = await Promise.all([
+      this.fileSystem.computeSha256(sourcePath),
+      this.fileSystem.getFileSize(sourcePath),
+    ]);
+    const expectedPrefix = imageKey.slice(0, imageKey.indexOf('.'));
+    if (sizeBytes === null || !sha256.startsWith(expectedPrefix)) return false;
+
+    await this.enqueueMutation(async () => {
+      if (this.hasImage(imageKey)) return this.fileSystem.removePath(sourcePath);
+      await this.evictImages(this.capacityBytes - sizeBytes);
+      if (this.sizesByKey.size === 0) await this.fileSystem.createDirectory(this.directory);
+      await this.fileSystem.moveFile(sourcePath, this.getFilePath(imageKey));
+      this.sizesByKey.set(imageKey, sizeBytes);
+      this.totalBytes += sizeBytes;
+    });
+    this.markUsed(imageKey);
+    return true;
+  }
+
+  removeAllImages(): Promise<void> {
+    return this.enqueueMutation(async () => {
+      await this.fileSystem.removePath(this.directory);
+      this.sizesByKey.clear();
+      this.totalBytes = 0;
+    });
+  }
+
+  /** Writes a pending change of order now. A failure is ignored: the next change writes it all. */
+  async flushIndex(): Promise<void> {
+    if (this.indexWriteTimer === undefined) return;
+    clearTimeout(this.indexWriteTimer);
+    this.indexWriteTimer = undefined;
+    await this.enqueueMutation(() =>
+      writeIndex(this.fileSystem, this.directory, [...this.sizesByKey.keys()]),
+    ).catch(() => undefined);
+  }
+
+  private scheduleIndexWrite(): void {
+    this.indexWriteTimer ??= setTimeout(() => void this.flushIndex(), INDEX_WRITE_DELAY_MS);
+  }
+
+  private async evictImages(maxTotalBytes: number): Promise<void> {
+    for (const [imageKey, sizeBytes] of this.sizesByKey) {
+      if (this.totalBytes <= maxTotalBytes) return;
+      await this.fileSystem.removePath(this.getFilePath(imageKey));
+      this.sizesByKey.delete(imageKey);
+      this.totalBytes -= sizeBytes;
+    }
+  }
+
+  /** Runs changes to the directory one at a time, so that `sizesByKey` always describes it. */
+  private enqueueMutation(runMutation: () => Promise<void>): Promise<void> {
+    const mutation = this.lastMutation
+      .then(() => this.loadEntries())
+      .then(runMutation)
+      .finally(() => this.notifyListeners());
+    this.lastMutation = mutation.catch(() => undefined);
+    return mutation;
+  }
+
+  private notifyListeners(): void {
+    this.listeners.forEach(listener => listener());
+  }
+}

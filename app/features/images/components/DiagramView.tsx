@@ -1,0 +1,28 @@
+import { memo, type ReactNode } from 'react';
+import { G, Svg } from 'react-native-svg';
+
+import type { Diagram } from '../diagram';
+
+interface DiagramViewProps {
+  diagram: Diagram;
+  /** An SVG transform list, in the diagram's user units. */
+  transform?: string;
+}
+
+/** Fills its parent, with the diagram fitted and centred. */
+export const DiagramView = memo(function DiagramView({
+  diagram: { ast, viewBox },
+  transform,
+}: DiagramViewProps): ReactNode {
+  return (
+    <Svg
+      {...ast.props}
+      width="100%"
+      height="100%"
+      viewBox={`${viewBox.x} ${viewBox.y} ${viewBox.width} ${viewBox.height}`}
+      preserveAspectRatio="xMidYMid meet"
+    >
+      <G transform={transform}>{ast.children}</G>
+    </Svg>
+  );
+});

@@ -1,0 +1,7 @@
+import { useCachedImageKey } from './useCachedImageKey';
+
+export type ImageStatus = 'loading' | 'ready' | 'offline' | 'failed';
+
+export function useImageStatus(imageKey: string): ImageStatus {
+  return useCachedImageKey([imageKey]) ? 'ready' : 'offline';
+}
