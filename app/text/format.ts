@@ -31,7 +31,14 @@ export function formatDateTime(date: string | Date): string {
   return dayjs(date).format('D MMM YYYY, HH:mm');
 }
 
+type OptionalText = string | false | null | undefined;
+
 /** Joins the parts that are present with a middle dot. */
-export function joinDetails(parts: (string | false | null | undefined)[]): string {
+export function joinDetails(parts: OptionalText[]): string {
   return parts.filter(Boolean).join(' · ');
+}
+
+/** Joins the parts that are present into an accessibility label, with a pause after each. */
+export function joinLabelParts(parts: OptionalText[]): string {
+  return parts.filter(Boolean).join(', ');
 }

@@ -7,12 +7,18 @@ import { CONTENT_COLUMN, MIN_TOUCH_SIZE, PAGE_MARGIN } from '@app/theme/metrics'
 
 export interface GroupHeaderProps {
   title?: string;
+  subtitle?: string;
   /** Shows a 20 pt bold title instead of the small upper-case one. */
   hasLargeTitle?: boolean;
   action?: TextButtonProps;
 }
 
-export function GroupHeader({ title, hasLargeTitle = false, action }: GroupHeaderProps): ReactNode {
+export function GroupHeader({
+  title,
+  subtitle,
+  hasLargeTitle = false,
+  action,
+}: GroupHeaderProps): ReactNode {
   if (!title) return null;
   return (
     <View style={[styles.header, hasLargeTitle && styles.largeHeader]}>
@@ -25,6 +31,11 @@ export function GroupHeader({ title, hasLargeTitle = false, action }: GroupHeade
         {title}
       </AppText>
       {action && <TextButton {...action} />}
+      {subtitle ? (
+        <AppText variant="subhead" style={styles.subtitle}>
+          {subtitle}
+        </AppText>
+      ) : null}
     </View>
   );
 }
@@ -38,6 +49,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
   },
   largeHeader: { minHeight: MIN_TOUCH_SIZE, alignContent: 'center' },
+  subtitle: { width: '100%', paddingHorizontal: PAGE_MARGIN, paddingBottom: 8 },
   largeTitle: { flexShrink: 1, paddingHorizontal: 4 },
   smallTitle: {
     flexShrink: 1,

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@app/components/AppText/AppText';
 import { Icon } from '@app/components/Icon/Icon';
 import { RowFrame, type RowFrameProps } from '@app/components/RowFrame/RowFrame';
+import { joinLabelParts } from '@app/text/format';
 import type { ColorName } from '@app/theme/colors';
 import { useIsLargeText } from '@app/theme/metrics';
 
@@ -33,7 +34,7 @@ export function ListRow({
 
   return (
     <RowFrame
-      aria-label={[title, subtitle, detail].filter(Boolean).join(', ')}
+      aria-label={joinLabelParts([title, subtitle, detail])}
       trailing={hasChevron && chevron}
       {...frameProps}
     >

@@ -1,48 +1,77 @@
 import type { ReactNode } from 'react';
 import { useNavigation } from '@react-navigation/native';
+import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
 
 import { Button } from '@app/components/Button/Button';
+import { FieldError } from '@app/components/FieldError/FieldError';
 import { Screen } from '@app/components/Screen/Screen';
 import { ScreenScrollView } from '@app/components/Screen/ScreenScrollView';
 import { useExclusiveTask } from '@app/hooks/useExclusiveTask';
 
 import { useDiscardGuard } from './useDiscardGuard';
 
-interface ModalFormProps {
+interface ModalFormProps<Values extends FieldValues> {
   title: string;
-  hasChanges: boolean;
-  canSave?: boolean;
-  saveLabel?: string;
-  /** Returns whether the form was saved. If so, the modal closes. */
-  onSave: () => boolean | Promise<boolean>;
+  /** A `root` error of the form is shown above the Save button. */
+  form: UseFormReturn<Values>;
+  /** A new record is saved even if its default values are unchanged. */
+  isNew?: boolean;
+  /** Receives valid values, and returns whether it saved them. If so, the modal closes. */
+  onSave: (values: Values) => boolean | Promise<boolean>;
+  /** Adds a delete button to the header. */
+  deleteAction?: { label: string; onDelete: () => void };
   children: ReactNode;
 }
 
 /** A modal screen with Cancel and Save, which asks before discarding changes. */
-export function ModalForm({
+export function ModalForm<Values extends FieldValues>({
   title,
-  hasChanges,
-  canSave = true,
-  saveLabel = 'Save',
+  form,
+  isNew = false,
   onSave,
+  deleteAction,
   children,
-}: ModalFormProps): ReactNode {
+}: ModalFormProps<Values>): ReactNode {
   const navigation = useNavigation();
-  const markSaved = useDiscardGuard(hasChanges);
+  const { isDirty, errors } = useFormState({ control: form.control });
+  const releaseGuard = useDiscardGuard(isDirty);
   const { runTask } = useExclusiveTask();
 
-  async function saveForm(): Promise<void> {
-    // A modal that is already closing can still receive a second tap.
-    if (!navigation.isFocused() || !(await onSave())) return;
-    markSaved();
+  function closeForm(): void {
+    releaseGuard();
     navigation.goBack();
   }
+
+  // A modal that is closing can still receive a second tap, hence the `isFocused` checks.
+  async function saveValues(values: Values): Promise<void> {
+    if (!navigation.isFocused()) return;
+    const isSaved = isDirty || isNew ? await onSave(values) : true;
+    if (isSaved) closeForm();
+  }
+
+  function deleteRecord(): void {
+    if (!navigation.isFocused()) return;
+    deleteAction?.onDelete();
+    closeForm();
+  }
+
+  const footer = (
+    <>
+      <FieldError message={errors.root?.message} />
+      <Button label="Save" onPress={() => runTask(form.handleSubmit(saveValues))} />
+    </>
+  );
 
   return (
     <Screen
       isModal
       title={title}
-      footer={<Button label={saveLabel} isDisabled={!canSave} onPress={() => runTask(saveForm)} />}
+      actions={
+        deleteAction && [
+          { label: deleteAction.label, icon: 'delete-outline', onPress: deleteRecord },
+        ]
+      }
+      footer={footer}
     >
       <ScreenScrollView>{children}</ScreenScrollView>
     </Screen>

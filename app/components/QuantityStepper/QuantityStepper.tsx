@@ -10,14 +10,14 @@ import {
 import { isWholeCountUnit } from '@forepeak/domain/units';
 
 import { AppText } from '@app/components/AppText/AppText';
-import { AppTextInput } from '@app/components/AppTextInput/AppTextInput';
+import { AppTextInput, type AppTextInputProps } from '@app/components/AppTextInput/AppTextInput';
 import { FieldError } from '@app/components/FieldError/FieldError';
 import { IconButton } from '@app/components/IconButton/IconButton';
 import { useServices } from '@app/services/ServicesContext';
 import { useThemeColors } from '@app/theme/colors';
 import { CORNER_RADIUS } from '@app/theme/metrics';
 
-interface QuantityStepperProps {
+interface QuantityStepperProps extends Pick<AppTextInputProps, 'ref' | 'autoFocus'> {
   /** The typed text, which may be invalid. */
   value: string;
   unit: string;
@@ -25,7 +25,6 @@ interface QuantityStepperProps {
   error?: string | null;
   /** Lets the minus button reach 0. */
   allowsZero?: boolean;
-  autoFocus?: boolean;
   onSubmit?: () => void;
 }
 
@@ -35,8 +34,8 @@ export function QuantityStepper({
   onChange,
   error,
   allowsZero = false,
-  autoFocus,
   onSubmit,
+  ...inputProps
 }: QuantityStepperProps): ReactNode {
   const { config, haptics } = useServices();
   const colors = useThemeColors();
@@ -72,7 +71,7 @@ export function QuantityStepper({
         <AppTextInput
           aria-label="Quantity"
           accessibilityHint={unit}
-          autoFocus={autoFocus}
+          {...inputProps}
           inputMode="decimal"
           maxLength={12}
           selectTextOnFocus

@@ -9,6 +9,8 @@ import { IconButton } from '@app/components/IconButton/IconButton';
 import { TextButton } from '@app/components/TextButton/TextButton';
 import { useThemeColors } from '@app/theme/colors';
 
+import { useCloseScreen } from './useCloseScreen';
+
 export const HAS_NATIVE_HEADER = Platform.OS === 'ios';
 
 /** Headers have a fixed height on both platforms, so their text scales less than body text. */
@@ -57,6 +59,7 @@ function NativeHeader({
   actions,
 }: ScreenHeaderProps): ReactNode {
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const colors = useThemeColors();
 
   useLayoutEffect(() => {
@@ -77,20 +80,20 @@ function NativeHeader({
             <TextButton
               label="Cancel"
               maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-              onPress={navigation.goBack}
+              onPress={closeScreen}
             />
           )
         : undefined,
       headerRight: actions?.length ? () => <HeaderActions actions={actions} /> : undefined,
     };
     navigation.setOptions(options);
-  }, [navigation, colors, title, hasLargeTitle, isModal, actions]);
+  }, [navigation, closeScreen, colors, title, hasLargeTitle, isModal, actions]);
 
   return null;
 }
 
 function MaterialHeader({ title, isModal, actions }: ScreenHeaderProps): ReactNode {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const route = useRoute();
   const colors = useThemeColors();
   const isFirstInStack = useNavigationState(state => state.routes[0]?.key === route.key);
@@ -102,7 +105,7 @@ function MaterialHeader({ title, isModal, actions }: ScreenHeaderProps): ReactNo
           icon={isModal ? 'close' : 'arrow-left'}
           label={isModal ? 'Cancel' : 'Back'}
           color="text"
-          onPress={navigation.goBack}
+          onPress={closeScreen}
         />
       )}
       <Appbar.Content

@@ -85,5 +85,7 @@ export const requisitionSchema = z.object({
   lineOrder: z.enum(['added', 'code']),
   updatedAt: z.iso.datetime(),
   exportedAt: z.iso.datetime().nullable(),
+  /** Stored, not derived from the two times, because a ship's clocks are often set back. */
+  isChangedSinceExport: z.boolean(),
 });
 export type Requisition = z.infer<typeof requisitionSchema>;

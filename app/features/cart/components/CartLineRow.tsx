@@ -1,0 +1,94 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+
+import { getLineWarning, type ItemLookup } from '@forepeak/domain/requisition/lines';
+
+import { AppText } from '@app/components/AppText/AppText';
+import { Badge } from '@app/components/Badge/Badge';
+import { RowFrame } from '@app/components/RowFrame/RowFrame';
+import { SwipeToDelete } from '@app/components/SwipeToDelete/SwipeToDelete';
+import type { TabNavigation } from '@app/navigation/types';
+import { useAppSelector } from '@app/store/hooks';
+import { joinDetails, joinLabelParts } from '@app/text/format';
+
+import { useLineDeletion } from '../hooks/useLineDeletion';
+import { useQuantityFormatter } from '../hooks/useQuantityFormatter';
+import { describeLineWarning } from '../messages';
+import { selectLineById } from '../selectors';
+
+const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete line' }];
+
+interface CartLineRowProps {
+  lineId: string;
+  itemLookup: ItemLookup;
+}
+
+/** The row selects its own line, so that editing one line renders one row. */
+export const CartLineRow = memo(function CartLineRow({
+  lineId,
+  itemLookup,
+}: CartLineRowProps): ReactNode {
+  const navigation = useNavigation<TabNavigation>();
+  const formatQuantity = useQuantityFormatter();
+  const { deleteLine } = useLineDeletion();
+  const line = useAppSelector(state => selectLineById(state, lineId));
+  if (!line) return null;
+
+  const warning = getLineWarning(line, itemLookup);
+  const warningText = warning && describeLineWarning(warning);
+  const codeText = line.itemCode ?? 'No IMPA code';
+  const quantityText = formatQuantity(line.quantity, line.unitSnapshot);
+  const detailsText = joinDetails([
+    line.remainingOnBoard !== null &&
+      `On board: ${formatQuantity(line.remainingOnBoard, line.unitSnapshot)}`,
+    line.maker,
+    line.partNumber && `P/N ${line.partNumber}`,
+    line.remark,
+  ]);
+
+  return (
+    <SwipeToDelete rowKey={lineId} onDelete={() => deleteLine(lineId)}>
+      <RowFrame
+        aria-label={joinLabelParts([
+          line.nameSnapshot,
+          codeText,
+          quantityText,
+          detailsText,
+          warningText,
+        ])}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={event =>
+          event.nativeEvent.actionName === 'delete' && deleteLine(lineId)
+        }
+        onPress={() => navigation.navigate('LineEditor', { lineId })}
+      >
+        <AppText>{line.nameSnapshot}</AppText>
+        <View style={styles.figures}>
+          <AppText variant="code" color="secondaryText">
+            {codeText}
+          </AppText>
+          <AppText variant="strong" color="primary">
+            {quantityText}
+          </AppText>
+        </View>
+        {detailsText !== '' && (
+          <AppText variant="subhead" color="secondaryText">
+            {detailsText}
+          </AppText>
+        )}
+        {warningText && <Badge tone="warning" label={warningText} />}
+      </RowFrame>
+    </SwipeToDelete>
+  );
+});
+
+const styles = StyleSheet.create({
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: 12,
+  },
+});

@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { type MenuOption, useActionSheets } from '@app/components/ActionSheet/useActionSheets';
+import type { IconTileProps } from '@app/components/IconTile/IconTile';
+import type { TabNavigation } from '@app/navigation/types';
+import { useAppDispatch, useAppSelector } from '@app/store/hooks';
+import { formatCount } from '@app/text/format';
+
+import { selectLineCount } from '../selectors';
+import { changeCart, setLineOrder } from '../slice';
+
+interface CartCommands {
+  /** Listed below the lines, and in the menu for a long cart. */
+  commands: (MenuOption & { tile: IconTileProps })[];
+  showCartMenu: () => void;
+  showSortMenu: () => void;
+}
+
+export function useCartCommands(): CartCommands {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation<TabNavigation>();
+  const { showMenu, requestConfirmation } = useActionSheets();
+  const lineCount = useAppSelector(selectLineCount);
+
+  const commands: CartCommands['commands'] = [
+    {
+      label: 'Add non-catalogue item',
+      tile: { icon: 'playlist-plus', color: 'green' },
+      onSelect: () => navigation.navigate('LineEditor', {}),
+    },
+    {
+      label: 'Exported files',
+      tile: { icon: 'file-table', color: 'gray' },
+      onSelect: () => navigation.navigate('ExportedFiles'),
+    },
+  ];
+
+  async function confirmAndClearCart(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: 'Clear the cart?',
+      message: 'The vessel, reference, department and note are kept.',
+      confirmLabel: `Remove ${formatCount(lineCount, 'line')}`,
+    });
+    if (isConfirmed) dispatch(changeCart({ lines: [] }));
+  }
+
+  function showCartMenu(): void {
+    const clearOption = { label: 'Clear cart', isDestructive: true, onSelect: confirmAndClearCart };
+    showMenu({ options: lineCount > 0 ? [...commands, clearOption] : commands });
+  }
+
+  function showSortMenu(): void {
+    showMenu({
+      title: 'Sort lines',
+      message: 'The exported file has the same order.',
+      options: [
+        { label: 'By order added', onSelect: () => dispatch(setLineOrder('added')) },
+        { label: 'By IMPA code', onSelect: () => dispatch(setLineOrder('code')) },
+      ],
+    });
+  }
+
+  return { commands, showCartMenu, showSortMenu };
+}

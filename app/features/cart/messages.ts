@@ -1,0 +1,43 @@
+import type { LineRuleError, LineWarning } from '@forepeak/domain/requisition/lines';
+import {
+  DEPARTMENT_LABELS,
+  MAX_LINE_COUNT,
+  type Requisition,
+  type RequisitionHeader,
+} from '@forepeak/domain/requisition/schema';
+
+import { formatDateTime } from '@app/text/format';
+import { describeQuantityError } from '@app/text/quantityErrors';
+
+export function describeLineRuleError({ rule, lineContent }: LineRuleError): string {
+  switch (rule) {
+    case 'tooManyLines':
+      return `A requisition holds at most ${MAX_LINE_COUNT} lines. Remove a line, or start a new requisition.`;
+    case 'differentUnit':
+      return `The cart has ${lineContent.itemCode} in another unit (${lineContent.unitSnapshot}). Update that line first.`;
+    case 'textTooLong':
+      return `The details of ${lineContent.itemCode} are too long to join. Shorten those in the cart first.`;
+    default:
+      return describeQuantityError(rule, lineContent.unitSnapshot);
+  }
+}
+
+export function describeLineWarning(warning: LineWarning): string {
+  return warning.kind === 'missingItem'
+    ? 'Not in current catalogue'
+    : `Unit changed to ${warning.catalogueItem.unit}`;
+}
+
+/** Returns a name such as "014/2027 (Engine)". */
+export function getRequisitionName({ reference, department }: RequisitionHeader): string {
+  return `${reference || 'Untitled'} (${DEPARTMENT_LABELS[department]})`;
+}
+
+export function describeExportStatus({
+  exportedAt,
+  isChangedSinceExport,
+}: Requisition): string | null {
+  if (exportedAt === null) return null;
+  const time = formatDateTime(exportedAt);
+  return isChangedSinceExport ? `Changed since the export of ${time}` : `Exported ${time}`;
+}

@@ -1,0 +1,80 @@
+import { type ReactNode, useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { EMPTY_LINE_DETAILS } from '@forepeak/domain/requisition/lines';
+import type { LineContent } from '@forepeak/domain/requisition/schema';
+
+import { ModalForm } from '@app/components/ModalForm/ModalForm';
+import { useSnackbar } from '@app/components/Snackbar/Snackbar';
+import type { RootScreenProps } from '@app/navigation/types';
+import { useServices } from '@app/services/ServicesContext';
+import { useAppDispatch, useAppSelector } from '@app/store/hooks';
+
+import { CatalogueLineSummary } from '../components/CatalogueLineSummary';
+import { NonCatalogueFields, OptionalLineFields, QuantityField } from '../components/LineFields';
+import { useLineDeletion } from '../hooks/useLineDeletion';
+import { formatLineValues, type LineFormValues, parseLineValues } from '../lineForm';
+import { addCartLines, updateCartLine } from '../lineThunks';
+import { describeLineRuleError } from '../messages';
+import { selectLineById, selectTargetName } from '../selectors';
+
+function createNonCatalogueLine(description: string): LineContent {
+  return {
+    itemCode: null,
+    nameSnapshot: description,
+    unitSnapshot: 'PCS',
+    quantity: 1,
+    ...EMPTY_LINE_DETAILS,
+  };
+}
+
+export function LineEditorScreen({ route }: RootScreenProps<'LineEditor'>): ReactNode {
+  const { lineId, description = '' } = route.params;
+  const dispatch = useAppDispatch();
+  const { decimalSeparator } = useServices().config;
+  const showSnackbar = useSnackbar();
+  const { deleteLine, confirmAndDeleteLine } = useLineDeletion();
+  const targetName = useAppSelector(selectTargetName);
+  const storedLine = useAppSelector(state => (lineId ? selectLineById(state, lineId) : undefined));
+  // A deleted line stays on screen while the modal closes.
+  const [line] = useState(storedLine ?? createNonCatalogueLine(description));
+  const form = useForm({
+    defaultValues: formatLineValues(line, decimalSeparator),
+    mode: 'onTouched',
+  });
+
+  async function saveLine(values: LineFormValues): Promise<boolean> {
+    const changes = parseLineValues(values, decimalSeparator);
+    if (lineId && changes.quantity === 0) return confirmAndDeleteLine(lineId);
+
+    const error = dispatch(
+      lineId ? updateCartLine(lineId, changes) : addCartLines([{ ...line, ...changes }]),
+    );
+    if (error) form.setError('root', { message: describeLineRuleError(error) });
+    else if (!lineId) showSnackbar({ text: `Added to ${targetName ?? 'the cart'}` });
+    return error === null;
+  }
+
+  return (
+    <ModalForm
+      title={lineId ? 'Edit line' : 'Non-catalogue item'}
+      form={form}
+      isNew={!lineId}
+      onSave={saveLine}
+      deleteAction={
+        lineId ? { label: 'Delete line', onDelete: () => deleteLine(lineId) } : undefined
+      }
+    >
+      {line.itemCode === null ? (
+        <NonCatalogueFields control={form.control} />
+      ) : (
+        <CatalogueLineSummary itemCode={line.itemCode} form={form} />
+      )}
+      <QuantityField control={form.control} allowsZero={lineId !== undefined} />
+      <OptionalLineFields
+        control={form.control}
+        hasMakerFields={line.itemCode === null || line.maker !== '' || line.partNumber !== ''}
+      />
+    </ModalForm>
+  );
+}

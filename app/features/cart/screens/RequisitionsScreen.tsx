@@ -1,0 +1,70 @@
+import { type ReactNode, useCallback } from 'react';
+
+import { Banner } from '@app/components/Banner/Banner';
+import { Button } from '@app/components/Button/Button';
+import { GroupedList } from '@app/components/GroupedList/GroupedList';
+import { LoadingState } from '@app/components/LoadingState/LoadingState';
+import { Screen } from '@app/components/Screen/Screen';
+import { useAsyncResult } from '@app/hooks/useAsyncResult';
+import { useAppDispatch, useAppSelector } from '@app/store/hooks';
+import { formatCount } from '@app/text/format';
+
+import { RequisitionRow } from '../components/RequisitionRow';
+import { useRequisitionCommands } from '../hooks/useRequisitionCommands';
+import { loadOtherRequisitions } from '../requisitionThunks';
+import { selectCart, selectOtherRequisitionIds } from '../selectors';
+
+export function RequisitionsScreen(): ReactNode {
+  const dispatch = useAppDispatch();
+  const { createRequisition, switchToRequisition, showRequisitionMenu } = useRequisitionCommands();
+  const cart = useAppSelector(selectCart);
+  const otherIds = useAppSelector(selectOtherRequisitionIds);
+  const others = useAsyncResult(
+    useCallback(() => dispatch(loadOtherRequisitions(otherIds)), [dispatch, otherIds]),
+  );
+  const { requisitions = [], unreadableCount = 0 } = others.data ?? {};
+
+  const unreadableBanner = (
+    <Banner
+      tone="warning"
+      title={`${formatCount(unreadableCount, 'requisition')} could not be read`}
+      message="Nothing has been deleted, and the others are not affected."
+      action={{ label: 'Try again', onPress: others.reloadData }}
+    />
+  );
+
+  return (
+    <Screen
+      title="Requisitions"
+      hasLargeTitle
+      footer={<Button icon="plus" label="New requisition" onPress={createRequisition} />}
+    >
+      <GroupedList
+        header={unreadableCount > 0 ? unreadableBanner : null}
+        groups={[
+          {
+            key: 'cart',
+            title: 'In the cart',
+            rows: [cart],
+            footer: 'Items that you add go here. Starting a new requisition keeps this one.',
+          },
+          {
+            key: 'others',
+            title: 'Other requisitions',
+            rows: requisitions.filter(({ id }) => otherIds.includes(id)),
+            footer: 'Tap one to put it in the cart.',
+          },
+        ]}
+        getRowKey={requisition => requisition.id}
+        renderRow={requisition => (
+          <RequisitionRow
+            requisition={requisition}
+            onOpen={() => switchToRequisition(requisition)}
+            onShowMenu={() => showRequisitionMenu(requisition)}
+          />
+        )}
+        footer={others.data ? null : <LoadingState />}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,91 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+
+import type { ItemSummary } from '@forepeak/domain/catalogue/types';
+import { getExcerpt } from '@forepeak/domain/search/highlight';
+
+import { AppText } from '@app/components/AppText/AppText';
+import { Badge } from '@app/components/Badge/Badge';
+import { HighlightedText } from '@app/components/HighlightedText/HighlightedText';
+import { IconButton } from '@app/components/IconButton/IconButton';
+import { RowFrame } from '@app/components/RowFrame/RowFrame';
+import { useQuantityFormatter } from '@app/features/cart/hooks/useQuantityFormatter';
+import { selectLineByCode } from '@app/features/cart/selectors';
+import { RowThumbnail } from '@app/features/images/components/RowThumbnail';
+import { useCachedImageKey } from '@app/features/images/hooks/useCachedImageKey';
+import type { TabNavigation } from '@app/navigation/types';
+import { useAppSelector } from '@app/store/hooks';
+import { joinDetails, joinLabelParts } from '@app/text/format';
+
+export interface ItemRowProps {
+  item: ItemSummary;
+  /** The search terms to show in bold. */
+  terms?: string[];
+  /** The description, if the item matched through it. The row shows an excerpt. */
+  matchedDescription?: string;
+}
+
+export const ItemRow = memo(function ItemRow({
+  item,
+  terms,
+  matchedDescription,
+}: ItemRowProps): ReactNode {
+  const { code, name, unit } = item;
+  const navigation = useNavigation<TabNavigation>();
+  const formatQuantity = useQuantityFormatter();
+  const cachedImageKey = useCachedImageKey(item.imageKeys);
+  const cartLine = useAppSelector(state => selectLineByCode(state, code));
+  const cartLabel =
+    cartLine && `In cart: ${formatQuantity(cartLine.quantity, cartLine.unitSnapshot)}`;
+
+  return (
+    <RowFrame
+      aria-label={joinLabelParts([name, code, unit, cartLabel])}
+      onPress={() => navigation.navigate('ItemDetail', { code })}
+      leading={cachedImageKey && <RowThumbnail imageKey={cachedImageKey} />}
+      trailingButton={
+        <IconButton
+          icon="plus-circle-outline"
+          iconSize={28}
+          label={`Add ${code} to cart`}
+          onPress={() => navigation.navigate('AddQuantity', { code, name, unit })}
+        />
+      }
+    >
+      <HighlightedText text={name} terms={terms} />
+      {matchedDescription && terms ? (
+        <HighlightedText
+          variant="subhead"
+          color="secondaryText"
+          text={getExcerpt(matchedDescription, terms)}
+          terms={terms}
+        />
+      ) : null}
+      <View style={styles.details}>
+        <AppText variant="code" color="secondaryText">
+          {joinDetails([code, unit])}
+        </AppText>
+        {cartLabel && <Badge tone="success" label={cartLabel} />}
+      </View>
+    </RowFrame>
+  );
+});
+
+export function renderItemRow(item: ItemSummary): ReactNode {
+  return <ItemRow item={item} />;
+}
+
+export function getItemKey(item: ItemSummary): string {
+  return item.code;
+}
+
+const styles = StyleSheet.create({
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 8,
+    rowGap: 4,
+  },
+});

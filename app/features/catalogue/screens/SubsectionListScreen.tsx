@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+
+import { GroupedList } from '@app/components/GroupedList/GroupedList';
+import { ListRow } from '@app/components/ListRow/ListRow';
+import { Screen } from '@app/components/Screen/Screen';
+import type { TabScreenProps } from '@app/navigation/types';
+import { formatCount, joinDetails } from '@app/text/format';
+
+import { LevelHeading } from '../components/LevelHeading';
+import { QueryFallback } from '../components/QueryFallback';
+import { useCatalogueQuery } from '../hooks/useCatalogueQuery';
+import { loadSectionContents } from '../queries';
+import { listSubsectionDetails } from '../subsectionDetails';
+
+export function SubsectionListScreen({
+  navigation,
+  route,
+}: TabScreenProps<'SubsectionList'>): ReactNode {
+  const query = useCatalogueQuery(loadSectionContents, route.params.id);
+  const { category, section, subsections = [] } = query.data ?? {};
+
+  return (
+    <Screen title={`Section ${route.params.id}`}>
+      <GroupedList
+        header={
+          section ? (
+            <LevelHeading
+              category={category}
+              name={section.name}
+              details={[
+                formatCount(section.subsectionCount, 'subsection'),
+                formatCount(section.itemCount, 'item'),
+              ]}
+            />
+          ) : (
+            <QueryFallback query={query} />
+          )
+        }
+        groups={[{ key: 'subsections', rows: subsections }]}
+        getRowKey={subsection => subsection.id}
+        renderRow={subsection => (
+          <ListRow
+            hasChevron
+            title={subsection.name}
+            subtitle={joinDetails(listSubsectionDetails(subsection))}
+            onPress={() => navigation.navigate('ItemList', { id: subsection.id })}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

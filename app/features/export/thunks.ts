@@ -1,0 +1,32 @@
+import type { CatalogueDb } from '@forepeak/domain/catalogue/types';
+
+import { recordExport } from '@app/features/cart/requisitionThunks';
+import { selectCart, selectSortedLines } from '@app/features/cart/selectors';
+import { updateSettings } from '@app/features/settings/slice';
+import type { AppThunk } from '@app/store/types';
+
+import { saveExportedFile } from './exportedFiles';
+
+/** Saves the cart as a workbook in the document directory, and returns the file's name. */
+export function exportCart(catalogueDb: CatalogueDb): AppThunk<Promise<string>> {
+  return async (dispatch, getState, { services }) => {
+    const cart = selectCart(getState());
+    const lines = selectSortedLines(getState());
+    const exportedAt = new Date();
+
+    const { notice } = await catalogueDb.getInfo();
+    // Loaded on first use, to keep exceljs out of the launch.
+    const { buildWorkbook } = await import('@forepeak/domain/export/workbook');
+    const bytes = await buildWorkbook({ header: cart.header, lines, exportedAt, notice });
+    const fileName = await saveExportedFile(
+      services.fileSystem,
+      bytes,
+      cart.header.reference,
+      exportedAt,
+    );
+
+    await dispatch(recordExport(cart, exportedAt.toISOString()));
+    dispatch(updateSettings({ lastExportAt: exportedAt.toISOString() }));
+    return fileName;
+  };
+}

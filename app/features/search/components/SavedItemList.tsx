@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+
+import { EmptyState } from '@app/components/EmptyState/EmptyState';
+import { GroupedList } from '@app/components/GroupedList/GroupedList';
+import { getItemKey, renderItemRow } from '@app/features/catalogue/components/ItemRow';
+import { QueryFallback } from '@app/features/catalogue/components/QueryFallback';
+import { useCatalogueQuery } from '@app/features/catalogue/hooks/useCatalogueQuery';
+import { useAppDispatch, useAppSelector } from '@app/store/hooks';
+
+import { loadSavedItems } from '../queries';
+import { clearRecentItems, selectSavedItems } from '../slice';
+
+/** What Search shows while its field is empty. */
+export function SavedItemList(): ReactNode {
+  const dispatch = useAppDispatch();
+  const query = useCatalogueQuery(loadSavedItems, useAppSelector(selectSavedItems));
+  if (!query.data) return <QueryFallback query={query} />;
+
+  const { recentItems, favouriteItems } = query.data;
+  const introduction = (
+    <EmptyState
+      icon="magnify"
+      title="Find any item"
+      message="Type an IMPA code, or words and sizes such as “shackle 16mm”. Items that you open or star are listed here."
+    />
+  );
+
+  return (
+    <GroupedList
+      header={recentItems.length + favouriteItems.length === 0 ? introduction : null}
+      groups={[
+        {
+          key: 'recent',
+          title: 'Recently viewed',
+          hasLargeTitle: true,
+          action: {
+            label: 'Clear',
+            accessibilityLabel: 'Clear recently viewed',
+            onPress: () => dispatch(clearRecentItems()),
+          },
+          rows: recentItems,
+        },
+        { key: 'favourites', title: 'Favourites', hasLargeTitle: true, rows: favouriteItems },
+      ]}
+      getRowKey={getItemKey}
+      renderRow={renderItemRow}
+    />
+  );
+}

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+
+import { IconTile } from '@app/components/IconTile/IconTile';
+import { ListGroup } from '@app/components/ListGroup/ListGroup';
+import { ListRow } from '@app/components/ListRow/ListRow';
+import { Screen } from '@app/components/Screen/Screen';
+import { ScreenScrollView } from '@app/components/Screen/ScreenScrollView';
+import { CatalogueSettings } from '@app/features/download/components/CatalogueSettings';
+import { DeleteCatalogueGroup } from '@app/features/download/components/DeleteCatalogueGroup';
+import type { TabScreenProps } from '@app/navigation/types';
+import { useServices } from '@app/services/ServicesContext';
+import { useAppSelector } from '@app/store/hooks';
+import { joinDetails } from '@app/text/format';
+
+import { selectSettings } from '../slice';
+
+export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>): ReactNode {
+  const { appVersion } = useServices().config;
+  const { defaultVesselName, defaultImoNumber } = useAppSelector(selectSettings);
+  const vesselText = joinDetails([
+    defaultVesselName,
+    defaultImoNumber && `IMO ${defaultImoNumber}`,
+  ]);
+
+  return (
+    <Screen title="Settings" hasLargeTitle>
+      <ScreenScrollView>
+        <ListGroup>
+          <ListRow
+            hasChevron
+            leading={<IconTile icon="ferry" color="navy" />}
+            title="Default vessel"
+            subtitle={vesselText || 'Not set'}
+            onPress={() => navigation.navigate('VesselEditor')}
+          />
+          <ListRow
+            hasChevron
+            leading={<IconTile icon="image-multiple" color="teal" />}
+            title="Offline images"
+            subtitle="Take the pictures to sea"
+            onPress={() => navigation.navigate('OfflineImages')}
+          />
+        </ListGroup>
+        <CatalogueSettings />
+        <ListGroup
+          title="About"
+          footer="Forepeak has no accounts and collects nothing. Your requisitions stay on this device until you share them."
+        >
+          <ListRow
+            leading={<IconTile icon="information" color="gray" />}
+            title="App version"
+            detail={appVersion}
+          />
+        </ListGroup>
+        <DeleteCatalogueGroup />
+      </ScreenScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,55 @@
+import { type ReactNode, useContext } from 'react';
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { HAS_NATIVE_HEADER } from '@app/components/Screen/ScreenHeader';
+import { AddQuantityScreen } from '@app/features/cart/screens/AddQuantityScreen';
+import { HeaderEditorScreen } from '@app/features/cart/screens/HeaderEditorScreen';
+import { LineEditorScreen } from '@app/features/cart/screens/LineEditorScreen';
+import { CatalogueDbContext } from '@app/features/catalogue/CatalogueDbContext';
+import { DownloadScreen } from '@app/features/download/screens/DownloadScreen';
+import { ImageViewerScreen } from '@app/features/images/screens/ImageViewerScreen';
+import { VesselEditorScreen } from '@app/features/settings/screens/VesselEditorScreen';
+import { useLibraryThemes } from '@app/theme/libraryThemes';
+
+import { TabNavigator } from './TabNavigator';
+import type { RootStackParamList } from './types';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+/** Without a catalogue, the download screen is the only route. */
+export function RootNavigator(): ReactNode {
+  const theme = useLibraryThemes().navigation;
+  const hasCatalogue = useContext(CatalogueDbContext) !== null;
+
+  return (
+    <NavigationContainer theme={theme}>
+      <Stack.Navigator screenOptions={{ headerShown: HAS_NATIVE_HEADER }}>
+        {hasCatalogue ? (
+          <>
+            <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false }} />
+            <Stack.Group screenOptions={{ presentation: 'modal' }}>
+              <Stack.Screen name="HeaderEditor" component={HeaderEditorScreen} />
+              <Stack.Screen name="LineEditor" component={LineEditorScreen} />
+              <Stack.Screen name="VesselEditor" component={VesselEditorScreen} />
+            </Stack.Group>
+            <Stack.Group screenOptions={{ headerShown: false, animation: 'fade' }}>
+              <Stack.Screen
+                name="AddQuantity"
+                component={AddQuantityScreen}
+                options={{ presentation: 'transparentModal' }}
+              />
+              <Stack.Screen
+                name="ImageViewer"
+                component={ImageViewerScreen}
+                options={{ presentation: 'fullScreenModal' }}
+              />
+            </Stack.Group>
+          </>
+        ) : (
+          <Stack.Screen name="Download" component={DownloadScreen} />
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,15 @@
+import { combineSlices } from '@reduxjs/toolkit';
+
+import { cartSlice } from '@app/features/cart/slice';
+import { downloadSlice } from '@app/features/download/slice';
+import { searchSlice } from '@app/features/search/slice';
+import { settingsSlice } from '@app/features/settings/slice';
+import { storageSlice } from '@app/features/storage/slice';
+
+export const rootReducer = combineSlices(
+  cartSlice,
+  downloadSlice,
+  searchSlice,
+  settingsSlice,
+  storageSlice,
+);
