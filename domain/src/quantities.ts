@@ -26,6 +26,11 @@ function roundQuantity(quantity: number): number {
   return Math.round(quantity * SCALE) / SCALE;
 }
 
+/** Converts full-width digits and marks to ASCII. NFKC on the whole text would read "5²" as 52. */
+export function normalizeDigits(text: string): string {
+  return text.replace(/[０-９．，]/g, character => character.normalize('NFKC'));
+}
+
 /** Returns the rule that `quantity` breaks for `unit`, or null if it is valid. */
 export function validateQuantity(quantity: number, unit: string): QuantityError | null {
   if (Number.isNaN(quantity)) return 'notANumber';
@@ -46,8 +51,7 @@ export function parseQuantity(
   unit: string,
   decimalSeparator: DecimalSeparator,
 ): QuantityResult {
-  // NFKC would turn superscripts into digits, so that "5²" read as 52.
-  const numberText = text.replace(/[０-９．，]/g, character => character.normalize('NFKC')).trim();
+  const numberText = normalizeDigits(text).trim();
   if (numberText === '') return { quantity: null, error: 'empty' };
 
   const isDecimalNumber = DECIMAL_NUMBER.test(numberText);

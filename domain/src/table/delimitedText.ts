@@ -1,26 +1,25 @@
 import Papa from 'papaparse';
 
 import { assertWithinLimit, type TableLimits } from './limits';
-import type { Row } from './sheet';
+import type { Row, Sheet } from './sheet';
+import { getHeaderScore, type HeadingMatcher } from './tables';
 import { TableError } from './tableError';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const DETECTION_LINE_COUNT = 100;
 const DETECTION_CHARACTER_COUNT = 50_000;
 
-/** Rates how much a row's cell texts look like a header row; 0 is not at all. */
-export type HeaderScorer = (texts: string[]) => number;
-
 /**
  * Returns the delimiter that reveals the best header row, or else the most frequent one. Papa
  * Parse's own guess reads only ten rows, so title rows and decimal commas mislead it.
  */
-function detectDelimiter(text: string, scoreHeader: HeaderScorer): string {
+function detectDelimiter(text: string, matchHeading: HeadingMatcher): string {
   const sample = text.slice(0, DETECTION_CHARACTER_COUNT);
   const lines = sample.replace(/"/g, '').split('\n', DETECTION_LINE_COUNT);
   const candidates = DELIMITERS.map(delimiter => {
     const rows = lines.map(line => line.split(delimiter)).filter(texts => texts.length > 1);
-    return { delimiter, score: Math.max(0, ...rows.map(scoreHeader)), rowCount: rows.length };
+    const score = Math.max(0, ...rows.map(texts => getHeaderScore(texts, matchHeading)));
+    return { delimiter, score, rowCount: rows.length };
   });
   candidates.sort(
     (first, second) => second.score - first.score || second.rowCount - first.rowCount,
@@ -38,14 +37,14 @@ function trimQuotedCells(text: string, delimiter: string): string {
   return text.replace(quotedCell, '$1$2');
 }
 
-/** Parses CSV or TSV text into its rows that are not empty. */
+/** Parses CSV or TSV text with any line ends. */
 export function parseDelimitedText(
   text: string,
   limits: TableLimits,
-  scoreHeader: HeaderScorer,
-): Row[] {
+  matchHeading: HeadingMatcher,
+): Sheet {
   const normalizedText = text.replace(/\r\n?/g, '\n');
-  const delimiter = detectDelimiter(normalizedText, scoreHeader);
+  const delimiter = detectDelimiter(normalizedText, matchHeading);
   const rows: Row[] = [];
   let rowNumber = 0;
   let cellCount = 0;
@@ -67,5 +66,5 @@ export function parseDelimitedText(
       rows.push({ rowNumber, cells: texts.map(cellText => ({ text: cellText.trim() })) });
     },
   });
-  return rows;
+  return { name: null, rows };
 }

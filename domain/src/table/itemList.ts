@@ -3,22 +3,20 @@ import { isKnownUnit } from '../units';
 import { readCodeCell } from './codeCell';
 import { matchHeading } from './headings';
 import { ITEM_LIST_LIMITS } from './limits';
-import { readSheets } from './readSheets';
-import {
-  formatRowLocation,
-  listFilledTexts,
-  type Row,
-  type RowLocation,
-  type Sheet,
-} from './sheet';
+import { readFileContent } from './fileContent';
+import { parseDelimitedText } from './delimitedText';
+import type { Row, RowLocation, Sheet } from './sheet';
 import { TableError } from './tableError';
 import {
   assertAlignedRow,
+  assertNoItemAboveHeader,
   assertUnambiguousColumns,
+  hasCodeAndUnit,
+} from './tableChecks';
+import {
   findTables,
   formatHeaderLocation,
   getCell,
-  getHeaderScore,
   hasColumn,
   type HeadingMatcher,
   quoteHeadings,
@@ -93,22 +91,10 @@ function createMissingColumnError(table: Table): TableError {
   );
 }
 
-function hasCodeAndUnit(row: Row): boolean {
-  const texts = listFilledTexts(row);
-  return texts.some(isKnownUnit) && texts.some(text => readCodeCell(text).code !== null);
-}
-
 /** Returns a sheet's tables, after checking that no item lies outside those with all columns. */
 function findCheckedTables(sheet: Sheet, matchItemHeading: HeadingMatcher): Table[] {
   const tables = findTables(sheet, matchItemHeading);
-  const headerRowNumber = tables[0]?.headerRowNumber ?? Infinity;
-  const strayRow = sheet.rows.find(row => row.rowNumber < headerRowNumber && hasCodeAndUnit(row));
-  if (strayRow) {
-    const location = formatRowLocation({ sheetName: sheet.name, rowNumber: strayRow.rowNumber });
-    throw new TableError(
-      `${location} holds an item, but no header row above it names the code, name and unit columns. ${COLUMN_OPTION_HINT}`,
-    );
-  }
+  assertNoItemAboveHeader(sheet, tables, COLUMN_OPTION_HINT);
   for (const table of tables.filter(findMissingField)) {
     const hasItem = table.rows.some(
       row => parseCode(getCell(table, row, 'code').text) !== null || hasCodeAndUnit(row),
@@ -161,11 +147,11 @@ export async function readItemList(
   { columns = {}, encoding }: ItemListOptions = {},
 ): Promise<ItemListRow[]> {
   const matchItemHeading = createHeadingMatcher(columns);
-  const sheets = await readSheets(bytes, {
-    limits: ITEM_LIST_LIMITS,
-    scoreHeader: texts => getHeaderScore(texts, matchItemHeading),
-    encoding,
-  });
+  const content = await readFileContent(bytes, ITEM_LIST_LIMITS, encoding);
+  const sheets =
+    typeof content === 'string'
+      ? [parseDelimitedText(content, ITEM_LIST_LIMITS, matchItemHeading)]
+      : content;
   const tables = sheets.flatMap(sheet => findCheckedTables(sheet, matchItemHeading));
   if (!tables[0]) {
     throw new TableError(

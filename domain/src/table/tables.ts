@@ -1,6 +1,5 @@
 import type { Field, HeadingMatch } from './headings';
 import { type Cell, EMPTY_CELL, formatRowLocation, type Row, type Sheet } from './sheet';
-import { TableError } from './tableError';
 
 export type HeadingMatcher = (heading: string) => HeadingMatch | null;
 
@@ -140,24 +139,4 @@ export function quoteHeadings(headings: string[]): string {
     .filter(heading => heading !== '')
     .map(heading => `"${heading.replace(/\s+/g, ' ')}"`)
     .join(', ');
-}
-
-export function assertUnambiguousColumns(table: Table, fields: readonly Field[]): void {
-  for (const field of fields) {
-    const indexes = table.columnIndexes[field] ?? [];
-    if (indexes.length < 2) continue;
-    const headings = quoteHeadings(indexes.map(index => table.headings[index] ?? ''));
-    throw new TableError(
-      `${formatHeaderLocation(table)} has more than one ${field} column: ${headings}. Rename or delete all but one.`,
-    );
-  }
-}
-
-/** Refuses a CSV row whose cells an unquoted separator has moved into the wrong columns. */
-export function assertAlignedRow(table: Table, row: Row): void {
-  if (table.sheetName !== null) return;
-  if (row.cells.slice(table.headings.length).every(cell => cell.text === '')) return;
-  throw new TableError(
-    `Row ${row.rowNumber} has ${row.cells.length} cells, but the header row has ${table.headings.length}. Put quotation marks around text that contains the separator, or give every column a heading.`,
-  );
 }

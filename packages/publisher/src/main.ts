@@ -2,6 +2,7 @@ import { Command, CommanderError } from 'commander';
 
 import { TableError } from '@forepeak/domain/table/tableError';
 
+import { createCheckCommand } from './commands/check';
 import { createPublishCommand } from './commands/publish';
 import { createSearchCommand } from './commands/search';
 import { PublishError } from './publishError';
@@ -13,7 +14,7 @@ function createProgram(): Command {
   const program = new Command('catalogue')
     .description('Publish a Forepeak catalogue, search it, and check requisitions against it.')
     .exitOverride();
-  for (const command of [createPublishCommand(), createSearchCommand()]) {
+  for (const command of [createPublishCommand(), createSearchCommand(), createCheckCommand()]) {
     program.addCommand(command.copyInheritedSettings(program));
   }
   return program;

@@ -1,4 +1,3 @@
-import { type HeaderScorer, parseDelimitedText } from './delimitedText';
 import { assertWithinLimit, type TableLimits } from './limits';
 import type { Sheet } from './sheet';
 import { TableError } from './tableError';
@@ -8,20 +7,15 @@ const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 /** The container of .xls files and of password-protected .xlsx files. */
 const COMPOUND_FILE_SIGNATURE = [0xd0, 0xcf, 0x11, 0xe0];
 
-interface ReadOptions {
-  limits: TableLimits;
-  scoreHeader: HeaderScorer;
-  /** A `TextDecoder` label. Workbooks ignore it. */
-  encoding?: string;
-}
-
 function hasSignature(bytes: Uint8Array, signature: number[]): boolean {
   return signature.every((byte, index) => bytes[index] === byte);
 }
 
 function decodeText(bytes: Uint8Array, encoding: string): string {
   try {
-    const text = new TextDecoder(encoding, { fatal: true }).decode(bytes);
+    const decoder = new TextDecoder(encoding, { fatal: true });
+    // Without `stream`, Node 20 decodes windows-1252 as ISO-8859-1 and loses € and curly quotes.
+    const text = decoder.decode(bytes, { stream: true }) + decoder.decode();
     if (text.includes('\0')) throw new Error('decoded text contains U+0000');
     return text;
   } catch (error) {
@@ -32,11 +26,15 @@ function decodeText(bytes: Uint8Array, encoding: string): string {
   }
 }
 
-/** Reads an .xlsx, CSV or TSV file. The content decides the format, not the file's name. */
-export async function readSheets(
+/**
+ * Returns the sheets of a workbook, or the text of any other file. The bytes decide which, not the
+ * file's name. `encoding` is a `TextDecoder` label.
+ */
+export async function readFileContent(
   bytes: Uint8Array,
-  { limits, scoreHeader, encoding = 'UTF-8' }: ReadOptions,
-): Promise<Sheet[]> {
+  limits: TableLimits,
+  encoding = 'UTF-8',
+): Promise<Sheet[] | string> {
   assertWithinLimit(limits, 'fileBytes', bytes.length);
   if (hasSignature(bytes, ZIP_SIGNATURE)) return readWorkbookSheets(bytes, limits);
   if (hasSignature(bytes, COMPOUND_FILE_SIGNATURE)) {
@@ -44,7 +42,5 @@ export async function readSheets(
       'The file is an old Excel file (.xls) or has a password. Open it and save it as "Excel Workbook (.xlsx)" without a password.',
     );
   }
-  return [
-    { name: null, rows: parseDelimitedText(decodeText(bytes, encoding), limits, scoreHeader) },
-  ];
+  return decodeText(bytes, encoding);
 }

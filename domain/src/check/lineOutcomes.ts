@@ -1,0 +1,105 @@
+import type { ItemSummary } from '../catalogue/types';
+import {
+  addQuantities,
+  MAX_DECIMAL_PLACES,
+  MAX_QUANTITY,
+  type QuantityError,
+  validateQuantity,
+} from '../quantities';
+import { formatRowLocation } from '../table/sheet';
+import { areUnitsEqual } from '../units';
+import type { CheckedLine, LineOutcome, LineStatus, MatchedLine, NumberProblem } from './types';
+
+interface CodeTotal {
+  firstLine: MatchedLine;
+  quantity: number;
+}
+
+const QUANTITY_REASONS: Record<
+  QuantityError | NumberProblem,
+  (text: string, unit: string) => string
+> = {
+  empty: () => 'The quantity is missing.',
+  notANumber: text => `The quantity "${text}" is not a number.`,
+  thousandsSeparator: text =>
+    `The quantity "${text}" could mean ${Number(text.replace(/\D/g, ''))} or ${parseFloat(text.replace(',', '.'))}.`,
+  conflictingUnit: (text, unit) => `The quantity says "${text}", but the unit says ${unit}.`,
+  severalNumbers: text => `More than one number could be the quantity: ${text}.`,
+  negative: () => 'The quantity must be more than 0.',
+  zero: () => 'The quantity must be more than 0.',
+  tooLarge: () => `The quantity must be at most ${MAX_QUANTITY}.`,
+  tooManyDecimals: () => `The quantity can have at most ${MAX_DECIMAL_PLACES} decimals.`,
+  notWholeNumber: (_, unit) => `A quantity in ${unit} must be a whole number.`,
+};
+
+/** Returns the empty string if the line's quantity is valid for `unit`. */
+function getQuantityReason(line: MatchedLine, unit: string): string {
+  const problem =
+    line.quantity === null ? line.quantityProblem : validateQuantity(line.quantity, unit);
+  return problem ? QUANTITY_REASONS[problem](line.quantityText, unit) : '';
+}
+
+function rejectLine(status: LineStatus, reason: string): LineOutcome {
+  return { status, reason, isImportable: false };
+}
+
+function getUnknownCodeReason({ code, codeText, hasRestoredZeros }: MatchedLine): string {
+  if (code === null) return `"${codeText}" is not a six-digit code.`;
+  if (!hasRestoredZeros) return `${code} is not in the catalogue.`;
+  return `The catalogue has no item ${code} that fits this line. ${codeText} may be a section number.`;
+}
+
+function getUncodedOutcome(line: MatchedLine): LineOutcome {
+  const reasons = [
+    line.description === '' ? 'The description is missing.' : '',
+    line.unit === '' ? 'The unit is missing.' : '',
+    getQuantityReason(line, line.unit),
+  ].filter(reason => reason !== '');
+  return {
+    status: 'noCode',
+    reason: ['The line has no IMPA code.', ...reasons].join(' '),
+    isImportable: reasons.length === 0,
+  };
+}
+
+function getItemOutcome(line: MatchedLine, item: ItemSummary, total?: CodeTotal): LineOutcome {
+  if (line.unit !== '' && !areUnitsEqual(line.unit, item.unit)) {
+    return rejectLine('unitMismatch', `The catalogue's unit is ${item.unit}, not ${line.unit}.`);
+  }
+  const quantityReason = getQuantityReason(line, item.unit);
+  if (quantityReason !== '') return rejectLine('invalidQuantity', quantityReason);
+  if (!total) return { status: 'ok', reason: '', isImportable: true };
+
+  const quantity = addQuantities(total.quantity, line.quantity ?? 0);
+  const reason = `${formatRowLocation(total.firstLine)} has the same code. Together they make ${quantity} ${item.unit}.`;
+  if (quantity <= MAX_QUANTITY) return { status: 'duplicate', reason, isImportable: true };
+  return rejectLine('invalidQuantity', `${reason} The most is ${MAX_QUANTITY}.`);
+}
+
+/** Text without a digit, such as "N/A" or a dash, says that the line has no code. */
+export function hasCodeText(line: MatchedLine): boolean {
+  return line.code !== null || /[1-9]/.test(line.codeText);
+}
+
+/** Gives each line its outcome. A duplicate repeats the code of an earlier importable line. */
+export function assignOutcomes(lines: MatchedLine[]): CheckedLine[] {
+  const totalsByCode = new Map<string, CodeTotal>();
+  return lines.map(line => {
+    if (!line.item) {
+      const outcome = hasCodeText(line)
+        ? rejectLine('unknownCode', getUnknownCodeReason(line))
+        : getUncodedOutcome(line);
+      return { ...line, ...outcome };
+    }
+
+    const total = totalsByCode.get(line.item.code);
+    const outcome = getItemOutcome(line, line.item, total);
+    if (outcome.isImportable) {
+      totalsByCode.set(line.item.code, {
+        firstLine: total?.firstLine ?? line,
+        quantity: addQuantities(total?.quantity ?? 0, line.quantity ?? 0),
+      });
+    }
+    return { ...line, ...outcome };
+  });
+}

@@ -1,0 +1,118 @@
+import { parseDelimitedText } from '../table/delimitedText';
+import { readFileContent } from '../table/fileContent';
+import { matchHeading } from '../table/headings';
+import { assertWithinLimit, REQUISITION_LIMITS } from '../table/limits';
+import { formatRowLocation, listFilledTexts, type Sheet } from '../table/sheet';
+import { assertNoItemAboveHeader } from '../table/tableChecks';
+import { TableError } from '../table/tableError';
+import { quoteHeadings, type Table } from '../table/tables';
+import { type HeaderEntry, listHeaderEntries, parseHeaderEntries } from './headerFields';
+import { findRequisitionTables, listTableWarnings } from './requisitionTables';
+import { type ClassifiedRows, readTableLines } from './tableLines';
+import { HEADER_ROW_HINT, readTypedLines } from './typedList';
+import type { SkippedRow, SourceRequisition } from './types';
+
+function assembleRequisition(
+  blocks: ClassifiedRows[],
+  titleEntries: HeaderEntry[],
+  sheetWarnings: string[],
+): SourceRequisition {
+  const lines = blocks.flatMap(block => block.lines);
+  if (lines.length === 0) {
+    throw new TableError(
+      `No items were found. Write one item a line, as in "190210 x 24", or use a table. ${HEADER_ROW_HINT}`,
+    );
+  }
+
+  const entries = [...titleEntries];
+  const skippedRows: SkippedRow[] = [];
+  for (const { sheetName, otherRows } of blocks) {
+    for (const row of otherRows) {
+      const rowEntries = listHeaderEntries(row);
+      entries.push(...rowEntries);
+      if (rowEntries.length > 0) continue;
+      skippedRows.push({
+        sheetName,
+        rowNumber: row.rowNumber,
+        text: listFilledTexts(row).join(' · '),
+      });
+    }
+  }
+  const { header, warnings } = parseHeaderEntries(entries);
+  return { header, lines, skippedRows, warnings: [...new Set(sheetWarnings), ...warnings] };
+}
+
+function readTables(sheets: Sheet[], tables: Table[], sheetWarnings: string[]): SourceRequisition {
+  const titleEntries: HeaderEntry[] = [];
+  const warnings = [...sheetWarnings, ...tables.flatMap(listTableWarnings)];
+  for (const sheet of sheets) {
+    const sheetTables = findRequisitionTables([sheet]);
+    assertNoItemAboveHeader(sheet, sheetTables, HEADER_ROW_HINT);
+    const headerRowNumber = sheetTables[0]?.headerRowNumber ?? Infinity;
+    titleEntries.push(
+      ...sheet.rows.filter(row => row.rowNumber < headerRowNumber).flatMap(listHeaderEntries),
+    );
+    if (!tables.some(table => table.sheetName === sheet.name)) {
+      warnings.push(
+        `No lines were read from sheet "${sheet.name}", which has no table of items and quantities.`,
+      );
+    }
+  }
+  return assembleRequisition(tables.map(readTableLines), titleEntries, warnings);
+}
+
+/** Unknown headings may name stock or prices, so the numbers below them are not taken as quantities. */
+function assertNoUnknownHeader({ sheetName, lines, otherRows }: ClassifiedRows): void {
+  const row = otherRows.filter(({ rowNumber }) => rowNumber < (lines[0]?.rowNumber ?? 0)).pop();
+  if (!row || listHeaderEntries(row).length > 0) return;
+  const headings = listFilledTexts(row).flatMap(text => text.split(/[,;|](?=\S)/));
+  if (headings.length < 2 || headings.some(heading => /\d/.test(heading))) return;
+  const location = formatRowLocation({ sheetName, rowNumber: row.rowNumber });
+  throw new TableError(
+    `${location} has no known heading for codes or descriptions among ${quoteHeadings(headings)}. ${HEADER_ROW_HINT}`,
+  );
+}
+
+function readTypedSheets(sheets: Sheet[], sheetWarnings: string[]): SourceRequisition {
+  const blocks = sheets.map(readTypedLines);
+  blocks.forEach(assertNoUnknownHeader);
+  return assembleRequisition(blocks, [], sheetWarnings);
+}
+
+/** Splits only at tabs, because a typed list mixes its separators and has decimal commas. */
+function splitTypedText(text: string): Sheet {
+  const rows = text.split(/\r\n?|\n/).flatMap((line, index) => {
+    if (line.trim() === '') return [];
+    return { rowNumber: index + 1, cells: line.split('\t').map(part => ({ text: part.trim() })) };
+  });
+  return { name: null, rows };
+}
+
+/** Reads pasted text: a table with a header row, or one item a line. Throws `TableError`. */
+export function readRequisitionText(text: string): SourceRequisition {
+  assertWithinLimit(REQUISITION_LIMITS, 'fileBytes', text.length);
+  const sheets = [parseDelimitedText(text, REQUISITION_LIMITS, matchHeading)];
+  const tables = findRequisitionTables(sheets);
+  return tables.length > 0
+    ? readTables(sheets, tables, [])
+    : readTypedSheets([splitTypedText(text)], []);
+}
+
+/** Reads an .xlsx, CSV, TSV or plain text file. Rejects with `TableError`. */
+export async function readRequisitionFile(
+  bytes: Uint8Array,
+  { encoding }: { encoding?: string } = {},
+): Promise<SourceRequisition> {
+  const content = await readFileContent(bytes, REQUISITION_LIMITS, encoding);
+  if (typeof content === 'string') return readRequisitionText(content);
+
+  const filledSheets = content.filter(sheet => sheet.rows.length > 0);
+  const sheets = filledSheets.filter(sheet => !sheet.isHidden);
+  const warnings = filledSheets
+    .filter(sheet => sheet.isHidden)
+    .map(sheet => `No lines were read from sheet "${sheet.name}", which is hidden.`);
+  const tables = findRequisitionTables(sheets);
+  return tables.length > 0
+    ? readTables(sheets, tables, warnings)
+    : readTypedSheets(sheets, warnings);
+}

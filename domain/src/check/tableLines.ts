@@ -1,0 +1,125 @@
+import { type DecimalSeparator, MAX_QUANTITY } from '../quantities';
+import { readCodeCell } from '../table/codeCell';
+import { type Field, getHeadingUnit, getLabelKey } from '../table/headings';
+import { EMPTY_CELL, listFilledTexts, type Row } from '../table/sheet';
+import { assertAlignedRow, assertUnambiguousColumns } from '../table/tableChecks';
+import { getCell, type Table } from '../table/tables';
+import { isKnownUnit } from '../units';
+import { isFormLabel } from './headerFields';
+import { joinTexts } from './joinTexts';
+import { inferDecimalSeparator, readQuantityCell } from './quantityCell';
+import type { SourceLine } from './types';
+
+export interface ClassifiedRows {
+  sheetName: string | null;
+  lines: SourceLine[];
+  otherRows: Row[];
+}
+
+type ColumnSeparators = Record<'quantity' | 'remainingOnBoard', DecimalSeparator | null>;
+
+const TOTAL_LABEL = /^(?:sub|grand)?(?:totals?|sum)(?:items|lines|qty|quantity)?$/;
+const SIGNATORY_LABEL =
+  /^(?:master|captain|(?:chief|ch|c)(?:engineer|eng|officer|off|mate|cook)|superintendent|name)$/;
+/** What the formulas of a blank form show. */
+const BLANK_VALUE = /^(?:|0|-+|#[A-Z/]+[!?]?)$/;
+
+function isUnusedRow(table: Table, row: Row): boolean {
+  const lineNumberCell = getCell(table, row, 'lineNumber');
+  return row.cells.every(
+    cell => BLANK_VALUE.test(cell.text) || (cell === lineNumberCell && /^\d+\.?$/.test(cell.text)),
+  );
+}
+
+function isLineRow(table: Table, row: Row, line: SourceLine): boolean {
+  const [firstText = ''] = listFilledTexts(row);
+  const hasQuantity = line.quantity !== null;
+  if (line.code !== null && hasQuantity) return true;
+  if (TOTAL_LABEL.test(getLabelKey(firstText))) return false;
+  const hasUnit = isKnownUnit(getCell(table, row, 'unit').text);
+  if (hasQuantity && hasUnit) return true;
+  if (isFormLabel(firstText) || SIGNATORY_LABEL.test(getLabelKey(firstText))) return false;
+  if (line.code !== null || /^\w*\d{3}\w*$/.test(line.codeText)) return true;
+
+  const isNumbered = /^\d/.test(getCell(table, row, 'lineNumber').text);
+  if (line.description !== '') return hasUnit || isNumbered || line.quantityText !== '';
+  return hasQuantity && (line.codeText !== '' || line.partNumber !== '');
+}
+
+/** Returns the joined text of every column of `fields`, so that a second remark column is kept. */
+function getJoinedText(table: Table, row: Row, fields: Field[]): string {
+  const columnIndexes = fields.flatMap(field => table.columnIndexes[field] ?? []);
+  return joinTexts(columnIndexes.map(index => row.cells[index]?.text ?? ''));
+}
+
+function readLine(table: Table, row: Row, separators: ColumnSeparators): SourceLine {
+  const codeText = getCell(table, row, 'code').text;
+  const quantityCell = getCell(table, row, 'quantity');
+  const quantityHeading = table.headings[table.columnIndexes.quantity?.[0] ?? -1] ?? '';
+  const quantityReading = readQuantityCell(
+    // One quantity merged over several items does not say how many of each.
+    quantityCell.isInherited ? EMPTY_CELL : quantityCell,
+    getCell(table, row, 'unit').text || getHeadingUnit(quantityHeading),
+    separators.quantity,
+  );
+
+  const stockCell = getCell(table, row, 'remainingOnBoard');
+  const remainingOnBoard = /^(?:nil|none)$/i.test(stockCell.text)
+    ? 0
+    : readQuantityCell(stockCell, quantityReading.unit, separators.remainingOnBoard).quantity;
+  const isStockValid =
+    remainingOnBoard !== null && remainingOnBoard >= 0 && remainingOnBoard <= MAX_QUANTITY;
+  const stockRemark =
+    isStockValid || BLANK_VALUE.test(stockCell.text) ? '' : `On board: ${stockCell.text}`;
+
+  return {
+    sheetName: table.sheetName,
+    rowNumber: row.rowNumber,
+    codeText,
+    ...readCodeCell(codeText),
+    description: getJoinedText(table, row, ['name', 'description']),
+    quantityText: quantityCell.text,
+    ...quantityReading,
+    remark: joinTexts([getJoinedText(table, row, ['remark']), stockRemark]),
+    remainingOnBoard: isStockValid ? remainingOnBoard : null,
+    maker: getJoinedText(table, row, ['maker']),
+    partNumber: getJoinedText(table, row, ['partNumber']),
+  };
+}
+
+/** A row that shares its merged quantity and its code with the row above is the same line. */
+function isContinuationRow(table: Table, row: Row): boolean {
+  const codeCell = getCell(table, row, 'code');
+  const hasOwnCode = codeCell.text !== '' && !codeCell.isInherited;
+  return !hasOwnCode && getCell(table, row, 'quantity').isInherited === true;
+}
+
+export function readTableLines(table: Table): ClassifiedRows {
+  assertUnambiguousColumns(table, ['code', 'unit', 'quantity', 'remainingOnBoard']);
+  const inferSeparator = (field: Field): DecimalSeparator | null =>
+    inferDecimalSeparator(table.rows.map(row => getCell(table, row, field)));
+  const separators = {
+    quantity: inferSeparator('quantity'),
+    remainingOnBoard: inferSeparator('remainingOnBoard'),
+  };
+
+  const lines: SourceLine[] = [];
+  const otherRows: Row[] = [];
+  for (const row of table.rows) {
+    if (isUnusedRow(table, row)) continue;
+    const line = readLine(table, row, separators);
+    const previousLine = lines[lines.length - 1];
+    if (previousLine && isContinuationRow(table, row)) {
+      for (const field of ['description', 'remark', 'maker', 'partNumber'] as const) {
+        if (previousLine[field].includes(line[field])) continue;
+        previousLine[field] = joinTexts([previousLine[field], line[field]]);
+      }
+    } else if (isLineRow(table, row, line)) {
+      assertAlignedRow(table, row);
+      lines.push(line);
+    } else {
+      otherRows.push(row);
+    }
+  }
+  return { sheetName: table.sheetName, lines, otherRows };
+}

@@ -1,0 +1,67 @@
+import { EMPTY_LINE_DETAILS } from '../requisition/lines';
+import { readCodeCell } from '../table/codeCell';
+import { listFilledTexts, type Row, type Sheet } from '../table/sheet';
+import { TableError } from '../table/tableError';
+import { isFormLabel } from './headerFields';
+import { inferDecimalSeparator, readQuantityCell } from './quantityCell';
+import type { ClassifiedRows } from './tableLines';
+import { splitTypedLine, type TypedLine } from './typedLine';
+import type { SourceLine } from './types';
+
+export const HEADER_ROW_HINT =
+  'Head the columns "IMPA Code", "Description", "Unit" and "Quantity".';
+
+/** Longer text is prose or data of another kind, not an item. */
+const MAX_LINE_LENGTH = 1000;
+
+function splitRow(row: Row): TypedLine | null {
+  const texts = listFilledTexts(row);
+  const lineText = texts.join('\t');
+  if (lineText.length > MAX_LINE_LENGTH || isFormLabel(texts[0] ?? '')) return null;
+  const line = splitTypedLine(lineText);
+  const isItem = line.description !== '' && (line.isListItem || line.quantityTexts.length > 0);
+  return line.codeText !== '' || isItem ? line : null;
+}
+
+/** In a table with several unnamed number columns, a row's only number may be its stock on board. */
+function assertOneNumberColumn(lines: TypedLine[]): void {
+  const ambiguousLineCount = lines.filter(line => line.quantityTexts.length > 1).length;
+  if (ambiguousLineCount * 2 <= lines.length) return;
+  throw new TableError(
+    `The lines have several numbers, and no header row says which is the quantity. ${HEADER_ROW_HINT}`,
+  );
+}
+
+/** Reads a list that has no header row, with one item in each row. */
+export function readTypedLines(sheet: Sheet): ClassifiedRows {
+  const typedLines: (TypedLine & { rowNumber: number })[] = [];
+  const otherRows: Row[] = [];
+  for (const row of sheet.rows) {
+    const typedLine = splitRow(row);
+    if (typedLine) typedLines.push({ ...typedLine, rowNumber: row.rowNumber });
+    else otherRows.push(row);
+  }
+  assertOneNumberColumn(typedLines);
+
+  const decimalSeparator = inferDecimalSeparator(
+    typedLines.flatMap(line => line.quantityTexts.map(text => ({ text }))),
+  );
+  const lines = typedLines.map(
+    ({ rowNumber, codeText, description, quantityTexts, unit }): SourceLine => {
+      const quantityText = quantityTexts.join(' / ');
+      return {
+        sheetName: sheet.name,
+        rowNumber,
+        codeText,
+        ...readCodeCell(codeText),
+        description,
+        quantityText,
+        ...(quantityTexts.length > 1
+          ? { quantity: null, quantityProblem: 'severalNumbers', unit }
+          : readQuantityCell({ text: quantityText }, unit, decimalSeparator)),
+        ...EMPTY_LINE_DETAILS,
+      };
+    },
+  );
+  return { sheetName: sheet.name, lines, otherRows };
+}

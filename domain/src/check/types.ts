@@ -1,0 +1,64 @@
+import type { ItemSummary } from '../catalogue/types';
+import type { RequisitionHeader } from '../requisition/schema';
+import type { RowLocation } from '../table/sheet';
+
+/** Why a quantity's text gives no number. */
+export type NumberProblem =
+  'empty' | 'notANumber' | 'thousandsSeparator' | 'conflictingUnit' | 'severalNumbers';
+
+/** A line as a file or a pasted list has it. Absent text is the empty string. */
+export interface SourceLine extends RowLocation {
+  codeText: string;
+  /** Null if `codeText` spells no code. */
+  code: string | null;
+  /** True if `code` has leading zeros that `codeText` lacks; reports then say "read as 003724". */
+  hasRestoredZeros: boolean;
+  description: string;
+  unit: string;
+  quantityText: string;
+  /** Not yet validated. Null exactly if there is a `quantityProblem`. */
+  quantity: number | null;
+  quantityProblem: NumberProblem | null;
+  remark: string;
+  remainingOnBoard: number | null;
+  maker: string;
+  partNumber: string;
+}
+
+/** A row among the lines that is not one, such as a section title, a total or a signature. */
+export interface SkippedRow extends RowLocation {
+  text: string;
+}
+
+export interface SourceRequisition {
+  /** Only the fields that the source has. */
+  header: Partial<RequisitionHeader>;
+  lines: SourceLine[];
+  skippedRows: SkippedRow[];
+  /** Sentences for users about the sheets, columns and header values that were not read. */
+  warnings: string[];
+}
+
+export type LineStatus =
+  'ok' | 'unknownCode' | 'unitMismatch' | 'invalidQuantity' | 'duplicate' | 'noCode';
+
+export interface MatchedLine extends SourceLine {
+  /** Unique in a report, and unchanged by fixes. */
+  id: number;
+  /** Null if the line has no usable code. */
+  item: ItemSummary | null;
+}
+
+export interface LineOutcome {
+  status: LineStatus;
+  /** Sentences for users that explain the status. Empty for `ok`. */
+  reason: string;
+  /** True for `ok`, `duplicate`, and a `noCode` line with a description, unit and valid quantity. */
+  isImportable: boolean;
+}
+
+export type CheckedLine = MatchedLine & LineOutcome;
+
+export interface CheckReport extends SourceRequisition {
+  lines: CheckedLine[];
+}

@@ -1,0 +1,67 @@
+import type { CatalogueDb } from '@forepeak/domain/catalogue/types';
+import { groupLinesByStatus, suggestItems } from '@forepeak/domain/check/report';
+import type { CheckedLine, CheckReport } from '@forepeak/domain/check/types';
+import { formatRowLocation } from '@forepeak/domain/table/sheet';
+
+/** Keeps a file's line breaks and escape sequences from acting on the terminal. */
+function replaceControlCharacters(text: string): string {
+  return text.replace(/\p{Cc}+/gu, ' ');
+}
+
+function getShownCode(line: CheckedLine): string | null {
+  return line.status === 'noCode' ? null : (line.code ?? line.codeText);
+}
+
+/** Returns what was not read. JSON has no field for the lines' reasons, so `isJson` adds them. */
+export function listDiagnostics(report: CheckReport, isJson: boolean): string[] {
+  const explainedLines = isJson ? report.lines.filter(line => line.reason !== '') : [];
+  return [
+    ...report.warnings,
+    ...report.skippedRows.map(row => `${formatRowLocation(row)} is not an item: ${row.text}`),
+    ...explainedLines.map(line => `${formatRowLocation(line)}: ${line.reason}`),
+  ].map(replaceControlCharacters);
+}
+
+export function formatJsonReport(report: CheckReport): string {
+  const lines = report.lines.map(line => ({
+    code: getShownCode(line),
+    description: line.description,
+    unit: line.unit,
+    quantity: line.quantity,
+    status: line.status,
+  }));
+  return JSON.stringify({ lines });
+}
+
+async function describeLine(line: CheckedLine, catalogue: CatalogueDb): Promise<string[]> {
+  const code = line.hasRestoredZeros
+    ? `${line.codeText} (read as ${line.code})`
+    : getShownCode(line);
+  const amount = `${line.quantity ?? '?'} ${line.unit}`.trim();
+  const details = line.item
+    ? [`Catalogue: ${line.item.name} (${line.item.unit})`]
+    : (await suggestItems(line, catalogue)).map(
+        item => `Close match: ${item.code} ${item.name} (${item.unit})`,
+      );
+  return [
+    `  ${formatRowLocation(line)}: ${[code, line.description, amount].filter(Boolean).join(' | ')}`,
+    ...[line.reason, ...details].filter(Boolean).map(detail => `      ${detail}`),
+  ];
+}
+
+export async function formatTextReport(
+  report: CheckReport,
+  catalogue: CatalogueDb,
+): Promise<string> {
+  const { vesselName, reference, department } = report.header;
+  const title = [vesselName, reference, department].filter(Boolean).join(' | ');
+  const outputLines = title === '' ? [] : [title, ''];
+  for (const group of groupLinesByStatus(report.lines)) {
+    outputLines.push(`${group.title} (${group.lines.length})`);
+    for (const line of group.lines) outputLines.push(...(await describeLine(line, catalogue)));
+    outputLines.push('');
+  }
+  const problemCount = report.lines.filter(line => line.status !== 'ok').length;
+  outputLines.push(`Lines that need attention: ${problemCount} of ${report.lines.length}.`);
+  return outputLines.map(replaceControlCharacters).join('\n');
+}
