@@ -1,0 +1,65 @@
+import type { RemoteFile } from '@forepeak/domain/release';
+
+import type { FileSystem } from '@app/services/types';
+
+import { TransferError } from './transferError';
+
+export type FileDigest = Pick<RemoteFile, 'sizeBytes' | 'sha256'>;
+
+/** Rejects with `insufficientSpace` unless `requiredBytes` are free. */
+export async function assertFreeSpace(
+  fileSystem: FileSystem,
+  requiredBytes: number,
+): Promise<void> {
+  const freeBytes = await fileSystem.getFreeBytes();
+  if (freeBytes >= requiredBytes) return;
+  throw new TransferError(
+    'insufficientSpace',
+    `requiredBytes ${requiredBytes} exceeds freeBytes ${freeBytes}`,
+    { shortfallBytes: requiredBytes - freeBytes },
+  );
+}
+
+/** Hashes the file only if it exists and has the expected size. */
+export async function hasDigest(
+  fileSystem: FileSystem,
+  filePath: string,
+  expected: FileDigest,
+): Promise<boolean> {
+  return (
+    (await fileSystem.getFileSize(filePath)) === expected.sizeBytes &&
+    (await fileSystem.computeSha256(filePath)) === expected.sha256
+  );
+}
+
+/** Rejects with `checksumMismatch`, or with `insufficientSpace` if a full disk truncated the file. */
+export async function verifyFile(
+  fileSystem: FileSystem,
+  filePath: string,
+  expected: FileDigest,
+): Promise<void> {
+  if (await hasDigest(fileSystem, filePath, expected)) return;
+
+  // iOS does not report failed writes.
+  const sizeBytes = (await fileSystem.getFileSize(filePath)) ?? 0;
+  await assertFreeSpace(fileSystem, expected.sizeBytes - sizeBytes);
+  throw new TransferError(
+    'checksumMismatch',
+    `${filePath} (${sizeBytes} bytes) does not have sha256 ${expected.sha256}`,
+  );
+}
+
+/** Removes a path that is no longer needed. It never rejects, so it cannot replace a result. */
+export async function discardPath(fileSystem: FileSystem, path: string): Promise<void> {
+  await Promise.allSettled([fileSystem.removePath(path)]);
+}
+
+export async function removeEntriesExcept(
+  fileSystem: FileSystem,
+  directory: string,
+  keptNames: string[],
+): Promise<void> {
+  for (const { name } of await fileSystem.listDirectory(directory)) {
+    if (!keptNames.includes(name)) await fileSystem.removePath(`${directory}/${name}`);
+  }
+}
