@@ -1,0 +1,52 @@
+import BlobUtil, {
+  type FetchBlobResponse,
+  type ReactNativeBlobUtilResponseInfo,
+  type StatefulPromise,
+} from 'react-native-blob-util';
+
+import type { FileTransfer, TransferRequest } from '@app/services/types';
+
+/** The library's timeout of 60 s cannot be disabled on iOS, only extended. */
+const NATIVE_TIMEOUT_MS = 24 * 60 * 60 * 1000;
+
+/** Adds the members that the library's type declarations omit. */
+interface DownloadTask extends StatefulPromise<FetchBlobResponse> {
+  taskId: string;
+  stateChange(listener: (response: ReactNativeBlobUtilResponseInfo) => void): void;
+}
+
+function normalizeHeaders(headers: Record<string, string>): Record<string, string> {
+  return Object.fromEntries(
+    Object.entries(headers).map(([name, value]) => [name.toLowerCase(), value]),
+  );
+}
+
+async function downloadToFile(request: TransferRequest): Promise<void> {
+  const { url, headers, destinationPath, signal } = request;
+  signal.throwIfAborted();
+
+  const client = BlobUtil.config({ path: destinationPath, timeout: NATIVE_TIMEOUT_MS });
+  const task = client.fetch('GET', url, headers) as DownloadTask;
+
+  // The listener receives the response of every task, and Android emits each one twice.
+  let hasResponse = false;
+  task.stateChange(response => {
+    if (response.taskId !== task.taskId || hasResponse) return;
+    hasResponse = true;
+    request.onResponse({ status: response.status, headers: normalizeHeaders(response.headers) });
+  });
+  // Cancelling removes the listener above, but not this one.
+  void task.progress(receivedBytes => {
+    if (!signal.aborted) request.onProgress(receivedBytes);
+  });
+
+  const cancelTask = (): void => void task.cancel();
+  signal.addEventListener('abort', cancelTask);
+  try {
+    await task;
+  } finally {
+    signal.removeEventListener('abort', cancelTask);
+  }
+}
+
+export const fileTransfer: FileTransfer = { downloadToFile };

@@ -1,0 +1,34 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+
+import type { Services } from '@app/services/types';
+
+import { clipboard } from './clipboard';
+import { readAppConfig } from './config';
+import { createConnectivity } from './connectivity';
+import { DatePicker } from './DatePicker';
+import { documentPicker } from './documentPicker';
+import { createFileSystem } from './fileSystem';
+import { fileTransfer } from './fileTransfer';
+import { haptics } from './haptics';
+import { createShareSheet } from './shareSheet';
+import { sqlDriver } from './sqlDriver';
+import { zipExtractor } from './zipExtractor';
+
+export async function createServices(): Promise<Services> {
+  const fileSystem = await createFileSystem();
+  return {
+    config: readAppConfig(),
+    clipboard,
+    connectivity: createConnectivity(),
+    DatePicker,
+    documentPicker,
+    fileSystem,
+    fileTransfer,
+    haptics,
+    // This is SQLite. On iOS, the library's default instance can lose a value in a failed write.
+    keyValueStorage: createAsyncStorage('forepeak'),
+    shareSheet: createShareSheet(fileSystem),
+    sqlDriver,
+    zipExtractor,
+  };
+}

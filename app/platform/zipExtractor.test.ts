@@ -1,0 +1,24 @@
+import { zipModule } from '@test/native/fakeNativeModules';
+
+import { zipExtractor } from './zipExtractor';
+
+it('sums the uncompressed sizes of the entries', async () => {
+  zipModule.listContents.mockResolvedValue([
+    { path: 'catalogue.sqlite', size: 9000, compressedSize: 2000, isDirectory: false },
+    { path: 'manifest.json', size: 150, compressedSize: 120, isDirectory: false },
+  ]);
+
+  expect(await zipExtractor.getUncompressedSize('/archive.zip')).toBe(9150);
+});
+
+it('rejects a file in which the library finds no entries', async () => {
+  zipModule.listContents.mockResolvedValue([]);
+
+  await expect(zipExtractor.getUncompressedSize('/empty')).rejects.toThrow('no zip entries');
+});
+
+it('extracts every entry into the output directory', async () => {
+  await zipExtractor.extractArchive('/archive.zip', '/output');
+
+  expect(zipModule.unzip).toHaveBeenCalledWith('/archive.zip', '/output', 'UTF-8', null);
+});
