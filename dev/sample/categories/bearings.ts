@@ -18,6 +18,7 @@ export const BEARINGS_SECTIONS: SectionDefinition[] = [
         unit: 'PCS',
         description:
           'Single row, chrome steel, for electric motors, pumps and fans. The number is stamped on the face of the ring.',
+        images: ['ballBearing.svg'],
       },
       {
         title: 'Stainless ball bearings',
@@ -29,6 +30,7 @@ export const BEARINGS_SECTIONS: SectionDefinition[] = [
         unit: 'PCS',
         description:
           'Single row deep groove bearing in hardened stainless steel, for galley and deck equipment.',
+        images: ['ballBearing.svg'],
       },
       {
         title: 'Angular contact ball bearings',
@@ -62,6 +64,7 @@ export const BEARINGS_SECTIONS: SectionDefinition[] = [
         unit: 'PCS',
         description:
           'Single row with a separable inner ring, for heavy radial load. The shaft is free to move axially.',
+        images: ['rollerBearing.svg'],
       },
       {
         title: 'Tapered roller bearings',
@@ -69,6 +72,7 @@ export const BEARINGS_SECTIONS: SectionDefinition[] = [
         options: [['302', '303', '320', '322', '323'].flatMap(series => listBearings(series, 110))],
         unit: 'SET',
         description: 'Cup and cone for combined radial and axial load, as in winch gearboxes.',
+        images: ['taperedBearing.svg'],
       },
       {
         title: 'Spherical roller bearings',
@@ -88,6 +92,18 @@ export const BEARINGS_SECTIONS: SectionDefinition[] = [
         unit: 'PCS',
         description: 'Single direction, for axial load only.',
       },
+      {
+        title: 'Locating roller bearings',
+        name: 'Locating roller bearing',
+        options: [
+          ['steel cage', 'brass cage', 'polyamide cage'],
+          CLEARANCES,
+          ['NJ2', 'NJ3', 'NJ22', 'NJ23'].flatMap(series => listBearings(series, 110)),
+        ],
+        unit: 'PCS',
+        description:
+          'Cylindrical rollers and one rib on the inner ring, which locates the shaft in one direction.',
+      },
     ],
   },
   {
@@ -102,6 +118,7 @@ export const BEARINGS_SECTIONS: SectionDefinition[] = [
         ],
         unit: 'PCS',
         description: 'Two-bolt plummer block with a self-aligning insert and grease nipple.',
+        images: ['pillowBlock.svg'],
       },
       {
         title: 'Plain bearing bushes',
@@ -118,6 +135,7 @@ export const BEARINGS_SECTIONS: SectionDefinition[] = [
         unit: 'PCS',
         description:
           'Cylindrical sleeve for a press fit in the housing. Check the bore after fitting.',
+        images: ['bush.svg'],
       },
     ],
   },

@@ -33,6 +33,7 @@ export const METAL_STOCK_SECTIONS: SectionDefinition[] = [
         ],
         unit: 'SHT',
         description: 'Flat rolled sheet for cladding, guards and ducts.',
+        images: ['plate.svg'],
       },
       {
         title: 'Hull plate',
@@ -45,6 +46,7 @@ export const METAL_STOCK_SECTIONS: SectionDefinition[] = [
         unit: 'SHT',
         description:
           'Hot rolled shipbuilding steel, blasted and shop primed, with a mill certificate.',
+        images: ['plate.svg'],
       },
       {
         title: 'Chequered plate',
@@ -94,6 +96,7 @@ export const METAL_STOCK_SECTIONS: SectionDefinition[] = [
         ],
         unit: 'LGH',
         description: 'Solid rod for turning shafts, pins and bushes.',
+        images: ['roundBar.svg'],
       },
       {
         title: 'Hexagon bars',
@@ -106,6 +109,7 @@ export const METAL_STOCK_SECTIONS: SectionDefinition[] = [
         unit: 'LGH',
         description:
           'Bright drawn bar for making nuts, plugs and adaptors. The size is across flats.',
+        images: ['hexBar.svg'],
       },
       {
         title: 'Square bars',
@@ -117,6 +121,7 @@ export const METAL_STOCK_SECTIONS: SectionDefinition[] = [
         ],
         unit: 'LGH',
         description: 'Solid square section for keys, rungs and brackets.',
+        images: ['squareBar.svg'],
       },
       {
         title: 'Flat bars',
@@ -133,6 +138,7 @@ export const METAL_STOCK_SECTIONS: SectionDefinition[] = [
         ],
         unit: 'LGH',
         description: 'Rectangular section, sized by width and thickness.',
+        images: ['flatBar.svg'],
       },
       {
         title: 'Equal angles',
@@ -149,6 +155,24 @@ export const METAL_STOCK_SECTIONS: SectionDefinition[] = [
         ],
         unit: 'LGH',
         description: 'Angle bar for frames, supports and stiffeners.',
+        images: ['angleBar.svg'],
+      },
+      {
+        title: 'Hollow bars',
+        name: 'Hollow bar',
+        options: [
+          ['bronze', 'aluminium bronze', 'stainless 316'],
+          listSizes('# m long', '0.5 1'),
+          listSizePairs(
+            '# mm OD x # mm ID',
+            '30 40 50 60 70 80 90 100 120 150',
+            '15 20 25 30 40 50 60 70 80 100 120',
+            [0.4, 0.8],
+          ),
+        ],
+        unit: 'LGH',
+        description: 'Thick walled stock for turning bushes and wear rings.',
+        images: ['pipe.svg'],
       },
     ],
   },

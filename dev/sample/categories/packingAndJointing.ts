@@ -20,6 +20,7 @@ export const PACKING_AND_JOINTING_SECTIONS: SectionDefinition[] = [
         unit: 'PCS',
         description:
           'Asbestos-free cut joint that sits inside the bolt circle of a raised face flange.',
+        images: ['ringGasket.svg'],
       },
       {
         title: 'Full face gaskets',
@@ -33,6 +34,7 @@ export const PACKING_AND_JOINTING_SECTIONS: SectionDefinition[] = [
         unit: 'PCS',
         description:
           'Asbestos-free cut joint with bolt holes, for flat face flanges. The number of holes follows the flange standard.',
+        images: ['fullFaceGasket.svg'],
       },
       {
         title: 'Spiral wound gaskets',
@@ -61,6 +63,7 @@ export const PACKING_AND_JOINTING_SECTIONS: SectionDefinition[] = [
         unit: 'PKT',
         description:
           'Flat ring for drain plugs and banjo bolts, sized by inside and outside diameter. Packet of 25.',
+        images: ['washer.svg'],
       },
     ],
   },
@@ -81,6 +84,7 @@ export const PACKING_AND_JOINTING_SECTIONS: SectionDefinition[] = [
         unit: 'PCS',
         description:
           'Moulded ring, 70 Shore A. Measure the groove, because a used ring has stretched.',
+        images: ['oRing.svg'],
       },
       {
         title: 'Rotary shaft seals',
@@ -98,6 +102,7 @@ export const PACKING_AND_JOINTING_SECTIONS: SectionDefinition[] = [
         unit: 'PCS',
         description:
           'Rubber covered oil seal with a garter spring. Fit with the spring towards the oil.',
+        images: ['oilSeal.svg'],
       },
     ],
   },
@@ -114,6 +119,7 @@ export const PACKING_AND_JOINTING_SECTIONS: SectionDefinition[] = [
         unit: 'MTR',
         description:
           'Square braided packing for pump and valve stuffing boxes. Stagger the joints of the rings by 90°.',
+        images: ['glandPacking.svg'],
       },
       {
         title: 'Jointing sheets',
@@ -125,6 +131,7 @@ export const PACKING_AND_JOINTING_SECTIONS: SectionDefinition[] = [
         ],
         unit: 'SHT',
         description: 'Asbestos-free sheet for cutting gaskets on board.',
+        images: ['plate.svg'],
       },
       {
         title: 'Hatch cover packing',
@@ -145,6 +152,7 @@ export const PACKING_AND_JOINTING_SECTIONS: SectionDefinition[] = [
         ],
         unit: 'MTR',
         description: 'Round cord for making large static seals. Join with instant adhesive.',
+        images: ['roundBar.svg'],
       },
     ],
   },

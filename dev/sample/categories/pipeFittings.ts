@@ -2,6 +2,7 @@ import {
   FLANGE_RATINGS,
   NOMINAL_BORES,
   SCHEDULES,
+  SMALL_PIPE_THREADS,
   THREAD_FORMS,
   WELDED_METALS,
 } from '../sharedOptions';
@@ -29,6 +30,7 @@ export const PIPE_FITTINGS_SECTIONS: SectionDefinition[] = [
         options: [THREADED_METALS, THREAD_FORMS, PIPE_THREADS],
         unit: 'PCS',
         description: 'Banded, with a female thread at both ends, for water, air and oil lines.',
+        images: ['threadedElbow.svg'],
       },
       {
         title: 'Threaded tees',
@@ -58,6 +60,7 @@ export const PIPE_FITTINGS_SECTIONS: SectionDefinition[] = [
         options: [THREADED_METALS, THREAD_FORMS, PIPE_THREADS],
         unit: 'PCS',
         description: 'Male taper thread at both ends.',
+        images: ['hexNipple.svg'],
       },
       {
         title: 'Square head plugs',
@@ -73,6 +76,18 @@ export const PIPE_FITTINGS_SECTIONS: SectionDefinition[] = [
         unit: 'PCS',
         description: 'Closes the end of a threaded pipe.',
       },
+      {
+        title: 'Barrel nipples',
+        name: 'Barrel nipple',
+        options: [
+          THREADED_METALS,
+          THREAD_FORMS,
+          listSizes('# mm long', '60 80 100 150 200 250 300'),
+          SMALL_PIPE_THREADS,
+        ],
+        unit: 'PCS',
+        description: 'Short pipe with a male taper thread at both ends.',
+      },
     ],
   },
   {
@@ -84,6 +99,7 @@ export const PIPE_FITTINGS_SECTIONS: SectionDefinition[] = [
         options: [WELDED_METALS, SCHEDULES, NOMINAL_BORES],
         unit: 'PCS',
         description: 'Long radius bend with bevelled ends. Match the schedule to the pipe.',
+        images: ['weldElbow.svg'],
       },
       {
         title: 'Butt weld tees',
@@ -91,6 +107,7 @@ export const PIPE_FITTINGS_SECTIONS: SectionDefinition[] = [
         options: [WELDED_METALS, SCHEDULES, NOMINAL_BORES],
         unit: 'PCS',
         description: 'Seamless equal tee with bevelled ends.',
+        images: ['weldTee.svg'],
       },
       {
         title: 'Concentric reducers',
@@ -98,6 +115,7 @@ export const PIPE_FITTINGS_SECTIONS: SectionDefinition[] = [
         options: [WELDED_METALS, listSizes('Sch #', '40 80'), REDUCED_BORES],
         unit: 'PCS',
         description: 'Butt weld reducer that joins two pipe sizes on one centre line.',
+        images: ['reducer.svg'],
       },
       {
         title: 'Eccentric reducers',
@@ -106,6 +124,27 @@ export const PIPE_FITTINGS_SECTIONS: SectionDefinition[] = [
         unit: 'PCS',
         description:
           'Butt weld reducer with one flat side, which avoids air pockets at a pump suction.',
+      },
+      {
+        title: 'Butt weld elbows 45°',
+        name: 'Butt weld elbow 45°',
+        options: [WELDED_METALS, SCHEDULES, NOMINAL_BORES],
+        unit: 'PCS',
+        description: 'Long radius bend with bevelled ends, for offsets.',
+      },
+      {
+        title: 'Butt weld caps',
+        name: 'Butt weld cap',
+        options: [WELDED_METALS, SCHEDULES, NOMINAL_BORES],
+        unit: 'PCS',
+        description: 'Dished end that closes a pipe permanently.',
+      },
+      {
+        title: 'Reducing tees',
+        name: 'Reducing tee',
+        options: [WELDED_METALS, listSizes('Sch #', '40 80'), REDUCED_BORES],
+        unit: 'PCS',
+        description: 'Butt weld tee, sized by the run and then the branch.',
       },
     ],
   },
@@ -119,6 +158,7 @@ export const PIPE_FITTINGS_SECTIONS: SectionDefinition[] = [
         unit: 'PCS',
         description:
           'Slides over the pipe and is fillet welded on both sides. Check the pitch circle and number of bolt holes before ordering.',
+        images: ['flange.svg', 'flangeDrilling.png'],
       },
       {
         title: 'Blind flanges',
@@ -126,6 +166,7 @@ export const PIPE_FITTINGS_SECTIONS: SectionDefinition[] = [
         options: [WELDED_METALS, ['flat face', 'raised face'], FLANGE_RATINGS, NOMINAL_BORES],
         unit: 'PCS',
         description: 'Blank flange that closes a pipe end or manifold.',
+        images: ['blindFlange.svg', 'flangeDrilling.png'],
       },
       {
         title: 'Weld neck flanges',
@@ -137,6 +178,29 @@ export const PIPE_FITTINGS_SECTIONS: SectionDefinition[] = [
         ],
         unit: 'PCS',
         description: 'Tapered hub for butt welding, for steam, fuel and lines that vibrate.',
+        images: ['weldNeckFlange.svg', 'flangeDrilling.png'],
+      },
+      {
+        title: 'Spectacle blinds',
+        name: 'Spectacle blind',
+        options: [
+          ['carbon steel', 'stainless 304', 'stainless 316'],
+          FLANGE_RATINGS,
+          NOMINAL_BORES,
+        ],
+        unit: 'PCS',
+        description: 'Figure-of-eight plate that is swung between two flanges to isolate a line.',
+      },
+      {
+        title: 'Rubber expansion joints',
+        name: 'Rubber expansion joint',
+        options: [
+          ['NBR', 'EPDM'],
+          ['JIS 5K', 'JIS 10K', 'PN10', 'PN16', 'ANSI 150'],
+          listSizes('DN#', '32 40 50 65 80 100 125 150 200 250 300'),
+        ],
+        unit: 'PCS',
+        description: 'Flanged bellows that absorbs vibration and thermal movement.',
       },
     ],
   },
@@ -169,6 +233,7 @@ export const PIPE_FITTINGS_SECTIONS: SectionDefinition[] = [
         options: [['zinc plated', 'galvanised', 'stainless 316'], NOMINAL_BORES],
         unit: 'SET',
         description: 'Round pipe clamp with two nuts.',
+        images: ['uBolt.svg'],
       },
     ],
   },

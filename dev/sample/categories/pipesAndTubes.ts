@@ -13,6 +13,7 @@ export const PIPES_AND_TUBES_SECTIONS: SectionDefinition[] = [
         unit: 'LGH',
         description:
           'Pressure pipe with plain ends. The outside diameter is fixed by the nominal size, and the wall by the schedule.',
+        images: ['pipe.svg'],
       },
       {
         title: 'Welded pipe',
@@ -25,6 +26,7 @@ export const PIPES_AND_TUBES_SECTIONS: SectionDefinition[] = [
         ],
         unit: 'LGH',
         description: 'Resistance welded (ERW) pipe for water, air and handrails. Length 6 m.',
+        images: ['pipe.svg'],
       },
     ],
   },
@@ -46,6 +48,7 @@ export const PIPES_AND_TUBES_SECTIONS: SectionDefinition[] = [
         unit: 'MTR',
         description:
           'Cold drawn and annealed, for hydraulic and fuel lines with compression fittings.',
+        images: ['pipe.svg'],
       },
       {
         title: 'Copper tube',
@@ -61,6 +64,7 @@ export const PIPES_AND_TUBES_SECTIONS: SectionDefinition[] = [
         ],
         unit: 'MTR',
         description: 'Seamless, for control air, gauge and fresh water lines.',
+        images: ['pipe.svg'],
       },
       {
         title: 'Heat exchanger tubes',
@@ -77,6 +81,7 @@ export const PIPES_AND_TUBES_SECTIONS: SectionDefinition[] = [
         ],
         unit: 'LGH',
         description: 'Seamless and eddy current tested, for retubing coolers and condensers.',
+        images: ['pipe.svg'],
       },
       {
         title: 'Square hollow sections',
@@ -93,6 +98,7 @@ export const PIPES_AND_TUBES_SECTIONS: SectionDefinition[] = [
         ],
         unit: 'LGH',
         description: 'Welded box section for racks and frames.',
+        images: ['squareTube.svg'],
       },
     ],
   },
@@ -109,6 +115,7 @@ export const PIPES_AND_TUBES_SECTIONS: SectionDefinition[] = [
         ],
         unit: 'LGH',
         description: 'For sanitary and fresh water systems in the accommodation. Length 4 m.',
+        images: ['pipe.svg'],
       },
       {
         title: 'Pneumatic tube',
@@ -120,6 +127,7 @@ export const PIPES_AND_TUBES_SECTIONS: SectionDefinition[] = [
         ],
         unit: 'MTR',
         description: 'Flexible control air tube for push-in fittings.',
+        images: ['pipe.svg'],
       },
     ],
   },

@@ -18,6 +18,7 @@ export const ROPE_AND_HAWSERS_SECTIONS: SectionDefinition[] = [
         unit: 'C/L',
         description:
           'Right-hand hawser laid rope for lashings, gantlines and general deck work. Easy to splice.',
+        images: ['laidRope.svg'],
       },
       {
         title: 'Double braided rope',
@@ -31,6 +32,7 @@ export const ROPE_AND_HAWSERS_SECTIONS: SectionDefinition[] = [
         unit: 'C/L',
         description:
           'Braided core in a braided cover. It runs freely through blocks and does not kink.',
+        images: ['braidedRope.svg'],
       },
     ],
   },
@@ -49,6 +51,7 @@ export const ROPE_AND_HAWSERS_SECTIONS: SectionDefinition[] = [
         unit: 'C/L',
         description:
           'Torque-free plaited hawser with protected 1.8 m eyes and a test certificate. State the ship design MBL when ordering.',
+        images: ['braidedRope.svg', 'ropeEye.svg'],
       },
       {
         title: 'HMPE mooring lines',
@@ -61,6 +64,7 @@ export const ROPE_AND_HAWSERS_SECTIONS: SectionDefinition[] = [
         unit: 'C/L',
         description:
           'Twelve-strand high modulus polyethylene with low stretch. Use it with a mooring tail.',
+        images: ['braidedRope.svg', 'ropeEye.svg'],
       },
       {
         title: 'Mooring tails',
@@ -72,6 +76,7 @@ export const ROPE_AND_HAWSERS_SECTIONS: SectionDefinition[] = [
         ],
         unit: 'PCS',
         description: 'Adds elasticity to a wire or HMPE line. Protected eye at each end.',
+        images: ['ropeEye.svg'],
       },
     ],
   },
@@ -91,6 +96,7 @@ export const ROPE_AND_HAWSERS_SECTIONS: SectionDefinition[] = [
         unit: 'C/L',
         description:
           'Six strands, right-hand ordinary lay, grade 1770, with a test certificate. Measure the diameter over the crowns of opposite strands.',
+        images: ['wireRope.svg'],
       },
       {
         title: 'Rotation-resistant wire rope',
@@ -116,6 +122,7 @@ export const ROPE_AND_HAWSERS_SECTIONS: SectionDefinition[] = [
         ],
         unit: 'PCS',
         description: 'Single leg with pressed ferrules, tagged with its working load limit.',
+        images: ['wireSling.svg'],
       },
     ],
   },
@@ -139,6 +146,7 @@ export const ROPE_AND_HAWSERS_SECTIONS: SectionDefinition[] = [
         options: [['polyester', 'cotton'], listSizes('# mm dia', '4 5 6 8')],
         unit: 'MTR',
         description: 'Braided, low stretch signal line.',
+        images: ['braidedRope.svg'],
       },
       {
         title: 'Whipping twine',

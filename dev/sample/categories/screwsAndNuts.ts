@@ -1,3 +1,4 @@
+import { INCH_THREADS } from '../sharedOptions';
 import { listSizePairs, listSizes } from '../sizeLists';
 import type { SectionDefinition } from '../types';
 
@@ -20,7 +21,6 @@ const SMALL_SCREW_SIZES = listSizePairs(
   [1.5, 10],
 );
 const METRIC_THREADS = listSizes('M#', '3 4 5 6 8 10 12 14 16 18 20 22 24 27 30 33 36');
-const INCH_THREADS = listSizes('#"', '1/4 5/16 3/8 7/16 1/2 9/16 5/8 3/4 7/8 1');
 const FASTENER_METALS = ['zinc plated', 'stainless A2', 'stainless A4', 'brass'];
 
 export const SCREWS_AND_NUTS_SECTIONS: SectionDefinition[] = [
@@ -44,6 +44,7 @@ export const SCREWS_AND_NUTS_SECTIONS: SectionDefinition[] = [
         unit: 'PCS',
         description:
           'Metric coarse thread, right hand. The length is measured from under the head. Order nuts and washers separately.',
+        images: ['hexBolt.svg', 'metricThread.png'],
       },
       {
         title: 'Hexagon bolts with nuts',
@@ -52,6 +53,7 @@ export const SCREWS_AND_NUTS_SECTIONS: SectionDefinition[] = [
         unit: 'SET',
         description:
           'One bolt and one matching nut with metric coarse thread, for pipe flanges and general assembly.',
+        images: ['hexBolt.svg', 'hexNut.svg', 'metricThread.png'],
       },
       {
         title: 'Inch hexagon bolts',
@@ -65,6 +67,7 @@ export const SCREWS_AND_NUTS_SECTIONS: SectionDefinition[] = [
         unit: 'PCS',
         description:
           'Unified thread, for machinery built to inch standards. Not interchangeable with metric bolts.',
+        images: ['hexBolt.svg'],
       },
       {
         title: 'Stud bolts',
@@ -81,6 +84,7 @@ export const SCREWS_AND_NUTS_SECTIONS: SectionDefinition[] = [
         unit: 'PCS',
         description:
           'Threaded at both ends, for flanges, covers and casings. The length is overall.',
+        images: ['studBolt.svg', 'metricThread.png'],
       },
       {
         title: 'Carriage bolts',
@@ -97,6 +101,23 @@ export const SCREWS_AND_NUTS_SECTIONS: SectionDefinition[] = [
         unit: 'PCS',
         description: 'Cup head with a square neck that locks in timber.',
       },
+      {
+        title: 'Fine thread hexagon bolts',
+        name: 'Fine thread hexagon bolt',
+        options: [
+          ['zinc plated 8.8', 'black steel 10.9', 'stainless A4'],
+          listSizePairs(
+            'M# x # mm',
+            '8 10 12 14 16 18 20 24',
+            '20 25 30 35 40 45 50 60 70 80 90 100 120 140 160',
+            [1.9, 8.5],
+          ),
+        ],
+        unit: 'PCS',
+        description:
+          'Metric fine thread, for engines and couplings. Check the pitch with a thread gauge.',
+        images: ['hexBolt.svg', 'metricThread.png'],
+      },
     ],
   },
   {
@@ -111,6 +132,7 @@ export const SCREWS_AND_NUTS_SECTIONS: SectionDefinition[] = [
         ],
         unit: 'PCS',
         description: 'Cylindrical head with a hexagon socket, to ISO 4762. Metric coarse thread.',
+        images: ['socketScrew.svg', 'metricThread.png'],
       },
       {
         title: 'Countersunk socket screws',
@@ -122,6 +144,7 @@ export const SCREWS_AND_NUTS_SECTIONS: SectionDefinition[] = [
         unit: 'PCS',
         description:
           'Flush 90° head with a hexagon socket, for floor plates and guards. The length includes the head.',
+        images: ['countersunkScrew.svg', 'metricThread.png'],
       },
       {
         title: 'Socket set screws',
@@ -138,6 +161,7 @@ export const SCREWS_AND_NUTS_SECTIONS: SectionDefinition[] = [
         unit: 'PCS',
         description:
           'Headless grub screw with a flat point, for locking pulleys and couplings on a shaft.',
+        images: ['setScrew.svg'],
       },
       {
         title: 'Pan head machine screws',
@@ -145,6 +169,7 @@ export const SCREWS_AND_NUTS_SECTIONS: SectionDefinition[] = [
         options: [FASTENER_METALS, SMALL_SCREW_SIZES],
         unit: 'PKT',
         description: 'Slotted head, fully threaded, for panels and terminal boxes. Packet of 100.',
+        images: ['panScrew.svg', 'metricThread.png'],
       },
       {
         title: 'Self-tapping screws',
@@ -173,6 +198,22 @@ export const SCREWS_AND_NUTS_SECTIONS: SectionDefinition[] = [
         unit: 'BOX',
         description: 'Cross recessed, for joinery. Drill a pilot hole in hardwood. Box of 200.',
       },
+      {
+        title: 'Button head socket screws',
+        name: 'Button head socket screw',
+        options: [
+          ['black steel 10.9', 'zinc plated 8.8', 'stainless A2', 'stainless A4'],
+          listSizePairs(
+            'M# x # mm',
+            '3 4 5 6 8 10 12',
+            '6 8 10 12 16 20 25 30 35 40 45 50 60 70 80',
+            [1.5, 9],
+          ),
+        ],
+        unit: 'PCS',
+        description: 'Low domed head with a hexagon socket, for covers and guards.',
+        images: ['metricThread.png'],
+      },
     ],
   },
   {
@@ -187,6 +228,7 @@ export const SCREWS_AND_NUTS_SECTIONS: SectionDefinition[] = [
         ],
         unit: 'PCS',
         description: 'Full nut to ISO 4032, chamfered on both faces. Metric coarse thread.',
+        images: ['hexNut.svg', 'metricThread.png'],
       },
       {
         title: 'Inch hexagon nuts',
@@ -194,6 +236,7 @@ export const SCREWS_AND_NUTS_SECTIONS: SectionDefinition[] = [
         options: [FASTENER_METALS, ['UNC', 'UNF'], INCH_THREADS],
         unit: 'PCS',
         description: 'Full nut with unified thread.',
+        images: ['hexNut.svg'],
       },
       {
         title: 'Self-locking nuts',
@@ -227,6 +270,7 @@ export const SCREWS_AND_NUTS_SECTIONS: SectionDefinition[] = [
         options: [FASTENER_METALS, ['standard', 'large diameter', 'extra thick'], METRIC_THREADS],
         unit: 'PCS',
         description: 'Flat washer that spreads the load under a head or nut. Order by bolt size.',
+        images: ['washer.svg'],
       },
       {
         title: 'Spring washers',
@@ -256,6 +300,34 @@ export const SCREWS_AND_NUTS_SECTIONS: SectionDefinition[] = [
         options: [FASTENER_METALS, listSizes('# m long', '1 2 3'), METRIC_THREADS],
         unit: 'LGH',
         description: 'Studding with metric coarse thread over the whole length.',
+        images: ['threadedRod.svg', 'metricThread.png'],
+      },
+      {
+        title: 'Spring pins',
+        name: 'Spring pin',
+        options: [
+          ['spring steel', 'stainless A2'],
+          ['slotted', 'coiled'],
+          listSizePairs(
+            '# mm x # mm',
+            '2 3 4 5 6 8 10 12',
+            '10 12 16 20 24 30 36 40 50 60 70 80 100',
+            [2.5, 13],
+          ),
+        ],
+        unit: 'PKT',
+        description: 'Roll pin that grips a plain drilled hole. Packet of 25.',
+      },
+      {
+        title: 'Blind rivets',
+        name: 'Blind rivet',
+        options: [
+          ['aluminium', 'zinc plated', 'stainless A2'],
+          ['dome head', 'countersunk'],
+          listSizePairs('# mm x # mm', '2.4 3.2 4 4.8 6.4', '6 8 10 12 16 20 25', [1.8, 5.5]),
+        ],
+        unit: 'BOX',
+        description: 'Pop rivet that is set from one side. Box of 250.',
       },
     ],
   },

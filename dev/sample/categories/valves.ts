@@ -1,8 +1,7 @@
-import { FLANGE_RATINGS, NOMINAL_BORES, THREAD_FORMS } from '../sharedOptions';
+import { FLANGE_RATINGS, NOMINAL_BORES, SMALL_PIPE_THREADS, THREAD_FORMS } from '../sharedOptions';
 import { listSizes } from '../sizeLists';
 import type { SectionDefinition } from '../types';
 
-const SMALL_PIPE_THREADS = listSizes('#"', '1/4 3/8 1/2 3/4 1 1-1/4 1-1/2 2');
 const VALVE_BODIES = ['cast iron', 'ductile iron', 'cast steel', 'bronze', 'stainless 316'];
 const VALVE_RATINGS = ['JIS 5K', 'JIS 10K', 'JIS 16K', 'PN10', 'PN16', 'ANSI 150'];
 const LARGE_BORES = listSizes('DN#', '50 65 80 100 125 150 200 250 300 350 400 450 500');
@@ -24,6 +23,7 @@ export const VALVES_SECTIONS: SectionDefinition[] = [
         unit: 'PCS',
         description:
           'Straight pattern with bolted bonnet, rising stem and handwheel. State the face-to-face length when replacing a valve.',
+        images: ['globeValve.svg', 'flangeDrilling.png'],
       },
       {
         title: 'Angle valves',
@@ -37,6 +37,7 @@ export const VALVES_SECTIONS: SectionDefinition[] = [
         unit: 'PCS',
         description:
           'Globe valve with the inlet below and the outlet at 90°, for tank suctions and manifolds.',
+        images: ['angleValve.svg', 'flangeDrilling.png'],
       },
       {
         title: 'Gate valves',
@@ -45,6 +46,7 @@ export const VALVES_SECTIONS: SectionDefinition[] = [
         unit: 'PCS',
         description:
           'Full bore sluice valve with a solid wedge, for ballast and cargo lines. Not for throttling.',
+        images: ['gateValve.svg', 'flangeDrilling.png'],
       },
       {
         title: 'Ball valves',
@@ -57,6 +59,7 @@ export const VALVES_SECTIONS: SectionDefinition[] = [
         ],
         unit: 'PCS',
         description: 'Quarter turn with lever and PTFE seats.',
+        images: ['ballValve.svg', 'flangeDrilling.png'],
       },
       {
         title: 'Butterfly valves',
@@ -71,6 +74,7 @@ export const VALVES_SECTIONS: SectionDefinition[] = [
         unit: 'PCS',
         description:
           'Ductile iron body with a renewable rubber liner. It is clamped between two flanges and needs no gaskets.',
+        images: ['butterflyValve.svg'],
       },
       {
         title: 'Swing check valves',
@@ -79,6 +83,7 @@ export const VALVES_SECTIONS: SectionDefinition[] = [
         unit: 'PCS',
         description:
           'Flanged non-return valve with a hinged disc and bolted cover. Fit with the arrow in the direction of flow.',
+        images: ['checkValve.svg', 'flangeDrilling.png'],
       },
       {
         title: 'Quick-closing valves',
@@ -99,6 +104,25 @@ export const VALVES_SECTIONS: SectionDefinition[] = [
         options: [VALVE_BODIES, VALVE_RATINGS, NOMINAL_BORES],
         unit: 'PCS',
         description: 'A removable stainless screen protects pumps and control valves.',
+      },
+      {
+        title: 'Wafer check valves',
+        name: 'Wafer check valve',
+        options: [VALVE_BODIES, VALVE_RATINGS, LARGE_BORES],
+        unit: 'PCS',
+        description: 'Spring loaded dual plate non-return valve, clamped between two flanges.',
+      },
+      {
+        title: 'Storm valves',
+        name: 'Storm valve',
+        options: [
+          ['cast steel', 'bronze'],
+          ['straight', 'angle'],
+          ['JIS 5K', 'JIS 10K', 'PN10'],
+          listSizes('DN#', '50 65 80 100 125 150'),
+        ],
+        unit: 'PCS',
+        description: 'Ship-side flap valve with a closing device, for sanitary discharges.',
       },
     ],
   },
