@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+
+import { ListGroup } from '@app/components/ListGroup/ListGroup';
+import { useAppSelector } from '@app/store/hooks';
+import { formatBytes, formatDate, joinDetails } from '@app/text/format';
+
+import { useCatalogueController } from '../CatalogueControllerContext';
+import { getTransferredFile } from '../catalogueFiles';
+import { isDownloadActive, isDownloadRunning } from '../catalogueMeta';
+import { getStartLabel } from '../downloadText';
+import { useReportedTask } from '../hooks/useReportedTask';
+import { selectCatalogueMeta, selectIsInstallingFile } from '../slice';
+import { ActionRow } from './ActionRow';
+import { DownloadStatus } from './DownloadStatus';
+import { FailureBanner } from './FailureBanner';
+
+export function UpdateGroup(): ReactNode {
+  const { checkLatestRelease, startDownload } = useCatalogueController();
+  const { isRunning: isChecking, failure: checkFailure, startTask } = useReportedTask();
+  const meta = useAppSelector(selectCatalogueMeta);
+  const isInstallingFile = useAppSelector(selectIsInstallingFile);
+  const { release } = meta;
+  const isUpToDate = meta.state === 'ready' && !isChecking && !checkFailure;
+
+  return (
+    <>
+      <ListGroup
+        title="Updates"
+        footer={
+          release
+            ? 'You can go on using the catalogue while the update downloads.'
+            : 'Forepeak checks only when you ask, so it uses no data by itself.'
+        }
+      >
+        <ActionRow
+          tile={{ icon: 'refresh', color: 'green' }}
+          title="Check for update"
+          subtitle={isUpToDate ? 'The catalogue is up to date' : undefined}
+          isBusy={isChecking}
+          isDisabled={isDownloadActive(meta) || isInstallingFile}
+          onPress={() => startTask(checkLatestRelease)}
+        />
+        {release && (
+          <ActionRow
+            tile={{ icon: 'download', color: 'blue' }}
+            title={getStartLabel(meta, 'Download update')}
+            subtitle={joinDetails([
+              `Version ${release.version}`,
+              formatDate(release.publishedAt),
+              formatBytes(getTransferredFile(release).sizeBytes),
+            ])}
+            isDisabled={isDownloadRunning(meta) || isInstallingFile}
+            onPress={startDownload}
+          />
+        )}
+      </ListGroup>
+      <FailureBanner failure={checkFailure} />
+      <DownloadStatus />
+    </>
+  );
+}

@@ -1,0 +1,24 @@
+import { type CatalogueMeta, isDownloadActive } from './catalogueMeta';
+
+/** Returns the label of the button that starts the download; `firstLabel` if nothing has begun. */
+export function getStartLabel({ state, bytesDone }: CatalogueMeta, firstLabel: string): string {
+  if (state === 'failed') return 'Retry';
+  return bytesDone > 0 ? 'Resume' : firstLabel;
+}
+
+export function getStepLabel(meta: CatalogueMeta): string {
+  if (meta.state === 'verifying') return 'Verifying';
+  if (meta.state === 'downloading') return meta.release ? 'Downloading' : 'Connecting';
+  return isDownloadActive(meta) ? 'Waiting for the link' : 'Paused';
+}
+
+export function getProgressHint(meta: CatalogueMeta, isRetryScheduled: boolean): string {
+  if (meta.state === 'verifying') return 'Checking that every byte arrived intact.';
+  if (meta.state === 'downloading') {
+    return 'Keep Forepeak open. If the link drops, the download continues where it stopped.';
+  }
+  if (!isDownloadActive(meta)) return 'What you have downloaded is kept.';
+  return isRetryScheduled
+    ? 'Forepeak will try again by itself.'
+    : 'Tap Retry when the link is back.';
+}
