@@ -23,6 +23,22 @@ const SERVICE_LIBRARIES = [
   'react-native-zip-archive',
 ];
 
+/** Built-ins that the TypeScript libraries declare, but that Hermes and React Native lack. */
+const MISSING_GLOBALS = [
+  'Buffer',
+  'CompressionStream',
+  'DecompressionStream',
+  'document',
+  'indexedDB',
+  'localStorage',
+  'WebAssembly',
+];
+const MISSING_PROPERTIES = [
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+  { object: 'crypto', allowProperties: ['getRandomValues'] },
+  { property: 'formatToParts' },
+];
+
 const IMPORT_ZONES = [
   {
     target: ['./app', './domain', './packages', './index.js'],
@@ -94,11 +110,20 @@ export default defineConfig(
     rules: { 'no-restricted-imports': ['error', { patterns: SERVICE_LIBRARIES }] },
   },
   {
+    files: ['app/**', 'domain/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-globals': ['error', ...MISSING_GLOBALS],
+      'no-restricted-properties': ['error', ...MISSING_PROPERTIES],
+    },
+  },
+  {
     files: ['app/features/**'],
     ignores: TEST_FILES,
     rules: {
       'no-restricted-properties': [
         'error',
+        ...MISSING_PROPERTIES,
         { object: 'Platform', message: 'Platform differences belong in app/components.' },
       ],
     },

@@ -17,6 +17,11 @@ const TRANSFORMED_PACKAGES = [
 ];
 
 const sharedConfig = {
+  // Jest runs CommonJS, so `import()` is compiled to `require`.
+  transform: {
+    '^.+\\.(js|ts|tsx)$': ['babel-jest', { plugins: ['@babel/plugin-transform-dynamic-import'] }],
+    '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+  },
   moduleNameMapper: { '^@(app|dev|test)/(.*)$': '<rootDir>/$1/$2' },
   modulePathIgnorePatterns: ['<rootDir>/.cache/'],
   transformIgnorePatterns: [
@@ -41,7 +46,6 @@ function createAppProject(platform, testMatch) {
     preset: '@react-native/jest-preset',
     haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
     resolver: 'react-native-reanimated/jest/resolver',
-    transform: { '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js' },
     setupFiles: [
       'react-native-gesture-handler/jestSetup.js',
       '@shopify/flash-list/jestSetup.js',
@@ -60,6 +64,9 @@ module.exports = {
       '<rootDir>/{app/components,app/platform,test/acceptance}/**/*.test.{ts,tsx}',
     ]),
     createNodeProject('native', ['<rootDir>/test/native/**/*.test.ts']),
-    createNodeProject('browser', ['<rootDir>/test/browser/**/*.test.ts']),
+    {
+      ...createNodeProject('browser', ['<rootDir>/test/browser/**/*.test.ts']),
+      globalSetup: '<rootDir>/test/browser/globalSetup.ts',
+    },
   ],
 };

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
+import type { ReactNode } from 'react';
 
 import { type ColorName, useThemeColors } from '@app/theme/colors';
 import { BODY_FONT_SIZE } from '@app/theme/metrics';

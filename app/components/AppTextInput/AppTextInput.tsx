@@ -1,5 +1,5 @@
-import type { ComponentRef, ReactNode, Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import type { ComponentRef, ReactNode, Ref } from 'react';
 
 import { useThemeColors } from '@app/theme/colors';
 import { BODY_FONT_SIZE, MIN_TOUCH_SIZE } from '@app/theme/metrics';

@@ -1,5 +1,5 @@
-import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, Text } from 'react-native';
+import type { ComponentProps, ReactNode } from 'react';
 
 import { splitHighlightedText } from '@forepeak/domain/search/highlight';
 

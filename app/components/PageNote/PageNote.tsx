@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import type { ReactNode } from 'react';
 
 import { AppText } from '@app/components/AppText/AppText';
 import { CONTENT_COLUMN, PAGE_MARGIN } from '@app/theme/metrics';

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
+import type { ReactNode } from 'react';
 
 import { SCREEN_SCROLL_PROPS } from './scrollProps';
 

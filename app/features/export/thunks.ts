@@ -1,4 +1,5 @@
 import type { CatalogueDb } from '@forepeak/domain/catalogue/types';
+import { buildWorkbook } from '@forepeak/domain/export/workbook';
 
 import { recordExport } from '@app/features/cart/requisitionThunks';
 import { selectCart, selectSortedLines } from '@app/features/cart/selectors';
@@ -15,8 +16,6 @@ export function exportCart(catalogueDb: CatalogueDb): AppThunk<Promise<string>> 
     const exportedAt = new Date();
 
     const { notice } = await catalogueDb.getInfo();
-    // Loaded on first use, to keep exceljs out of the launch.
-    const { buildWorkbook } = await import('@forepeak/domain/export/workbook');
     const bytes = await buildWorkbook({ header: cart.header, lines, exportedAt, notice });
     const fileName = await saveExportedFile(
       services.fileSystem,

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
 import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 
 import { DEPARTMENT_LABELS, PRIORITY_LABELS } from '@forepeak/domain/requisition/schema';
 

@@ -1,0 +1,21 @@
+import type { Meta, StoryObj } from '@storybook/react-native';
+import type { ReactNode } from 'react';
+
+import { Button } from '@app/components/Button/Button';
+
+import { useActionSheets } from './useActionSheets';
+
+function ConfirmationTrigger(): ReactNode {
+  const { requestConfirmation } = useActionSheets();
+  const confirmation = { title: 'Clear the cart?', confirmLabel: 'Remove 3 lines' };
+  return <Button label="Clear cart" onPress={() => requestConfirmation(confirmation)} />;
+}
+
+const meta = { title: 'ActionSheet', component: ConfirmationTrigger } satisfies Meta<
+  typeof ConfirmationTrigger
+>;
+export default meta;
+
+type Story = StoryObj<typeof meta>;
+
+export const Default: Story = {};

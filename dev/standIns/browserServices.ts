@@ -1,0 +1,49 @@
+import type { Sqlite3Static } from '@sqlite.org/sqlite-wasm';
+import { del, get, keys, set } from 'idb-keyval';
+
+import type { Services } from '@app/services/types';
+
+import packageJson from '../../package.json';
+import { BrowserDatePicker } from './BrowserDatePicker';
+import { createBrowserDocumentPicker, createBrowserShareSheet } from './browserFileDialogs';
+import { createBrowserFileSystem } from './browserFileSystem';
+import { createBrowserFileTransfer } from './browserFileTransfer';
+import { createBrowserSqlDriver } from './browserSqlDriver';
+import { createSwitchableNetwork, type SwitchableNetwork } from './switchableNetwork';
+import { createZipExtractor } from './zipExtractor';
+
+/** Set by dev/preview/entry.html before it loads a bundle. */
+declare const previewEnvironment: { catalogueUrl: string; sqlite3: Sqlite3Static };
+
+export async function createBrowserServices(): Promise<{
+  services: Services;
+  network: SwitchableNetwork;
+}> {
+  const { catalogueUrl, sqlite3 } = previewEnvironment;
+  const fileSystem = await createBrowserFileSystem();
+  const network = createSwitchableNetwork(createBrowserFileTransfer(fileSystem));
+
+  const services: Services = {
+    config: { catalogueUrl, appVersion: packageJson.version, decimalSeparator: '.' },
+    clipboard: {
+      readText: () => navigator.clipboard.readText(),
+      writeText: text => void navigator.clipboard.writeText(text),
+    },
+    connectivity: network.connectivity,
+    DatePicker: BrowserDatePicker,
+    documentPicker: createBrowserDocumentPicker(fileSystem),
+    fileSystem,
+    fileTransfer: network.fileTransfer,
+    haptics: { playTick: () => undefined },
+    keyValueStorage: {
+      getItem: async key => (await get<string>(key)) ?? null,
+      setItem: (key, value) => set(key, value),
+      removeItem: key => del(key),
+      getAllKeys: () => keys<string>(),
+    },
+    shareSheet: createBrowserShareSheet(fileSystem),
+    sqlDriver: createBrowserSqlDriver(sqlite3, fileSystem),
+    zipExtractor: createZipExtractor(fileSystem),
+  };
+  return { services, network };
+}
