@@ -1,7 +1,7 @@
 import { CODE_LENGTH, SECTION_ID_LENGTH } from '../codes';
 import { CATALOGUE_SCHEMA_VERSION } from '../release';
+import { findFuzzyMatches } from '../search/findFuzzyMatches';
 import { findMatches } from '../search/findMatches';
-import { getQueryTerms } from '../search/highlight';
 import { CODE_RANGE_SQL, getCodeRange, ITEM_SUMMARY_FIELDS, queryJsonValues } from './queries';
 import { CATALOGUE_APPLICATION_ID } from './schema';
 import type { SqlConnection } from './sqlConnection';
@@ -117,13 +117,8 @@ export async function openCatalogueDb(connection: SqlConnection): Promise<Catalo
     listImageKeys: categoryId =>
       queryJsonValues(connection, IMAGE_KEYS_SQL, getCodeRange(categoryId)),
     findMatches: (query, options) => findMatches(connection, query, options),
-    findFuzzyMatches: async (query, options) => ({
-      items: (await findMatches(connection, query, options)).matches
-        .filter(match => !options?.excludedCodes?.includes(match.code))
-        .slice(0, options?.limit),
-      substitutions: [],
-      searchedTerms: getQueryTerms(query),
-    }),
+    findFuzzyMatches: (query, options) =>
+      findFuzzyMatches(connection, info.itemCount, query, options),
     close: () => connection.close(),
   };
 }

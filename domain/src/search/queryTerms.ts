@@ -11,7 +11,7 @@ export interface ParsedQuery {
 }
 
 export function scanQuery(query: string): Token[] {
-  return scanTokens(normalizeText(query.trim().slice(0, MAX_QUERY_LENGTH)));
+  return scanTokens(normalizeText(query).trim().slice(0, MAX_QUERY_LENGTH));
 }
 
 export function parseQuery(tokens: Token[]): ParsedQuery {

@@ -33,3 +33,15 @@ export function listPluralForms(word: string): string[] {
   });
   return forms.filter(form => form.length >= MIN_STEM_LENGTH);
 }
+
+/** Returns the words that may share a stem with `word`: `gauging` gives `gauge` and `gauged`. */
+export function listDerivedForms(word: string): string[] {
+  const strippedWord = word.replace(/(?:ing|ed|er|or|ion|ive|ant|ance|al|en|e)?s?$/, '');
+  const stem = strippedWord.length >= MIN_STEM_LENGTH ? strippedWord : word;
+  if (stem.length < MIN_STEM_LENGTH) return [];
+  const forms = ['', 'e', 'ed', 'ing', 'er', 'or', 'ion', 'ive', 'ant', 'al', 'en'].map(
+    suffix => stem + suffix,
+  );
+  // `cutting` has the stem `cut`.
+  return stem !== word && /(.)\1$/.test(stem) ? [...forms, stem.slice(0, -1)] : forms;
+}
