@@ -1,8 +1,19 @@
-import type { CatalogueContent, Item } from '@forepeak/domain/catalogue/types';
+import type {
+  CatalogueContent,
+  Category,
+  Item,
+  Section,
+  Subsection,
+} from '@forepeak/domain/catalogue/types';
 import { STANDARD_CATEGORY_NAMES } from '@forepeak/domain/categories';
 import { getCategoryId, getSectionId } from '@forepeak/domain/codes';
 
-import { groupBy } from '../collections';
+import { groupBy, sortBySize, splitIntoRuns } from '../collections';
+import { nameSiblings } from './nameSiblings';
+import { findCorrections } from './correctSpelling';
+import { createNameTokenizer } from './nameTokens';
+import { type ParsedName, parseName } from './parseName';
+import { splitIntoFamilies } from './splitIntoFamilies';
 
 /** An item with the hierarchy names that its list gives. An empty name counts as absent. */
 export interface SourceItem extends Item {
@@ -11,10 +22,71 @@ export interface SourceItem extends Item {
   subsection?: string;
 }
 
-function getLeadingWords(item: SourceItem | undefined): string {
-  return item?.name.split(/[\s,]+/, 2).join(' ') ?? '';
+type Level = 'category' | 'section' | 'subsection';
+
+interface ParsedItem {
+  source: SourceItem;
+  parsedName: ParsedName;
 }
 
+interface NamedGroup {
+  name: string;
+  firstCode: string;
+  lastCode: string;
+  items: ParsedItem[];
+}
+
+/** Returns the name that the list gives to most of `items` at `level`. */
+function findSourceName(items: ParsedItem[], level: Level): string | undefined {
+  const names = items.map(item => item.source[level]).filter(Boolean);
+  return sortBySize([...groupBy(names, name => name).values()])[0]?.[0];
+}
+
+/** Names sibling groups: as the list does, else by the standard title, else from the item names. */
+function nameGroups(itemGroups: ParsedItem[][], level: Level): NamedGroup[] {
+  const groups = itemGroups.map(items => {
+    const firstCode = items[0]?.source.code ?? '';
+    const lastCode = items.at(-1)?.source.code ?? '';
+    const standardName =
+      level === 'category' ? STANDARD_CATEGORY_NAMES.get(getCategoryId(firstCode)) : undefined;
+    return { name: findSourceName(items, level) ?? standardName ?? '', firstCode, lastCode, items };
+  });
+
+  const unnamedGroups = groups.filter(group => group.name === '');
+  const derivedNames = nameSiblings(
+    unnamedGroups.map(group => group.items.map(item => item.parsedName)),
+  );
+  return groups.map(group => ({
+    ...group,
+    name: derivedNames[unnamedGroups.indexOf(group)] ?? group.name,
+  }));
+}
+
+function parseItems(categoryItems: SourceItem[]): ParsedItem[] {
+  const tokenizeName = createNameTokenizer();
+  const tokenizedItems = categoryItems.map(source => ({
+    source,
+    tokens: tokenizeName(source.name),
+  }));
+  const corrections = findCorrections(tokenizedItems.map(item => item.tokens));
+  return tokenizedItems.map(({ source, tokens }) => ({
+    source,
+    parsedName: parseName(tokens.map(token => corrections.get(token) ?? token)),
+  }));
+}
+
+function getSubsectionKey(item: ParsedItem): string {
+  return item.source.subsection?.toLowerCase() ?? '';
+}
+
+function splitIntoSubsections(sectionItems: ParsedItem[]): ParsedItem[][] {
+  return splitIntoRuns(
+    sectionItems,
+    (previous, next) => getSubsectionKey(previous) === getSubsectionKey(next),
+  ).flatMap(run => (run[0].source.subsection ? [run] : splitIntoFamilies(run)));
+}
+
+/** Arranges `sourceItems`, whose codes are distinct, in categories, sections and subsections. */
 export function buildCatalogueContent(
   sourceItems: SourceItem[],
   notice: string | null,
@@ -22,6 +94,39 @@ export function buildCatalogueContent(
   const sortedItems = [...sourceItems].sort(
     (first, second) => Number(first.code) - Number(second.code),
   );
+  const itemsByCategory = groupBy(sortedItems, item => getCategoryId(item.code));
+  const categories: Category[] = [];
+  const sections: Section[] = [];
+  const subsections: Subsection[] = [];
+
+  for (const category of nameGroups([...itemsByCategory.values()].map(parseItems), 'category')) {
+    const categoryId = getCategoryId(category.firstCode);
+    const itemsBySection = groupBy(category.items, item => getSectionId(item.source.code));
+    const sectionGroups = nameGroups([...itemsBySection.values()], 'section');
+    categories.push({
+      id: categoryId,
+      name: category.name,
+      sortOrder: categories.length,
+      sectionCount: sectionGroups.length,
+      itemCount: category.items.length,
+    });
+
+    for (const section of sectionGroups) {
+      const sectionId = getSectionId(section.firstCode);
+      const subsectionGroups = nameGroups(splitIntoSubsections(section.items), 'subsection');
+      sections.push({
+        id: sectionId,
+        categoryId,
+        name: section.name,
+        subsectionCount: subsectionGroups.length,
+        itemCount: section.items.length,
+      });
+      for (const { firstCode, lastCode, name, items } of subsectionGroups) {
+        subsections.push({ id: firstCode, lastCode, sectionId, name, itemCount: items.length });
+      }
+    }
+  }
+
   const items = sortedItems.map(({ code, name, description, unit, imageKeys }) => ({
     code,
     name,
@@ -29,53 +134,5 @@ export function buildCatalogueContent(
     unit,
     imageKeys,
   }));
-  const content: CatalogueContent = {
-    notice,
-    categories: [],
-    sections: [],
-    subsections: [],
-    items,
-  };
-  for (const [categoryId, categoryItems] of groupBy(sortedItems, item =>
-    getCategoryId(item.code),
-  )) {
-    const itemsBySection = groupBy(categoryItems, item => getSectionId(item.code));
-    for (const [sectionId, sectionItems] of itemsBySection) {
-      const firstIndex = content.subsections.length;
-      for (const item of sectionItems) {
-        const name = item.subsection || getLeadingWords(item);
-        const subsection = content.subsections.at(-1);
-        if (subsection?.sectionId === sectionId && subsection.name === name) {
-          subsection.lastCode = item.code;
-          subsection.itemCount += 1;
-        } else {
-          content.subsections.push({
-            id: item.code,
-            lastCode: item.code,
-            sectionId,
-            name,
-            itemCount: 1,
-          });
-        }
-      }
-      content.sections.push({
-        id: sectionId,
-        categoryId,
-        name: sectionItems[0]?.section || getLeadingWords(sectionItems[0]),
-        subsectionCount: content.subsections.length - firstIndex,
-        itemCount: sectionItems.length,
-      });
-    }
-    content.categories.push({
-      id: categoryId,
-      name:
-        categoryItems[0]?.category ||
-        STANDARD_CATEGORY_NAMES.get(categoryId) ||
-        getLeadingWords(categoryItems[0]),
-      sortOrder: content.categories.length,
-      sectionCount: itemsBySection.size,
-      itemCount: categoryItems.length,
-    });
-  }
-  return content;
+  return { notice, categories, sections, subsections, items };
 }

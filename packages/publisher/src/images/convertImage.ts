@@ -1,14 +1,14 @@
 import type { default as Sharp, Metadata } from 'sharp';
 
-import { findUnsafeSvgContent } from './svgSafety';
-
-const MAX_EDGE_PIXELS = 1280;
-const WEBP_QUALITY = 75;
+import { assertSafeSvg } from './svgSafety';
 
 /** Increment after any change to the output, so that earlier conversions are not reused. */
 export const CONVERSION_VERSION = 1;
 
-/** The raster formats that the app displays, by sharp's format name. */
+const MAX_EDGE_PIXELS = 1280;
+const WEBP_QUALITY = 75;
+
+/** The extensions of the raster formats that the app displays, by sharp's format name. */
 const DISPLAYABLE_EXTENSIONS: Record<string, string> = {
   gif: 'gif',
   jpeg: 'jpg',
@@ -21,20 +21,27 @@ interface ConvertedImage {
   extension: string;
 }
 
+/** Evaluates sharp on first use, because loading libvips is slow and most runs convert nothing. */
+function loadSharp(): typeof Sharp {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  return require('sharp');
+}
+
+/** Metadata can hold a location or an author's name. */
+function isPublishableUnchanged({ width, height, exif, iptc, xmp, comments }: Metadata): boolean {
+  return Math.max(width, height) <= MAX_EDGE_PIXELS && !(exif || iptc || xmp || comments);
+}
+
 /** The format comes from the content, not the file name. Rejects with the reason for a refusal. */
 export async function convertImage(source: Buffer): Promise<ConvertedImage> {
-  // Loading libvips is slow, and most runs of the command convert nothing.
-  // eslint-disable-next-line @typescript-eslint/no-require-imports
-  const sharp: typeof Sharp = require('sharp');
-  const metadata = await sharp(source).metadata();
-
+  const image = loadSharp()(source);
+  const metadata = await image.metadata();
   if (metadata.format === 'svg') {
-    const unsafeContent = findUnsafeSvgContent(source.toString());
-    if (unsafeContent) throw new Error(`the SVG contains ${unsafeContent}`);
+    assertSafeSvg(source);
     return { bytes: source, extension: 'svg' };
   }
 
-  const webp = await sharp(source)
+  const webp = await image
     .autoOrient()
     .resize(MAX_EDGE_PIXELS, MAX_EDGE_PIXELS, { fit: 'inside', withoutEnlargement: true })
     .webp({ quality: WEBP_QUALITY })
@@ -44,8 +51,4 @@ export async function convertImage(source: Buffer): Promise<ConvertedImage> {
   return sourceExtension && source.length <= webp.length && isPublishableUnchanged(metadata)
     ? { bytes: source, extension: sourceExtension }
     : { bytes: webp, extension: 'webp' };
-}
-
-function isPublishableUnchanged({ width, height, exif, iptc, xmp, comments }: Metadata): boolean {
-  return Math.max(width, height) <= MAX_EDGE_PIXELS && !(exif || iptc || xmp || comments);
 }

@@ -1,0 +1,91 @@
+import { groupBy, sortBySize, takeWhile } from '../collections';
+import { describeFamily } from './describeFamily';
+import { countItems, formatList, listEntries, MAX_NAME_LENGTH } from './nameLists';
+import { isWord, type Token } from './nameTokens';
+import type { ParsedName } from './parseName';
+import { findSharedWords, joinTokens, SHARED_FRACTION } from './sharedWords';
+import { GROUP_MODIFIERS, PRODUCT_NOUNS } from './vocabulary';
+
+const MAX_PRODUCT_WORD_COUNT = 3;
+const MIN_ATTRIBUTE_FRACTION = 0.7;
+const MIN_ALPHABETICAL_WORD_COUNT = 8;
+const MIN_ALPHABETICAL_FRACTION = 0.7;
+const MAX_SECTION_SIZE = 100;
+const FALLBACK_NAME = 'other items';
+
+/** Names items that have one head word by that word and the shared words beside it: "life jacket". */
+function describeProduct(names: ParsedName[]): string {
+  const { sharedKeys, typicalName } = findSharedWords(names);
+  const { tokens = [], headWord } = typicalName ?? {};
+  const headIndex = tokens.findIndex(token => token === headWord);
+  const isShared = (token: Token): boolean =>
+    isWord(token) && token.kind !== 'material' && sharedKeys.has(token.key);
+
+  const countBefore = takeWhile(tokens.slice(0, headIndex).reverse(), isShared).length;
+  // After a product noun comes the rest of an inverted name, as in "KNIFE PUTTY".
+  const countAfter = PRODUCT_NOUNS.has(headWord?.key ?? '')
+    ? 0
+    : takeWhile(tokens.slice(headIndex + 1), token => isShared(token) && token.kind === 'noun')
+        .length;
+  const words =
+    countBefore > 0
+      ? tokens.slice(headIndex - countBefore, headIndex + 1).slice(-MAX_PRODUCT_WORD_COUNT)
+      : tokens.slice(headIndex, headIndex + countAfter + 1).slice(0, MAX_PRODUCT_WORD_COUNT);
+  return joinTokens(words);
+}
+
+/** Returns an attribute that most of `names` have, such as "frozen". */
+function findCommonAttribute(names: ParsedName[]): Token | undefined {
+  const attributes = names.flatMap(name =>
+    [...new Set(name.words)].filter(
+      word => word.kind === 'material' || GROUP_MODIFIERS.has(word.key),
+    ),
+  );
+  const [mostFrequent = []] = sortBySize(groupBy(attributes, word => word.key).values());
+  return mostFrequent.length >= names.length * MIN_ATTRIBUTE_FRACTION ? mostFrequent[0] : undefined;
+}
+
+function getFirstKey(name: ParsedName | undefined): string {
+  return name?.words[0]?.key ?? '';
+}
+
+/** Names items that are mostly in alphabetical order, as medicines are: "aspirin to codeine". */
+function describeAlphabeticalRange(names: ParsedName[]): string | undefined {
+  const groups = [...groupBy(names, getFirstKey).values()];
+  const sortedSequences: ParsedName[][] = [];
+  for (const [name] of groups) {
+    const prefixes = sortedSequences.filter(
+      sequence => getFirstKey(sequence.at(-1)) < getFirstKey(name),
+    );
+    sortedSequences.push([...(sortBySize(prefixes)[0] ?? []), name]);
+  }
+
+  const [longest = []] = sortBySize(sortedSequences);
+  const minLength = Math.max(
+    MIN_ALPHABETICAL_WORD_COUNT,
+    groups.length * MIN_ALPHABETICAL_FRACTION,
+  );
+  if (longest.length < minLength) return undefined;
+  return [longest[0], longest.at(-1)]
+    .map(name => joinTokens(name?.words.slice(0, 2) ?? []))
+    .join(' to ');
+}
+
+/** Names a group of items after what it mostly holds. The name starts in lower case. */
+export function describeGroup(names: ParsedName[]): string {
+  const namesWithWords = names.filter(name => name.headWord);
+  const products = sortBySize(groupBy(namesWithWords, name => name.headWord?.key).values());
+  const [mainProduct] = products;
+  if (!mainProduct) return FALLBACK_NAME;
+  if (mainProduct.length >= names.length * SHARED_FRACTION) return describeFamily(mainProduct);
+
+  const entries = listEntries(products, describeProduct, MAX_NAME_LENGTH);
+  const isMostlyUnlisted = countItems(entries) < names.length / 2;
+  const range =
+    isMostlyUnlisted && names.length <= MAX_SECTION_SIZE
+      ? describeAlphabeticalRange(namesWithWords)
+      : undefined;
+  const text = range ?? formatList(entries, countItems(entries) === names.length);
+  const attribute = findCommonAttribute(names);
+  return attribute && !text.includes(attribute.text) ? `${text} (${attribute.text})` : text;
+}
