@@ -17,7 +17,7 @@ const CODE_PREFIX = /^\d{1,6}$/;
 
 const CODE_MATCHES_SQL = `
   SELECT json_group_array(json_object(${ITEM_SUMMARY_FIELDS}, 'kind', ?) ORDER BY code) AS json
-  FROM (SELECT * FROM items WHERE code ${CODE_RANGE_SQL} ORDER BY code LIMIT ${ROW_LIMIT})`;
+  FROM (SELECT * FROM items WHERE code ${CODE_RANGE_SQL} ORDER BY code LIMIT ${ROW_LIMIT}) AS items`;
 
 /**
  * Gives an FTS5 expression of exact terms for each prefix. FTS5's own prefix query reads every

@@ -1,0 +1,114 @@
+import { createInMemoryCatalogueDb } from '@test/fakes/inMemoryCatalogueDb';
+
+import type { CatalogueDb, FuzzySearchOptions } from '../catalogue/types';
+import { formatCode } from '../codes';
+
+const NAMES = [
+  'Bulb for flashlight',
+  'Flashlight, watertight, rubber body',
+  'O-ring kit',
+  'Lifebuoy, orange',
+  'Tarpaulin, PVC',
+  'Eyelet punch for tarpulin',
+  'Bucket, GALV',
+  'Bucket, plastic',
+  'Adjustable wrench 200 mm',
+  'Adjustable wrench 300 mm',
+  'Hose band, stainless steel',
+  'Paper clip',
+  'Ball bearing No.6205ZZ',
+  'Battery, alkaline',
+  'Galley knife',
+  'Oil gauge',
+  'Hose, REINF',
+  'Parashute rocket',
+  ...Array.from({ length: 12 }, (_, index) => `Shackle ${10 + index} mm`),
+  'Shackle, long',
+];
+/** Each item is in a category of its own. */
+const ITEMS = NAMES.map((name, index) => ({
+  code: formatCode(index * 10_000 + 101),
+  name,
+  unit: 'PCS',
+  description: name === 'O-ring kit' ? 'Nitrile, in a case.' : '',
+}));
+
+let catalogue: CatalogueDb;
+beforeAll(async () => {
+  catalogue = await createInMemoryCatalogueDb(ITEMS);
+});
+
+async function findNames(query: string, options?: FuzzySearchOptions) {
+  const { items } = await catalogue.findFuzzyMatches(query, options);
+  return items.map(item => item.name);
+}
+
+describe('the first fuzzy match', () => {
+  it.each([
+    ['a plural', 'batteries', 'Battery, alkaline'],
+    ['an irregular plural', 'knives', 'Galley knife'],
+    ['a derived form', 'gauging', 'Oil gauge'],
+    ['joined words', 'oring', 'O-ring kit'],
+    ['a split word', 'water tight', 'Flashlight, watertight, rubber body'],
+    ['a misspelling', 'baering', 'Ball bearing No.6205ZZ'],
+    ['two misspelled letters', 'alcalyne', 'Battery, alkaline'],
+    ['a word that only the catalogue misspells', 'parachute', 'Parashute rocket'],
+    ['extra words', 'plastic bucket needed for the engine room', 'Bucket, plastic'],
+    ['a listed abbreviation', 'galvanised pail', 'Bucket, GALV'],
+    ['a word that the catalogue shortens', 'reinforced', 'Hose, REINF'],
+    ['an unfinished word', 'alkal', 'Battery, alkaline'],
+    ['a synonym, before its accessory', 'torch', 'Flashlight, watertight, rubber body'],
+    ['a phrase synonym', 'jubilee clips', 'Hose band, stainless steel'],
+    ['a misspelled synonym', 'jubile clip', 'Hose band, stainless steel'],
+    ['a number that is not a code', '6205', 'Ball bearing No.6205ZZ'],
+    ['a size in another unit', 'spanner 12"', 'Adjustable wrench 300 mm'],
+    ['the nearest size', 'wrench 290mm', 'Adjustable wrench 300 mm'],
+    ['a word of the description', 'nitrile seals', 'O-ring kit'],
+  ])('handles %s', async (_, query, expectedName) => {
+    expect((await findNames(query))[0]).toBe(expectedName);
+  });
+});
+
+it('corrects a misspelling that the catalogue has too', async () => {
+  expect(await findNames('tarpulin')).toContain('Tarpaulin, PVC');
+});
+
+it('does not let the sizes of one product hide another product', async () => {
+  expect(await findNames('shackles', { limit: 5 })).toContain('Shackle, long');
+});
+
+it.each(['', 'with the', 'zzzzzz', '10 11 12'])('finds nothing for %j', async query => {
+  expect(await findNames(query)).toEqual([]);
+});
+
+describe('options', () => {
+  it('omits the excluded codes', async () => {
+    expect(await findNames('buckets', { excludedCodes: ['060101'] })).toEqual(['Bucket, plastic']);
+  });
+
+  it('searches only the category', async () => {
+    expect(await findNames('buckets', { categoryId: '06' })).toEqual(['Bucket, GALV']);
+  });
+
+  it('returns at most the limit', async () => {
+    expect(await findNames('shackles', { limit: 3 })).toHaveLength(3);
+  });
+});
+
+describe('what was searched', () => {
+  it.each([
+    ['baering', [{ typedText: 'baering', searchedText: 'bearing' }]],
+    ['jubilee clip', [{ typedText: 'jubilee clip', searchedText: 'hose band' }]],
+    ['buckets', []],
+  ])('reports the substitutions for %s', async (query, expectedSubstitutions) => {
+    const { substitutions } = await catalogue.findFuzzyMatches(query);
+
+    expect(substitutions).toEqual(expectedSubstitutions);
+  });
+
+  it('lists the terms to highlight', async () => {
+    const { searchedTerms } = await catalogue.findFuzzyMatches('spanners');
+
+    expect(searchedTerms).toEqual(['wrench']);
+  });
+});
