@@ -2,24 +2,33 @@ import { unzipSync } from 'fflate';
 
 import type { FileSystem, ZipExtractor } from '@app/services/types';
 
+/** As on the phone, it rejects an archive without entries and an entry outside the directory. */
 export function createZipExtractor(fileSystem: FileSystem): ZipExtractor {
   return {
     async getUncompressedSize(archivePath) {
-      let totalBytes = 0;
+      const entrySizes: number[] = [];
       unzipSync(await fileSystem.readBytes(archivePath), {
         filter(entry) {
-          totalBytes += entry.originalSize;
+          entrySizes.push(entry.originalSize);
           return false;
         },
       });
-      return totalBytes;
+      if (entrySizes.length === 0) throw new Error(`${archivePath} has no entries`);
+      return entrySizes.reduce((totalBytes, sizeBytes) => totalBytes + sizeBytes);
     },
     async extractArchive(archivePath, outputDirectory) {
       const entries = unzipSync(await fileSystem.readBytes(archivePath));
       for (const [entryName, bytes] of Object.entries(entries)) {
-        const entryPath = `${outputDirectory}/${entryName}`;
-        await fileSystem.createDirectory(entryPath.slice(0, entryPath.lastIndexOf('/')));
-        if (!entryName.endsWith('/')) await fileSystem.writeBytes(entryPath, bytes);
+        const parentNames = entryName.split('/').slice(0, -1);
+        if (parentNames.includes('..')) {
+          throw new Error(`entry ${entryName} is outside outputDirectory ${outputDirectory}`);
+        }
+        if (parentNames.length > 0) {
+          await fileSystem.createDirectory([outputDirectory, ...parentNames].join('/'));
+        }
+        if (!entryName.endsWith('/')) {
+          await fileSystem.writeBytes(`${outputDirectory}/${entryName}`, bytes);
+        }
       }
     },
   };

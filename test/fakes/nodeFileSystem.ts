@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { constants, existsSync, mkdirSync, statSync } from 'node:fs';
 import fs from 'node:fs/promises';
 import { pathToFileURL } from 'node:url';
+import { TextDecoder } from 'node:util';
 
 import type { FileSystem } from '@app/services/types';
 
@@ -27,7 +28,8 @@ export function createNodeFileSystem(
     async listDirectory(directoryPath) {
       if (!existsSync(directoryPath)) return [];
       const entries = await fs.readdir(directoryPath, { withFileTypes: true });
-      return entries.map(entry => ({
+      // Neither platform sorts a listing.
+      return entries.reverse().map(entry => ({
         name: entry.name,
         isDirectory: entry.isDirectory(),
         sizeBytes: getSize(`${directoryPath}/${entry.name}`) ?? 0,
@@ -46,7 +48,9 @@ export function createNodeFileSystem(
       fs.copyFile(sourcePath, destinationPath, constants.COPYFILE_EXCL),
     appendFile: async (sourcePath, destinationPath) =>
       fs.appendFile(destinationPath, await fs.readFile(sourcePath)),
-    readText: filePath => fs.readFile(filePath, 'utf8'),
+    // iOS cannot read a file that is not valid UTF-8.
+    readText: async filePath =>
+      new TextDecoder('utf-8', { fatal: true }).decode(await fs.readFile(filePath)),
     writeText: (filePath, text) => fs.writeFile(filePath, text),
     readBytes: async filePath => new Uint8Array(await fs.readFile(filePath)),
     writeBytes: (filePath, bytes) => fs.writeFile(filePath, bytes),

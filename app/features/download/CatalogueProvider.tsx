@@ -4,6 +4,7 @@ import type { CatalogueDb } from '@forepeak/domain/catalogue/types';
 
 import { CatalogueDbContext } from '@app/features/catalogue/CatalogueDbContext';
 import { useAppDispatch } from '@app/store/hooks';
+import { createRetryTrigger } from '@app/transfer/retryTrigger';
 
 import { type CatalogueController, createCatalogueController } from './catalogueController';
 import { CatalogueControllerContext } from './CatalogueControllerContext';
@@ -21,9 +22,9 @@ export function CatalogueProvider({ children }: { children: ReactNode }): ReactN
   useEffect(() => {
     const controller: CatalogueController = dispatch((_dispatch, getState, dependencies) =>
       createCatalogueController({
-        dispatch,
-        getState,
+        store: { dispatch, getState },
         dependencies,
+        retryTrigger: createRetryTrigger(dependencies.services.connectivity),
         onDatabaseChange: database => setCatalogue({ controller, database }),
       }),
     );

@@ -1,29 +1,31 @@
 import type { CatalogueDb } from '@forepeak/domain/catalogue/types';
-import { type ArchiveManifest, isNewerRelease, type Release } from '@forepeak/domain/release';
+import type { ArchiveManifest, Release } from '@forepeak/domain/release';
 
 import type { PickedDocument } from '@app/services/types';
-import type { AppDispatch, RootState, ThunkDependencies } from '@app/store/types';
+import type { ThunkDependencies } from '@app/store/types';
 import { createCatalogueApi } from '@app/transfer/catalogueApi';
-import { runWithRetry } from '@app/transfer/retry';
-import { createRetryTrigger } from '@app/transfer/retryTrigger';
+import { type RetryTrigger, runWithRetry } from '@app/transfer/retry';
 import { createTaskRunner } from '@app/transfer/taskRunner';
 import { getFailure, type TransferFailure } from '@app/transfer/transferError';
 
 import { storePickedArchive } from './catalogueArchive';
-import { getTransferredFile, removeLeftoverFiles } from './catalogueFiles';
+import { removeLeftoverFiles } from './catalogueFiles';
 import {
   CATALOGUE_META_ENTRY,
-  type CatalogueMeta,
   EMPTY_META,
+  getTransferredFile,
+  hasAllBytes,
   isDownloadActive,
   isDownloadRunning,
 } from './catalogueMeta';
-import { downloadDatabase, getBytesDone } from './downloadDatabase';
+import { downloadDatabase } from './downloadDatabase';
 import { createInstalledCatalogue } from './installedCatalogue';
+import { createMetaStore } from './metaStore';
 import {
-  selectCatalogueMeta,
+  type DownloadStore,
   selectCatalogueProblem,
   selectInstalledRelease,
+  selectIsInstallingFile,
   setIsInstallingFile,
   setIsRetryScheduled,
   updateMeta,
@@ -33,7 +35,7 @@ import {
 export interface CatalogueController {
   /** Opens the installed catalogue, removes leftover files and continues an active download. */
   loadCatalogue(): void;
-  /** Asks the backend for the latest release, unless another operation is in progress. */
+  /** Asks the backend for the latest release, unless a download or an install is in progress. */
   checkLatestRelease(): Promise<void>;
   /** Starts, resumes or retries. It does nothing while a download is running. */
   startDownload(): void;
@@ -50,70 +52,48 @@ export interface CatalogueController {
 }
 
 interface ControllerOptions {
-  dispatch: AppDispatch;
-  getState: () => RootState;
+  store: DownloadStore;
   dependencies: ThunkDependencies;
+  retryTrigger: RetryTrigger;
   onDatabaseChange: (database: CatalogueDb | null) => void;
 }
 
 export function createCatalogueController(options: ControllerOptions): CatalogueController {
-  const { dispatch, getState, dependencies, onDatabaseChange } = options;
+  const { store, dependencies, retryTrigger, onDatabaseChange } = options;
+  const { dispatch, getState } = store;
   const { services, persistence } = dependencies;
   const api = createCatalogueApi(services);
-  const catalogue = createInstalledCatalogue(dispatch, dependencies, onDatabaseChange);
+  const catalogue = createInstalledCatalogue(store, dependencies, onDatabaseChange);
+  const { getMeta, saveMeta, setRelease, refreshRelease } = createMetaStore(store, dependencies);
   const { runTask, abortTask } = createTaskRunner();
-  /** Saves a second request for the manifest when a download follows a check. */
-  let isReleaseChecked = false;
-
-  const getMeta = (): CatalogueMeta => selectCatalogueMeta(getState());
-
-  function saveMeta(changes: Partial<CatalogueMeta>): void {
-    dispatch(updateMeta(changes));
-    persistence.enqueueWrite(CATALOGUE_META_ENTRY, getMeta());
-  }
+  /** One request for the release serves a check, the download after it and its automatic retries. */
+  let isReleaseFetched = false;
 
   function saveFailure(lastError: TransferFailure, isRetryScheduled = false): void {
     dispatch(setIsRetryScheduled(isRetryScheduled));
     saveMeta({ state: 'failed', lastError });
   }
 
-  function isInstallable(release: Release | null): release is Release {
-    const installedRelease = selectInstalledRelease(getState());
-    return release !== null && (!installedRelease || isNewerRelease(release, installedRelease));
-  }
-
-  /** The files are the only truth: progress events are throttled, and are not stored. */
-  async function setRelease(release: Release | null): Promise<void> {
-    const bytesDone = release ? await getBytesDone(services, release) : 0;
-    dispatch(updateMeta({ release, bytesDone }));
-  }
-
-  /** It never rejects, because the figure is only displayed. */
-  async function refreshBytesDone(): Promise<void> {
-    await Promise.allSettled([setRelease(getMeta().release)]);
+  function stopDownload(): void {
+    abortTask();
+    saveMeta({ state: 'none', lastError: null });
   }
 
   async function fetchRelease(signal: AbortSignal): Promise<void> {
-    const release = await api.getLatestRelease(signal);
-    await setRelease(isInstallable(release) ? release : null);
+    await setRelease(await api.getLatestRelease(signal));
+    isReleaseFetched = getMeta().release !== null;
+    signal.throwIfAborted();
   }
 
   /** It never rejects, because the next launch tries again. */
   async function cleanUpFiles(): Promise<void> {
-    if (selectCatalogueProblem(getState()) === 'unreadable') return;
+    const problem = selectCatalogueProblem(getState());
+    if (problem === 'unreadable' || problem === 'outdated') return;
     const installedRelease = selectInstalledRelease(getState());
     await Promise.allSettled([removeLeftoverFiles(services, installedRelease, getMeta().release)]);
   }
 
-  async function attemptDownload(signal: AbortSignal): Promise<void> {
-    const { release: knownRelease, bytesDone } = getMeta();
-    const isComplete = knownRelease && bytesDone === getTransferredFile(knownRelease).sizeBytes;
-    if (!isReleaseChecked && !isComplete) await fetchRelease(signal);
-    isReleaseChecked = false;
-
-    const { release } = getMeta();
-    if (!release) return;
-    signal.throwIfAborted();
+  async function installRelease(release: Release, signal: AbortSignal): Promise<void> {
     saveMeta({ release });
     await downloadDatabase(services, release, {
       signal,
@@ -130,82 +110,90 @@ export function createCatalogueController(options: ControllerOptions): Catalogue
     await catalogue.installRelease(release);
   }
 
+  async function attemptDownload(signal: AbortSignal): Promise<void> {
+    try {
+      if (!isReleaseFetched && !hasAllBytes(getMeta())) await fetchRelease(signal);
+      const { release } = getMeta();
+      if (release) await installRelease(release, signal);
+    } catch (error) {
+      await refreshRelease();
+      throw error;
+    }
+  }
+
   async function runDownload(signal: AbortSignal): Promise<void> {
     try {
-      await runWithRetry(
-        () =>
-          attemptDownload(signal).catch(async error => {
-            await refreshBytesDone();
-            throw error;
-          }),
-        {
-          signal,
-          retryTrigger: createRetryTrigger(services.connectivity),
-          getBytesDone: () => getMeta().bytesDone,
-          onFailure: saveFailure,
-        },
-      );
+      await runWithRetry(() => attemptDownload(signal), {
+        signal,
+        retryTrigger,
+        getBytesDone: () => getMeta().bytesDone,
+        onFailure: saveFailure,
+      });
+      saveMeta({ ...EMPTY_META, state: 'ready' });
+      await cleanUpFiles();
     } catch (error) {
       if (!signal.aborted) saveFailure(getFailure(error));
-      return;
     }
-    saveMeta({ ...EMPTY_META, state: 'ready' });
-    await cleanUpFiles();
+    isReleaseFetched = false;
   }
 
   async function loadCatalogue(signal: AbortSignal): Promise<void> {
-    // Without the stored state a download needs a tap, and still continues from its files.
+    // If this read fails, a download needs a tap, and still continues from its files.
     const storedMeta = await persistence.loadValue(CATALOGUE_META_ENTRY).catch(() => null);
     const meta = storedMeta?.value ?? EMPTY_META;
-    const state = isDownloadActive(meta) && meta.release ? 'downloading' : 'none';
+    const state = meta.release && isDownloadActive(meta) ? 'downloading' : 'none';
     dispatch(updateMeta({ ...meta, state, lastError: null }));
 
     await catalogue.loadCatalogue();
-    if (meta.release && !isInstallable(meta.release)) saveMeta(EMPTY_META);
-    await refreshBytesDone();
+    await refreshRelease();
+    // The app was killed after the swap and before the write of the final state.
+    if (meta.release && !getMeta().release) saveMeta(EMPTY_META);
     if (storedMeta) await cleanUpFiles();
     if (getMeta().state === 'downloading' && !signal.aborted) await runDownload(signal);
+  }
+
+  async function checkLatestRelease(signal: AbortSignal): Promise<void> {
+    try {
+      await fetchRelease(signal);
+      saveMeta({ state: getMeta().release ? 'none' : 'ready', lastError: null });
+      await cleanUpFiles();
+    } catch (error) {
+      if (!signal.aborted) throw error;
+    }
   }
 
   return {
     loadCatalogue: () => void runTask(loadCatalogue),
 
     async checkLatestRelease() {
-      if (isDownloadActive(getMeta()) || getState().download.isInstallingFile) return;
-      await runTask(async signal => {
-        try {
-          await fetchRelease(signal);
-        } catch (error) {
-          if (!signal.aborted) throw error;
-        }
-        if (signal.aborted) return;
-        isReleaseChecked = true;
-        saveMeta({ state: getMeta().release ? 'none' : 'ready', lastError: null });
-        await cleanUpFiles();
-      });
+      if (isDownloadActive(getMeta()) || selectIsInstallingFile(getState())) return;
+      await runTask(checkLatestRelease);
     },
 
     startDownload() {
       if (isDownloadRunning(getMeta())) return;
+      // Only another release can end this failure, so the complete files must not skip the request.
+      if (getMeta().lastError?.reason === 'unsupportedSchema') saveMeta({ bytesDone: 0 });
       saveMeta({ state: 'downloading', lastError: null });
       void runTask(runDownload);
     },
 
     cancelDownload() {
-      if (!isDownloadActive(getMeta())) return;
-      abortTask();
-      saveMeta({ state: 'none', lastError: null });
+      if (isDownloadActive(getMeta())) stopDownload();
     },
 
     installFile(pickedDocument, confirmInstall) {
+      stopDownload();
       dispatch(setIsInstallingFile(true));
-      saveMeta({ state: 'none', lastError: null });
       return runTask(async () => {
         try {
           const manifest = await storePickedArchive(services, pickedDocument);
           if (!(await confirmInstall(manifest))) return null;
-          await catalogue.installRelease(manifest);
-          if (!isInstallable(getMeta().release)) saveMeta(EMPTY_META);
+          // The image archives belong to the database, so a reinstall of the same one keeps them.
+          const previous = selectInstalledRelease(getState());
+          const isSameDatabase = previous?.sha256 === manifest.sha256;
+          await catalogue.installRelease(isSameDatabase ? { ...previous, ...manifest } : manifest);
+          await refreshRelease();
           return manifest;
         } finally {
           await cleanUpFiles();
@@ -215,11 +203,9 @@ export function createCatalogueController(options: ControllerOptions): Catalogue
     },
 
     deleteCatalogue() {
-      saveMeta({ state: 'none', lastError: null });
+      stopDownload();
       return runTask(async () => {
         await catalogue.uninstallRelease();
-        isReleaseChecked = false;
-        saveMeta({ state: 'none' });
         await cleanUpFiles();
       });
     },

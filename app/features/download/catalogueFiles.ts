@@ -1,9 +1,11 @@
-import type { Release, RemoteFile } from '@forepeak/domain/release';
+import type { Release } from '@forepeak/domain/release';
 
 import type { FileSystem } from '@app/services/types';
 import type { TransferServices } from '@app/transfer/catalogueApi';
 import { type FileDigest, hasDigest, removeEntriesExcept } from '@app/transfer/files';
 import { createResumableDownloads, type ResumableDownloads } from '@app/transfer/resumableDownload';
+
+import { getTransferredFile } from './catalogueMeta';
 
 const DOWNLOADS_DIRECTORY_NAME = 'downloads';
 
@@ -17,11 +19,6 @@ function getDatabaseName({ sha256 }: FileDigest): string {
 
 export function getDatabasePath(fileSystem: FileSystem, database: FileDigest): string {
   return `${getCatalogueDirectory(fileSystem)}/${getDatabaseName(database)}`;
-}
-
-/** Returns the file to transfer: the archive if the release has one, or else the database. */
-export function getTransferredFile(release: Release): RemoteFile {
-  return release.archive ?? release;
 }
 
 export function createCatalogueDownloads(services: TransferServices): ResumableDownloads {

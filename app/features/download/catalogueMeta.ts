@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { releaseSchema } from '@forepeak/domain/release';
+import { type Release, releaseSchema, type RemoteFile } from '@forepeak/domain/release';
 
 import type { StoredEntry } from '@app/store/storedEntry';
 import { isNetworkFailure, transferFailureSchema } from '@app/transfer/transferError';
@@ -41,6 +41,15 @@ export const CATALOGUE_META_ENTRY: StoredEntry<CatalogueMeta> = {
   schema: catalogueMetaSchema,
 };
 
+/** Returns the file to transfer: the archive if the release has one, or else the database. */
+export function getTransferredFile(release: Release): RemoteFile {
+  return release.archive ?? release;
+}
+
+export function hasAllBytes({ release, bytesDone }: CatalogueMeta): boolean {
+  return release !== null && bytesDone >= getTransferredFile(release).sizeBytes;
+}
+
 export function isDownloadRunning({ state }: CatalogueMeta): boolean {
   return state === 'downloading' || state === 'verifying';
 }
@@ -48,4 +57,9 @@ export function isDownloadRunning({ state }: CatalogueMeta): boolean {
 /** Returns whether the download is running, or will continue by itself when the link returns. */
 export function isDownloadActive(meta: CatalogueMeta): boolean {
   return isDownloadRunning(meta) || (meta.lastError !== null && isNetworkFailure(meta.lastError));
+}
+
+/** Returns whether a download is active, or has stopped part of the way. */
+export function isDownloadUnfinished(meta: CatalogueMeta): boolean {
+  return isDownloadActive(meta) || (meta.bytesDone > 0 && !hasAllBytes(meta));
 }

@@ -7,12 +7,8 @@ import type { DownloadOptions } from '@app/transfer/resumableDownload';
 import { getFailure, TransferError } from '@app/transfer/transferError';
 
 import { storeDownloadedArchive } from './catalogueArchive';
-import {
-  createCatalogueDownloads,
-  getDatabasePath,
-  getTransferredFile,
-  storeDatabase,
-} from './catalogueFiles';
+import { createCatalogueDownloads, getDatabasePath, storeDatabase } from './catalogueFiles';
+import { getTransferredFile } from './catalogueMeta';
 
 const FREE_SPACE_FACTOR = 2.5;
 

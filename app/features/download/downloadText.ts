@@ -1,9 +1,16 @@
-import { type CatalogueMeta, isDownloadActive } from './catalogueMeta';
+import {
+  type CatalogueMeta,
+  hasAllBytes,
+  isDownloadActive,
+  isDownloadRunning,
+} from './catalogueMeta';
 
 /** Returns the label of the button that starts the download; `firstLabel` if nothing has begun. */
-export function getStartLabel({ state, bytesDone }: CatalogueMeta, firstLabel: string): string {
-  if (state === 'failed') return 'Retry';
-  return bytesDone > 0 ? 'Resume' : firstLabel;
+export function getStartLabel(meta: CatalogueMeta, firstLabel: string): string {
+  if (isDownloadRunning(meta)) return 'Please wait';
+  if (meta.state === 'failed') return 'Retry';
+  if (hasAllBytes(meta)) return 'Install';
+  return meta.bytesDone > 0 ? 'Resume' : firstLabel;
 }
 
 export function getStepLabel(meta: CatalogueMeta): string {

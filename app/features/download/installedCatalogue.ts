@@ -1,13 +1,18 @@
 import type { CatalogueDb } from '@forepeak/domain/catalogue/types';
 
-import type { AppDispatch, ThunkDependencies } from '@app/store/types';
-import { hasDigest } from '@app/transfer/files';
+import type { ThunkDependencies } from '@app/store/types';
+import { discardPath, hasDigest } from '@app/transfer/files';
 import { getFailure } from '@app/transfer/transferError';
 
 import { findFile, getDatabasePath, storeDatabase } from './catalogueFiles';
 import { INSTALLED_RELEASE_ENTRY, type InstalledRelease } from './catalogueMeta';
 import { openDatabase } from './openDatabase';
-import { type CatalogueProblem, clearInstalledRelease, setInstalledRelease } from './slice';
+import {
+  type CatalogueProblem,
+  clearInstalledRelease,
+  type DownloadStore,
+  setInstalledRelease,
+} from './slice';
 
 /** Owns the open database and the stored record of which release it is. */
 export interface InstalledCatalogue {
@@ -26,7 +31,7 @@ interface OpenRelease {
 }
 
 export function createInstalledCatalogue(
-  dispatch: AppDispatch,
+  { dispatch }: DownloadStore,
   { services: { fileSystem, sqlDriver }, persistence }: ThunkDependencies,
   onDatabaseChange: (database: CatalogueDb | null) => void,
 ): InstalledCatalogue {
@@ -48,7 +53,7 @@ export function createInstalledCatalogue(
     closeDatabase(previous);
   }
 
-  /** Only a failed checksum condemns the file, because a query can also fail for a passing reason. */
+  /** Removes the database only if its checksum fails, because a query error can be transient. */
   async function verifyCurrent(): Promise<void> {
     const verified = current;
     if (!verified || isVerifying) return;
@@ -56,7 +61,9 @@ export function createInstalledCatalogue(
     const databasePath = getDatabasePath(fileSystem, verified.release);
     const isIntact = await hasDigest(fileSystem, databasePath, verified.release).catch(() => true);
     isVerifying = false;
-    if (!isIntact && current === verified) replaceCurrent(null, 'damaged');
+    if (isIntact || current !== verified) return;
+    replaceCurrent(null, 'damaged');
+    await discardPath(fileSystem, databasePath);
   }
 
   async function openRelease(release: InstalledRelease): Promise<OpenRelease> {
@@ -84,18 +91,21 @@ export function createInstalledCatalogue(
     if (!release) return replaceCurrent(null, status === 'invalid' ? 'unreadable' : null);
 
     const opened = await openOrRecover(release);
-    if (!opened) await persistence.writeValue(INSTALLED_RELEASE_ENTRY, null);
-    replaceCurrent(opened, 'damaged');
+    if (opened) return replaceCurrent(opened);
+    await persistence.writeValue(INSTALLED_RELEASE_ENTRY, null);
+    replaceCurrent(null, 'damaged');
   }
 
   return {
-    loadCatalogue: () =>
-      loadRecordedRelease()
-        .catch(loadRecordedRelease)
-        .catch(error => {
-          const isOutdated = getFailure(error).reason === 'unsupportedSchema';
-          replaceCurrent(null, isOutdated ? 'outdated' : 'unreadable');
-        }),
+    async loadCatalogue() {
+      try {
+        // The second attempt covers a transient read error.
+        await loadRecordedRelease().catch(loadRecordedRelease);
+      } catch (error) {
+        const isOutdated = getFailure(error).reason === 'unsupportedSchema';
+        replaceCurrent(null, isOutdated ? 'outdated' : 'unreadable');
+      }
+    },
     async installRelease(release) {
       const opened = await openRelease(release);
       try {

@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, type Dispatch, type PayloadAction } from '@reduxjs/toolkit';
 
 import { type CatalogueMeta, EMPTY_META, type InstalledRelease } from './catalogueMeta';
 
@@ -12,6 +12,12 @@ interface DownloadState {
   /** Whether a timer will retry after the network failure in `meta.lastError`. */
   isRetryScheduled: boolean;
   isInstallingFile: boolean;
+}
+
+/** The part of the app's store that the download logic uses. */
+export interface DownloadStore {
+  dispatch: Dispatch;
+  getState: () => { download: DownloadState };
 }
 
 const initialState: DownloadState = {

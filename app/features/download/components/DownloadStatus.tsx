@@ -6,8 +6,7 @@ import { useAppSelector } from '@app/store/hooks';
 import { TransferProgress } from '@app/transfer/TransferProgress';
 
 import { useCatalogueController } from '../CatalogueControllerContext';
-import { getTransferredFile } from '../catalogueFiles';
-import { isDownloadActive } from '../catalogueMeta';
+import { getTransferredFile, isDownloadActive, isDownloadUnfinished } from '../catalogueMeta';
 import { getProgressHint, getStepLabel } from '../downloadText';
 import { selectCatalogueMeta, selectIsRetryScheduled } from '../slice';
 import { FailureBanner } from './FailureBanner';
@@ -17,12 +16,11 @@ export function DownloadStatus(): ReactNode {
   const { cancelDownload } = useCatalogueController();
   const meta = useAppSelector(selectCatalogueMeta);
   const isRetryScheduled = useAppSelector(selectIsRetryScheduled);
-  const isActive = isDownloadActive(meta);
 
   return (
     <>
       <FailureBanner failure={meta.lastError} />
-      {(isActive || meta.bytesDone > 0) && (
+      {isDownloadUnfinished(meta) && (
         <ListGroup footer={getProgressHint(meta, isRetryScheduled)}>
           {meta.release ? (
             <TransferProgress
@@ -33,7 +31,9 @@ export function DownloadStatus(): ReactNode {
           ) : (
             <ListRow title={getStepLabel(meta)} />
           )}
-          {isActive && <ListRow title="Cancel" titleColor="primary" onPress={cancelDownload} />}
+          {isDownloadActive(meta) && (
+            <ListRow title="Cancel" titleColor="primary" onPress={cancelDownload} />
+          )}
         </ListGroup>
       )}
     </>

@@ -10,9 +10,9 @@ import { useAppSelector } from '@app/store/hooks';
 import { formatDate } from '@app/text/format';
 
 import { useCatalogueController } from '../CatalogueControllerContext';
-import type { InstalledRelease } from '../catalogueMeta';
+import { type InstalledRelease, isDownloadRunning } from '../catalogueMeta';
 import { useReportedTask } from '../hooks/useReportedTask';
-import { selectInstalledRelease, selectIsInstallingFile } from '../slice';
+import { selectCatalogueMeta, selectInstalledRelease, selectIsInstallingFile } from '../slice';
 import { ActionRow } from './ActionRow';
 import { FailureBanner } from './FailureBanner';
 
@@ -28,6 +28,7 @@ export function InstallFromFileGroup(): ReactNode {
   const { failure, startTask } = useReportedTask();
   const installedRelease = useAppSelector(selectInstalledRelease);
   const isInstallingFile = useAppSelector(selectIsInstallingFile);
+  const isDownloading = useAppSelector(state => isDownloadRunning(selectCatalogueMeta(state)));
 
   async function confirmInstall(manifest: ArchiveManifest): Promise<boolean> {
     if (!installedRelease || !isNewerRelease(installedRelease, manifest)) return true;
@@ -52,6 +53,7 @@ export function InstallFromFileGroup(): ReactNode {
           tile={{ icon: 'usb-flash-drive', color: 'orange' }}
           title="Install from file"
           isBusy={isInstallingFile}
+          isDisabled={isDownloading}
           onPress={() => startTask(pickAndInstallFile)}
         />
       </ListGroup>

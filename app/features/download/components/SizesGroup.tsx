@@ -10,7 +10,7 @@ import { formatBytes, formatDate, joinDetails } from '@app/text/format';
 import { createRetryTrigger } from '@app/transfer/retryTrigger';
 
 import { useCatalogueController } from '../CatalogueControllerContext';
-import { getTransferredFile } from '../catalogueFiles';
+import { getTransferredFile } from '../catalogueMeta';
 import { selectCatalogueMeta } from '../slice';
 
 const UNKNOWN_SIZE = 'Not known yet';

@@ -1,12 +1,16 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { ListGroup } from '@app/components/ListGroup/ListGroup';
 import { useAppSelector } from '@app/store/hooks';
 import { formatBytes, formatDate, joinDetails } from '@app/text/format';
 
 import { useCatalogueController } from '../CatalogueControllerContext';
-import { getTransferredFile } from '../catalogueFiles';
-import { isDownloadActive, isDownloadRunning } from '../catalogueMeta';
+import {
+  getTransferredFile,
+  hasAllBytes,
+  isDownloadActive,
+  isDownloadRunning,
+} from '../catalogueMeta';
 import { getStartLabel } from '../downloadText';
 import { useReportedTask } from '../hooks/useReportedTask';
 import { selectCatalogueMeta, selectIsInstallingFile } from '../slice';
@@ -20,7 +24,15 @@ export function UpdateGroup(): ReactNode {
   const meta = useAppSelector(selectCatalogueMeta);
   const isInstallingFile = useAppSelector(selectIsInstallingFile);
   const { release } = meta;
-  const isUpToDate = meta.state === 'ready' && !isChecking && !checkFailure;
+  // An answer from before this screen was opened may be weeks old.
+  const [initialMeta] = useState(meta);
+  const [hasChecked, setHasChecked] = useState(false);
+  const isUpToDate = meta.state === 'ready' && (hasChecked || meta !== initialMeta);
+
+  async function checkForUpdate(): Promise<void> {
+    await checkLatestRelease();
+    setHasChecked(true);
+  }
 
   return (
     <>
@@ -35,10 +47,12 @@ export function UpdateGroup(): ReactNode {
         <ActionRow
           tile={{ icon: 'refresh', color: 'green' }}
           title="Check for update"
-          subtitle={isUpToDate ? 'The catalogue is up to date' : undefined}
+          subtitle={
+            isUpToDate && !isChecking && !checkFailure ? 'The catalogue is up to date' : undefined
+          }
           isBusy={isChecking}
           isDisabled={isDownloadActive(meta) || isInstallingFile}
-          onPress={() => startTask(checkLatestRelease)}
+          onPress={() => startTask(checkForUpdate)}
         />
         {release && (
           <ActionRow
@@ -47,7 +61,9 @@ export function UpdateGroup(): ReactNode {
             subtitle={joinDetails([
               `Version ${release.version}`,
               formatDate(release.publishedAt),
-              formatBytes(getTransferredFile(release).sizeBytes),
+              hasAllBytes(meta)
+                ? 'Nothing to download'
+                : formatBytes(getTransferredFile(release).sizeBytes),
             ])}
             isDisabled={isDownloadRunning(meta) || isInstallingFile}
             onPress={startDownload}

@@ -26,10 +26,11 @@ function DownloadButtons(): ReactNode {
     <>
       {isUnreadable && <Button label="Try again" isDisabled={isBusy} onPress={loadCatalogue} />}
       <Button
-        label={isBusy ? 'Please wait' : getStartLabel(meta, 'Download')}
+        label={getStartLabel(meta, 'Download')}
         icon={meta.state === 'failed' ? 'refresh' : 'download'}
         variant={isUnreadable ? 'tonal' : 'filled'}
-        isLoading={isBusy}
+        isLoading={isDownloadRunning(meta)}
+        isDisabled={isBusy}
         onPress={startDownload}
       />
     </>

@@ -1,0 +1,50 @@
+import { isNewerRelease, type Release } from '@forepeak/domain/release';
+
+import type { ThunkDependencies } from '@app/store/types';
+
+import { CATALOGUE_META_ENTRY, type CatalogueMeta } from './catalogueMeta';
+import { getBytesDone } from './downloadDatabase';
+import {
+  type DownloadStore,
+  selectCatalogueMeta,
+  selectInstalledRelease,
+  updateMeta,
+} from './slice';
+
+/** Keeps `CatalogueMeta` in the Redux store, and each of its state changes in storage. */
+export interface MetaStore {
+  getMeta(): CatalogueMeta;
+  saveMeta(changes: Partial<CatalogueMeta>): void;
+  /** Sets `release` and counts its bytes on disk, or clears both if the release is not newer. */
+  setRelease(release: Release | null): Promise<void>;
+  /** Repeats `setRelease`, because progress events are throttled and are not stored. */
+  refreshRelease(): Promise<void>;
+}
+
+export function createMetaStore(
+  { dispatch, getState }: DownloadStore,
+  { services, persistence }: ThunkDependencies,
+): MetaStore {
+  const getMeta = (): CatalogueMeta => selectCatalogueMeta(getState());
+
+  async function setRelease(release: Release | null): Promise<void> {
+    const installedRelease = selectInstalledRelease(getState());
+    if (!release || (installedRelease && !isNewerRelease(release, installedRelease))) {
+      dispatch(updateMeta({ release: null, bytesDone: 0 }));
+      return;
+    }
+    // A download resumes from its files, so a wrong figure here costs nothing.
+    const bytesDone = await getBytesDone(services, release).catch(() => 0);
+    dispatch(updateMeta({ release, bytesDone }));
+  }
+
+  return {
+    getMeta,
+    saveMeta(changes) {
+      dispatch(updateMeta(changes));
+      persistence.enqueueWrite(CATALOGUE_META_ENTRY, getMeta());
+    },
+    setRelease,
+    refreshRelease: () => setRelease(getMeta().release),
+  };
+}
