@@ -2,11 +2,7 @@ import { createContext } from 'react';
 
 import { useRequiredContext } from '@app/hooks/useRequiredContext';
 
-import type { ImageCache } from './cache/imageCache';
-
-export interface ImageServices {
-  cache: ImageCache;
-}
+import type { ImageServices } from './imageServices';
 
 export const ImagesContext = createContext<ImageServices | null>(null);
 

@@ -1,17 +1,25 @@
 import { type ReactNode, useEffect, useState } from 'react';
+import { AppState } from 'react-native';
 
 import { useServices } from '@app/services/ServicesContext';
 
-import { ImageCache } from './cache/imageCache';
 import { ImagesContext } from './ImagesContext';
+import { createImageServices } from './imageServices';
 
+/** Launch reads nothing from the cache: it loads when the first row or image asks for it. */
 export function ImagesProvider({ children }: { children: ReactNode }): ReactNode {
   const services = useServices();
-  const [imageServices] = useState(() => ({ cache: new ImageCache(services.fileSystem) }));
+  const [imageServices] = useState(() => createImageServices(services));
+  const { cache } = imageServices;
 
   useEffect(() => {
-    imageServices.cache.loadEntries().catch(() => undefined);
-  }, [imageServices]);
+    // Timers stop in the background, where the system may end the app.
+    const subscription = AppState.addEventListener('change', () => void cache.flushIndex());
+    return () => {
+      subscription.remove();
+      void cache.flushIndex();
+    };
+  }, [cache]);
 
   return <ImagesContext value={imageServices}>{children}</ImagesContext>;
 }

@@ -1,8 +1,10 @@
+import { IMAGE_KEY_PATTERN } from '@forepeak/domain/release';
+
 import type { FileSystem } from '@app/services/types';
 
 import { readCacheEntries, writeIndex } from './cacheIndex';
 
-export const MAX_CACHE_BYTES = 200_000_000;
+const MAX_CACHE_BYTES = 200_000_000;
 export const INDEX_WRITE_DELAY_MS = 2_000;
 
 const CACHE_DIRECTORY_NAME = 'images';
@@ -45,8 +47,10 @@ export class ImageCache {
     return this.pendingLoad;
   }
 
-  /** Calls `listener` when the set of cached images changes. Returns the unsubscribe function. */
+  /** Starts the load, and calls `listener` after each change. Returns the unsubscribe function. */
   readonly subscribe = (listener: () => void): (() => void) => {
+    // The cache stays empty for subscribers. Callers that need an image get the error.
+    this.loadEntries().catch(() => undefined);
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);
   };
@@ -86,12 +90,10 @@ export class ImageCache {
    * and leaves the file, if its sha256 does not start with the hash in `imageKey`.
    */
   async addFile(imageKey: string, sourcePath: string): Promise<boolean> {
-    const [sha256, sizeBytes] = await Promise.all([
-      this.fileSystem.computeSha256(sourcePath),
-      this.fileSystem.getFileSize(sourcePath),
-    ]);
-    const expectedPrefix = imageKey.slice(0, imageKey.indexOf('.'));
-    if (sizeBytes === null || !sha256.startsWith(expectedPrefix)) return false;
+    // The key comes from the catalogue file, and becomes a path.
+    if (!IMAGE_KEY_PATTERN.test(imageKey)) return false;
+    const sizeBytes = await this.fileSystem.getFileSize(sourcePath);
+    if (sizeBytes === null || !(await this.matchesKey(imageKey, sourcePath))) return false;
 
     await this.enqueueMutation(async () => {
       if (this.hasImage(imageKey)) return this.fileSystem.removePath(sourcePath);
@@ -103,6 +105,16 @@ export class ImageCache {
     });
     this.markUsed(imageKey);
     return true;
+  }
+
+  /** Removes a cached image that no longer matches its key, so that it can be downloaded again. */
+  removeCorruptImage(imageKey: string): Promise<void> {
+    return this.enqueueMutation(async () => {
+      const filePath = this.getFilePath(imageKey);
+      const isMissing = (await this.fileSystem.getFileSize(filePath)) === null;
+      if (isMissing || !(await this.matchesKey(imageKey, filePath)))
+        await this.removeImage(imageKey);
+    });
   }
 
   removeAllImages(): Promise<void> {
@@ -127,12 +139,21 @@ export class ImageCache {
     this.indexWriteTimer ??= setTimeout(() => void this.flushIndex(), INDEX_WRITE_DELAY_MS);
   }
 
+  private async matchesKey(imageKey: string, filePath: string): Promise<boolean> {
+    const sha256 = await this.fileSystem.computeSha256(filePath);
+    return sha256.startsWith(imageKey.slice(0, imageKey.indexOf('.')));
+  }
+
+  private async removeImage(imageKey: string): Promise<void> {
+    await this.fileSystem.removePath(this.getFilePath(imageKey));
+    this.totalBytes -= this.getImageBytes(imageKey);
+    this.sizesByKey.delete(imageKey);
+  }
+
   private async evictImages(maxTotalBytes: number): Promise<void> {
-    for (const [imageKey, sizeBytes] of this.sizesByKey) {
+    for (const imageKey of this.sizesByKey.keys()) {
       if (this.totalBytes <= maxTotalBytes) return;
-      await this.fileSystem.removePath(this.getFilePath(imageKey));
-      this.sizesByKey.delete(imageKey);
-      this.totalBytes -= sizeBytes;
+      await this.removeImage(imageKey);
     }
   }
 

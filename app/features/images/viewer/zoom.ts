@@ -1,5 +1,6 @@
 export const MIN_SCALE = 1;
 export const MAX_SCALE = 4;
+const MIN_RESTING_SCALE = 1.1;
 
 export interface Size {
   width: number;
@@ -12,9 +13,7 @@ export interface Point {
 }
 
 /** The image is scaled about its centre, which is `x` and `y` points from the viewport's centre. */
-export interface Zoom extends Point {
-  scale: number;
-}
+export type Zoom = { x: number; y: number; scale: number };
 
 export interface ZoomBounds {
   viewportSize: Size;
@@ -24,10 +23,10 @@ export interface ZoomBounds {
 
 export const INITIAL_ZOOM: Zoom = { scale: MIN_SCALE, x: 0, y: 0 };
 
-/** Returns the largest size with `aspectRatio` (width / height) that fits `viewportSize`. */
-export function getFittedSize(aspectRatio: number, viewportSize: Size): Size {
+export function getZoomBounds(imageSize: Size, viewportSize: Size): ZoomBounds {
+  const aspectRatio = imageSize.width / imageSize.height;
   const width = Math.min(viewportSize.width, viewportSize.height * aspectRatio);
-  return { width, height: width / aspectRatio };
+  return { viewportSize, fittedSize: { width, height: width / aspectRatio } };
 }
 
 // A worklet captures the functions that it calls when it is defined, so callees come first.
@@ -72,4 +71,10 @@ export function zoomAboutPoint(
     y: (bounds.viewportSize.height / 2 + zoom.y - focalPoint.y) * growth,
   };
   return panByOffset({ scale, x: zoom.x, y: zoom.y }, offset, bounds);
+}
+
+/** An image that is barely zoomed looks unzoomed, so it must not stay so and block swiping. */
+export function getRestingZoom(zoom: Zoom): Zoom {
+  'worklet';
+  return zoom.scale < MIN_RESTING_SCALE ? INITIAL_ZOOM : zoom;
 }

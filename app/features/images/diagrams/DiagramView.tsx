@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { G, Svg } from 'react-native-svg';
 
-import type { Diagram } from '../diagram';
+import type { Diagram } from './parseDiagram';
 
 interface DiagramViewProps {
   diagram: Diagram;
@@ -17,6 +17,7 @@ export const DiagramView = memo(function DiagramView({
   return (
     <Svg
       {...ast.props}
+      testID="diagram"
       width="100%"
       height="100%"
       viewBox={`${viewBox.x} ${viewBox.y} ${viewBox.width} ${viewBox.height}`}

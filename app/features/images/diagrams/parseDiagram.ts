@@ -1,7 +1,7 @@
 import { type JsxAST, parse } from 'react-native-svg';
 import { inlineStyles } from 'react-native-svg/css';
 
-import type { Point, Size } from './viewer/zoom';
+import type { Point, Size } from '../viewer/zoom';
 
 /** CSS pixels, which are the user units of an SVG without a `viewBox`. */
 const PIXELS_PER_UNIT: Record<string, number> = {
@@ -17,10 +17,6 @@ const PIXELS_PER_UNIT: Record<string, number> = {
 export interface Diagram {
   ast: JsxAST;
   viewBox: Point & Size;
-}
-
-export function isDiagramKey(imageKey: string): boolean {
-  return imageKey.endsWith('.svg');
 }
 
 /** Returns NaN for a missing or relative length. */

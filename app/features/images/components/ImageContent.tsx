@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import type { ImageProps } from 'expo-image';
+
+import { DiagramView } from '../diagrams/DiagramView';
+import { isDiagramKey } from '../diagrams/useDiagram';
+import type { CatalogueImage } from '../hooks/useCatalogueImage';
+import { CachedImage } from './CachedImage';
+
+interface ImageContentProps extends Pick<ImageProps, 'allowDownscaling' | 'onLoad'> {
+  /** Its status must be `ready`. */
+  image: CatalogueImage;
+}
+
+/** Fills its parent with a diagram or a raster image. The expo-image props apply to the latter. */
+export function ImageContent({ image, ...imageProps }: ImageContentProps): ReactNode {
+  const { imageKey, diagram, reportDecodeFailure } = image;
+  if (isDiagramKey(imageKey)) return diagram && <DiagramView diagram={diagram} />;
+  return <CachedImage {...imageProps} imageKey={imageKey} onError={reportDecodeFailure} />;
+}

@@ -1,0 +1,47 @@
+import { useEffect, useState } from 'react';
+
+import type { Diagram } from '../diagrams/parseDiagram';
+import { isDiagramKey, useDiagram } from '../diagrams/useDiagram';
+import { useImageServices } from '../ImagesContext';
+import { useCachedImageKey } from './useCachedImageKey';
+import { type DownloadStatus, useImageDownload } from './useImageDownload';
+
+export type ImageStatus = DownloadStatus | 'unreadable' | 'ready';
+
+export interface CatalogueImage {
+  imageKey: string;
+  status: ImageStatus;
+  /** Null for a raster image, and until an SVG is parsed. */
+  diagram: Diagram | null;
+  retryDownload: () => void;
+  reportDecodeFailure: () => void;
+}
+
+/** For an image that the user opened: downloads it if it is not cached, and counts as a use. */
+export function useCatalogueImage(imageKey: string): CatalogueImage {
+  const { cache } = useImageServices();
+  const isCached = useCachedImageKey([imageKey]) !== null;
+  const download = useImageDownload(isCached ? null : imageKey);
+  const diagram = useDiagram(isCached && isDiagramKey(imageKey) ? imageKey : null);
+  const [hasDecodeFailed, setHasDecodeFailed] = useState(false);
+  if (hasDecodeFailed && !isCached) setHasDecodeFailed(false);
+  const isUnreadable = hasDecodeFailed || diagram.hasFailed;
+
+  useEffect(() => {
+    if (isCached) cache.markUsed(imageKey);
+  }, [cache, imageKey, isCached]);
+
+  useEffect(() => {
+    // If the check fails too, the status stays `unreadable`.
+    if (isUnreadable) cache.removeCorruptImage(imageKey).catch(() => undefined);
+  }, [cache, imageKey, isUnreadable]);
+
+  const cachedStatus = isUnreadable ? 'unreadable' : 'ready';
+  return {
+    imageKey,
+    status: isCached ? cachedStatus : download.status,
+    diagram: diagram.data ?? null,
+    retryDownload: download.retryDownload,
+    reportDecodeFailure: () => setHasDecodeFailed(true),
+  };
+}
