@@ -1,6 +1,7 @@
 import { configureStore, createListenerMiddleware, type Store } from '@reduxjs/toolkit';
 
 import { persistedCart } from '@app/features/cart/persistedCart';
+import { persistedImages } from '@app/features/images/slice';
 import { persistedSavedItems } from '@app/features/search/slice';
 import { persistedSettings } from '@app/features/settings/slice';
 import { setHasFailedWrites } from '@app/features/storage/slice';
@@ -13,7 +14,7 @@ import type { AppDispatch, RootState, ThunkDependencies } from './types';
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
 /** In load order: a new cart takes its vessel from the settings. */
-const PERSISTED_STATES = [persistedSettings, persistedSavedItems, persistedCart];
+const PERSISTED_STATES = [persistedSettings, persistedSavedItems, persistedImages, persistedCart];
 
 /**
  * Creates the store and loads the user's data into it. It rejects if the storage cannot be read,

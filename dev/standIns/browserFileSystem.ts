@@ -107,7 +107,9 @@ export async function createBrowserFileSystem(): Promise<FileSystem> {
     },
     getFileUri(path) {
       const bytes = findFile(path) ?? new Uint8Array();
-      const objectUrl = objectUrls.get(bytes) ?? URL.createObjectURL(new Blob([bytes]));
+      // Browsers recognise raster formats by their bytes, but SVG only by its type.
+      const type = path.endsWith('.svg') ? 'image/svg+xml' : '';
+      const objectUrl = objectUrls.get(bytes) ?? URL.createObjectURL(new Blob([bytes], { type }));
       objectUrls.set(bytes, objectUrl);
       return objectUrl;
     },
