@@ -1,8 +1,9 @@
-import { readFile } from 'node:fs/promises';
+import { readFile, stat } from 'node:fs/promises';
 
-import { CATALOGUE_SCHEMA_VERSION, type Release } from '@forepeak/domain/release';
 import type { Item } from '@forepeak/domain/catalogue/types';
+import { CATALOGUE_SCHEMA_VERSION, type Release } from '@forepeak/domain/release';
 import { type ItemListOptions, readItemList } from '@forepeak/domain/table/itemList';
+import { assertWithinLimit, ITEM_LIST_LIMITS } from '@forepeak/domain/table/limits';
 import { isKnownUnit } from '@forepeak/domain/units';
 
 import { countValues } from './collections';
@@ -23,6 +24,9 @@ import {
   choosePublicationTime,
 } from './releases/versions';
 import { writeRelease } from './releases/writeRelease';
+
+/** The notice must fit in the print footer of an exported workbook, which Excel limits. */
+const MAX_NOTICE_LENGTH = 200;
 
 export type PublishProgress =
   | { stage: 'reading' | 'building' | 'writing' }
@@ -52,6 +56,26 @@ export interface PublishResult {
   itemCountsByUnknownUnit: Map<string, number>;
   /** Null without `imagesDirectory`. */
   images: ImageReport | null;
+  /** The number of items whose images were left out for lack of `imagesDirectory`. */
+  ignoredImageItemCount: number;
+}
+
+function parseNotice(text = ''): string | null {
+  const notice = text.trim();
+  if (notice.length > MAX_NOTICE_LENGTH) {
+    throw new PublishError(
+      `The notice has ${notice.length} characters; the limit is ${MAX_NOTICE_LENGTH}.`,
+    );
+  }
+  return notice || null;
+}
+
+async function readItemsFile(itemsFile: string): Promise<Buffer> {
+  const fileStats = await stat(itemsFile);
+  if (fileStats.isDirectory())
+    throw new PublishError(`${itemsFile} is a directory, not an item list.`);
+  assertWithinLimit(ITEM_LIST_LIMITS, 'fileBytes', fileStats.size);
+  return readFile(itemsFile);
 }
 
 function describeInvalidRows(invalidRows: RowProblem[]): string {
@@ -80,10 +104,11 @@ export async function publishCatalogue(options: PublishOptions): Promise<Publish
   const { itemsFile, releasesDirectory, imagesDirectory, columns, encoding, onProgress } = options;
   const version = options.version.trim();
   assertValidVersion(version);
+  const notice = parseNotice(options.notice);
   const previousRelease = await readLatestRelease(releasesDirectory);
 
   onProgress?.({ stage: 'reading' });
-  const rows = await readItemList(await readFile(itemsFile), { columns, encoding });
+  const rows = await readItemList(await readItemsFile(itemsFile), { columns, encoding });
   const { validRows, invalidRows, mergedDuplicateCount } = validateRows(rows);
   if (invalidRows.length > 0 && !options.skipInvalid) {
     throw new PublishError(describeInvalidRows(invalidRows));
@@ -103,7 +128,7 @@ export async function publishCatalogue(options: PublishOptions): Promise<Publish
     ...row,
     imageKeys: images?.getImageKeys(row) ?? [],
   }));
-  const content = buildCatalogueContent(sourceItems, options.notice?.trim() || null);
+  const content = buildCatalogueContent(sourceItems, notice);
   const database = buildDatabase(content);
   const sha256 = computeSha256(database);
   await assertVersionAvailable(releasesDirectory, version, sha256);
@@ -134,5 +159,6 @@ export async function publishCatalogue(options: PublishOptions): Promise<Publish
     mergedDuplicateCount,
     itemCountsByUnknownUnit: new Map(unitCounts.filter(([unit]) => !isKnownUnit(unit))),
     images: images?.report ?? null,
+    ignoredImageItemCount: images ? 0 : validRows.filter(row => row.imageNames.length > 0).length,
   };
 }

@@ -1,7 +1,8 @@
+import { lstat } from 'node:fs/promises';
 import path from 'node:path';
 
 import fastifyStatic from '@fastify/static';
-import Fastify, { type FastifyInstance } from 'fastify';
+import Fastify, { type FastifyInstance, type FastifyRequest } from 'fastify';
 
 import {
   IMAGE_KEY_PATTERN,
@@ -23,17 +24,20 @@ const SECURITY_HEADERS = {
   'x-content-type-options': 'nosniff',
 };
 
-/** Serves the files of one subdirectory whose names match `fileNamePattern`, and no other path. */
-function addImmutableFileRoute(
-  server: FastifyInstance,
-  directoryName: string,
-  fileNamePattern: RegExp,
-): void {
-  server.get<{ Params: { fileName: string } }>(`/${directoryName}/:fileName`, (request, reply) => {
-    const { fileName } = request.params;
-    if (!fileNamePattern.test(fileName)) return reply.callNotFound();
-    return reply.sendFile(`${directoryName}/${fileName}`, { maxAge: '1y', immutable: true });
-  });
+/** The names that each subdirectory serves. No other path is looked up. */
+const FILE_NAME_PATTERNS = {
+  [RELEASE_FILES_DIRECTORY_NAME]: RELEASE_FILE_NAME_PATTERN,
+  [IMAGES_DIRECTORY_NAME]: IMAGE_KEY_PATTERN,
+};
+
+/** Returns false for a symbolic link, which could lead out of the releases directory. */
+async function isRegularFile(filePath: string): Promise<boolean> {
+  try {
+    return (await lstat(filePath)).isFile();
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code === 'ENOENT') return false;
+    throw new Error('The releases directory cannot be read', { cause: error });
+  }
 }
 
 /** Creates the backend. It reads `releasesDirectory` on every request and keeps no state. */
@@ -42,7 +46,7 @@ export function createServer({ releasesDirectory, logStream }: ServerOptions): F
     logger: logStream && {
       stream: logStream,
       // The default serializer logs the client's address and port.
-      serializers: { req: ({ method, url }) => ({ method, url }) },
+      serializers: { req: ({ method, url }: FastifyRequest) => ({ method, url }) },
     },
   });
 
@@ -59,8 +63,17 @@ export function createServer({ releasesDirectory, logStream }: ServerOptions): F
       lastModified: false,
     }),
   );
-  addImmutableFileRoute(server, RELEASE_FILES_DIRECTORY_NAME, RELEASE_FILE_NAME_PATTERN);
-  addImmutableFileRoute(server, IMAGES_DIRECTORY_NAME, IMAGE_KEY_PATTERN);
+  for (const [directoryName, fileNamePattern] of Object.entries(FILE_NAME_PATTERNS)) {
+    server.get<{ Params: { name: string } }>(`/${directoryName}/:name`, async (request, reply) => {
+      const relativePath = `${directoryName}/${request.params.name}`;
+      const isServed =
+        fileNamePattern.test(request.params.name) &&
+        (await isRegularFile(path.join(releasesDirectory, relativePath)));
+      return isServed
+        ? reply.sendFile(relativePath, { maxAge: '1y', immutable: true })
+        : reply.callNotFound();
+    });
+  }
 
   return server;
 }

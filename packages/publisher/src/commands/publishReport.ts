@@ -67,7 +67,8 @@ function addHeading(heading: string, lines: string[]): string[] {
 
 /** Describes what was left out of the release or needs a look, for standard error. */
 export function listWarningLines(result: PublishResult): string[] {
-  const { skippedRows, mergedDuplicateCount, itemCountsByUnknownUnit } = result;
+  const { skippedRows, mergedDuplicateCount, ignoredImageItemCount, itemCountsByUnknownUnit } =
+    result;
   const imageProblems = result.images?.problems ?? [];
   return [
     ...addHeading(
@@ -76,6 +77,12 @@ export function listWarningLines(result: PublishResult): string[] {
         ({ imageName, message, rows }) => `  ${formatRowRanges(rows)}: ${imageName}: ${message}`,
       ),
     ),
+    ...(ignoredImageItemCount > 0
+      ? [
+          `The list names images for ${formatCount(ignoredImageItemCount, 'item')}. ` +
+            'Pass --images-directory to publish them.',
+        ]
+      : []),
     ...addHeading(
       `Skipped ${formatCount(skippedRows.length, 'invalid row')}:`,
       skippedRows.map(formatRowProblem),

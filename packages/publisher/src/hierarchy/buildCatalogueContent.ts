@@ -9,8 +9,8 @@ import { STANDARD_CATEGORY_NAMES } from '@forepeak/domain/categories';
 import { getCategoryId, getSectionId } from '@forepeak/domain/codes';
 
 import { groupBy, sortBySize, splitIntoRuns } from '../collections';
-import { nameSiblings } from './nameSiblings';
 import { findCorrections } from './correctSpelling';
+import { nameSiblings } from './nameSiblings';
 import { createNameTokenizer } from './nameTokens';
 import { type ParsedName, parseName } from './parseName';
 import { splitIntoFamilies } from './splitIntoFamilies';

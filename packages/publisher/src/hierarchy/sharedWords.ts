@@ -23,7 +23,7 @@ export function findSharedWords(names: ParsedName[]): SharedWords {
       .map(([key]) => key),
   );
   const sharedCounts = names.map(name => name.keys.filter(key => sharedKeys.has(key)).length);
-  const maxSharedCount = Math.max(...sharedCounts);
+  const maxSharedCount = sharedCounts.reduce((maximum, count) => Math.max(maximum, count), 0);
   const typicalNames = names.filter((_, index) => sharedCounts[index] === maxSharedCount);
   return { sharedKeys, typicalNames, typicalName: typicalNames[0] };
 }

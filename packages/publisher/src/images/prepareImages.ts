@@ -2,8 +2,9 @@ import { readFile, stat } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
 
-import { groupBy } from '../collections';
 import type { RowLocation } from '@forepeak/domain/table/sheet';
+
+import { groupBy } from '../collections';
 import type { OutputFile } from '../releases/files';
 import { runConcurrently } from '../runConcurrently';
 import { loadConversionCache, type PublishedImage } from './conversionCache';

@@ -1,8 +1,8 @@
 import { MAX_TEXT_LENGTHS } from '@forepeak/domain/requisition/schema';
 import type { ItemListRow } from '@forepeak/domain/table/itemList';
+import { formatRowLocation } from '@forepeak/domain/table/sheet';
 import { areUnitsEqual } from '@forepeak/domain/units';
 
-import { formatRowLocation } from '@forepeak/domain/table/sheet';
 import type { RowProblem } from './rowProblems';
 
 export interface ValidRow extends ItemListRow {

@@ -1,5 +1,3 @@
-import { type Zippable, zipSync } from 'fflate';
-
 import type { Item } from '@forepeak/domain/catalogue/types';
 import { getCategoryId } from '@forepeak/domain/codes';
 import {
@@ -15,13 +13,11 @@ import {
 } from '@forepeak/domain/release';
 
 import { groupBy } from '../collections';
+import { buildZip } from './buildZip';
 import { computeSha256, encodeJson, type OutputFile } from './files';
 import { getVersionSlug } from './versions';
 
 const FILE_NAME_HASH_LENGTH = 16;
-
-/** A zip stores local time, so a fixed local date gives the same bytes in every time zone. */
-const ZIP_ENTRY_DATE = new Date(2000, 0, 1);
 
 interface ReleaseFile<Descriptor> extends OutputFile {
   descriptor: Descriptor;
@@ -50,10 +46,6 @@ function createReleaseFile(
   };
 }
 
-function createZipFile(baseName: string, entries: Zippable): ReleaseFile<RemoteFile> {
-  return createReleaseFile(baseName, 'zip', zipSync(entries, { level: 9, mtime: ZIP_ENTRY_DATE }));
-}
-
 function createImageArchives({ items, imagesByKey }: ReleaseContent): ReleaseFile<ImageArchive>[] {
   const sortedImages = [...imagesByKey].sort(([firstKey], [secondKey]) =>
     firstKey < secondKey ? -1 : 1,
@@ -65,7 +57,7 @@ function createImageArchives({ items, imagesByKey }: ReleaseContent): ReleaseFil
     const imageKeys = new Set(categoryItems.flatMap(item => item.imageKeys));
     const images = sortedImages.filter(([imageKey]) => imageKeys.has(imageKey));
     const extractedBytes = images.reduce((sum, [, bytes]) => sum + bytes.length, 0);
-    const file = createZipFile(`images-${categoryId}`, Object.fromEntries(images));
+    const file = createReleaseFile(`images-${categoryId}`, 'zip', buildZip(images));
     return {
       ...file,
       descriptor: { ...file.descriptor, categoryId, imageCount: images.length, extractedBytes },
@@ -78,10 +70,11 @@ export function buildRelease(content: ReleaseContent): { release: Release; files
   const { manifest, database, imagesByKey } = content;
   const baseName = `forepeak-${getVersionSlug(manifest.version)}`;
   const databaseFile = createReleaseFile(baseName, 'sqlite', database);
-  const archiveFile = createZipFile(baseName, {
-    [ARCHIVE_MANIFEST_NAME]: encodeJson(manifest),
-    [ARCHIVE_DATABASE_NAME]: database,
-  });
+  const archive = buildZip([
+    [ARCHIVE_MANIFEST_NAME, encodeJson(manifest)],
+    [ARCHIVE_DATABASE_NAME, database],
+  ]);
+  const archiveFile = createReleaseFile(baseName, 'zip', archive);
   const imageArchiveFiles = createImageArchives(content);
   const imageFiles = [...imagesByKey].map(([imageKey, bytes]) => ({
     relativePath: `${IMAGES_DIRECTORY_NAME}/${imageKey}`,

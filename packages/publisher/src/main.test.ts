@@ -1,0 +1,48 @@
+import { spawnSync } from 'node:child_process';
+import { writeFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { createTemporaryDirectory } from '@test/support/cleanup';
+
+import { readLatestRelease } from './releases/latestCatalogue';
+
+const PUBLISH_ARGUMENTS = [
+  'publish',
+  'items.csv',
+  '--version',
+  '1',
+  '--releases-directory',
+  'releases',
+];
+
+function runCatalogue(callerDirectory, commandArguments) {
+  return spawnSync(
+    process.execPath,
+    ['--import', 'tsx', path.join(__dirname, 'main.ts'), ...commandArguments],
+    {
+      encoding: 'utf8',
+      env: { ...process.env, INIT_CWD: callerDirectory },
+    },
+  );
+}
+
+it('resolves relative paths from the directory where npm was called', async () => {
+  const directory = createTemporaryDirectory();
+  writeFileSync(path.join(directory, 'items.csv'), 'code,name,unit\n230410,Shackle,PCS');
+
+  runCatalogue(directory, PUBLISH_ARGUMENTS);
+
+  expect(await readLatestRelease(path.join(directory, 'releases'))).toMatchObject({ version: '1' });
+});
+
+it('reports bad input without a stack trace', () => {
+  expect(runCatalogue(createTemporaryDirectory(), PUBLISH_ARGUMENTS)).toMatchObject({
+    status: 2,
+    stdout: '',
+    stderr: expect.stringMatching(/error: .*no such file.*items\.csv'\n$/),
+  });
+});
+
+it('exits with 2 after a usage error', () => {
+  expect(runCatalogue(createTemporaryDirectory(), ['publish']).status).toBe(2);
+});
