@@ -9,6 +9,11 @@ import { LineEditorScreen } from '@app/features/cart/screens/LineEditorScreen';
 import { CatalogueDbContext } from '@app/features/catalogue/CatalogueDbContext';
 import { DownloadScreen } from '@app/features/download/screens/DownloadScreen';
 import { ImageViewerScreen } from '@app/features/images/screens/ImageViewerScreen';
+import { ImportFileScreen } from '@app/features/import/screens/ImportFileScreen';
+import { ImportItemSearchScreen } from '@app/features/import/screens/ImportItemSearchScreen';
+import { ImportLineScreen } from '@app/features/import/screens/ImportLineScreen';
+import { ImportReportScreen } from '@app/features/import/screens/ImportReportScreen';
+import { PasteListScreen } from '@app/features/import/screens/PasteListScreen';
 import { VesselEditorScreen } from '@app/features/settings/screens/VesselEditorScreen';
 import { useLibraryThemes } from '@app/theme/libraryThemes';
 
@@ -28,10 +33,23 @@ export function RootNavigator(): ReactNode {
         {hasCatalogue ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false }} />
+            {/* The back button's menu on iOS would skip the question about unsaved changes. */}
+            <Stack.Group
+              screenOptions={{
+                headerBackButtonDisplayMode: 'minimal',
+                headerBackButtonMenuEnabled: false,
+              }}
+            >
+              <Stack.Screen name="ImportFile" component={ImportFileScreen} />
+              <Stack.Screen name="PasteList" component={PasteListScreen} />
+              <Stack.Screen name="ImportReport" component={ImportReportScreen} />
+            </Stack.Group>
             <Stack.Group screenOptions={{ presentation: 'modal' }}>
               <Stack.Screen name="HeaderEditor" component={HeaderEditorScreen} />
               <Stack.Screen name="LineEditor" component={LineEditorScreen} />
               <Stack.Screen name="VesselEditor" component={VesselEditorScreen} />
+              <Stack.Screen name="ImportLine" component={ImportLineScreen} />
+              <Stack.Screen name="ImportItemSearch" component={ImportItemSearchScreen} />
             </Stack.Group>
             <Stack.Group screenOptions={{ headerShown: false, animation: 'fade' }}>
               <Stack.Screen

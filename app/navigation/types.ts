@@ -30,6 +30,11 @@ export type RootStackParamList = {
   /** Without `lineId`, it creates a non-catalogue line. */
   LineEditor: { lineId?: string; description?: string };
   VesselEditor: undefined;
+  ImportFile: undefined;
+  PasteList: undefined;
+  ImportReport: undefined;
+  ImportLine: { lineId: number };
+  ImportItemSearch: { lineId: number };
   ImageViewer: { title: string; imageKeys: string[]; initialIndex: number };
 };
 
@@ -42,6 +47,9 @@ export type TabScreenProps<Name extends keyof TabStackParamList> = CompositeScre
   NativeStackScreenProps<TabStackParamList, Name>,
   NativeStackScreenProps<RootStackParamList>
 >;
+
+/** The `navigation` object of a component outside the tabs. */
+export type RootNavigation = RootScreenProps<keyof RootStackParamList>['navigation'];
 
 /** The `navigation` object of a component inside a tab. */
 export type TabNavigation = TabScreenProps<keyof TabStackParamList>['navigation'];

@@ -29,6 +29,16 @@ export function useCartCommands(): CartCommands {
       onSelect: () => navigation.navigate('LineEditor', {}),
     },
     {
+      label: 'Import or check a file',
+      tile: { icon: 'file-search', color: 'blue' },
+      onSelect: () => navigation.navigate('ImportFile'),
+    },
+    {
+      label: 'Paste a list',
+      tile: { icon: 'clipboard-text', color: 'orange' },
+      onSelect: () => navigation.navigate('PasteList'),
+    },
+    {
       label: 'Exported files',
       tile: { icon: 'file-table', color: 'gray' },
       onSelect: () => navigation.navigate('ExportedFiles'),

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+
+import type { ItemSummary } from '@forepeak/domain/catalogue/types';
+
+import { AppText } from '@app/components/AppText/AppText';
+import { HighlightedText } from '@app/components/HighlightedText/HighlightedText';
+import { RowFrame } from '@app/components/RowFrame/RowFrame';
+import { joinDetails, joinLabelParts } from '@app/text/format';
+
+interface ItemChoiceRowProps {
+  item: ItemSummary;
+  /** The search terms to show in bold. */
+  terms?: string[];
+  /** Shown above the name. */
+  caption?: string;
+  onSelect: (item: ItemSummary) => void;
+}
+
+/** A catalogue item that one tap gives to a line. */
+export function ItemChoiceRow({ item, terms, caption, onSelect }: ItemChoiceRowProps): ReactNode {
+  return (
+    <RowFrame
+      aria-label={joinLabelParts([`Use ${item.code}`, item.name, item.unit])}
+      onPress={() => onSelect(item)}
+      trailing={
+        <AppText variant="strong" color="primary">
+          Use
+        </AppText>
+      }
+    >
+      {caption ? (
+        <AppText variant="label" color="primary">
+          {caption}
+        </AppText>
+      ) : null}
+      <HighlightedText text={item.name} terms={terms} />
+      <AppText variant="code" color="secondaryText">
+        {joinDetails([item.code, item.unit])}
+      </AppText>
+    </RowFrame>
+  );
+}

@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+
+import type { LineFix } from '@forepeak/domain/check/report';
+import type { CheckedLine } from '@forepeak/domain/check/types';
+
+import { useSnackbar } from '@app/components/Snackbar/Snackbar';
+import { useDoubleTapGuard } from '@app/hooks/useDoubleTapGuard';
+import type { RootNavigation } from '@app/navigation/types';
+import { useServices } from '@app/services/ServicesContext';
+import { useAppDispatch } from '@app/store/hooks';
+
+import { describeLineQuantity } from '../messages';
+import { omitReportLine, restoreReportLine } from '../slice';
+import { applyLineFix } from '../thunks';
+
+export interface LineCommands {
+  openLine: (line: CheckedLine) => void;
+  /** Returns to the report if the line is now importable, and otherwise shows its next problem. */
+  saveFix: (line: CheckedLine, fix: LineFix) => void;
+  /** `saveFix` for a row that is tapped. Another row takes its position, so a second tap is ignored. */
+  chooseFix: (line: CheckedLine, fix: LineFix) => void;
+  omitLine: (line: CheckedLine) => void;
+  restoreLine: (earlierLine: CheckedLine) => void;
+}
+
+/**
+ * Call it once in a screen, so that all its rows share the double-tap guard. `onClose` runs just
+ * before a command returns to the report.
+ */
+export function useLineCommands(onClose?: () => void): LineCommands {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation<RootNavigation>();
+  const showSnackbar = useSnackbar();
+  const isDoubleTap = useDoubleTapGuard();
+  const { decimalSeparator } = useServices().config;
+  const shouldIgnoreTap = (): boolean => isDoubleTap('row') || !navigation.isFocused();
+
+  function openLine(line: CheckedLine): void {
+    showSnackbar(null);
+    navigation.navigate('ImportLine', { lineId: line.id }, { pop: true });
+  }
+
+  function returnToReport(text: string, earlierLine: CheckedLine): void {
+    const action = { label: 'Undo', onPress: () => dispatch(restoreReportLine(earlierLine)) };
+    showSnackbar({ text, action });
+    onClose?.();
+    navigation.popTo('ImportReport');
+  }
+
+  function saveFix(line: CheckedLine, fix: LineFix): void {
+    if (!navigation.isFocused()) return;
+    const fixedLine = dispatch(applyLineFix(line.id, fix));
+    if (!fixedLine.isImportable) {
+      openLine(line);
+      return;
+    }
+    const quantityText = describeLineQuantity(fixedLine, decimalSeparator);
+    const itemText = fixedLine.item ? `of ${fixedLine.item.code}` : 'without a code';
+    returnToReport(`Row ${line.rowNumber}: ${quantityText} ${itemText}`, line);
+  }
+
+  function chooseFix(line: CheckedLine, fix: LineFix): void {
+    if (!shouldIgnoreTap()) saveFix(line, fix);
+  }
+
+  function omitLine(line: CheckedLine): void {
+    if (shouldIgnoreTap()) return;
+    dispatch(omitReportLine(line));
+    returnToReport(`Row ${line.rowNumber} left out`, line);
+  }
+
+  function restoreLine(earlierLine: CheckedLine): void {
+    if (!shouldIgnoreTap()) dispatch(restoreReportLine(earlierLine));
+  }
+
+  return { openLine, saveFix, chooseFix, omitLine, restoreLine };
+}

@@ -1,0 +1,25 @@
+import type { CatalogueDb, ItemSummary } from '@forepeak/domain/catalogue/types';
+import { suggestItems } from '@forepeak/domain/check/report';
+
+import { useCatalogueQuery } from '@app/features/catalogue/hooks/useCatalogueQuery';
+import { useDebouncedValue } from '@app/hooks/useDebouncedValue';
+
+/** A recycled row that only scrolls past runs no search. */
+const SUGGESTION_DELAY_MS = 150;
+
+async function loadSuggestions(
+  catalogueDb: CatalogueDb,
+  description: string,
+): Promise<{ description: string; items: ItemSummary[] }> {
+  return { description, items: await suggestItems({ description }, catalogueDb) };
+}
+
+/** Returns undefined while loading, and never the items of a recycled row's previous line. */
+export function useSuggestions(description: string): ItemSummary[] | undefined {
+  const { data, hasFailed } = useCatalogueQuery(
+    loadSuggestions,
+    useDebouncedValue(description, SUGGESTION_DELAY_MS),
+  );
+  if (hasFailed || description === '') return [];
+  return data?.description === description ? data.items : undefined;
+}

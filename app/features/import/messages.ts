@@ -1,0 +1,83 @@
+import type { ImportDraft } from '@forepeak/domain/check/importDraft';
+import type { CheckedLine } from '@forepeak/domain/check/types';
+import { type DecimalSeparator, formatQuantity, MAX_QUANTITY } from '@forepeak/domain/quantities';
+import type { LineRuleError } from '@forepeak/domain/requisition/lines';
+import {
+  DEPARTMENT_LABELS,
+  MAX_LINE_COUNT,
+  PRIORITY_LABELS,
+  type RequisitionHeader,
+} from '@forepeak/domain/requisition/schema';
+
+import { describeLineRuleError } from '@app/features/cart/messages';
+import { formatCount, formatDate, formatInteger, joinDetails } from '@app/text/format';
+
+export function describeLineName({ description, item }: CheckedLine): string {
+  return description || item?.name || 'No description';
+}
+
+export function describeLineCode({ code, codeText, hasRestoredZeros }: CheckedLine): string {
+  if (hasRestoredZeros) return `${codeText} read as ${code}`;
+  return code ?? (codeText || 'No code');
+}
+
+/** A quantity that is not a number is shown as the source has it. */
+export function describeLineQuantity(
+  line: CheckedLine,
+  decimalSeparator: DecimalSeparator,
+): string {
+  if (line.quantity === null) return line.quantityText || 'No quantity';
+  const unit = line.unit || (line.item?.unit ?? '');
+  return `${formatQuantity(line.quantity, decimalSeparator)} ${unit}`.trim();
+}
+
+export function describeHeader(header: Partial<RequisitionHeader>): string {
+  return joinDetails([
+    header.vesselName,
+    header.imoNumber && `IMO ${header.imoNumber}`,
+    header.reference && `Ref. ${header.reference}`,
+    header.department && `${DEPARTMENT_LABELS[header.department]} department`,
+    header.priority && PRIORITY_LABELS[header.priority],
+    header.deliveryPort && `Delivery at ${header.deliveryPort}`,
+    header.requiredByDate && `Required by ${formatDate(header.requiredByDate)}`,
+    header.requestedBy && `Requested by ${header.requestedBy}`,
+    header.approvedBy && `Approved by ${header.approvedBy}`,
+    header.note && `Note: ${header.note}`,
+  ]);
+}
+
+function countUnfixedLines(lines: CheckedLine[]): number {
+  return lines.filter(line => !line.isImportable).length;
+}
+
+export function describeReportResult(lines: CheckedLine[], draft: ImportDraft): string {
+  const unfixedCount = countUnfixedLines(lines);
+  const total = formatCount(lines.length, 'line');
+  if (lines.length === 0) return 'Every line is left out';
+  if (unfixedCount > 0) return `${formatInteger(unfixedCount)} of ${total} to fix`;
+  if (draft.excludedLines.length > 0) return `${total}: too many for one requisition`;
+  return `${total}, nothing to fix`;
+}
+
+/** Says what an import of `draft` would not keep. Returns the empty string if it keeps everything. */
+export function describeDraftLosses({ excludedLines, warnings }: ImportDraft): string {
+  const unfixedCount = countUnfixedLines(excludedLines);
+  const surplusCount = excludedLines.length - unfixedCount;
+  const sentences = [
+    unfixedCount > 0 && `${formatCount(unfixedCount, 'line')} not yet fixed will be left out.`,
+    surplusCount > 0 &&
+      `${formatCount(surplusCount, 'line')} past the first ${MAX_LINE_COUNT} will be left out.`,
+    warnings.length === 1 && surplusCount === 0 && warnings[0],
+    warnings.length > 1 && 'Some text will be shortened: see the warnings in the report.',
+  ];
+  return sentences.filter(Boolean).join(' ');
+}
+
+export function describeCartRefusal(error: LineRuleError): string {
+  // The cart's message for this rule is about the line on screen, so it names no code.
+  const reason =
+    error.rule === 'tooLarge'
+      ? `The total of ${error.lineContent.itemCode} would pass ${formatInteger(MAX_QUANTITY)}. Lower its quantity, or save a new requisition.`
+      : describeLineRuleError(error);
+  return `Nothing was added. ${reason}`;
+}

@@ -1,0 +1,66 @@
+import { type ReactNode, useEffect, useState } from 'react';
+
+import { GroupedList } from '@app/components/GroupedList/GroupedList';
+import { ListRow } from '@app/components/ListRow/ListRow';
+import { useDiscardGuard } from '@app/components/ModalForm/useDiscardGuard';
+import { Screen } from '@app/components/Screen/Screen';
+import { useSnackbar } from '@app/components/Snackbar/Snackbar';
+import { useAppSelector } from '@app/store/hooks';
+
+import { GroupFilters } from '../components/GroupFilters';
+import { ImportButton } from '../components/ImportButton';
+import { OmittedLineRow } from '../components/OmittedLineRow';
+import { ReportLineRow } from '../components/ReportLineRow';
+import { ReportSummary } from '../components/ReportSummary';
+import { useLineCommands } from '../hooks/useLineCommands';
+import type { ReportRow } from '../reportGroups';
+import { selectHasChanges, selectReportGroups } from '../selectors';
+
+export function ImportReportScreen(): ReactNode {
+  const [selectedKey, setSelectedKey] = useState<string>();
+  const showSnackbar = useSnackbar();
+  const commands = useLineCommands();
+  const groups = useAppSelector(selectReportGroups);
+  const releaseGuard = useDiscardGuard(useAppSelector(selectHasChanges));
+
+  // Undo must not outlive the report that it would change.
+  useEffect(
+    () => () => showSnackbar(message => (message?.action ? null : message)),
+    [showSnackbar],
+  );
+
+  const selectedGroup = groups.find(group => group.key === selectedKey);
+  // Fixing the last line of the selected group ends the filter.
+  if (selectedKey && !selectedGroup) setSelectedKey(undefined);
+
+  const showAllAction = { label: 'Show all', onPress: () => setSelectedKey(undefined) };
+  const visibleGroups = selectedGroup ? [{ ...selectedGroup, action: showAllAction }] : groups;
+
+  function renderRow(row: ReportRow): ReactNode {
+    switch (row.kind) {
+      case 'line':
+        return <ReportLineRow line={row.line} commands={commands} />;
+      case 'omittedLine':
+        return <OmittedLineRow line={row.line} onRestore={commands.restoreLine} />;
+      case 'note':
+        return <ListRow title={row.text} subtitle={row.location} />;
+    }
+  }
+
+  return (
+    <Screen title="Check and import" footer={<ImportButton onImported={releaseGuard} />}>
+      <GroupedList
+        header={
+          <>
+            <ReportSummary />
+            <GroupFilters groups={groups} selectedKey={selectedKey} onSelect={setSelectedKey} />
+          </>
+        }
+        groups={visibleGroups.map(({ tone, ...group }) => ({ ...group, hasLargeTitle: true }))}
+        getRowKey={row => String(row.id)}
+        renderRow={renderRow}
+        scrollResetKey={selectedKey ?? 'all'}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,98 @@
+import { type ReactNode, useState } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+
+import { AppTextInput } from '@app/components/AppTextInput/AppTextInput';
+import { Banner } from '@app/components/Banner/Banner';
+import { Button } from '@app/components/Button/Button';
+import { ListGroup } from '@app/components/ListGroup/ListGroup';
+import { useDiscardGuard } from '@app/components/ModalForm/useDiscardGuard';
+import { RowFrame } from '@app/components/RowFrame/RowFrame';
+import { Screen } from '@app/components/Screen/Screen';
+import { ScreenScrollView } from '@app/components/Screen/ScreenScrollView';
+import { useSnackbar } from '@app/components/Snackbar/Snackbar';
+import { useDoubleTapGuard } from '@app/hooks/useDoubleTapGuard';
+import { useServices } from '@app/services/ServicesContext';
+
+import { useSourceCheck } from '../hooks/useSourceCheck';
+import { readPastedText } from '../readSource';
+
+const EXAMPLE_LIST = '190210 x 24\n21.03.30 rope 50 mtr\nbow shackle 16 mm 4 pcs';
+
+export function PasteListScreen(): ReactNode {
+  const { clipboard } = useServices();
+  const showSnackbar = useSnackbar();
+  const isDoubleTap = useDoubleTapGuard();
+  const [text, setText] = useState('');
+  const [pastedText, setPastedText] = useState('');
+  const { isChecking, errorMessage, checkSource } = useSourceCheck(
+    'The catalogue could not be read. Try again, or restart Forepeak.',
+  );
+  const isEmpty = text.trim() === '';
+
+  // Text that is still on the clipboard is not lost. Nor is a list that the report has imported,
+  // which is the only way for this screen to close while it is not focused.
+  useDiscardGuard(useIsFocused() && !isEmpty && text !== pastedText);
+
+  async function appendClipboardText(): Promise<void> {
+    if (isDoubleTap('paste')) return;
+    const clipboardText = await clipboard.readText().catch(() => '');
+    if (clipboardText.trim() === '') {
+      showSnackbar({ text: 'Nothing to paste. Copy the list first, and allow Forepeak to paste.' });
+      return;
+    }
+    setPastedText(clipboardText);
+    setText(currentText =>
+      currentText.trim() ? `${currentText}\n${clipboardText}` : clipboardText,
+    );
+  }
+
+  function checkList(): Promise<void> {
+    Keyboard.dismiss();
+    return checkSource(async () => ({ fileName: null, source: await readPastedText(text) }));
+  }
+
+  return (
+    <Screen
+      title="Paste a list"
+      footer={
+        <Button
+          label="Check list"
+          isDisabled={isEmpty}
+          isLoading={isChecking}
+          onPress={checkList}
+        />
+      }
+    >
+      {/* The key scrolls back to the top, where the error is. */}
+      <ScreenScrollView key={errorMessage}>
+        {errorMessage !== null && (
+          <Banner tone="danger" title="This list could not be checked" message={errorMessage} />
+        )}
+        <ListGroup
+          title="Your list"
+          hasLargeTitle
+          action={{ label: 'Paste', isEmphasized: true, onPress: appendClipboardText }}
+          footer="One item a line, with its code or name and the quantity. Cells copied from Excel work too: include the row of headings."
+        >
+          <RowFrame>
+            <AppTextInput
+              aria-label="Your list"
+              multiline
+              autoCapitalize="none"
+              placeholder={EXAMPLE_LIST}
+              value={text}
+              onChangeText={setText}
+              style={styles.input}
+            />
+          </RowFrame>
+        </ListGroup>
+      </ScreenScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A long list scrolls inside the field, which stays above the keyboard.
+  input: { height: 220, textAlignVertical: 'top' },
+});
