@@ -2,14 +2,17 @@ export const CODE_LENGTH = 6;
 export const SECTION_ID_LENGTH = 4;
 export const CATEGORY_ID_LENGTH = 2;
 
-const CODE_LABEL = /^impa\s*(?:code|no\.?)?[\s:#.-]*/i;
+const CODE_LABEL = /^impa[ -]?(?:code)? ?(?:no|nr)?[ :#.-]*/i;
+/** Zero-width and direction marks, which come with text copied from mail and web pages. */
+const INVISIBLE_CHARACTER = /[\u200b-\u200f\u202a-\u202e\u2060]/g;
 const CODE_DIGITS = /^(\d\d)[\s.-]?(\d\d)[\s.-]?(\d\d)$/;
 
 /** Removes a leading "IMPA" label and normalises full-width digits, dashes and white space. */
 export function normalizeCodeText(text: string): string {
   return text
     .normalize('NFKC')
-    .replace(/[\u2010-\u2015]/g, '-')
+    .replace(INVISIBLE_CHARACTER, '')
+    .replace(/[\u2010-\u2015\u2212]/g, '-')
     .replace(/\s+/g, ' ')
     .trim()
     .replace(CODE_LABEL, '');

@@ -1,14 +1,17 @@
 /** Each row lists the spellings of one unit. The first is the canonical spelling. */
 const WHOLE_COUNT_UNITS = [
-  'PCS PC PCE PS PIECE PIECES EA EACH NO NOS UNIT UNITS',
+  'PCS PC PCE PCES PS PIECE PIECES EA EACH NO NOS UNIT UNITS',
   'SET SETS',
   'PRS PR PAIR PAIRS',
   'BAG BAGS',
+  'BALE BALES',
   'BAR BARS',
-  'BDL BUNDLE BUNDLES',
+  'BDL BDLS BUNDLE BUNDLES',
   'BLT',
   'BOX BX BOXES',
   'BTL BTLS BOT BOTTLE BOTTLES',
+  'BUCKET BUCKETS',
+  'BUNCH BUNCHES',
   'C/L CL COIL COILS',
   'C/S CS CASE CASES',
   'CAN CANS',
@@ -16,7 +19,7 @@ const WHOLE_COUNT_UNITS = [
   'CUP CUPS',
   'CYL CYLINDER CYLINDERS',
   'DOZ DZ DOZEN DOZENS',
-  'DRM DR DRUM DRUMS',
+  'DRM DRMS DR DRUM DRUMS',
   'HNK HANK HANKS',
   'JAR JARS',
   'KEG KEGS',
@@ -25,21 +28,24 @@ const WHOLE_COUNT_UNITS = [
   'LOT LOTS',
   'LOV LOVS LOAF LOAVES',
   'PAD PADS',
-  'PKT PKTS PK PKG PACK PACKS PACKET PACKETS',
+  'PKT PKTS PK PKG PKGS PCK PACK PACKS PACKET PACKETS',
   'PL PAIL PAILS',
+  'REEL REELS',
   'RLS RL ROL ROLL ROLLS',
   'RM REAM REAMS',
+  'SACK SACKS',
   'SHT SHTS SHEET SHEETS',
   'SPL SPOOL SPOOLS',
   'TIN TINS',
-  'TUB TUBE TUBES',
+  'TRAY TRAYS',
+  'TUB TUBS TUBE TUBES',
   'VOL VOLS VOLUME VOLUMES',
 ];
 
 /** Units of mass, length, area and volume, in the same format. */
 const MEASURED_UNITS = [
   'KG KGS KILO KILOS KILOGRAM KILOGRAMS',
-  'GRM G GR GM GRAM GRAMS',
+  'GRM G GR GM GMS GRMS GRAM GRAMS',
   'TON TONS TONNE TONNES',
   'LB LBS POUND POUNDS',
   'MTR M MTRS METER METERS METRE METRES',
@@ -58,11 +64,13 @@ interface UnitDefinition {
   isWholeCount: boolean;
 }
 
+/** Returns a unit as a catalogue spells it: `Pcs.` becomes `PCS`. */
+export function normalizeUnit(unit: string): string {
+  return unit.normalize('NFKC').toUpperCase().trim().replace(/\.$/, '');
+}
+
 function getLookupKey(unit: string): string {
-  return unit
-    .normalize('NFKC')
-    .toUpperCase()
-    .replace(/[\s./()']/g, '');
+  return normalizeUnit(unit).replace(/[\s./()'’]/g, '');
 }
 
 function listDefinitions(rows: string[], isWholeCount: boolean): [string, UnitDefinition][] {

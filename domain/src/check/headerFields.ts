@@ -7,7 +7,7 @@ import {
   type RequisitionHeader,
 } from '../requisition/schema';
 import { getLabelKey } from '../table/headings';
-import { listFilledTexts, type Row } from '../table/sheet';
+import { listOwnTexts, type Row } from '../table/sheet';
 import { listPossibleDates } from './dateText';
 import type { SourceRequisition } from './types';
 
@@ -36,6 +36,8 @@ const LABEL_PATTERNS: [HeaderField, RegExp][] = [
 ];
 /** Labels of forms that no requisition field corresponds to. */
 const OTHER_LABEL = /^(?:date|eta|etd|page|rank|signature|voyage(?:no)?)$/;
+/** The line that a blank form has for writing on. */
+const BLANK_LINE = /^[_.…\s]+$/;
 /** A label's merged cell can span this many columns. Text further away is not its value. */
 const MAX_VALUE_DISTANCE = 3;
 
@@ -62,34 +64,35 @@ export function isFormLabel(text: string): boolean {
   return findLabelField(label) !== undefined || OTHER_LABEL.test(getLabelKey(label));
 }
 
-/** Finds a row's header values, written as `Vessel: Aurora` or in the cell after their label. */
+function isFormValue(text: string): boolean {
+  return !isFormLabel(text) && !text.endsWith(':') && !BLANK_LINE.test(text);
+}
+
+/** The export writes a label, its value and at most "Signature". That value may read like anything. */
+function readExportedEntry(row: Row): HeaderEntry | null {
+  const [label = '', text = '', ...otherTexts] = row.cells.map(cell => cell.text);
+  const field = label.includes(':') ? undefined : findLabelField(label);
+  const isPair = otherTexts.every(otherText => otherText === '' || otherText === 'Signature');
+  return field && text !== '' && isPair ? { field, label, text } : null;
+}
+
+/** Finds a row's header values, written as `Vessel: Aurora` or in a cell after their label. */
 export function listHeaderEntries(row: Row): HeaderEntry[] {
-  const filledCellCount = listFilledTexts(row).length;
-  const entries: HeaderEntry[] = [];
-  for (let index = 0; index < row.cells.length; index++) {
-    const cellText = row.cells[index]?.text ?? '';
+  const exportedEntry = readExportedEntry(row);
+  if (exportedEntry) return [exportedEntry];
+
+  const texts = listOwnTexts(row);
+  return texts.flatMap((cellText, index) => {
     const [label = ''] = cellText.split(':', 1);
     const field = findLabelField(label);
-    if (!field) continue;
+    if (!field) return [];
 
-    const inlineText = cellText.slice(label.length + 1).trim();
-    if (inlineText !== '') {
-      entries.push({ field, label, text: inlineText });
-      continue;
-    }
-    const nextCells = row.cells.slice(index + 1, index + 1 + MAX_VALUE_DISTANCE);
-    const offset = nextCells.findIndex(
-      cell => cell.text !== '' && (cell.text !== ':' || filledCellCount === 2),
-    );
-    const text = nextCells[offset]?.text;
-    // In the export's rows the second cell is always the value, even if it reads like a label.
-    const isPlainPair = filledCellCount === 2 && offset === 0 && cellText === label;
-    if (text !== undefined && (isPlainPair || !(isFormLabel(text) || text.endsWith(':')))) {
-      entries.push({ field, label, text });
-      index += offset + 1;
-    }
-  }
-  return entries;
+    const nextTexts = texts.slice(index + 1, index + 1 + MAX_VALUE_DISTANCE);
+    const text =
+      cellText.slice(label.length + 1).trim() ||
+      nextTexts.find(nextText => nextText !== '' && nextText !== ':');
+    return text && isFormValue(text) ? { field, label, text } : [];
+  });
 }
 
 function parseHeaderValue({ field, text }: HeaderEntry): string | null | undefined {
@@ -115,8 +118,6 @@ const REJECTION_CAUSES: Partial<Record<HeaderField, string>> = {
   imoNumber: 'it is not a valid IMO number',
   requiredByDate: 'it does not name one date, as 3 Feb 2027 does',
 };
-/** The line that a blank form has for writing on. */
-const BLANK_LINE = /^[_.…\s]{4,}$/;
 
 /** The first valid entry of each field wins. */
 export function parseHeaderEntries(
@@ -124,7 +125,7 @@ export function parseHeaderEntries(
 ): Pick<SourceRequisition, 'header' | 'warnings'> {
   const header: Partial<RequisitionHeader> = {};
   const warnings = new Set<string>();
-  for (const entry of entries.filter(({ text }) => !BLANK_LINE.test(text))) {
+  for (const entry of entries) {
     const value = parseHeaderValue(entry);
     const earlierValue = header[entry.field];
     if (value && !earlierValue) {

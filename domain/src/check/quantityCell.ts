@@ -12,8 +12,8 @@ interface QuantityReading {
 const NUMBER_AND_SUFFIX = /^'?([+-]?[.,]?\d(?:[\d.,'’\s]{0,20}\d)?)[.,]?\s*(.*)$/;
 const UNDECIDED_NUMBER = /^[+-]?[1-9]\d{0,2}[.,]\d{3}$/;
 const NUMBER_FORMATS: Record<DecimalSeparator, RegExp> = {
-  '.': /^([+-]?(?:\d*|[1-9]\d{0,2}(?:[,'’\s]\d{3})+))(?:\.(\d+))?$/,
-  ',': /^([+-]?(?:\d*|[1-9]\d{0,2}(?:[.'’\s]\d{3})+))(?:,(\d+))?$/,
+  '.': /^([+-]?(?:\d*|[1-9]\d{0,2}(?:(?:,\d{3})+|(?:['’\s]\d{3})+)))(?:\.(\d+))?$/,
+  ',': /^([+-]?(?:\d*|[1-9]\d{0,2}(?:(?:\.\d{3})+|(?:['’\s]\d{3})+)))(?:,(\d+))?$/,
 };
 const DECIMAL_SEPARATORS: DecimalSeparator[] = ['.', ','];
 

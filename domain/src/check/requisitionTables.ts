@@ -1,5 +1,6 @@
 import { type Field, matchHeading } from '../table/headings';
 import type { Sheet } from '../table/sheet';
+import { isUnitValue } from '../table/tableChecks';
 import {
   findTables,
   formatHeaderLocation,
@@ -27,6 +28,22 @@ function isItemTable(table: Table): boolean {
   return hasItemColumn && table.headings.length > 1;
 }
 
+function listUnreadColumnIndexes(table: Table): number[] {
+  const readIndexes = new Set(READ_FIELDS.flatMap(field => table.columnIndexes[field] ?? []));
+  return [...table.headings.keys()].filter(index => !readIndexes.has(index));
+}
+
+/** Finds units under an unknown heading by their values, so that the catalogue's are not assumed. */
+function addUnnamedUnitColumn(table: Table): Table {
+  if (hasColumn(table, 'unit')) return table;
+  const unitIndex = listUnreadColumnIndexes(table).find(index => {
+    const texts = table.rows.flatMap(row => row.cells[index]?.text || []);
+    return texts.filter(isUnitValue).length * 2 > texts.length;
+  });
+  if (unitIndex === undefined) return table;
+  return { ...table, columnIndexes: { ...table.columnIndexes, unit: [unitIndex] } };
+}
+
 /** Keeps the tables of the sheets that have a table with one of `fields`, if any sheet does. */
 function preferSheetsWith(tables: Table[], fields: Field[]): Table[] {
   const sheetNames = new Set(
@@ -39,7 +56,10 @@ function preferSheetsWith(tables: Table[], fields: Field[]): Table[] {
 
 /** Leaves out a form's look-up sheet, which has no quantities, and its summary, which has no units. */
 export function findRequisitionTables(sheets: Sheet[]): Table[] {
-  const tables = sheets.flatMap(sheet => findTables(sheet, matchHeading)).filter(isItemTable);
+  const tables = sheets
+    .flatMap(sheet => findTables(sheet, matchHeading))
+    .filter(isItemTable)
+    .map(addUnnamedUnitColumn);
   return preferSheetsWith(preferSheetsWith(tables, ['code', 'unit', 'partNumber']), ['quantity']);
 }
 
@@ -52,11 +72,9 @@ export function listTableWarnings(table: Table): string[] {
     );
   }
 
-  const readIndexes = new Set(READ_FIELDS.flatMap(field => table.columnIndexes[field] ?? []));
-  const unreadHeadings = table.headings.filter(
-    (heading, index) =>
-      heading !== '' && !readIndexes.has(index) && table.rows.some(row => row.cells[index]?.text),
-  );
+  const unreadHeadings = listUnreadColumnIndexes(table)
+    .filter(index => table.rows.some(row => row.cells[index]?.text))
+    .flatMap(index => table.headings[index] || []);
   if (unreadHeadings.length > 0)
     warnings.push(`Columns that were not read: ${quoteHeadings(unreadHeadings)}.`);
 

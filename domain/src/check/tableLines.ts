@@ -3,7 +3,7 @@ import { readCodeCell } from '../table/codeCell';
 import { type Field, getHeadingUnit, getLabelKey } from '../table/headings';
 import { EMPTY_CELL, listFilledTexts, type Row } from '../table/sheet';
 import { assertAlignedRow, assertUnambiguousColumns } from '../table/tableChecks';
-import { getCell, type Table } from '../table/tables';
+import { getCell, hasColumn, type Table } from '../table/tables';
 import { isKnownUnit } from '../units';
 import { isFormLabel } from './headerFields';
 import { joinTexts } from './joinTexts';
@@ -21,6 +21,8 @@ type ColumnSeparators = Record<'quantity' | 'remainingOnBoard', DecimalSeparator
 const TOTAL_LABEL = /^(?:sub|grand)?(?:totals?|sum)(?:items|lines|qty|quantity)?$/;
 const SIGNATORY_LABEL =
   /^(?:master|captain|(?:chief|ch|c)(?:engineer|eng|officer|off|mate|cook)|superintendent|name)$/;
+const LABELLED_CODE = /\bimpa[ -]?(?:code|no)?[ :#.-]*\d\d[ .-]?\d\d[ .-]?\d\d\b/i;
+const MISTYPED_CODE = /^[a-z]{0,3}(?:\d[ .-]?){3}[\w.-]*$/i;
 /** What the formulas of a blank form show. */
 const BLANK_VALUE = /^(?:|0|-+|#[A-Z/]+[!?]?)$/;
 
@@ -39,7 +41,7 @@ function isLineRow(table: Table, row: Row, line: SourceLine): boolean {
   const hasUnit = isKnownUnit(getCell(table, row, 'unit').text);
   if (hasQuantity && hasUnit) return true;
   if (isFormLabel(firstText) || SIGNATORY_LABEL.test(getLabelKey(firstText))) return false;
-  if (line.code !== null || /^\w*\d{3}\w*$/.test(line.codeText)) return true;
+  if (line.code !== null || MISTYPED_CODE.test(line.codeText)) return true;
 
   const isNumbered = /^\d/.test(getCell(table, row, 'lineNumber').text);
   if (line.description !== '') return hasUnit || isNumbered || line.quantityText !== '';
@@ -53,7 +55,10 @@ function getJoinedText(table: Table, row: Row, fields: Field[]): string {
 }
 
 function readLine(table: Table, row: Row, separators: ColumnSeparators): SourceLine {
-  const codeText = getCell(table, row, 'code').text;
+  const description = getJoinedText(table, row, ['name', 'description']);
+  const codeText = hasColumn(table, 'code')
+    ? getCell(table, row, 'code').text
+    : (LABELLED_CODE.exec(description)?.[0] ?? '');
   const quantityCell = getCell(table, row, 'quantity');
   const quantityHeading = table.headings[table.columnIndexes.quantity?.[0] ?? -1] ?? '';
   const quantityReading = readQuantityCell(
@@ -77,7 +82,7 @@ function readLine(table: Table, row: Row, separators: ColumnSeparators): SourceL
     rowNumber: row.rowNumber,
     codeText,
     ...readCodeCell(codeText),
-    description: getJoinedText(table, row, ['name', 'description']),
+    description,
     quantityText: quantityCell.text,
     ...quantityReading,
     remark: joinTexts([getJoinedText(table, row, ['remark']), stockRemark]),

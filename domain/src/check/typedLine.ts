@@ -9,15 +9,17 @@ export interface TypedLine {
   description: string;
   /** True if the line starts with a bullet or a number such as `1.`. */
   isListItem: boolean;
+  /** NaN if the line does not start with a number. */
+  leadingNumber: number;
 }
 
 const LIST_MARKER = /^(?:[-*•–]|\d{1,3}[.)])\s+/;
 const CODE_LABEL = /\bimpa\b(?: ?(?:code|no)\b)?[ :#.-]*/i;
 /** In order of preference. The last is a mistyped code, or one that lost its zeros. */
 const CODE_PATTERNS = [
-  /(?<![\w./-])\d{6}(?![\d/]|[.-]\d|[a-wyz])/i,
+  /(?:(?<![\w./-])|(?<=^\d{1,3}x))\d{6}(?![\d/]|[.-]\d|[a-wyz])/i,
   /(?<![\w./-])\d\d[ .-]?\d\d[ .-]?\d\d(?![\d/]|[.-]\d|[a-wyz])/i,
-  /^(?:\d{5,7}\b|\d{3,4}(?=\t))/,
+  /^(?:\d{5,7}\b|\d{3,4}(?=(?:\t.*)?\t\d))/,
 ];
 /** A comma between digits is part of a number. */
 const PART_SEPARATOR = /[\t;|=]|,(?!\d)|(?<!\d),|(?<=\s)[-–](?=\s)|:\s| {2}/;
@@ -30,21 +32,29 @@ const EMBEDDED_QUANTITIES = [
   /^(\d+(?:[.,]\d+)*) ?[x×] ()(?!\d)/i,
   /^(?:[x×] ?)?(\d+(?:[.,]\d+)*) ?([^\s\d]+) (?:of )?/i,
   /^[x×] ?(\d+(?:[.,]\d+)*) ()/i,
-  /(?<![\d ][x×]) (\d+(?:[.,]\d+)*) ?([^\s\d]+)$/i,
 ];
+/** `Paint 5 ltr` names a quantity only if the line has no other; otherwise it is a size. */
+const TRAILING_AMOUNT = /(?<![\d ][x×]) (\d+(?:[.,]\d+)*) ?([^\s\d]+)$/i;
 
 /** Splits `3 pcs padlock 40 mm` or `Padlock 40 mm x 3` into its quantity and the other words. */
-function extractEmbeddedQuantity(text: string): Pick<TypedLine, 'quantityTexts' | 'description'> {
-  for (const pattern of EMBEDDED_QUANTITIES) {
+function extractEmbeddedQuantity(
+  text: string,
+  separateQuantityTexts: string[],
+): Pick<TypedLine, 'quantityTexts' | 'description'> {
+  const patterns =
+    separateQuantityTexts.length > 0
+      ? EMBEDDED_QUANTITIES
+      : [...EMBEDDED_QUANTITIES, TRAILING_AMOUNT];
+  for (const pattern of patterns) {
     const [, numberText, unit = ''] = pattern.exec(text) ?? [];
     if (numberText !== undefined && (unit === '' || isKnownUnit(unit))) {
       return {
-        quantityTexts: [`${numberText} ${unit}`.trim()],
+        quantityTexts: [...separateQuantityTexts, `${numberText} ${unit}`.trim()],
         description: text.replace(pattern, '').trim(),
       };
     }
   }
-  return { quantityTexts: [], description: text };
+  return { quantityTexts: separateQuantityTexts, description: text };
 }
 
 function getQuantityText(part: string): string | null {
@@ -76,8 +86,7 @@ export function splitTypedLine(lineText: string): TypedLine {
     codeText: codePattern?.exec(text)?.[0] ?? '',
     unit,
     isListItem: LIST_MARKER.test(lineText),
-    ...(quantityTexts.length > 0
-      ? { quantityTexts, description }
-      : extractEmbeddedQuantity(description)),
+    leadingNumber: parseInt(text, 10),
+    ...extractEmbeddedQuantity(description, quantityTexts),
   };
 }

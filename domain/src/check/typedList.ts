@@ -23,10 +23,22 @@ function splitRow(row: Row): TypedLine | null {
   return line.codeText !== '' || isItem ? line : null;
 }
 
+/** Lines that start with 1, 2, 3 and go on to another number are numbered. */
+function hasLineNumbers(lines: TypedLine[]): boolean {
+  return (
+    lines.length > 1 &&
+    lines.every(
+      (line, index) =>
+        line.leadingNumber === index + 1 && line.quantityTexts[0] === String(index + 1),
+    ) &&
+    lines.some(line => line.quantityTexts.length > 1)
+  );
+}
+
 /** In a table with several unnamed number columns, a row's only number may be its stock on board. */
 function assertOneNumberColumn(lines: TypedLine[]): void {
   const ambiguousLineCount = lines.filter(line => line.quantityTexts.length > 1).length;
-  if (ambiguousLineCount * 2 <= lines.length) return;
+  if (ambiguousLineCount < 2 || ambiguousLineCount * 2 <= lines.length) return;
   throw new TableError(
     `The lines have several numbers, and no header row says which is the quantity. ${HEADER_ROW_HINT}`,
   );
@@ -41,6 +53,7 @@ export function readTypedLines(sheet: Sheet): ClassifiedRows {
     if (typedLine) typedLines.push({ ...typedLine, rowNumber: row.rowNumber });
     else otherRows.push(row);
   }
+  if (hasLineNumbers(typedLines)) typedLines.forEach(line => line.quantityTexts.shift());
   assertOneNumberColumn(typedLines);
 
   const decimalSeparator = inferDecimalSeparator(

@@ -20,7 +20,7 @@ function getCharacterWidth(character: string): number {
   if (" .,:;'!|()/-fijlrtI".includes(character)) return 0.65;
   if ('MWmw@%'.includes(character)) return 1.9;
   const isCapitalOrNonAscii = (character >= 'A' && character <= 'Z') || character > '~';
-  return isCapitalOrNonAscii ? 1.4 : 1.1;
+  return isCapitalOrNonAscii ? 1.35 : 1.1;
 }
 
 function countParagraphLines(paragraph: string, columnWidth: number): number {

@@ -26,10 +26,10 @@ const STANDARD_COLUMNS: LineColumn[] = [
   // The first column also holds the labels of the header rows.
   { heading: 'No', width: 14, alignment: 'center', getValue: (_, index) => index + 1 },
   { heading: 'IMPA Code', width: 12, alignment: 'center', getValue: line => line.itemCode ?? '' },
-  { heading: 'Description', width: 48, alignment: 'left', getValue: line => line.nameSnapshot },
+  { heading: 'Description', width: 52, alignment: 'left', getValue: line => line.nameSnapshot },
   { heading: 'Unit', width: 8, alignment: 'center', getValue: line => line.unitSnapshot },
   { heading: 'Quantity', width: 12, alignment: 'right', getValue: line => line.quantity },
-  { heading: 'Remark', width: 28, alignment: 'left', getValue: line => line.remark },
+  { heading: 'Remark', width: 27, alignment: 'left', getValue: line => line.remark },
 ];
 
 const OPTIONAL_COLUMNS: LineColumn[] = [

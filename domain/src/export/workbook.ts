@@ -29,6 +29,8 @@ interface CellContent {
   columnSpan?: number;
 }
 
+/** One level of indentation, in column width units. */
+const INDENT_WIDTH = 1.3;
 const LINE_HEIGHT_POINTS = 13.5;
 const ROW_PADDING_POINTS = 5;
 const SIGNATURE_HEIGHT_POINTS = 36;
@@ -55,7 +57,9 @@ function addRow(sheet: Worksheet, cells: CellContent[]): Row {
     const cell = row.getCell(columnNumber);
     cell.style = style;
     if (typeof value === 'string') {
-      const { text, lineCount } = fitText(value, getWidth(sheet, columnNumber, lastColumnNumber));
+      const indentWidth = (style.alignment?.indent ?? 0) * INDENT_WIDTH;
+      const textWidth = getWidth(sheet, columnNumber, lastColumnNumber) - indentWidth;
+      const { text, lineCount } = fitText(value, textWidth);
       cell.value = escapeCellText(text) || null;
       rowLineCount = Math.max(rowLineCount, lineCount);
     } else {
@@ -96,7 +100,12 @@ function getColumnStyle(column: LineColumn): Partial<Style> {
   return {
     font: FONT,
     border: GRID_BORDER,
-    alignment: { horizontal: column.alignment, vertical: 'middle', wrapText: true },
+    alignment: {
+      horizontal: column.alignment,
+      vertical: 'middle',
+      wrapText: true,
+      indent: column.alignment === 'center' ? 0 : 1,
+    },
   };
 }
 
@@ -137,7 +146,7 @@ function addSignatureRow(sheet: Worksheet, { label, value }: LabelledValue): voi
     },
     {
       value: 'Signature',
-      style: { font: BOLD_FONT, alignment: { horizontal: 'right' } },
+      style: { font: BOLD_FONT, alignment: { horizontal: 'right', indent: 1 } },
       columnSpan: 2,
     },
     { value: null, style: { border: { bottom: { style: 'thin' } } } },

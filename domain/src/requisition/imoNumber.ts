@@ -1,4 +1,4 @@
-const IMO_NUMBER = /^(?:IMO)?[\s:]*(\d{7})$/i;
+const IMO_NUMBER = /^(?:IMO(?: ?No| number)?)?[\s:.#-]*([1-9]\d{6})$/i;
 const DIGIT_WEIGHTS = [7, 6, 5, 4, 3, 2];
 
 /** Returns the seven digits of a ship's IMO number, or null if the format or check digit is wrong. */

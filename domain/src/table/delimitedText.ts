@@ -1,9 +1,9 @@
 import Papa from 'papaparse';
 
-import { assertWithinLimit, type TableLimits } from './limits';
+import { assertCellLengths, assertWithinLimit, type TableLimits } from './limits';
 import type { Row, Sheet } from './sheet';
-import { getHeaderScore, type HeadingMatcher } from './tables';
 import { TableError } from './tableError';
+import { getHeaderScore, type HeadingMatcher } from './tables';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const DETECTION_LINE_COUNT = 100;
@@ -13,7 +13,10 @@ const DETECTION_CHARACTER_COUNT = 50_000;
  * Returns the delimiter that reveals the best header row, or else the most frequent one. Papa
  * Parse's own guess reads only ten rows, so title rows and decimal commas mislead it.
  */
-function detectDelimiter(text: string, matchHeading: HeadingMatcher): string {
+function detectDelimiter(
+  text: string,
+  matchHeading: HeadingMatcher,
+): { delimiter: string; score: number } {
   const sample = text.slice(0, DETECTION_CHARACTER_COUNT);
   const lines = sample.replace(/"/g, '').split('\n', DETECTION_LINE_COUNT);
   const candidates = DELIMITERS.map(delimiter => {
@@ -24,7 +27,7 @@ function detectDelimiter(text: string, matchHeading: HeadingMatcher): string {
   candidates.sort(
     (first, second) => second.score - first.score || second.rowCount - first.rowCount,
   );
-  return candidates[0]?.delimiter ?? ',';
+  return candidates[0] ?? { delimiter: ',', score: 0 };
 }
 
 /** Papa Parse recognises a quoted cell only if the quote directly follows the delimiter. */
@@ -44,7 +47,7 @@ export function parseDelimitedText(
   matchHeading: HeadingMatcher,
 ): Sheet {
   const normalizedText = text.replace(/\r\n?/g, '\n');
-  const delimiter = detectDelimiter(normalizedText, matchHeading);
+  const { delimiter, score } = detectDelimiter(normalizedText, matchHeading);
   const rows: Row[] = [];
   let rowNumber = 0;
   let cellCount = 0;
@@ -52,6 +55,8 @@ export function parseDelimitedText(
   Papa.parse<string[]>(trimQuotedCells(normalizedText, delimiter), {
     delimiter,
     newline: '\n',
+    // Text without a known heading is a typed list, whose quotation marks are plain characters.
+    fastMode: score === 0 ? true : undefined,
     step: ({ data: texts, errors }) => {
       rowNumber += 1;
       if (errors.length > 0) {
@@ -66,5 +71,7 @@ export function parseDelimitedText(
       rows.push({ rowNumber, cells: texts.map(cellText => ({ text: cellText.trim() })) });
     },
   });
-  return { name: null, rows };
+  const sheet = { name: null, rows };
+  assertCellLengths(sheet);
+  return sheet;
 }

@@ -11,9 +11,19 @@ function hasSignature(bytes: Uint8Array, signature: number[]): boolean {
   return signature.every((byte, index) => bytes[index] === byte);
 }
 
-function decodeText(bytes: Uint8Array, encoding: string): string {
+function createDecoder(encoding: string): TextDecoder {
   try {
-    const decoder = new TextDecoder(encoding, { fatal: true });
+    return new TextDecoder(encoding, { fatal: true });
+  } catch (error) {
+    throw new TableError(`"${encoding}" is not an encoding, as windows-1252 and utf-16le are.`, {
+      cause: error,
+    });
+  }
+}
+
+function decodeText(bytes: Uint8Array, encoding: string): string {
+  const decoder = createDecoder(encoding);
+  try {
     // Without `stream`, Node 20 decodes windows-1252 as ISO-8859-1 and loses € and curly quotes.
     const text = decoder.decode(bytes, { stream: true }) + decoder.decode();
     if (text.includes('\0')) throw new Error('decoded text contains U+0000');

@@ -1,8 +1,10 @@
 import { isKnownUnit } from '../units';
 
 const QUANTITY = '(?:qty|qtty|qnty|qnt|quan|quant|quantity|quantities)';
-const REQUESTED = '(?:req|reqd|rqd|request|requested|required|requisition|requisitioned|needed)';
-const ON_BOARD = '(?:rob|(?:remaining|remain|stock)?onboard|(?:in|current|present)?stock|onhand)';
+const REQUESTED =
+  '(?:req|reqd|rqd|request|requested|required|requisition|requisitioned|needed|apply|applied)';
+const ON_BOARD =
+  '(?:rob|(?:remaining|remain|stock)?onboard|(?:in|current|present)?stock|onhand|remain(?:ed|ing)?)';
 const NUMBER = '(?:no|nr|num|number)';
 const ITEM = '(?:items?|products?|articles?|materials?|goods|stores?|parts?|impa)';
 const UNIT = '(?:units?|uom|um|unitofmeasure(?:ment)?|unitofissue|measureunit)';
@@ -13,7 +15,7 @@ const UNIT = '(?:units?|uom|um|unitofmeasure(?:ment)?|unitofissue|measureunit)';
  */
 const HEADING_PATTERNS = {
   code: [
-    `(?:code|issa(?:or)?)?impa(?:(?:or)?issa)?(?:item|part|ref|cat)?(?:codes?)?${NUMBER}?`,
+    `(?:code|issa(?:or)?)?(?:impa)+(?:(?:or)?issa)?(?:item|part|ref|cat)?(?:codes?)?${NUMBER}?`,
     `(?:${ITEM}|stock|catalog|catalogue)?codes?${NUMBER}?|(?:cat|catalog|catalogue)${NUMBER}`,
     `(?:part|code|ref)${NUMBER}?impa(?:code|${NUMBER})?|impa(?:code|${NUMBER})part${NUMBER}`,
   ],
@@ -25,8 +27,9 @@ const HEADING_PATTERNS = {
   ],
   unit: [`(?:${REQUESTED}|order)${UNIT}`, UNIT, `(?:impa|${QUANTITY}|base|sales|packing)${UNIT}`],
   quantity: [
+    `${QUANTITY}?toorder${QUANTITY}?`,
     `${QUANTITY}${REQUESTED}|${REQUESTED}${QUANTITY}`,
-    `${QUANTITY}(?:to)?order|(?:to)?order${QUANTITY}|toorder|reqd?|requested|required`,
+    `${QUANTITY}order|order${QUANTITY}|reqd?|requested|required`,
     QUANTITY,
     `${QUANTITY}ordered|ordered${QUANTITY}|order|request|demand`,
   ],
@@ -57,7 +60,13 @@ const HEADING_RULES = Object.entries(HEADING_PATTERNS).flatMap(([field, patterns
   })),
 );
 
+const OTHER_QUANTITY_LABEL =
+  /^(?:appr?|appd|approved|supplied|delivered|received|used|min|max|(?:for)?officeuse(?:only)?)$/;
 const MAX_HEADING_LENGTH = 80;
+/** The end of "Remarks / Reason" or "Description (size, type)". */
+const HEADING_SUFFIX = /[([/&][^]*/;
+/** Breaks a tie with the same heading without a suffix. */
+const SUFFIX_RANK_PENALTY = 0.5;
 const BRACKETED_TEXT = /[([]([^)\]]*)[)\]]/;
 
 /** Reduces a heading or label to lower-case letters and digits: `Q'ty Req.` becomes `qtyreq`. */
@@ -82,9 +91,20 @@ function findRule(heading: string): HeadingMatch | null {
 export function matchHeading(heading: string): HeadingMatch | null {
   if (heading === '' || heading.length > MAX_HEADING_LENGTH) return null;
   const exactMatch = findRule(heading);
-  if (exactMatch || !BRACKETED_TEXT.test(heading)) return exactMatch;
+  if (exactMatch || !HEADING_SUFFIX.test(heading)) return exactMatch;
 
-  // Brackets usually hold a hint, but "Qty (approved)" is not the requested quantity.
-  const match = findRule(heading.replace(BRACKETED_TEXT, ''));
-  return match?.field === 'quantity' && getHeadingUnit(heading) === '' ? null : match;
+  // A suffix is usually a hint, but "Qty (approved)" is not the requested quantity.
+  const match = findRule(heading.replace(HEADING_SUFFIX, ''));
+  if (!match || (match.field === 'quantity' && getHeadingUnit(heading) === '')) return null;
+  return { field: match.field, rank: match.rank + SUFFIX_RANK_PENALTY };
+}
+
+/** Returns whether `text` says which quantity a column holds, as "Required" and "Approved" do. */
+export function isQuantityLabel(text: string): boolean {
+  const field = matchHeading(text)?.field;
+  return (
+    field === 'quantity' ||
+    field === 'remainingOnBoard' ||
+    OTHER_QUANTITY_LABEL.test(getLabelKey(text))
+  );
 }

@@ -1,18 +1,18 @@
 import { parseCode } from '../codes';
-import { isKnownUnit } from '../units';
+import { isKnownUnit, normalizeUnit } from '../units';
 import { readCodeCell } from './codeCell';
+import { parseDelimitedText } from './delimitedText';
+import { readFileContent } from './fileContent';
 import { matchHeading } from './headings';
 import { ITEM_LIST_LIMITS } from './limits';
-import { readFileContent } from './fileContent';
-import { parseDelimitedText } from './delimitedText';
 import type { Row, RowLocation, Sheet } from './sheet';
-import { TableError } from './tableError';
 import {
   assertAlignedRow,
   assertNoItemAboveHeader,
   assertUnambiguousColumns,
   hasCodeAndUnit,
 } from './tableChecks';
+import { TableError } from './tableError';
 import {
   findTables,
   formatHeaderLocation,
@@ -57,6 +57,7 @@ export interface ItemListRow extends RowLocation {
   imageNames: string[];
 }
 
+const NO_BREAK_SPACE = /[\xa0\u202f]/g;
 const COLUMN_OPTION_HINT = 'Name other headings with --column FIELD=HEADER.';
 
 /** Unlike `getLabelKey`, keeps the letters of every script. */
@@ -111,7 +112,10 @@ function isItemRow({ code, codeText, name, unit }: ItemListRow): boolean {
 }
 
 function readItemRow(table: Table, row: Row): ItemListRow {
-  const getText = (field: ItemField): string => getCell(table, row, field).text;
+  const getText = (field: ItemField): string =>
+    getCell(table, row, field).text.normalize('NFC').replace(NO_BREAK_SPACE, ' ');
+  // A "Group" or "Section" column often holds the number instead of the name.
+  const getGroupName = (field: ItemField): string => getText(field).replace(/^[\d .-]+$/, '');
   const hasNameColumn = hasColumn(table, 'name');
   return {
     sheetName: table.sheetName,
@@ -120,10 +124,10 @@ function readItemRow(table: Table, row: Row): ItemListRow {
     code: readCodeCell(getText('code')).code,
     name: getText(hasNameColumn ? 'name' : 'description'),
     description: hasNameColumn ? getText('description') : '',
-    unit: getText('unit'),
-    category: getText('category'),
-    section: getText('section'),
-    subsection: getText('subsection'),
+    unit: normalizeUnit(getText('unit')),
+    category: getGroupName('category'),
+    section: getGroupName('section'),
+    subsection: getGroupName('subsection'),
     imageNames: getText('image')
       .split(/[,;|\n]/)
       .map(imageName => imageName.trim())

@@ -1,3 +1,4 @@
+import { formatRowLocation, type Sheet } from './sheet';
 import { TableError } from './tableError';
 
 export interface TableLimits {
@@ -10,6 +11,8 @@ export interface TableLimits {
 }
 
 const MEGABYTE = 1_000_000;
+/** The same as Excel's. */
+const MAX_CELL_LENGTH = 32_767;
 
 /** Sized for a phone's memory. */
 export const REQUISITION_LIMITS: TableLimits = {
@@ -42,5 +45,14 @@ export function assertWithinLimit(
   const description = LIMIT_DESCRIPTIONS[limitName](limits[limitName]);
   throw new TableError(
     `The list ${description}, which is the limit. Copy only the item rows into a new file.`,
+  );
+}
+
+export function assertCellLengths({ name, rows }: Sheet): void {
+  const row = rows.find(({ cells }) => cells.some(cell => cell.text.length > MAX_CELL_LENGTH));
+  if (!row) return;
+  const location = formatRowLocation({ sheetName: name, rowNumber: row.rowNumber });
+  throw new TableError(
+    `${location} has a cell of more than ${MAX_CELL_LENGTH.toLocaleString('en')} characters, which is the limit. Shorten it.`,
   );
 }

@@ -37,3 +37,8 @@ export function formatRowLocation({ sheetName, rowNumber }: RowLocation): string
 export function listFilledTexts(row: Row): string[] {
   return row.cells.map(cell => cell.text).filter(text => text !== '');
 }
+
+/** Returns a text for each column, which is empty where the value comes from an earlier row. */
+export function listOwnTexts(row: Row): string[] {
+  return row.cells.map(cell => (cell.isInherited ? '' : cell.text));
+}

@@ -5,12 +5,15 @@ import { formatRowLocation, listFilledTexts, type Row, type Sheet } from './shee
 import { TableError } from './tableError';
 import { formatHeaderLocation, quoteHeadings, type Table } from './tables';
 
+/** Excludes the spellings that are more often a label or a size: "No.", "Unit", "L" and "M". */
+export function isUnitValue(text: string): boolean {
+  return text.length > 1 && isKnownUnit(text) && !matchHeading(text);
+}
+
 /** Recognises an item row without knowing its columns. */
 export function hasCodeAndUnit(row: Row): boolean {
   const texts = listFilledTexts(row);
-  // "No." and "Unit" are spellings of PCS, but in a title row they are labels.
-  const hasUnit = texts.some(text => isKnownUnit(text) && !matchHeading(text));
-  return hasUnit && texts.some(text => readCodeCell(text).code !== null);
+  return texts.some(isUnitValue) && texts.some(text => readCodeCell(text).code !== null);
 }
 
 export function assertNoItemAboveHeader(sheet: Sheet, tables: Table[], remedy: string): void {

@@ -1,5 +1,13 @@
 import type { Field, HeadingMatch } from './headings';
-import { type Cell, EMPTY_CELL, formatRowLocation, type Row, type Sheet } from './sheet';
+import {
+  type Cell,
+  EMPTY_CELL,
+  formatRowLocation,
+  listOwnTexts,
+  type Row,
+  type Sheet,
+} from './sheet';
+import { isSubheadingRow, joinSubheadings, qualifyQuantityHeadings } from './twoRowHeader';
 
 export type HeadingMatcher = (heading: string) => HeadingMatch | null;
 
@@ -13,6 +21,9 @@ export interface Table {
   rows: Row[];
 }
 
+type RowBlock = [headerRow: Row, ...rows: Row[]];
+
+const LOWEST_RANK = Number.MAX_SAFE_INTEGER;
 const HEADER_SEARCH_ROW_COUNT = 100;
 const HEADER_WEIGHTS: Partial<Record<Field, number>> = {
   code: 2,
@@ -30,20 +41,35 @@ export function getHeaderScore(texts: string[], matchHeading: HeadingMatcher): n
   return [...fields].reduce((score, field) => score + ((field && HEADER_WEIGHTS[field]) ?? 0), 0);
 }
 
-function listTexts(row: Row): string[] {
-  return row.cells.map(cell => (cell.isInherited ? '' : cell.text));
-}
-
 function hasNumberCell(row: Row): boolean {
   return row.cells.some(cell => /^\d/.test(cell.text));
 }
 
-function mapColumns(headings: string[], matchHeading: HeadingMatcher): Table['columnIndexes'] {
+/** A column headed "Item" can hold names, codes or line numbers. Its values tell which. */
+function refineNameMatch(match: HeadingMatch, texts: string[]): HeadingMatch {
+  const isMostly = (pattern: RegExp): boolean =>
+    texts.filter(text => pattern.test(text)).length * 2 > texts.length;
+  if (isMostly(/^(?:\d[ .-]?){6}$/)) return { field: 'code', rank: LOWEST_RANK };
+  return isMostly(/^\d[\d.]*$/) ? { field: 'lineNumber', rank: LOWEST_RANK } : match;
+}
+
+function mapColumns(
+  headings: string[],
+  rows: Row[],
+  matchHeading: HeadingMatcher,
+): Table['columnIndexes'] {
   const columnIndexes: Table['columnIndexes'] = {};
   const bestRanks = new Map<Field, number>();
   headings.forEach((heading, index) => {
-    const match = matchHeading(heading);
+    let match = matchHeading(heading);
     if (!match) return;
+    if (match.field === 'name') {
+      const itemRows = rows.filter(hasNumberCell);
+      match = refineNameMatch(
+        match,
+        itemRows.flatMap(row => row.cells[index]?.text || []),
+      );
+    }
     const bestRank = bestRanks.get(match.field) ?? Infinity;
     if (match.rank === bestRank) columnIndexes[match.field]?.push(index);
     if (match.rank < bestRank) {
@@ -54,71 +80,46 @@ function mapColumns(headings: string[], matchHeading: HeadingMatcher): Table['co
   return columnIndexes;
 }
 
-/**
- * Returns the headings of a two-row header, such as "Quantity" above "On board" and "Required", or
- * null if `nextRow` is not part of the header.
- */
-function joinSubheadings(
-  headings: string[],
-  nextRow: Row,
+function createTable(
+  sheet: Sheet,
+  [headerRow, ...rows]: RowBlock,
   matchHeading: HeadingMatcher,
-): string[] | null {
-  if (hasNumberCell(nextRow)) return null;
-  const subheadings = listTexts(nextRow);
-  const isSectionTitle = subheadings.filter(text => text !== '').length === 1;
-  const columnCount = Math.max(headings.length, subheadings.length);
-  let groupHeading = '';
-  let hasQuantitySubheading = false;
-
-  const joinedHeadings = Array.from({ length: columnCount }, (_, index) => {
-    const heading = headings[index] ?? '';
-    const subheading = subheadings[index] ?? '';
-    groupHeading = heading || groupHeading;
-    if (subheading === '') return heading;
-
-    const joinedHeading = `${groupHeading} ${subheading}`;
-    const candidates = isSectionTitle ? [joinedHeading] : [joinedHeading, subheading];
-    const knownHeading = candidates.find(candidate => matchHeading(candidate));
-    const field = matchHeading(knownHeading ?? heading)?.field;
-    const isQuantity = field === 'quantity' || field === 'remainingOnBoard';
-    if (knownHeading && isQuantity) hasQuantitySubheading = true;
-    // An unknown word under "Quantity", such as "Approved", makes it another quantity.
-    return knownHeading ?? (field && !isQuantity ? heading : joinedHeading);
-  });
-  return hasQuantitySubheading ? joinedHeadings : null;
+): Table {
+  const rowAbove = sheet.rows[sheet.rows.indexOf(headerRow) - 1];
+  const [rowBelow] = rows;
+  const hasSubheadings =
+    rowBelow !== undefined && !hasNumberCell(rowBelow) && isSubheadingRow(headerRow, rowBelow);
+  const headings = hasSubheadings
+    ? joinSubheadings(headerRow, rowBelow)
+    : qualifyQuantityHeadings(headerRow, rowAbove);
+  return {
+    sheetName: sheet.name,
+    headerRowNumber: headerRow.rowNumber,
+    headings,
+    columnIndexes: mapColumns(headings, rows, matchHeading),
+    rows: hasSubheadings ? rows.slice(1) : rows,
+  };
 }
 
 /** Splits a sheet at its header rows. Rows above the first header row belong to no table. */
 export function findTables(sheet: Sheet, matchHeading: HeadingMatcher): Table[] {
   const hasScore = (row: Row, score: number): boolean =>
-    getHeaderScore(listTexts(row), matchHeading) >= score;
+    getHeaderScore(listOwnTexts(row), matchHeading) >= score;
   const leadingRows = sheet.rows.slice(0, HEADER_SEARCH_ROW_COUNT);
   const firstHeaderRow =
     leadingRows.find(row => hasScore(row, CERTAIN_HEADER_SCORE)) ??
     leadingRows.find(row => !hasNumberCell(row) && hasScore(row, POSSIBLE_HEADER_SCORE));
   if (!firstHeaderRow) return [];
 
-  const blocks: { headerRow: Row; rows: Row[] }[] = [];
+  const blocks: RowBlock[] = [];
   for (const row of sheet.rows.slice(sheet.rows.indexOf(firstHeaderRow))) {
     if (row === firstHeaderRow || (!hasNumberCell(row) && hasScore(row, CERTAIN_HEADER_SCORE))) {
-      blocks.push({ headerRow: row, rows: [] });
+      blocks.push([row]);
     } else {
-      blocks[blocks.length - 1]?.rows.push(row);
+      blocks[blocks.length - 1]?.push(row);
     }
   }
-
-  return blocks.map(({ headerRow, rows }) => {
-    const ownHeadings = headerRow.cells.map(cell => cell.text);
-    const joinedHeadings = rows[0] && joinSubheadings(ownHeadings, rows[0], matchHeading);
-    const headings = joinedHeadings ?? ownHeadings;
-    return {
-      sheetName: sheet.name,
-      headerRowNumber: headerRow.rowNumber,
-      headings,
-      columnIndexes: mapColumns(headings, matchHeading),
-      rows: joinedHeadings ? rows.slice(1) : rows,
-    };
-  });
+  return blocks.map(block => createTable(sheet, block, matchHeading));
 }
 
 export function hasColumn(table: Table, field: Field): boolean {

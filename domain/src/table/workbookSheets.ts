@@ -1,6 +1,6 @@
 import type { CellValue, Worksheet } from 'exceljs';
 
-import type { TableLimits } from './limits';
+import { assertCellLengths, type TableLimits } from './limits';
 import { loadExcelJs } from './loadExcelJs';
 import { reduceWorkbook, type VerticalMerge } from './reducedWorkbook';
 import { type Cell, EMPTY_CELL, type Row, type Sheet } from './sheet';
@@ -68,7 +68,9 @@ export async function readWorkbookSheets(bytes: Uint8Array, limits: TableLimits)
     return workbook.worksheets.map(worksheet => {
       const rows = readRows(worksheet);
       fillMergedCells(rows, reducedWorkbook.mergesBySheetId.get(worksheet.id) ?? [], worksheet);
-      return { name: worksheet.name, rows, isHidden: worksheet.state !== 'visible' };
+      const sheet = { name: worksheet.name, rows, isHidden: worksheet.state !== 'visible' };
+      assertCellLengths(sheet);
+      return sheet;
     });
   } catch (error) {
     if (error instanceof TableError) throw error;

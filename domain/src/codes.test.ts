@@ -1,0 +1,41 @@
+import fc from 'fast-check';
+
+import { formatCode, getCategoryId, getSectionId, parseCode } from './codes';
+
+describe('parseCode', () => {
+  it.each([
+    '232908',
+    '23 29 08',
+    '23.29.08',
+    '23-29-08',
+    '23–29–08',
+    '23.2908',
+    ' 232908 ',
+    'IMPA 232908',
+    'impa:232908',
+    'IMPA Code No. 232908',
+    '２３２９０８',
+    '\u200e232908\u200b',
+  ])('reads %j', text => {
+    expect(parseCode(text)).toBe('232908');
+  });
+
+  it.each(['', '23290', '2329081', '1502XX', '2 32908', 'ISSA 232908', '23/29/08'])(
+    'rejects %j',
+    text => {
+      expect(parseCode(text)).toBeNull();
+    },
+  );
+
+  it('reads back every formatted code number', () => {
+    fc.assert(
+      fc.property(fc.nat(999_999), codeNumber => {
+        expect(Number(parseCode(formatCode(codeNumber)) ?? NaN)).toBe(codeNumber);
+      }),
+    );
+  });
+});
+
+it('keeps leading zeros in category and section ids', () => {
+  expect([getCategoryId('000140'), getSectionId('000140')]).toEqual(['00', '0001']);
+});

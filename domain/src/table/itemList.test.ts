@@ -1,0 +1,176 @@
+import fc from 'fast-check';
+import Papa from 'papaparse';
+
+import { createTextFile, createWorkbookFile } from '@test/factories/spreadsheets';
+
+import { readItemList } from './itemList';
+
+it('reads every field', async () => {
+  const file = createTextFile(
+    'Image,Unit,Name,Description,Code,Category,Section,Sub-section',
+    'a.png; b c.svg,Pcs.,Bow shackle,Forged,23 04 10,Rigging,Shackles,Bow shackles',
+  );
+
+  expect(await readItemList(file)).toEqual([
+    {
+      sheetName: null,
+      rowNumber: 2,
+      codeText: '23 04 10',
+      code: '230410',
+      name: 'Bow shackle',
+      description: 'Forged',
+      unit: 'PCS',
+      category: 'Rigging',
+      section: 'Shackles',
+      subsection: 'Bow shackles',
+      imageNames: ['a.png', 'b c.svg'],
+    },
+  ]);
+});
+
+it('reads the same items however the text is saved', async () => {
+  const format = fc.record({
+    delimiter: fc.constantFrom(',', ';', '\t', '|'),
+    newline: fc.constantFrom('\n', '\r\n', '\r'),
+    quotes: fc.boolean(),
+  });
+  await fc.assert(
+    fc.asyncProperty(
+      format,
+      fc.nat(24),
+      fc.constantFrom('', '\ufeff'),
+      async (options, titleRowCount, byteOrderMark) => {
+        const titleRows = Array(titleRowCount).fill(['Stores; deck, engine, cabin']);
+        const rows = [
+          ...titleRows,
+          ['IMPA', 'Particulars', 'U/M'],
+          [],
+          ['210330', 'Rope, 1/2"; blue', 'MTR'],
+        ];
+
+        const items = await readItemList(
+          createTextFile(byteOrderMark + Papa.unparse(rows, options)),
+        );
+
+        expect(items).toMatchObject([
+          {
+            rowNumber: titleRowCount + 3,
+            code: '210330',
+            name: 'Rope, 1/2"; blue',
+            description: '',
+            unit: 'MTR',
+          },
+        ]);
+      },
+    ),
+  );
+});
+
+it('reads a quoted cell after a space', async () => {
+  const file = createTextFile('code, name, unit', '000140, "Onions, red", KG');
+
+  expect(await readItemList(file)).toMatchObject([{ name: 'Onions, red', unit: 'KG' }]);
+});
+
+it.each([
+  ['line numbers', 'Item,Code,Description,Unit', '1,230410,Shackle,PCS'],
+  ['codes', 'Item,Description,Unit', '230410,Shackle,PCS'],
+])('does not take an "Item" column of %s for names', async (_, headerRow, row) => {
+  expect(await readItemList(createTextFile(headerRow, row))).toMatchObject([
+    { code: '230410', name: 'Shackle' },
+  ]);
+});
+
+it('does not take group numbers for names', async () => {
+  const file = createTextFile('Group,Section,Code,Name,Unit', '23,23.04,230410,Shackle,PCS');
+
+  expect(await readItemList(file)).toMatchObject([{ category: '', section: '' }]);
+});
+
+it('composes accents and replaces no-break spaces', async () => {
+  const file = createTextFile('code,name,unit', '000140,Cre\u0300me\u00a0fraiche,KG');
+
+  expect(await readItemList(file)).toMatchObject([{ name: 'Crème fraiche' }]);
+});
+
+it('reads every sheet behind a summary sheet', async () => {
+  const file = await createWorkbookFile({
+    Summary: [
+      ['Code', 'Name', 'Count'],
+      ['00', 'Provisions', 1200],
+    ],
+    Provisions: [
+      ['Code', 'Name', 'Unit'],
+      [140, 'Onions', 'KG'],
+    ],
+    Rigging: [['Rigging'], ['Unit', 'IMPA', 'Item'], ['PCS', 230410, 'Shackle']],
+  });
+
+  expect(await readItemList(file)).toMatchObject([
+    { sheetName: 'Provisions', rowNumber: 2, code: '000140', name: 'Onions' },
+    { sheetName: 'Rigging', rowNumber: 3, code: '230410', name: 'Shackle' },
+  ]);
+});
+
+it('skips section titles, repeated headers and signatures', async () => {
+  const file = createTextFile(
+    'code,name,unit',
+    '23,RIGGING,',
+    ',Shackles,',
+    'code,name,unit',
+    '230410,Shackle,PCS',
+    'Prepared by,Office,',
+  );
+
+  expect(await readItemList(file)).toMatchObject([{ code: '230410' }]);
+});
+
+it.each(['1502XX,Sheet,PCS', ',Sheet,PCS', '150210,,', '1502XX,Sheet,', ',Sheet,FATHOM'])(
+  'returns the faulty row %j for the publisher to report',
+  async row => {
+    expect(await readItemList(createTextFile('code,name,unit', row))).toHaveLength(1);
+  },
+);
+
+it('reads columns that are named in another script', async () => {
+  const file = createTextFile('Код;Название;Ед.', '230410;Скоба;PCS');
+
+  const items = await readItemList(file, {
+    columns: { code: 'код', name: 'Название', unit: 'Ед' },
+  });
+
+  expect(items).toMatchObject([{ code: '230410', name: 'Скоба', unit: 'PCS' }]);
+});
+
+it('prefers a named column to a known heading', async () => {
+  const file = createTextFile('Code,Ref,Name,Unit', 'A1,230410,Shackle,PCS');
+
+  expect(await readItemList(file, { columns: { code: 'Ref' } })).toMatchObject([
+    { code: '230410' },
+  ]);
+});
+
+it('rejects a named column that the list lacks', async () => {
+  const file = createTextFile('code,name,unit', '230410,Shackle,PCS');
+
+  await expect(readItemList(file, { columns: { image: 'Bild' } })).rejects.toThrow(
+    '--column image=Bild matches none',
+  );
+});
+
+it.each([
+  [['code,name', '230410,Shackle'], 'Row 1 has no unit column'],
+  [['230410,Shackle,PCS'], 'Row 1 holds an item, but no row above it has known headings'],
+  [
+    ['IMPA,IMPA No.,name,unit', '230410,230411,Shackle,PCS'],
+    'more than one code column: "IMPA", "IMPA No."',
+  ],
+  [['code,name,unit', '230410,Shackle, bow,PCS'], 'Row 2 has 4 cells, but the header row has 3'],
+  [
+    ['code,name,unit', '230410,"Shackle,PCS', '230411,Hook,PCS'],
+    'Row 2 has a cell that starts with a quotation mark',
+  ],
+  [[''], 'No header row'],
+])('rejects %j with its cause', async (lines, expectedMessage) => {
+  await expect(readItemList(createTextFile(...lines))).rejects.toThrow(expectedMessage);
+});
