@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 
 import { useServices } from '@app/services/ServicesContext';
 
+import { useImageJobRunner } from './hooks/useImageJobRunner';
 import { ImagesContext } from './ImagesContext';
 import { createImageServices } from './imageServices';
 
@@ -11,6 +12,7 @@ export function ImagesProvider({ children }: { children: ReactNode }): ReactNode
   const services = useServices();
   const [imageServices] = useState(() => createImageServices(services));
   const { cache } = imageServices;
+  useImageJobRunner(imageServices);
 
   useEffect(() => {
     // Timers stop in the background, where the system may end the app.

@@ -34,20 +34,21 @@ export function useImageDownload(imageKey: string | null): ImageDownload {
       if (!signal.aborted) setStatus(newStatus);
     }
 
-    const download = isConnected
-      ? runWithRetry(() => loadImage(imageKey), {
-          signal,
-          retryTrigger: createRetryTrigger(services.connectivity),
-          getBytesDone: () => 0,
-          onFailure: () => reportStatus('offline'),
-        })
-      : cache.loadEntries().then(() => reportStatus('offline'));
-    download.catch(() => reportStatus('failed'));
+    async function downloadImage(missingKey: string): Promise<void> {
+      // Until the cache has loaded, the image may turn out to be there.
+      await cache.loadEntries();
+      reportStatus(isConnected ? 'loading' : 'offline');
+      if (!isConnected || signal.aborted) return;
+      await runWithRetry(() => loadImage(missingKey), {
+        signal,
+        retryTrigger: createRetryTrigger(services.connectivity),
+        getBytesDone: () => 0,
+        onFailure: () => reportStatus('offline'),
+      });
+    }
 
-    return () => {
-      controller.abort();
-      setStatus('loading');
-    };
+    downloadImage(imageKey).catch(() => reportStatus('failed'));
+    return () => controller.abort();
   }, [services, cache, loadImage, imageKey, isConnected, isFocused, retryCount]);
 
   return { status, retryDownload: () => setRetryCount(count => count + 1) };

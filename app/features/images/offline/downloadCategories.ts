@@ -19,7 +19,7 @@ const CONCURRENT_REQUEST_COUNT = 4;
 /** A few unavailable images must not block the rest, and many must not cost a request each. */
 const MAX_UNAVAILABLE_COUNT = 20;
 
-/** The images of a download turned out larger than the cache, whose sizes were not known before. */
+/** Images whose sizes were not known in advance turned out not to fit the cache. */
 export class CacheFullError extends Error {}
 
 interface CategoryDownloadOptions {
@@ -114,7 +114,10 @@ export async function downloadCategories(
       });
     }
     retainImages(category.imageKeys);
-    await downloadSingleImages(planCategory(category, cache), reportRemainder);
+
+    const remainingPlan = planCategory(category, cache);
+    if (archive) reportRemainder(remainingPlan);
+    await downloadSingleImages(remainingPlan, reportRemainder);
   }
 
   await archiveDownloads.removeDownloadsExcept(plans.flatMap(plan => plan.archive ?? []));

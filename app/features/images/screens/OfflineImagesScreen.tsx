@@ -1,12 +1,114 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
-import { LoadingState } from '@app/components/LoadingState/LoadingState';
+import { Banner } from '@app/components/Banner/Banner';
+import { EmptyState } from '@app/components/EmptyState/EmptyState';
+import { GroupedList } from '@app/components/GroupedList/GroupedList';
 import { Screen } from '@app/components/Screen/Screen';
+import { QueryFallback } from '@app/features/catalogue/components/QueryFallback';
+import { useAppSelector } from '@app/store/hooks';
+
+import { CategoryRow } from '../components/CategoryRow';
+import { DownloadFooter } from '../components/DownloadFooter';
+import { JobStatus } from '../components/JobStatus';
+import { StorageGroup } from '../components/StorageGroup';
+import { useOfflineImages } from '../hooks/useOfflineImages';
+import type { CategoryPlan } from '../offline/downloadPlan';
+import { selectImageJob } from '../selectors';
+import { type ImageJob, selectJobFailure, selectJobProgress } from '../slice';
+
+function getPlanKey(plan: CategoryPlan): string {
+  return plan.category.id;
+}
+
+function Overview({ job, plans }: { job: ImageJob | null; plans: CategoryPlan[] }): ReactNode {
+  if (plans.length === 0) {
+    return (
+      <EmptyState
+        icon="image-off-outline"
+        title="This catalogue has no images"
+        message="Your office can add them in a catalogue update."
+      />
+    );
+  }
+  if (plans.every(plan => plan.imageCount === 0)) {
+    return (
+      <Banner
+        tone="success"
+        title="All images are saved"
+        message="They open without a connection."
+      />
+    );
+  }
+  return job && <JobStatus job={job} plans={plans} />;
+}
 
 export function OfflineImagesScreen(): ReactNode {
+  const query = useOfflineImages();
+  const storedJob = useAppSelector(selectImageJob);
+  const hasFailure = useAppSelector(selectJobFailure) !== null;
+  const progressCategoryId = useAppSelector(state => selectJobProgress(state)?.categoryId);
+  /** Null until the user changes the selection of the stored job. */
+  const [editedIds, setEditedIds] = useState<string[] | null>(null);
+
+  const plans = query.data?.plans ?? [];
+  const incompletePlans = plans.filter(plan => plan.imageCount > 0);
+  const incompleteIds = incompletePlans.map(getPlanKey);
+  // Opening items can complete the categories of a paused job.
+  const job = storedJob?.categoryIds.some(id => incompleteIds.includes(id)) ? storedJob : null;
+  const selectedIds = incompleteIds.filter(id => (editedIds ?? job?.categoryIds)?.includes(id));
+  const isJobRunning = job !== null && !job.isPaused;
+  const isTransferring = isJobRunning && !hasFailure;
+
+  function renderCategoryRow(plan: CategoryPlan): ReactNode {
+    const categoryId = plan.category.id;
+    const isSelected = selectedIds.includes(categoryId);
+    const otherIds = selectedIds.filter(id => id !== categoryId);
+    return (
+      <CategoryRow
+        plan={plan}
+        isSelected={isSelected}
+        isJobRunning={isJobRunning}
+        isDownloading={isTransferring && categoryId === progressCategoryId}
+        onToggle={() => setEditedIds(isSelected ? otherIds : [...otherIds, categoryId])}
+      />
+    );
+  }
+
+  const header = query.data ? (
+    <>
+      <Overview job={job} plans={plans} />
+      <StorageGroup images={query.data} onClear={query.reloadData} />
+    </>
+  ) : (
+    <QueryFallback query={query} />
+  );
+
+  const footer = incompletePlans.length > 0 && !isTransferring && (
+    <DownloadFooter
+      plans={plans}
+      selectedIds={selectedIds}
+      resumableJob={editedIds ? null : job}
+      onStart={() => setEditedIds(null)}
+    />
+  );
+
   return (
-    <Screen title="Offline images">
-      <LoadingState />
+    <Screen title="Offline images" footer={footer}>
+      <GroupedList
+        header={header}
+        groups={[
+          { key: 'incomplete', title: 'To download', rows: incompletePlans },
+          {
+            key: 'complete',
+            title: 'Available offline',
+            rows: plans.filter(plan => plan.imageCount === 0),
+          },
+        ]}
+        getRowKey={getPlanKey}
+        renderRow={renderCategoryRow}
+        // The progress and any failure are at the top.
+        scrollResetKey={String(isJobRunning)}
+      />
     </Screen>
   );
 }

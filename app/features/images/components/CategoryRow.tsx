@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { Icon } from '@app/components/Icon/Icon';
+import { ListRow } from '@app/components/ListRow/ListRow';
+import { CategoryTile } from '@app/features/catalogue/components/CategoryTile';
+import { formatCount, formatInteger, joinDetails } from '@app/text/format';
+import { useThemeColors } from '@app/theme/colors';
+
+import type { CategoryPlan } from '../offline/downloadPlan';
+import { formatPlannedBytes } from '../offline/downloadText';
+
+function describePlan(plan: CategoryPlan): string {
+  const totalCount = plan.category.imageKeys.length;
+  const totalText = formatCount(totalCount, 'image');
+  if (plan.imageCount === 0) return `${totalText} saved`;
+  const countText =
+    plan.imageCount === totalCount
+      ? totalText
+      : `${formatInteger(plan.imageCount)} of ${formatInteger(totalCount)} missing`;
+  return joinDetails([countText, formatPlannedBytes([plan])]);
+}
+
+interface CategoryRowProps {
+  plan: CategoryPlan;
+  isSelected: boolean;
+  /** While a job runs, the selection is fixed. */
+  isJobRunning: boolean;
+  isDownloading: boolean;
+  onToggle: () => void;
+}
+
+function StatusIcon({
+  plan,
+  isSelected,
+  isJobRunning,
+  isDownloading,
+}: CategoryRowProps): ReactNode {
+  const colors = useThemeColors();
+  if (plan.imageCount === 0) return <Icon name="check-circle" color="success" />;
+  if (isDownloading) return <ActivityIndicator aria-label="Downloading" color={colors.primary} />;
+  if (isJobRunning) return isSelected && <Icon name="clock-outline" />;
+  return isSelected ? (
+    <Icon name="checkbox-marked" color="primary" />
+  ) : (
+    <Icon name="checkbox-blank-outline" />
+  );
+}
+
+export function CategoryRow(props: CategoryRowProps): ReactNode {
+  const { plan, isSelected, isJobRunning, onToggle } = props;
+  const isSelectable = plan.imageCount > 0 && !isJobRunning;
+  return (
+    <ListRow
+      role="checkbox"
+      aria-checked={isSelected}
+      title={plan.category.name}
+      subtitle={describePlan(plan)}
+      leading={<CategoryTile categoryId={plan.category.id} />}
+      trailing={
+        <View style={styles.status}>
+          <StatusIcon {...props} />
+        </View>
+      }
+      onPress={isSelectable ? onToggle : undefined}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { width: 24 },
+});

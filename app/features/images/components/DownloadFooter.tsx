@@ -1,0 +1,98 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@app/components/AppText/AppText';
+import { Button } from '@app/components/Button/Button';
+import { selectInstalledRelease } from '@app/features/download/slice';
+import { useIsConnected } from '@app/hooks/useIsConnected';
+import { useAppDispatch, useAppSelector } from '@app/store/hooks';
+import { formatCount, joinDetails } from '@app/text/format';
+
+import { useArchiveListFetch } from '../hooks/useArchiveListFetch';
+import { useImageServices } from '../ImagesContext';
+import { type CategoryPlan, sumDownloadSizes } from '../offline/downloadPlan';
+import { describeOverflow, formatPlannedBytes } from '../offline/downloadText';
+import { selectArchiveSource } from '../selectors';
+import { type ImageJob, selectJobFailure, setJob } from '../slice';
+
+interface DownloadFooterProps {
+  plans: CategoryPlan[];
+  /** Empty means every incomplete category. */
+  selectedIds: string[];
+  /** The paused job, unless the user has changed its selection. */
+  resumableJob: ImageJob | null;
+  onStart: () => void;
+}
+
+/** The size of the selection or the reason why it cannot start, and the button that starts it. */
+export function DownloadFooter({
+  plans,
+  selectedIds,
+  resumableJob,
+  onStart,
+}: DownloadFooterProps): ReactNode {
+  const { cache } = useImageServices();
+  const dispatch = useAppDispatch();
+  const isOffline = useIsConnected() === false;
+  const catalogueSha256 = useAppSelector(selectInstalledRelease)?.sha256 ?? '';
+  const hasArchiveList = useAppSelector(selectArchiveSource) !== null;
+  const hasJobFailed = useAppSelector(selectJobFailure) !== null;
+  const archiveListFetch = useArchiveListFetch();
+
+  const isAllSelected = selectedIds.length === 0;
+  const pendingPlans = plans.filter(
+    plan => plan.imageCount > 0 && (isAllSelected || selectedIds.includes(plan.category.id)),
+  );
+  const categoryIds = pendingPlans.map(plan => plan.category.id);
+  const totalSize = sumDownloadSizes(pendingPlans);
+  const overflowText = describeOverflow(plans, categoryIds, cache);
+
+  function getSizeText(): string {
+    if (hasArchiveList) return formatPlannedBytes(pendingPlans) ?? 'size not known';
+    if (isOffline) return 'size not known yet';
+    return archiveListFetch.hasFailed ? 'could not get the size' : 'getting the size…';
+  }
+
+  function getButtonLabel(): string {
+    if (resumableJob) return hasJobFailed ? 'Retry' : 'Resume';
+    return isAllSelected ? 'Download all' : 'Download';
+  }
+
+  function startJob(): void {
+    const job = resumableJob ?? { catalogueSha256, categoryIds, totalSize };
+    dispatch(setJob({ ...job, isPaused: false }));
+    onStart();
+  }
+
+  return (
+    <>
+      <AppText
+        aria-live="polite"
+        variant="subhead"
+        color={overflowText ? 'danger' : 'secondaryText'}
+        style={styles.summary}
+      >
+        {overflowText ??
+          joinDetails([
+            formatCount(totalSize.imageCount, 'image'),
+            getSizeText(),
+            isOffline && 'needs a connection',
+          ])}
+      </AppText>
+      {!hasArchiveList && archiveListFetch.hasFailed ? (
+        <Button label="Try again" onPress={archiveListFetch.retryFetch} />
+      ) : (
+        <Button
+          icon="download"
+          label={getButtonLabel()}
+          isDisabled={isOffline || !hasArchiveList || overflowText !== null}
+          onPress={startJob}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { textAlign: 'center', fontVariant: ['tabular-nums'] },
+});
