@@ -1,8 +1,14 @@
-import { CODE_LENGTH, SECTION_ID_LENGTH } from '../codes';
+import { SECTION_ID_LENGTH } from '../codes';
 import { CATALOGUE_SCHEMA_VERSION } from '../release';
 import { findFuzzyMatches } from '../search/findFuzzyMatches';
 import { findMatches } from '../search/findMatches';
-import { CODE_RANGE_SQL, getCodeRange, ITEM_SUMMARY_FIELDS, queryJsonValues } from './queries';
+import {
+  CODE_RANGE_SQL,
+  formatCodeSql,
+  getCodeRange,
+  ITEM_SUMMARY_FIELDS,
+  queryJsonValues,
+} from './queries';
 import { CATALOGUE_APPLICATION_ID } from './schema';
 import type { SqlConnection } from './sqlConnection';
 import type { CatalogueDb, CatalogueInfo, ItemDetail } from './types';
@@ -17,10 +23,10 @@ const SECTION_JSON = `json_object(
   'id', sections.id, 'categoryId', category_id, 'name', sections.name,
   'subsectionCount', subsection_count, 'itemCount', sections.item_count)`;
 
-const SUBSECTION_ID = `format('%0${CODE_LENGTH}d', first_code)`;
+const SUBSECTION_ID = formatCodeSql('first_code');
 const SUBSECTION_SECTION_ID = `substr(${SUBSECTION_ID}, 1, ${SECTION_ID_LENGTH})`;
 const SUBSECTION_JSON = `json_object(
-  'id', ${SUBSECTION_ID}, 'lastCode', format('%0${CODE_LENGTH}d', last_code),
+  'id', ${SUBSECTION_ID}, 'lastCode', ${formatCodeSql('last_code')},
   'sectionId', ${SUBSECTION_SECTION_ID}, 'name', subsections.name,
   'itemCount', subsections.item_count)`;
 

@@ -1,9 +1,14 @@
 import { CODE_LENGTH } from '../codes';
 import type { SqlConnection, SqlValue } from './sqlConnection';
 
+/** Returns the SQL for the text, with leading zeros, of the numeric code in `columnName`. */
+export function formatCodeSql(columnName: string): string {
+  return `format('%0${CODE_LENGTH}d', ${columnName})`;
+}
+
 /** The `json_object` arguments that make an `ItemSummary` from a row of `items`. */
 export const ITEM_SUMMARY_FIELDS = `
-  'code', format('%0${CODE_LENGTH}d', items.code), 'name', items.name, 'unit', items.unit,
+  'code', ${formatCodeSql('items.code')}, 'name', items.name, 'unit', items.unit,
   'imageKeys', json(items.image_keys)`;
 
 /** Takes the result of `getCodeRange`. A driver may bind numbers as reals, which FTS5 cannot seek to. */

@@ -1,11 +1,6 @@
-import {
-  CODE_RANGE_SQL,
-  getCodeRange,
-  ITEM_SUMMARY_FIELDS,
-  queryJsonValues,
-} from '../catalogue/queries';
-import type { SqlConnection } from '../catalogue/sqlConnection';
-import type { Match, MatchResult, SearchOptions } from '../catalogue/types';
+import { CODE_RANGE_SQL, formatCodeSql, getCodeRange } from '../catalogue/queries';
+import type { SqlConnection, SqlValue } from '../catalogue/sqlConnection';
+import type { Match, MatchKind, MatchResult, SearchOptions } from '../catalogue/types';
 import { CODE_LENGTH, normalizeCodeText, parseCode } from '../codes';
 import { DESCRIPTION_MARKER, PREFIX_MARKER } from './indexFormat';
 import { MAX_MATCH_COUNT } from './limits';
@@ -15,9 +10,24 @@ import { getQueryReadings } from './queryTerms';
 const ROW_LIMIT = MAX_MATCH_COUNT + 1;
 const CODE_PREFIX = /^\d{1,6}$/;
 
-const CODE_MATCHES_SQL = `
-  SELECT json_group_array(json_object(${ITEM_SUMMARY_FIELDS}, 'kind', ?) ORDER BY code) AS json
-  FROM (SELECT * FROM items WHERE code ${CODE_RANGE_SQL} ORDER BY code LIMIT ${ROW_LIMIT}) AS items`;
+/** One JSON array for each field costs half as much as one row or JSON object for each item. */
+type MatchColumns = [codes: string[], names: string[], units: string[], imageKeyLists: string[][]];
+
+const SELECT_MATCH_COLUMNS = `
+  SELECT format('[%s,%s,%s,[%s]]',
+    json_group_array(${formatCodeSql('code')}), json_group_array(name), json_group_array(unit),
+    group_concat(image_keys)
+  ) AS json`;
+
+const CODE_MATCHES_SQL = `${SELECT_MATCH_COLUMNS}
+  FROM (SELECT * FROM items WHERE code ${CODE_RANGE_SQL} ORDER BY code LIMIT ${ROW_LIMIT})`;
+
+const TEXT_MATCHES_SQL = `${SELECT_MATCH_COLUMNS}
+  FROM (
+    SELECT rowid AS code FROM item_search(?)
+    WHERE rowid ${CODE_RANGE_SQL} AND rowid NOT IN (SELECT CAST(value AS INTEGER) FROM json_each(?))
+    ORDER BY rowid LIMIT CAST(? AS INTEGER)
+  ) CROSS JOIN items USING (code)`;
 
 /**
  * Gives an FTS5 expression of exact terms for each prefix. FTS5's own prefix query reads every
@@ -32,21 +42,23 @@ const PREFIX_EXPRESSIONS_SQL = `
   ) || '"' AS expression
   FROM json_each(?)`;
 
-const TEXT_MATCHES_SQL = `
-  WITH name_matches AS MATERIALIZED (
-    SELECT rowid AS code, 'name' AS kind FROM item_search(?)
-    WHERE rowid ${CODE_RANGE_SQL}
-    ORDER BY rowid LIMIT ${ROW_LIMIT}
-  ), description_matches AS (
-    SELECT rowid AS code, 'description' AS kind FROM item_search(?)
-    WHERE rowid ${CODE_RANGE_SQL} AND rowid NOT IN (SELECT code FROM name_matches)
-    ORDER BY rowid LIMIT ${ROW_LIMIT} - (SELECT count(*) FROM name_matches)
-  )
-  SELECT json_group_array(
-    json_object(${ITEM_SUMMARY_FIELDS}, 'kind', kind) ORDER BY kind = 'description', code
-  ) AS json
-  FROM (SELECT * FROM name_matches UNION ALL SELECT * FROM description_matches)
-  CROSS JOIN items USING (code)`;
+async function queryMatches(
+  connection: SqlConnection,
+  kind: MatchKind,
+  sql: string,
+  parameters: SqlValue[],
+): Promise<Match[]> {
+  const [row] = await connection.queryRows<{ json: string }>(sql, parameters);
+  if (!row) return [];
+  const [codes, names, units, imageKeyLists] = JSON.parse(row.json) as MatchColumns;
+  return codes.map((code, index) => ({
+    code,
+    name: names[index] ?? '',
+    unit: units[index] ?? '',
+    imageKeys: imageKeyLists[index] ?? [],
+    kind,
+  }));
+}
 
 async function findCodeMatches(
   connection: SqlConnection,
@@ -56,13 +68,7 @@ async function findCodeMatches(
   const longerPrefix = codePrefix.length > categoryId.length ? codePrefix : categoryId;
   if (!longerPrefix.startsWith(codePrefix) || !longerPrefix.startsWith(categoryId)) return [];
   const kind = codePrefix.length === CODE_LENGTH ? 'exactCode' : 'codePrefix';
-  return queryJsonValues(connection, CODE_MATCHES_SQL, [kind, ...getCodeRange(longerPrefix)]);
-}
-
-function formatReadings(readings: string[][], formatTerm: (term: string) => string): string {
-  return readings
-    .map(terms => terms.map(term => `(${formatTerm(term)})`).join(' AND '))
-    .join(' OR ');
+  return queryMatches(connection, kind, CODE_MATCHES_SQL, getCodeRange(longerPrefix));
 }
 
 async function findTextMatches(
@@ -79,16 +85,23 @@ async function findTextMatches(
     [JSON.stringify(prefixes)],
   );
   const expressions = new Map(rows.map(row => [row.prefix, row.expression]));
-  const formatPrefixes = (...alternatives: string[]): string =>
-    alternatives.map(prefix => expressions.get(prefix)).join(' OR ');
 
-  const codeRange = getCodeRange(categoryId);
-  return queryJsonValues(connection, TEXT_MATCHES_SQL, [
-    formatReadings(readings, term => formatPrefixes(term)),
-    ...codeRange,
-    formatReadings(readings, term => formatPrefixes(term, DESCRIPTION_MARKER + term)),
-    ...codeRange,
-  ]);
+  function queryFurtherMatches(kind: MatchKind, previousMatches: Match[]): Promise<Match[]> {
+    const formatTerm = (term: string): string =>
+      kind === 'name'
+        ? `(${expressions.get(term)})`
+        : `(${expressions.get(term)} OR ${expressions.get(DESCRIPTION_MARKER + term)})`;
+    return queryMatches(connection, kind, TEXT_MATCHES_SQL, [
+      readings.map(terms => terms.map(formatTerm).join(' AND ')).join(' OR '),
+      ...getCodeRange(categoryId),
+      JSON.stringify(previousMatches.map(match => match.code)),
+      ROW_LIMIT - previousMatches.length,
+    ]);
+  }
+
+  const nameMatches = await queryFurtherMatches('name', []);
+  if (nameMatches.length === ROW_LIMIT) return nameMatches;
+  return nameMatches.concat(await queryFurtherMatches('description', nameMatches));
 }
 
 async function listRankedMatches(

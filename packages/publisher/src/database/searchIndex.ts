@@ -9,7 +9,7 @@ import {
 } from '@forepeak/domain/search/indexFormat';
 
 /** A prefix with more completions is indexed as a term. A lower value trades size for speed. */
-const MAX_COMPLETION_COUNT = 128;
+const MAX_COMPLETION_COUNTS = { name: 32, description: 128 };
 
 interface TermEntry {
   term: string;
@@ -65,7 +65,8 @@ function addPrefixTerms(entries: TermEntry[]): string[] {
 
   const prefixTerms: string[] = [];
   for (const [prefix, completions] of completionsByPrefix) {
-    if (completions.length <= MAX_COMPLETION_COUNT) continue;
+    const field = prefix.startsWith(DESCRIPTION_MARKER) ? 'description' : 'name';
+    if (completions.length <= MAX_COMPLETION_COUNTS[field]) continue;
     const prefixTerm = prefix + PREFIX_MARKER;
     prefixTerms.push(prefixTerm);
     for (const entry of completions) entry.indexText += ` ${prefixTerm}`;
