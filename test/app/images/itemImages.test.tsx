@@ -1,0 +1,130 @@
+import { readdirSync, writeFileSync } from 'node:fs';
+
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { GLOVES, ONIONS, ROPE, SHACKLE } from '@test/factories/items';
+import { relaunchApp, setIsConnected } from '@test/support/app';
+import { pressButton } from '@test/support/interactions';
+import { matchRow, openItem, searchCatalogue } from '@test/support/userFlows';
+
+import { getImageRequests } from './imageFixtures';
+import { launchWithImages } from './imageFlows';
+
+const OFFLINE_TEXT = 'Image available when online';
+
+async function launchWithCachedRope() {
+  const session = await launchWithImages();
+  await openItem(ROPE);
+  await screen.findByTestId('diagram');
+  await relaunchApp(session.device);
+  return session;
+}
+
+describe('item screen', () => {
+  it('shows a thumbnail for each diagram and raster image', async () => {
+    await launchWithImages();
+
+    await openItem(SHACKLE);
+
+    await waitFor(() => expect(screen.getAllByTestId('diagram')).toHaveLength(2));
+    expect((await screen.findByTestId('cached-image')).props.source.uri).toMatch(/^file:/);
+  });
+
+  it('has no image group for an item without images', async () => {
+    await launchWithImages();
+
+    await openItem(ONIONS);
+
+    expect(screen.queryByRole('heading', { name: /^Image/ })).toBeNull();
+  });
+
+  it('replaces the offline placeholder with the image when the network returns', async () => {
+    const { device } = await launchWithImages();
+    await setIsConnected(device, false);
+    await openItem(ROPE);
+    await screen.findByText(OFFLINE_TEXT);
+
+    await setIsConnected(device, true);
+
+    expect(await screen.findByTestId('diagram')).toBeOnTheScreen();
+    expect(screen.queryByText(OFFLINE_TEXT)).toBeNull();
+  });
+
+  it('loads the image when the link returns while the Wi-Fi stays connected', async () => {
+    const { backend } = await launchWithImages();
+    backend.setFaults({ loginPage: true });
+    await openItem(ROPE);
+    await screen.findByText(OFFLINE_TEXT);
+
+    backend.setFaults({});
+
+    expect(await screen.findByTestId('diagram')).toBeOnTheScreen();
+  });
+
+  it('shows a viewed image offline after a restart', async () => {
+    const { device } = await launchWithCachedRope();
+    await setIsConnected(device, false);
+
+    await openItem(ROPE);
+
+    expect(await screen.findByTestId('diagram')).toBeOnTheScreen();
+  });
+
+  it('downloads an image again if its cached file is corrupt', async () => {
+    const { device } = await launchWithCachedRope();
+    const directory = `${device.services.fileSystem.dataDirectory}/images`;
+    writeFileSync(`${directory}/${readdirSync(directory).find(name => name.endsWith('.svg'))}`, '');
+
+    await openItem(ROPE);
+
+    expect(await screen.findByTestId('diagram')).toBeOnTheScreen();
+  });
+
+  it('offers Retry in the viewer after the server refused an image', async () => {
+    const { backend } = await launchWithImages();
+    backend.setFaults({ refuseWithStatus: 503 });
+    await openItem(ROPE);
+    await pressButton('Image 1 of 1, Image could not be downloaded');
+    await screen.findByRole('button', { name: 'Retry' });
+    backend.setFaults({});
+
+    await pressButton('Retry');
+
+    expect(
+      await screen.findByRole('img', { name: `${ROPE.name}, image 1 of 1` }),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('list rows', () => {
+  it('neither show nor request an image that is not cached', async () => {
+    const { backend } = await launchWithImages();
+
+    await searchCatalogue(GLOVES.code);
+    await screen.findByRole('button', { name: matchRow(GLOVES.name) });
+
+    expect(screen.queryByTestId('cached-image')).toBeNull();
+    expect(getImageRequests(backend)).toEqual([]);
+  });
+
+  it('show a cached image', async () => {
+    await launchWithCachedRope();
+
+    await searchCatalogue(ROPE.code);
+
+    expect(await screen.findByTestId('cached-image')).toBeOnTheScreen();
+  });
+});
+
+it('launches and searches while a read of the cache directory never ends', async () => {
+  const { device } = await launchWithCachedRope();
+  const { fileSystem } = device.services;
+  const { listDirectory } = fileSystem;
+  fileSystem.listDirectory = path =>
+    path.endsWith('/images') ? new Promise(() => undefined) : listDirectory(path);
+
+  await relaunchApp(device);
+  await searchCatalogue(GLOVES.code);
+
+  expect(await screen.findByRole('button', { name: matchRow(GLOVES.name) })).toBeOnTheScreen();
+});
