@@ -53,6 +53,12 @@ describe('a release', () => {
     ]);
   });
 
+  it('holds a name from a wrapped cell on one line', async () => {
+    await publishRows(['230410,"Bow shackle\n16 mm",PCS,']);
+
+    expect(await readPublishedItems()).toMatchObject([{ name: 'Bow shackle 16 mm' }]);
+  });
+
   it('states the size and checksum of its files', async () => {
     const { release } = await publishRows([SHACKLE]);
 

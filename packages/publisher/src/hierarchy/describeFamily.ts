@@ -35,7 +35,7 @@ function formatSharedTokens(tokens: Token[], headWord: Token | undefined): strin
   );
 }
 
-/** Returns the first adjacent words of a name that are not shared, without a material among others. */
+/** Returns the first adjacent words that are not shared: "gate" in "BRONZE GATE VALVE". */
 function findVariantWords({ tokens }: ParsedName, sharedKeys: Set<string>): Token[] {
   const isVariantWord = (token: Token): boolean => isWord(token) && !sharedKeys.has(token.key);
   const startIndex = tokens.findIndex(isVariantWord);

@@ -13,7 +13,7 @@ const MIN_ALPHABETICAL_FRACTION = 0.7;
 const MAX_SECTION_SIZE = 100;
 const FALLBACK_NAME = 'other items';
 
-/** Names items that have one head word by that word and the shared words beside it: "life jacket". */
+/** Names items by their common head word and the shared words beside it: "life jacket". */
 function describeProduct(names: ParsedName[]): string {
   const { sharedKeys, typicalName } = findSharedWords(names);
   const { tokens = [], headWord } = typicalName ?? {};
@@ -22,16 +22,19 @@ function describeProduct(names: ParsedName[]): string {
     isWord(token) && token.kind !== 'material' && sharedKeys.has(token.key);
 
   const countBefore = takeWhile(tokens.slice(0, headIndex).reverse(), isShared).length;
-  // After a product noun comes the rest of an inverted name, as in "KNIFE PUTTY".
-  const countAfter = PRODUCT_NOUNS.has(headWord?.key ?? '')
-    ? 0
-    : takeWhile(tokens.slice(headIndex + 1), token => isShared(token) && token.kind === 'noun')
-        .length;
-  const words =
-    countBefore > 0
-      ? tokens.slice(headIndex - countBefore, headIndex + 1).slice(-MAX_PRODUCT_WORD_COUNT)
-      : tokens.slice(headIndex, headIndex + countAfter + 1).slice(0, MAX_PRODUCT_WORD_COUNT);
-  return joinTokens(words);
+  // What follows a product noun is the rest of an inverted name, as in "KNIFE PUTTY".
+  if (countBefore > 0 || PRODUCT_NOUNS.has(headWord?.key ?? '')) {
+    const words = tokens.slice(headIndex - countBefore, headIndex + 1);
+    return joinTokens(words.slice(-MAX_PRODUCT_WORD_COUNT));
+  }
+
+  const candidates = tokens.slice(headIndex, headIndex + MAX_PRODUCT_WORD_COUNT);
+  return joinTokens(
+    takeWhile(
+      candidates,
+      token => token === headWord || (token.kind === 'noun' && isShared(token)),
+    ),
+  );
 }
 
 /** Returns an attribute that most of `names` have, such as "frozen". */
@@ -51,6 +54,9 @@ function getFirstKey(name: ParsedName | undefined): string {
 
 /** Names items that are mostly in alphabetical order, as medicines are: "aspirin to codeine". */
 function describeAlphabeticalRange(names: ParsedName[]): string | undefined {
+  // The search for the longest sorted sequence is quadratic, which is too slow for a category.
+  if (names.length > MAX_SECTION_SIZE) return undefined;
+
   const groups = [...groupBy(names, getFirstKey).values()];
   const sortedSequences: ParsedName[][] = [];
   for (const [name] of groups) {
@@ -81,10 +87,7 @@ export function describeGroup(names: ParsedName[]): string {
 
   const entries = listEntries(products, describeProduct, MAX_NAME_LENGTH);
   const isMostlyUnlisted = countItems(entries) < names.length / 2;
-  const range =
-    isMostlyUnlisted && names.length <= MAX_SECTION_SIZE
-      ? describeAlphabeticalRange(namesWithWords)
-      : undefined;
+  const range = isMostlyUnlisted ? describeAlphabeticalRange(namesWithWords) : undefined;
   const text = range ?? formatList(entries, countItems(entries) === names.length);
   const attribute = findCommonAttribute(names);
   return attribute && !text.includes(attribute.text) ? `${text} (${attribute.text})` : text;

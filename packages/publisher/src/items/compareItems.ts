@@ -1,5 +1,7 @@
 import type { CatalogueDb, Item } from '@forepeak/domain/catalogue/types';
+import { formatCode } from '@forepeak/domain/codes';
 
+const CODES_PER_SECTION = 100;
 const COMPARED_FIELDS = ['name', 'unit', 'description', 'imageKeys'] as const;
 
 export interface ChangedItem {
@@ -18,9 +20,8 @@ export async function listAllItems(catalogue: CatalogueDb): Promise<Item[]> {
   const items: Item[] = [];
   for (const category of await catalogue.listCategories()) {
     for (const section of await catalogue.listSections(category.id)) {
-      const possibleCodes = Array.from(
-        { length: 100 },
-        (_, suffix) => section.id + String(suffix).padStart(2, '0'),
+      const possibleCodes = Array.from({ length: CODES_PER_SECTION }, (_, offset) =>
+        formatCode(Number(section.id) * CODES_PER_SECTION + offset),
       );
       items.push(...(await catalogue.getItems(possibleCodes)));
     }

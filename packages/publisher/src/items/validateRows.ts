@@ -31,6 +31,15 @@ type TextField = keyof typeof MAX_FIELD_LENGTHS;
 const TEXT_FIELDS = Object.keys(MAX_FIELD_LENGTHS) as TextField[];
 const REQUIRED_FIELDS: TextField[] = ['name', 'unit'];
 
+/** Only a description is shown on several lines. */
+function removeLineBreaks(row: ItemListRow): ItemListRow {
+  const updatedRow = { ...row };
+  for (const field of TEXT_FIELDS) {
+    if (field !== 'description') updatedRow[field] = row[field].replace(/\s+/g, ' ');
+  }
+  return updatedRow;
+}
+
 function hasCode(row: ItemListRow): row is ValidRow {
   return row.code !== null;
 }
@@ -69,7 +78,7 @@ export function validateRows(rows: ItemListRow[]): ValidationResult {
   const invalidRows: RowProblem[] = [];
   let mergedDuplicateCount = 0;
 
-  for (const row of rows) {
+  for (const row of rows.map(removeLineBreaks)) {
     if (!hasCode(row)) {
       invalidRows.push({ row, message: describeInvalidCode(row) });
       continue;
