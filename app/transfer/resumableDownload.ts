@@ -46,16 +46,21 @@ export function createResumableDownloads(
   ): Promise<void> {
     const partialFile = getPartialFile(file);
     const destinationPath = partialFile.createSegmentPath();
-    let markerWrite: Promise<PromiseSettledResult<void>[]> = Promise.resolve([]);
-    const onAccept = (bodyStartByte: number): void => {
-      markerWrite = Promise.allSettled([partialFile.acceptSegment(destinationPath, bodyStartByte)]);
-    };
+    let acceptedStartByte: number | undefined;
+    let acceptance: Promise<unknown> | undefined;
 
-    const [transfer] = await Promise.allSettled([
-      api.downloadRange({ file, startByte, destinationPath, signal, onAccept, onProgress }),
-    ]);
-    for (const result of [...(await markerWrite), transfer]) {
-      if (result.status === 'rejected') throw result.reason;
+    // Acceptance is recorded at once, to survive a kill, and again afterwards in case that failed.
+    function onAccept(bodyStartByte: number): void {
+      acceptedStartByte = bodyStartByte;
+      acceptance = Promise.allSettled([partialFile.acceptSegment(destinationPath, bodyStartByte)]);
+    }
+    try {
+      await api.downloadRange({ file, startByte, destinationPath, signal, onAccept, onProgress });
+    } finally {
+      await acceptance;
+      if (acceptedStartByte !== undefined) {
+        await partialFile.acceptSegment(destinationPath, acceptedStartByte);
+      }
     }
 
     const sizeBytes = await partialFile.commitSegments();

@@ -20,13 +20,15 @@ export function CatalogueProvider({ children }: { children: ReactNode }): ReactN
   const [catalogue, setCatalogue] = useState<LoadedCatalogue | null>(null);
 
   useEffect(() => {
-    const controller: CatalogueController = dispatch((_dispatch, getState, dependencies) =>
-      createCatalogueController({
-        store: { dispatch, getState },
-        dependencies,
-        retryTrigger: createRetryTrigger(dependencies.services.connectivity),
-        onDatabaseChange: database => setCatalogue({ controller, database }),
-      }),
+    const controller: CatalogueController = dispatch(
+      (_dispatch, getState, { services, persistence }) =>
+        createCatalogueController(
+          { store: { dispatch, getState }, persistence, services },
+          {
+            retryTrigger: createRetryTrigger(services.connectivity),
+            onDatabaseChange: database => setCatalogue({ controller, database }),
+          },
+        ),
     );
     controller.loadCatalogue();
     return controller.closeController;

@@ -2,7 +2,6 @@ import type { CatalogueDb } from '@forepeak/domain/catalogue/types';
 import type { ArchiveManifest, Release } from '@forepeak/domain/release';
 
 import type { PickedDocument } from '@app/services/types';
-import type { ThunkDependencies } from '@app/store/types';
 import { createCatalogueApi } from '@app/transfer/catalogueApi';
 import { type RetryTrigger, runWithRetry } from '@app/transfer/retry';
 import { createTaskRunner } from '@app/transfer/taskRunner';
@@ -18,11 +17,11 @@ import {
   isDownloadActive,
   isDownloadRunning,
 } from './catalogueMeta';
+import type { DownloadDependencies } from './dependencies';
 import { downloadDatabase } from './downloadDatabase';
 import { createInstalledCatalogue } from './installedCatalogue';
 import { createMetaStore } from './metaStore';
 import {
-  type DownloadStore,
   selectCatalogueProblem,
   selectInstalledRelease,
   selectIsInstallingFile,
@@ -52,19 +51,19 @@ export interface CatalogueController {
 }
 
 interface ControllerOptions {
-  store: DownloadStore;
-  dependencies: ThunkDependencies;
   retryTrigger: RetryTrigger;
   onDatabaseChange: (database: CatalogueDb | null) => void;
 }
 
-export function createCatalogueController(options: ControllerOptions): CatalogueController {
-  const { store, dependencies, retryTrigger, onDatabaseChange } = options;
-  const { dispatch, getState } = store;
+export function createCatalogueController(
+  dependencies: DownloadDependencies,
+  { retryTrigger, onDatabaseChange }: ControllerOptions,
+): CatalogueController {
   const { services, persistence } = dependencies;
+  const { dispatch, getState } = dependencies.store;
   const api = createCatalogueApi(services);
-  const catalogue = createInstalledCatalogue(store, dependencies, onDatabaseChange);
-  const { getMeta, saveMeta, setRelease, refreshRelease } = createMetaStore(store, dependencies);
+  const catalogue = createInstalledCatalogue(dependencies, onDatabaseChange);
+  const { getMeta, saveMeta, setRelease, refreshRelease } = createMetaStore(dependencies);
   const { runTask, abortTask } = createTaskRunner();
   /** One request for the release serves a check, the download after it and its automatic retries. */
   let isReleaseFetched = false;

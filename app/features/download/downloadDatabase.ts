@@ -1,6 +1,5 @@
 import { MAX_DATABASE_BYTES, type Release } from '@forepeak/domain/release';
 
-import type { Services } from '@app/services/types';
 import type { TransferServices } from '@app/transfer/catalogueApi';
 import { assertFreeSpace, hasDigest } from '@app/transfer/files';
 import type { DownloadOptions } from '@app/transfer/resumableDownload';
@@ -9,10 +8,9 @@ import { getFailure, TransferError } from '@app/transfer/transferError';
 import { storeDownloadedArchive } from './catalogueArchive';
 import { createCatalogueDownloads, getDatabasePath, storeDatabase } from './catalogueFiles';
 import { getTransferredFile } from './catalogueMeta';
+import type { DownloadServices } from './dependencies';
 
 const FREE_SPACE_FACTOR = 2.5;
-
-export type DownloadServices = TransferServices & Pick<Services, 'zipExtractor'>;
 
 /** Returns how many bytes of the transferred file need no download. */
 export async function getBytesDone(services: TransferServices, release: Release): Promise<number> {

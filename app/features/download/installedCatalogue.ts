@@ -1,18 +1,13 @@
 import type { CatalogueDb } from '@forepeak/domain/catalogue/types';
 
-import type { ThunkDependencies } from '@app/store/types';
 import { discardPath, hasDigest } from '@app/transfer/files';
 import { getFailure } from '@app/transfer/transferError';
 
 import { findFile, getDatabasePath, storeDatabase } from './catalogueFiles';
 import { INSTALLED_RELEASE_ENTRY, type InstalledRelease } from './catalogueMeta';
+import type { DownloadDependencies } from './dependencies';
 import { openDatabase } from './openDatabase';
-import {
-  type CatalogueProblem,
-  clearInstalledRelease,
-  type DownloadStore,
-  setInstalledRelease,
-} from './slice';
+import { type CatalogueProblem, clearInstalledRelease, setInstalledRelease } from './slice';
 
 /** Owns the open database and the stored record of which release it is. */
 export interface InstalledCatalogue {
@@ -31,8 +26,7 @@ interface OpenRelease {
 }
 
 export function createInstalledCatalogue(
-  { dispatch }: DownloadStore,
-  { services: { fileSystem, sqlDriver }, persistence }: ThunkDependencies,
+  { store, persistence, services: { fileSystem, sqlDriver } }: DownloadDependencies,
   onDatabaseChange: (database: CatalogueDb | null) => void,
 ): InstalledCatalogue {
   let current: OpenRelease | null = null;
@@ -48,7 +42,7 @@ export function createInstalledCatalogue(
     if (isClosed) return closeDatabase(next);
     const previous = current;
     current = next;
-    dispatch(next ? setInstalledRelease(next.release) : clearInstalledRelease(problem));
+    store.dispatch(next ? setInstalledRelease(next.release) : clearInstalledRelease(problem));
     onDatabaseChange(next?.database ?? null);
     closeDatabase(previous);
   }

@@ -1,15 +1,9 @@
 import { isNewerRelease, type Release } from '@forepeak/domain/release';
 
-import type { ThunkDependencies } from '@app/store/types';
-
 import { CATALOGUE_META_ENTRY, type CatalogueMeta } from './catalogueMeta';
+import type { DownloadDependencies } from './dependencies';
 import { getBytesDone } from './downloadDatabase';
-import {
-  type DownloadStore,
-  selectCatalogueMeta,
-  selectInstalledRelease,
-  updateMeta,
-} from './slice';
+import { selectCatalogueMeta, selectInstalledRelease, updateMeta } from './slice';
 
 /** Keeps `CatalogueMeta` in the Redux store, and each of its state changes in storage. */
 export interface MetaStore {
@@ -21,10 +15,8 @@ export interface MetaStore {
   refreshRelease(): Promise<void>;
 }
 
-export function createMetaStore(
-  { dispatch, getState }: DownloadStore,
-  { services, persistence }: ThunkDependencies,
-): MetaStore {
+export function createMetaStore({ store, persistence, services }: DownloadDependencies): MetaStore {
+  const { dispatch, getState } = store;
   const getMeta = (): CatalogueMeta => selectCatalogueMeta(getState());
 
   async function setRelease(release: Release | null): Promise<void> {

@@ -5,19 +5,13 @@ import { type CatalogueMeta, EMPTY_META, type InstalledRelease } from './catalog
 /** Why a catalogue that was installed cannot be used. */
 export type CatalogueProblem = 'damaged' | 'outdated' | 'unreadable';
 
-interface DownloadState {
+export interface DownloadState {
   installedRelease: InstalledRelease | null;
   problem: CatalogueProblem | null;
   meta: CatalogueMeta;
   /** Whether a timer will retry after the network failure in `meta.lastError`. */
   isRetryScheduled: boolean;
   isInstallingFile: boolean;
-}
-
-/** The part of the app's store that the download logic uses. */
-export interface DownloadStore {
-  dispatch: Dispatch;
-  getState: () => { download: DownloadState };
 }
 
 const initialState: DownloadState = {
