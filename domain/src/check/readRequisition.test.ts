@@ -104,6 +104,18 @@ describe('rows', () => {
     );
   });
 
+  it('keeps the rows under a second header row with an unknown heading', () => {
+    expect(readRows(HEADER_ROW, ITEM_ROW, 'Spare,Unit,Qty', 'Seal kit,SET,1').lines).toHaveLength(
+      2,
+    );
+  });
+
+  it('lists a code above the header row as skipped', () => {
+    expect(readRows('230411 x 6', HEADER_ROW, ITEM_ROW).skippedRows).toMatchObject([
+      { text: '230411 x 6' },
+    ]);
+  });
+
   it('keeps a stock that is not a number in the remark', () => {
     expect(readRows('IMPA,Qty,ROB,Remarks', '210330,50,half a coil,blue').lines).toMatchObject([
       { remainingOnBoard: null, remark: 'blue; On board: half a coil' },

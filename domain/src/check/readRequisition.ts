@@ -12,11 +12,7 @@ import { type ClassifiedRows, readTableLines } from './tableLines';
 import { HEADER_ROW_HINT, readTypedLines } from './typedList';
 import type { SkippedRow, SourceRequisition } from './types';
 
-function assembleRequisition(
-  blocks: ClassifiedRows[],
-  titleEntries: HeaderEntry[],
-  sheetWarnings: string[],
-): SourceRequisition {
+function assembleRequisition(blocks: ClassifiedRows[], sheetWarnings: string[]): SourceRequisition {
   const lines = blocks.flatMap(block => block.lines);
   if (lines.length === 0) {
     throw new TableError(
@@ -24,7 +20,7 @@ function assembleRequisition(
     );
   }
 
-  const entries = [...titleEntries];
+  const entries: HeaderEntry[] = [];
   const skippedRows: SkippedRow[] = [];
   for (const { sheetName, otherRows } of blocks) {
     for (const row of otherRows) {
@@ -42,23 +38,31 @@ function assembleRequisition(
   return { header, lines, skippedRows, warnings: [...new Set(sheetWarnings), ...warnings] };
 }
 
-function readTables(sheets: Sheet[], tables: Table[], sheetWarnings: string[]): SourceRequisition {
-  const titleEntries: HeaderEntry[] = [];
-  const warnings = [...sheetWarnings, ...tables.flatMap(listTableWarnings)];
-  for (const sheet of sheets) {
-    const sheetTables = findRequisitionTables([sheet]);
-    assertNoItemAboveHeader(sheet, sheetTables, HEADER_ROW_HINT);
-    const headerRowNumber = sheetTables[0]?.headerRowNumber ?? Infinity;
-    titleEntries.push(
-      ...sheet.rows.filter(row => row.rowNumber < headerRowNumber).flatMap(listHeaderEntries),
+/** Returns those rows above a sheet's first table that hold a header value or perhaps a code. */
+function readTitleRows(sheet: Sheet): ClassifiedRows {
+  const tables = findRequisitionTables([sheet]);
+  assertNoItemAboveHeader(sheet, tables, HEADER_ROW_HINT);
+  const otherRows = sheet.rows
+    .filter(row => row.rowNumber < (tables[0]?.headerRowNumber ?? Infinity))
+    .filter(
+      row =>
+        listHeaderEntries(row).length > 0 ||
+        listFilledTexts(row).some(text => /(?:\d ?){6}/.test(text)),
     );
-    if (!tables.some(table => table.sheetName === sheet.name)) {
-      warnings.push(
-        `No lines were read from sheet "${sheet.name}", which has no table of items and quantities.`,
-      );
-    }
-  }
-  return assembleRequisition(tables.map(readTableLines), titleEntries, warnings);
+  return { sheetName: sheet.name, lines: [], otherRows };
+}
+
+function readTables(sheets: Sheet[], tables: Table[], sheetWarnings: string[]): SourceRequisition {
+  const unreadSheetWarnings = sheets
+    .filter(sheet => !tables.some(table => table.sheetName === sheet.name))
+    .map(
+      ({ name }) =>
+        `No lines were read from sheet "${name}", which has no table of items and quantities.`,
+    );
+  return assembleRequisition(
+    [...sheets.map(readTitleRows), ...tables.map(readTableLines)],
+    [...sheetWarnings, ...unreadSheetWarnings, ...tables.flatMap(listTableWarnings)],
+  );
 }
 
 /** Unknown headings may name stock or prices, so the numbers below them are not taken as quantities. */
@@ -76,7 +80,7 @@ function assertNoUnknownHeader({ sheetName, lines, otherRows }: ClassifiedRows):
 function readTypedSheets(sheets: Sheet[], sheetWarnings: string[]): SourceRequisition {
   const blocks = sheets.map(readTypedLines);
   blocks.forEach(assertNoUnknownHeader);
-  return assembleRequisition(blocks, [], sheetWarnings);
+  return assembleRequisition(blocks, sheetWarnings);
 }
 
 /** Splits only at tabs, because a typed list mixes its separators and has decimal commas. */

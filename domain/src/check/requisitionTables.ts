@@ -57,8 +57,9 @@ function preferSheetsWith(tables: Table[], fields: Field[]): Table[] {
 /** Leaves out a form's look-up sheet, which has no quantities, and its summary, which has no units. */
 export function findRequisitionTables(sheets: Sheet[]): Table[] {
   const tables = sheets
-    .flatMap(sheet => findTables(sheet, matchHeading))
-    .filter(isItemTable)
+    .map(sheet => findTables(sheet, matchHeading))
+    .filter(sheetTables => sheetTables.some(isItemTable))
+    .flat()
     .map(addUnnamedUnitColumn);
   return preferSheetsWith(preferSheetsWith(tables, ['code', 'unit', 'partNumber']), ['quantity']);
 }

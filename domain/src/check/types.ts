@@ -25,7 +25,7 @@ export interface SourceLine extends RowLocation {
   partNumber: string;
 }
 
-/** A row among the lines that is not one, such as a section title, a total or a signature. */
+/** A row that was not read as a line, such as a section title, a total or a signature. */
 export interface SkippedRow extends RowLocation {
   text: string;
 }

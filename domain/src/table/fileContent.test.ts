@@ -100,7 +100,7 @@ describe('a workbook', () => {
     [{ fileBytes: 1000 }, 'is larger than 0.001 MB,'],
     [{ uncompressedBytes: 1000 }, 'once uncompressed'],
     [{ rowCount: 1 }, 'more than 1 rows'],
-    [{ cellCount: 3 }, 'more than 3 cells'],
+    [{ workbookCellCount: 3 }, 'more than 3 filled cells'],
   ])('is refused past the limit %j', async (limit, expectedMessage) => {
     const file = await createWorkbookFile({ Stores: ROWS });
 

@@ -52,6 +52,7 @@ it.each([
   'Last order qty',
   'Min. stock',
   'Unit price',
+  'Stock (minimum)',
   'Qty / box',
   'ISSA code',
   'IMPA 232908',

@@ -95,7 +95,8 @@ export function matchHeading(heading: string): HeadingMatch | null {
 
   // A suffix is usually a hint, but "Qty (approved)" is not the requested quantity.
   const match = findRule(heading.replace(HEADING_SUFFIX, ''));
-  if (!match || (match.field === 'quantity' && getHeadingUnit(heading) === '')) return null;
+  const isQuantity = match?.field === 'quantity' || match?.field === 'remainingOnBoard';
+  if (!match || (isQuantity && getHeadingUnit(heading) === '')) return null;
   return { field: match.field, rank: match.rank + SUFFIX_RANK_PENALTY };
 }
 

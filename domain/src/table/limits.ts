@@ -8,6 +8,8 @@ export interface TableLimits {
   /** Rows that are not empty, over all sheets. */
   rowCount: number;
   cellCount: number;
+  /** A workbook's filled cells, which take several times the memory of a text file's. */
+  workbookCellCount: number;
 }
 
 const MEGABYTE = 1_000_000;
@@ -20,13 +22,15 @@ export const REQUISITION_LIMITS: TableLimits = {
   uncompressedBytes: 20 * MEGABYTE,
   rowCount: 10_000,
   cellCount: 250_000,
+  workbookCellCount: 250_000,
 };
 
 export const ITEM_LIST_LIMITS: TableLimits = {
-  fileBytes: 60 * MEGABYTE,
+  fileBytes: 200 * MEGABYTE,
   uncompressedBytes: 120 * MEGABYTE,
-  rowCount: 200_000,
-  cellCount: 2_000_000,
+  rowCount: 600_000,
+  cellCount: 6_000_000,
+  workbookCellCount: 2_000_000,
 };
 
 const LIMIT_DESCRIPTIONS: Record<keyof TableLimits, (limit: number) => string> = {
@@ -34,6 +38,7 @@ const LIMIT_DESCRIPTIONS: Record<keyof TableLimits, (limit: number) => string> =
   uncompressedBytes: limit => `is larger than ${limit / MEGABYTE} MB once uncompressed`,
   rowCount: limit => `has more than ${limit.toLocaleString('en')} rows`,
   cellCount: limit => `has more than ${limit.toLocaleString('en')} cells`,
+  workbookCellCount: limit => `has more than ${limit.toLocaleString('en')} filled cells`,
 };
 
 export function assertWithinLimit(

@@ -103,7 +103,7 @@ export function reduceWorkbook(bytes: Uint8Array, limits: TableLimits): ReducedW
     rowCount += countMatches(rowsXml, /<row\b/g);
     cellCount += countMatches(rowsXml, /<c\b/g);
     assertWithinLimit(limits, 'rowCount', rowCount);
-    assertWithinLimit(limits, 'cellCount', cellCount);
+    assertWithinLimit(limits, 'workbookCellCount', cellCount);
 
     const id = index + 1;
     const target = `worksheets/sheet${id}.xml`;
