@@ -5,7 +5,7 @@ import { getQueryUnit } from './sizeUnits';
 import { isStopWord } from './words';
 
 /** An index term, and the range of normalised text that it comes from. */
-export interface TermOccurrence {
+interface TermOccurrence {
   term: string;
   start: number;
   end: number;

@@ -13,6 +13,7 @@ const CODE_PREFIX = /^\d{1,6}$/;
 /** One JSON array for each field costs half as much as one row or JSON object for each item. */
 type MatchColumns = [codes: string[], names: string[], units: string[], imageKeyLists: string[][]];
 
+/** The aggregates read rows in the order of the LIMITed subquery, which CROSS JOIN keeps outermost. */
 const SELECT_MATCH_COLUMNS = `
   SELECT format('[%s,%s,%s,[%s]]',
     json_group_array(${formatCodeSql('code')}), json_group_array(name), json_group_array(unit),

@@ -4,7 +4,7 @@ import { DIMENSION_SIGN, scanTokens, type Token } from './scanTokens';
 import { formatDimensionTerm, formatUnitTerm, parseSizes, type Size } from './sizes';
 import { getQueryUnit, listUnitCompletions } from './sizeUnits';
 
-export interface ParsedQuery {
+interface ParsedQuery {
   /** The words that are not part of a size. */
   words: Token[];
   sizes: Size[];

@@ -19,7 +19,7 @@ type CountedWord = [word: string, itemCount: number];
 const MIN_CORRECTED_LENGTH = 4;
 /** From this length, a word one edit away is rarely a different word, and two edits are allowed. */
 const LONG_WORD_LENGTH = 7;
-/** A known word is corrected only to a word that is this many times more frequent. */
+/** A short, rare word is corrected only to a word that is this many times more frequent. */
 const MIN_FREQUENCY_RATIO = 4;
 const MAX_RARE_ITEM_COUNT = 5;
 const MAX_SUGGESTION_COUNT = 4;
@@ -85,11 +85,7 @@ function getWordSpelling(word: string, similarWords: CountedWord[]): WordSpellin
   let corrections: string[] = [];
   if (!isKnown && word.length >= MIN_CORRECTED_LENGTH) {
     const candidates = new Set([...otherWords.map(entry => entry[0]), ...synonymWords]);
-    corrections = listNearestWords(
-      word,
-      [...candidates],
-      word.length > MIN_CORRECTED_LENGTH ? 2 : 1,
-    );
+    corrections = listNearestWords(word, [...candidates], isLong ? 2 : 1);
   } else if (isLong || (word.length >= MIN_CORRECTED_LENGTH && itemCount <= MAX_RARE_ITEM_COUNT)) {
     const candidates = otherWords.filter(
       entry => isLong || entry[1] >= itemCount * MIN_FREQUENCY_RATIO,

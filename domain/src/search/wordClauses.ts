@@ -25,7 +25,8 @@ const MEASURE_WORDS = new Set(
   ),
 );
 const MEASURE_WORD_WEIGHT = 0.3;
-/** In `mop with handle` and `lamp for bridge`, the product comes first. */
+const COLORS = new Set('black blue brown gray green grey orange red white yellow'.split(' '));
+/** In `red mop with handle`, the product counts more than the colour and what follows `with`. */
 const QUALIFIER_WEIGHT = 0.7;
 const MIN_PART_LENGTH = 3;
 const MIN_ABBREVIATION_LENGTH = 4;
@@ -53,23 +54,23 @@ function createSubstitute(typedText: string, terms: string[], weight: number): A
   return { terms, weight, substitution: { typedText, searchedText: terms.join(' ') } };
 }
 
-function listNumberForms(word: string): string[] {
+function listInflections(word: string): string[] {
   return [word, ...listPluralForms(word)];
 }
 
 function listWordAlternatives(word: string, spelling: WordSpelling | undefined): Alternative[] {
   const { isKnown = true, corrections = [], completions = [] } = spelling ?? {};
-  const descriptionWords = [...listNumberForms(word), ...(isKnown ? [] : corrections)];
+  const descriptionWords = [...listInflections(word), ...(isKnown ? [] : corrections)];
   return [
     ...createAlternatives([word], 1),
     ...createAlternatives(listPluralForms(word), WEIGHTS.plural),
     ...createAlternatives(listDerivedForms(word), WEIGHTS.derived),
-    ...listNumberForms(word)
+    ...listInflections(word)
       .flatMap(listSplits)
       .map(terms => ({ terms, weight: WEIGHTS.split })),
     ...createAlternatives(completions, isKnown ? WEIGHTS.completion : WEIGHTS.replacement),
     ...corrections
-      .flatMap(listNumberForms)
+      .flatMap(listInflections)
       .map(correction =>
         createSubstitute(word, [correction], isKnown ? WEIGHTS.correction : WEIGHTS.replacement),
       ),
@@ -83,7 +84,9 @@ function listWordAlternatives(word: string, spelling: WordSpelling | undefined):
 
 function getClauseWeight(word: string, precedingWords: string[]): number {
   if (MEASURE_WORDS.has(word) || word.length === 1) return MEASURE_WORD_WEIGHT;
-  return precedingWords.includes('with') || precedingWords.includes('for') ? QUALIFIER_WEIGHT : 1;
+  const isQualifier =
+    COLORS.has(word) || precedingWords.includes('with') || precedingWords.includes('for');
+  return isQualifier ? QUALIFIER_WEIGHT : 1;
 }
 
 /** Returns a clause for each of `words` but the stop words. `words` are in typed order. */
@@ -105,18 +108,18 @@ export function createWordClauses(words: string[], spellings: Map<string, WordSp
   const wordForms = words.map(word => {
     const spelling = spellings.get(word);
     return [word, ...(spelling?.isKnown === false ? spelling.corrections : [])].flatMap(
-      listNumberForms,
+      listInflections,
     );
   });
   for (let index = 0; index < words.length; index++) {
     const pair = words.slice(index, index + 2);
     if (pair.length === 2) {
-      addAlternatives(pair, createAlternatives(listNumberForms(pair.join('')), WEIGHTS.joined));
+      addAlternatives(pair, createAlternatives(listInflections(pair.join('')), WEIGHTS.joined));
     }
     for (const { phrase, synonyms } of findSynonyms(wordForms.slice(index))) {
       const typedWords = words.slice(index, index + phrase.length);
       const alternatives = synonyms.flatMap(synonym =>
-        listNumberForms(synonym[synonym.length - 1] ?? '').map(lastWord =>
+        listInflections(synonym[synonym.length - 1] ?? '').map(lastWord =>
           createSubstitute(
             typedWords.join(' '),
             [...synonym.slice(0, -1), lastWord],

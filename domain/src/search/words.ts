@@ -1,6 +1,9 @@
-const STOP_WORDS = new Set(
-  'a an and as at by for from in including into is of on or per the to with x'.split(' '),
-);
+const FUNCTION_WORDS =
+  'a an and any as at by for from in including into is of on or per the to with x';
+/** Words of a request that say nothing about the item. */
+const REQUEST_WORDS =
+  'best brand equivalent good need needed please quality required similar urgent urgently use';
+const STOP_WORDS = new Set(`${FUNCTION_WORDS} ${REQUEST_WORDS}`.split(' '));
 
 const IRREGULAR_SINGULARS = new Map([
   ['feet', 'foot'],
