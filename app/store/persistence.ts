@@ -2,7 +2,7 @@ import type { KeyValueStorage } from '@app/services/types';
 
 import { type LoadResult, parseValue, serializeValue, type StoredEntry } from './storedEntry';
 
-export const BACKUP_KEY_PREFIX = 'unreadable/';
+const BACKUP_KEY_PREFIX = 'unreadable/';
 
 export interface Persistence {
   /** Sees queued writes. Rejects if the storage cannot be read. */

@@ -1,4 +1,4 @@
-/* global jest */
+/* global beforeEach, jest */
 const { configure } = require('@testing-library/react-native');
 
 require('react-native-reanimated').setUpTests();
@@ -13,3 +13,8 @@ jest.mock('expo-image', () => ({ Image: require('react-native').Image }));
 
 // App tests use real files and real HTTP, which take longer than the default of one second.
 configure({ asyncUtilTimeout: 20_000 });
+
+// Real I/O completes at any time, so its state updates cannot all happen inside `act`.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});

@@ -53,7 +53,7 @@ export async function chooseAction(label: string): Promise<void> {
     const [{ options }, onSelect] = await findIosActionSheet();
     openIosActionSheet = undefined;
     expect(options).toContain(label);
-    await act(async () => onSelect(options.indexOf(label)));
+    await act(() => void onSelect(options.indexOf(label)));
     return;
   }
 

@@ -4,10 +4,11 @@ import path from 'node:path';
 
 import { openNodeSqlConnection } from '@forepeak/publisher/database/nodeSqlConnection';
 
-import type { KeyValueStorage, PickedDocument, Services } from '@app/services/types';
+import type { PickedDocument, Services } from '@app/services/types';
 import { createSwitchableNetwork } from '@dev/standIns/switchableNetwork';
 import { createZipExtractor } from '@dev/standIns/zipExtractor';
 import { FakeDatePicker } from '@test/fakes/FakeDatePicker';
+import { createMemoryStorage } from '@test/fakes/memoryStorage';
 import { createNodeFileSystem } from '@test/fakes/nodeFileSystem';
 import { nodeFileTransfer } from '@test/fakes/nodeFileTransfer';
 
@@ -24,15 +25,6 @@ export interface TestDevice {
   clipboardText: string;
   hapticTickCount: number;
   setIsConnected(isConnected: boolean): void;
-}
-
-export function createMemoryStorage(storedValues: Map<string, string>): KeyValueStorage {
-  return {
-    getItem: async key => storedValues.get(key) ?? null,
-    setItem: async (key, value) => void storedValues.set(key, value),
-    removeItem: async key => void storedValues.delete(key),
-    getAllKeys: async () => [...storedValues.keys()],
-  };
 }
 
 async function createPickedDocument(

@@ -2,7 +2,7 @@ import { Platform, StyleSheet } from 'react-native';
 import type { ReactNode } from 'react';
 import { Button as PaperButton } from 'react-native-paper';
 
-import type { IconName } from '@app/components/Icon/Icon';
+import { Icon, type IconName } from '@app/components/Icon/Icon';
 import { CORNER_RADIUS, MIN_TOUCH_SIZE, useIsLargeText } from '@app/theme/metrics';
 
 const PAPER_MODES = { filled: 'contained', tonal: 'contained-tonal', text: 'text' } as const;
@@ -26,15 +26,20 @@ export function Button({
   isLoading = false,
 }: ButtonProps): ReactNode {
   const isLargeText = useIsLargeText();
+  const iconColor = variant === 'filled' ? 'onPrimary' : 'primary';
   return (
     <PaperButton
       mode={PAPER_MODES[variant]}
-      icon={isLargeText ? undefined : icon}
+      icon={
+        icon && !isLargeText
+          ? () => <Icon name={icon} size={20} color={isDisabled ? 'secondaryText' : iconColor} />
+          : undefined
+      }
       accessibilityLabel={label}
       disabled={isDisabled || isLoading}
       loading={isLoading && !isLargeText}
       maxFontSizeMultiplier={2}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       style={styles.button}
       contentStyle={styles.content}
       labelStyle={[styles.label, isLargeText && styles.largeLabel]}

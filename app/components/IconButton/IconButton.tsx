@@ -27,7 +27,7 @@ export function IconButton({
     <Touchable
       aria-label={label}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       style={[styles.button, isDisabled && styles.disabled]}
     >
       <Icon name={icon} color={color} size={iconSize} />

@@ -59,7 +59,7 @@ export function RowFrame({
         <Touchable
           {...accessibilityProps}
           disabled={isDisabled}
-          onPress={() => onPress()}
+          onPress={() => void onPress()}
           style={styles.row}
         >
           {content}

@@ -27,7 +27,7 @@ export function TextButton({
     <Touchable
       aria-label={accessibilityLabel}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       style={styles.button}
     >
       <AppText

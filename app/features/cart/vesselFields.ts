@@ -5,6 +5,7 @@ import { MAX_TEXT_LENGTHS } from '@forepeak/domain/requisition/schema';
 
 export const VESSEL_NAME_FIELD = {
   label: 'Vessel name',
+  placeholder: 'Name of your ship',
   maxLength: MAX_TEXT_LENGTHS.vesselName,
   autoCapitalize: 'words',
 } as const;

@@ -18,7 +18,7 @@ function createFuzzyGroup({
   searchedTerms,
 }: FuzzyMatchResult): RowGroup<ItemRowProps> {
   const replacements = substitutions.map(
-    ({ typedText, searchedText }) => `“${searchedText}” for “${typedText}”`,
+    ({ typedText, searchedText }) => `“${searchedText}” instead of “${typedText}”`,
   );
   return {
     key: 'fuzzy',

@@ -102,6 +102,7 @@ export function OptionalLineFields({
         control={control}
         name="remainingOnBoard"
         label="Remaining on board"
+        placeholder="Not counted"
         suffix={unit}
         inputMode="decimal"
         // No unit is passed, because half a drum can remain although only whole drums are ordered.

@@ -65,6 +65,7 @@ function OptionalFields({ control }: { control: Control<RequisitionHeader> }): R
         control={control}
         name="deliveryPort"
         label="Delivery port"
+        placeholder="Port or anchorage"
         maxLength={MAX_TEXT_LENGTHS.deliveryPort}
         autoCapitalize="words"
       />

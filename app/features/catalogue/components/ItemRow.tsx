@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 
 import type { ItemSummary } from '@forepeak/domain/catalogue/types';
@@ -39,10 +39,15 @@ export const ItemRow = memo(function ItemRow({
   const cartLabel =
     cartLine && `In cart: ${formatQuantity(cartLine.quantity, cartLine.unitSnapshot)}`;
 
+  function openItem(): void {
+    Keyboard.dismiss();
+    navigation.navigate('ItemDetail', { code });
+  }
+
   return (
     <RowFrame
       aria-label={joinLabelParts([name, code, unit, cartLabel])}
-      onPress={() => navigation.navigate('ItemDetail', { code })}
+      onPress={openItem}
       leading={cachedImageKey && <RowThumbnail imageKey={cachedImageKey} />}
       trailingButton={
         <IconButton

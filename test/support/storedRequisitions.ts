@@ -1,0 +1,42 @@
+import { screen } from '@testing-library/react-native';
+
+import type { Requisition } from '@forepeak/domain/requisition/schema';
+
+import { ACTIVE_ID_ENTRY, getRequisitionEntry } from '@app/features/cart/requisitionStorage';
+import { serializeValue } from '@app/store/storedEntry';
+
+import { killApp, launchApp, launchWithCatalogue } from './app';
+import { openTab } from './interactions';
+import type { TestDevice } from './testDevice';
+
+/** Replaces the device's requisitions. The first one becomes the cart. */
+export function storeRequisitions(
+  { storedValues }: TestDevice,
+  cart: Requisition,
+  ...others: Requisition[]
+): void {
+  const keyPrefix = getRequisitionEntry('').key;
+  [...storedValues.keys()]
+    .filter(key => key.startsWith(keyPrefix))
+    .forEach(key => storedValues.delete(key));
+
+  for (const requisition of [cart, ...others]) {
+    const entry = getRequisitionEntry(requisition.id);
+    storedValues.set(entry.key, serializeValue(entry, requisition));
+  }
+  storedValues.set(ACTIVE_ID_ENTRY.key, serializeValue(ACTIVE_ID_ENTRY, cart.id));
+}
+
+/** Launches the app offline with the test catalogue and these requisitions, on the Cart tab. */
+export async function launchWithCart(
+  cart: Requisition,
+  ...others: Requisition[]
+): ReturnType<typeof launchWithCatalogue> {
+  const { device, backend } = await launchWithCatalogue();
+  await killApp();
+  storeRequisitions(device, cart, ...others);
+  await launchApp(device);
+  await openTab('Cart');
+  await screen.findByRole('button', { name: 'Export to Excel' });
+  return { device, backend };
+}
