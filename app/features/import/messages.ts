@@ -59,8 +59,11 @@ export function describeReportResult(lines: CheckedLine[], draft: ImportDraft): 
   return `${total}, nothing to fix`;
 }
 
-/** Says what an import of `draft` would not keep. Returns the empty string if it keeps everything. */
-export function describeDraftLosses({ excludedLines, warnings }: ImportDraft): string {
+/** Says what an import of `draft` would not keep, and names the cart. It may be the empty string. */
+export function describeImport(
+  { header, excludedLines, warnings }: ImportDraft,
+  cartName: string | null,
+): string {
   const unfixedCount = countUnfixedLines(excludedLines);
   const surplusCount = excludedLines.length - unfixedCount;
   const sentences = [
@@ -69,6 +72,8 @@ export function describeDraftLosses({ excludedLines, warnings }: ImportDraft): s
       `${formatCount(surplusCount, 'line')} past the first ${MAX_LINE_COUNT} will be left out.`,
     warnings.length === 1 && surplusCount === 0 && warnings[0],
     warnings.length > 1 && 'Some text will be shortened: see the warnings in the report.',
+    describeHeader(header) !== '' && 'Only a new requisition takes the header.',
+    cartName && `The cart is ${cartName}.`,
   ];
   return sentences.filter(Boolean).join(' ');
 }

@@ -1,5 +1,5 @@
 import type { ImportDraft } from '@forepeak/domain/check/importDraft';
-import { groupLinesByStatus, type StatusGroup } from '@forepeak/domain/check/report';
+import { groupLinesByStatus } from '@forepeak/domain/check/report';
 import type { CheckedLine, CheckReport, LineStatus } from '@forepeak/domain/check/types';
 import { formatRowLocation } from '@forepeak/domain/table/sheet';
 
@@ -12,35 +12,38 @@ export type ReportRow =
 export interface ReportGroup {
   key: string;
   title: string;
-  subtitle?: string;
+  footer?: string;
   /** Null for rows that are listed only for completeness. */
   tone: Tone | null;
   rows: ReportRow[];
+  /** Present if the rows are lines of the report. */
+  status?: LineStatus;
 }
 
-const STATUS_SUBTITLES: Partial<Record<LineStatus, string>> = {
-  noCode: 'Complete lines are imported as non-catalogue items.',
+const STATUS_FOOTERS: Partial<Record<LineStatus, string>> = {
+  noCode: 'These lines are imported as non-catalogue items.',
   duplicate: 'Lines with the same code are imported as one.',
 };
 
-export function getLineTone({ status, isImportable }: CheckedLine): Tone {
+export function getLineTone({
+  status,
+  isImportable,
+}: Pick<CheckedLine, 'status' | 'isImportable'>): Tone {
   if (!isImportable) return 'danger';
   return status === 'ok' ? 'success' : 'warning';
 }
 
-function createLineGroup({ status, title, lines }: StatusGroup): ReportGroup {
-  // Only `noCode` has both kinds of line. Those that need a fix come first, and give the tone.
-  const sortedLines = [
-    ...lines.filter(line => !line.isImportable),
-    ...lines.filter(line => line.isImportable),
-  ];
-  return {
-    key: status,
-    title,
-    subtitle: STATUS_SUBTITLES[status],
-    tone: sortedLines[0] ? getLineTone(sortedLines[0]) : null,
-    rows: sortedLines.map(line => ({ kind: 'line', id: line.id, line })),
-  };
+function createLineGroups(lines: CheckedLine[], isImportable: boolean): ReportGroup[] {
+  const statusGroups = groupLinesByStatus(lines.filter(line => line.isImportable === isImportable));
+  return statusGroups.map(({ status, title, lines: groupLines }) => ({
+    key: `${status}:${isImportable}`,
+    // Only `noCode` has lines of both kinds.
+    title: status === 'noCode' && !isImportable ? `${title}, incomplete` : title,
+    footer: isImportable ? STATUS_FOOTERS[status] : undefined,
+    tone: getLineTone({ status, isImportable }),
+    rows: groupLines.map(line => ({ kind: 'line', id: line.id, line })),
+    status,
+  }));
 }
 
 /** Returns the groups that have rows, with what needs attention first. */
@@ -56,7 +59,8 @@ export function createReportGroups(
       tone: 'warning',
       rows: [...report.warnings, ...draft.warnings].map((text, id) => ({ kind: 'note', id, text })),
     },
-    ...groupLinesByStatus(report.lines).map(createLineGroup),
+    ...createLineGroups(report.lines, false),
+    ...createLineGroups(report.lines, true),
     {
       key: 'omitted',
       title: 'Left out',
@@ -66,7 +70,7 @@ export function createReportGroups(
     {
       key: 'skipped',
       title: 'Not an item',
-      subtitle: 'These rows look like titles, totals or signatures, and are not imported.',
+      footer: 'These rows look like titles, totals or signatures, and are not imported.',
       tone: null,
       rows: report.skippedRows.map((row, id) => ({
         kind: 'note',

@@ -22,9 +22,14 @@ const initialState: ImportState = {
   omittedLines: [],
 };
 
-/** Replaces the line that has the same id, or inserts `line` in source order. */
-function upsertLine(lines: CheckedLine[], line: CheckedLine): CheckedLine[] {
-  return [...lines.filter(({ id }) => id !== line.id), line].sort(
+function excludeLines(lines: CheckedLine[], excludedLines: CheckedLine[]): CheckedLine[] {
+  const excludedIds = new Set(excludedLines.map(line => line.id));
+  return lines.filter(line => !excludedIds.has(line.id));
+}
+
+/** Replaces the lines that have the same ids, and inserts the others in source order. */
+function upsertLines(lines: CheckedLine[], newLines: CheckedLine[]): CheckedLine[] {
+  return [...excludeLines(lines, newLines), ...newLines].sort(
     (first, second) => first.id - second.id,
   );
 }
@@ -44,16 +49,29 @@ export const importSlice = createSlice({
     omitReportLine(state, { payload: line }: PayloadAction<CheckedLine>) {
       const { report, omittedLines } = current(state);
       state.report = removeLine(report, line.id);
-      state.omittedLines = upsertLine(omittedLines, line);
+      state.omittedLines = upsertLines(omittedLines, [line]);
     },
-    /** Reverts a fixed or omitted line to the earlier version in the payload. */
-    restoreReportLine(state, { payload: line }: PayloadAction<CheckedLine>) {
+    keepLinesWithoutCode(state, { payload: lines }: PayloadAction<CheckedLine[]>) {
+      const { report } = current(state);
+      // Each line is fixed in a report of its own, so that the whole report is checked only once.
+      const fixedLines = lines.flatMap(
+        line => fixLine({ ...report, lines: [line] }, line.id, { item: null }).lines,
+      );
+      state.report.lines = assignOutcomes(upsertLines(report.lines, fixedLines));
+    },
+    /** Reverts fixed or omitted lines to the earlier versions in the payload. */
+    restoreReportLines(state, { payload: lines }: PayloadAction<CheckedLine[]>) {
       const { report, omittedLines } = current(state);
-      state.report.lines = assignOutcomes(upsertLine(report.lines, line));
-      state.omittedLines = omittedLines.filter(({ id }) => id !== line.id);
+      state.report.lines = assignOutcomes(upsertLines(report.lines, lines));
+      state.omittedLines = excludeLines(omittedLines, lines);
     },
   },
 });
 
-export const { fixReportLine, omitReportLine, restoreReportLine, startReview } =
-  importSlice.actions;
+export const {
+  fixReportLine,
+  keepLinesWithoutCode,
+  omitReportLine,
+  restoreReportLines,
+  startReview,
+} = importSlice.actions;

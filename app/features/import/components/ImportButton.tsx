@@ -15,7 +15,7 @@ import { createOpenTabAction } from '@app/navigation/tabRoutes';
 import { useAppDispatch, useAppSelector } from '@app/store/hooks';
 import { formatCount } from '@app/text/format';
 
-import { describeCartRefusal, describeDraftLosses } from '../messages';
+import { describeCartRefusal, describeImport } from '../messages';
 import { selectDraft } from '../selectors';
 
 type Destination = 'newRequisition' | 'cart';
@@ -30,17 +30,17 @@ export function ImportButton({ onImported }: { onImported: () => void }): ReactN
   const [refusal, setRefusal] = useState<{ draft: ImportDraft; message: string }>();
   const draft = useAppSelector(selectDraft);
   const cartCodes = useAppSelector(selectItemCodes);
-  const cartName = useAppSelector(selectTargetName) ?? 'the cart';
+  const cartName = useAppSelector(selectTargetName);
   const lineCountText = formatCount(draft.lines.length, 'line');
 
   function requestDestination(): Promise<Destination | null> {
     return new Promise(resolve =>
       showMenu({
         title: `Import ${lineCountText}`,
-        message: describeDraftLosses(draft) || undefined,
+        message: describeImport(draft, cartName) || undefined,
         options: [
-          { label: 'Save as new requisition', onSelect: () => resolve('newRequisition') },
-          { label: `Add to ${cartName}`, onSelect: () => resolve('cart') },
+          { label: 'New requisition', onSelect: () => resolve('newRequisition') },
+          { label: 'Add to cart', onSelect: () => resolve('cart') },
         ],
         onCancel: () => resolve(null),
       }),
@@ -70,7 +70,7 @@ export function ImportButton({ onImported }: { onImported: () => void }): ReactN
       mergedCount > 0
         ? ` Quantities were added up for ${formatCount(mergedCount, 'item')} already there.`
         : '';
-    openCart(`Added ${lineCountText} to ${cartName}.${mergeText}`);
+    openCart(`Added ${lineCountText} to ${cartName ?? 'the cart'}.${mergeText}`);
   }
 
   async function importDraft(): Promise<void> {
@@ -87,7 +87,7 @@ export function ImportButton({ onImported }: { onImported: () => void }): ReactN
       <Button
         label={draft.lines.length > 0 ? `Import ${lineCountText}` : 'No line is ready'}
         isDisabled={draft.lines.length === 0}
-        onPress={() => runTask(importDraft)}
+        onPress={() => void runTask(importDraft)}
       />
     </>
   );

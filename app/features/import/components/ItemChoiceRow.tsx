@@ -1,3 +1,4 @@
+import { StyleSheet, View } from 'react-native';
 import type { ReactNode } from 'react';
 
 import type { ItemSummary } from '@forepeak/domain/catalogue/types';
@@ -22,11 +23,6 @@ export function ItemChoiceRow({ item, terms, caption, onSelect }: ItemChoiceRowP
     <RowFrame
       aria-label={joinLabelParts([`Use ${item.code}`, item.name, item.unit])}
       onPress={() => onSelect(item)}
-      trailing={
-        <AppText variant="strong" color="primary">
-          Use
-        </AppText>
-      }
     >
       {caption ? (
         <AppText variant="label" color="primary">
@@ -34,9 +30,19 @@ export function ItemChoiceRow({ item, terms, caption, onSelect }: ItemChoiceRowP
         </AppText>
       ) : null}
       <HighlightedText text={item.name} terms={terms} />
-      <AppText variant="code" color="secondaryText">
-        {joinDetails([item.code, item.unit])}
-      </AppText>
+      <View style={styles.lastLine}>
+        <AppText variant="code" color="secondaryText">
+          {joinDetails([item.code, item.unit])}
+        </AppText>
+        <AppText variant="strong" color="primary" style={styles.action}>
+          Use this
+        </AppText>
+      </View>
     </RowFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  lastLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 12 },
+  action: { marginLeft: 'auto' },
+});

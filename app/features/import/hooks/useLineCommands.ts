@@ -8,9 +8,10 @@ import { useDoubleTapGuard } from '@app/hooks/useDoubleTapGuard';
 import type { RootNavigation } from '@app/navigation/types';
 import { useServices } from '@app/services/ServicesContext';
 import { useAppDispatch } from '@app/store/hooks';
+import { formatCount } from '@app/text/format';
 
 import { describeLineQuantity } from '../messages';
-import { omitReportLine, restoreReportLine } from '../slice';
+import { keepLinesWithoutCode, omitReportLine, restoreReportLines } from '../slice';
 import { applyLineFix } from '../thunks';
 
 export interface LineCommands {
@@ -19,6 +20,7 @@ export interface LineCommands {
   saveFix: (line: CheckedLine, fix: LineFix) => void;
   /** `saveFix` for a row that is tapped. Another row takes its position, so a second tap is ignored. */
   chooseFix: (line: CheckedLine, fix: LineFix) => void;
+  keepWithoutCode: (lines: CheckedLine[]) => void;
   omitLine: (line: CheckedLine) => void;
   restoreLine: (earlierLine: CheckedLine) => void;
 }
@@ -40,8 +42,8 @@ export function useLineCommands(onClose?: () => void): LineCommands {
     navigation.navigate('ImportLine', { lineId: line.id }, { pop: true });
   }
 
-  function returnToReport(text: string, earlierLine: CheckedLine): void {
-    const action = { label: 'Undo', onPress: () => dispatch(restoreReportLine(earlierLine)) };
+  function returnToReport(text: string, earlierLines: CheckedLine[]): void {
+    const action = { label: 'Undo', onPress: () => dispatch(restoreReportLines(earlierLines)) };
     showSnackbar({ text, action });
     onClose?.();
     navigation.popTo('ImportReport');
@@ -56,22 +58,28 @@ export function useLineCommands(onClose?: () => void): LineCommands {
     }
     const quantityText = describeLineQuantity(fixedLine, decimalSeparator);
     const itemText = fixedLine.item ? `of ${fixedLine.item.code}` : 'without a code';
-    returnToReport(`Row ${line.rowNumber}: ${quantityText} ${itemText}`, line);
+    returnToReport(`Row ${line.rowNumber}: ${quantityText} ${itemText}`, [line]);
   }
 
   function chooseFix(line: CheckedLine, fix: LineFix): void {
     if (!shouldIgnoreTap()) saveFix(line, fix);
   }
 
+  function keepWithoutCode(lines: CheckedLine[]): void {
+    if (shouldIgnoreTap()) return;
+    dispatch(keepLinesWithoutCode(lines));
+    returnToReport(`${formatCount(lines.length, 'line')} kept without a code`, lines);
+  }
+
   function omitLine(line: CheckedLine): void {
     if (shouldIgnoreTap()) return;
     dispatch(omitReportLine(line));
-    returnToReport(`Row ${line.rowNumber} left out`, line);
+    returnToReport(`Row ${line.rowNumber} left out`, [line]);
   }
 
   function restoreLine(earlierLine: CheckedLine): void {
-    if (!shouldIgnoreTap()) dispatch(restoreReportLine(earlierLine));
+    if (!shouldIgnoreTap()) dispatch(restoreReportLines([earlierLine]));
   }
 
-  return { openLine, saveFix, chooseFix, omitLine, restoreLine };
+  return { openLine, saveFix, chooseFix, keepWithoutCode, omitLine, restoreLine };
 }

@@ -22,7 +22,7 @@ interface SourceCheck {
   isChecking: boolean;
   errorMessage: string | null;
   /** Reads the source, checks it against the catalogue and opens the report. */
-  checkSource: (readSource: SourceReader) => Promise<void>;
+  checkSource: (readSource: SourceReader) => void;
 }
 
 /** `fallbackMessage` is shown for a failure that the source's content did not cause. */
@@ -51,6 +51,6 @@ export function useSourceCheck(fallbackMessage: string): SourceCheck {
   return {
     isChecking: isRunning,
     errorMessage,
-    checkSource: readSource => runTask(() => openReport(readSource)),
+    checkSource: readSource => void runTask(() => openReport(readSource)),
   };
 }

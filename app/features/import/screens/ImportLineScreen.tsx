@@ -7,6 +7,7 @@ import { validateQuantity } from '@forepeak/domain/quantities';
 
 import { Banner } from '@app/components/Banner/Banner';
 import { Button } from '@app/components/Button/Button';
+import { GroupHeader } from '@app/components/ListGroup/GroupHeader';
 import { ListGroup } from '@app/components/ListGroup/ListGroup';
 import { ListRow } from '@app/components/ListRow/ListRow';
 import { useDiscardGuard } from '@app/components/ModalForm/useDiscardGuard';
@@ -40,8 +41,13 @@ export function ImportLineScreen({ navigation, route }: RootScreenProps<'ImportL
   const originalLine = useAppSelector(state => selectOriginalLine(state, lineId));
   const isChanged = useAppSelector(state => selectIsLineChanged(state, line));
   const { item, quantity, status } = line;
+  const canReuseNumber =
+    status === 'unitMismatch' &&
+    item !== null &&
+    quantity !== null &&
+    validateQuantity(quantity, item.unit) === null;
 
-  const { control, getValues, handleSubmit } = useForm({
+  const { control, getValues, handleSubmit, reset } = useForm({
     values: formatFixValues(line, decimalSeparator),
     mode: 'onTouched',
   });
@@ -61,6 +67,11 @@ export function ImportLineScreen({ navigation, route }: RootScreenProps<'ImportL
   function openSearch(): void {
     if (isDirty) dispatch(applyLineFix(lineId, getTypedFix()));
     navigation.navigate('ImportItemSearch', { lineId });
+  }
+
+  function undoChanges(): void {
+    reset();
+    restoreLine(originalLine);
   }
 
   function saveForm(): void {
@@ -89,20 +100,22 @@ export function ImportLineScreen({ navigation, route }: RootScreenProps<'ImportL
             onSearch={openSearch}
           />
         )}
-        {status === 'noCode' && <NonCatalogueFields control={control} />}
+        {status === 'noCode' && (
+          <>
+            <GroupHeader title="Or keep as non-catalogue item" />
+            <NonCatalogueFields control={control} />
+          </>
+        )}
         {status !== 'unknownCode' && <QuantityField control={control} allowsZero={false} />}
         <ListGroup>
-          {status === 'unitMismatch' &&
-            item &&
-            quantity !== null &&
-            !validateQuantity(quantity, item.unit) && (
-              <CommandRow
-                icon="swap-horizontal"
-                title={`Order ${formatQuantity(quantity, item.unit)}`}
-                subtitle={`Instead of ${formatQuantity(quantity, line.unit)}`}
-                onPress={() => chooseFix(line, { unit: item.unit })}
-              />
-            )}
+          {canReuseNumber && (
+            <CommandRow
+              icon="swap-horizontal"
+              title={`Order ${formatQuantity(quantity, item.unit)}`}
+              subtitle={`Instead of ${formatQuantity(quantity, line.unit)}`}
+              onPress={() => chooseFix(line, { unit: item.unit })}
+            />
+          )}
           {item && <CommandRow icon="magnify" title="Search or type a code" onPress={openSearch} />}
           {status !== 'noCode' && (
             <CommandRow
@@ -111,13 +124,7 @@ export function ImportLineScreen({ navigation, route }: RootScreenProps<'ImportL
               onPress={() => chooseItem(null)}
             />
           )}
-          {isChanged && (
-            <CommandRow
-              icon="undo"
-              title="Undo my changes"
-              onPress={() => restoreLine(originalLine)}
-            />
-          )}
+          {isChanged && <CommandRow icon="undo" title="Undo my changes" onPress={undoChanges} />}
           <CommandRow
             icon="minus-circle-outline"
             tone="danger"

@@ -1,12 +1,14 @@
 import { type ReactNode, useEffect, useState } from 'react';
 
 import { GroupedList } from '@app/components/GroupedList/GroupedList';
+import { ListGroup } from '@app/components/ListGroup/ListGroup';
 import { ListRow } from '@app/components/ListRow/ListRow';
 import { useDiscardGuard } from '@app/components/ModalForm/useDiscardGuard';
 import { Screen } from '@app/components/Screen/Screen';
 import { useSnackbar } from '@app/components/Snackbar/Snackbar';
 import { useAppSelector } from '@app/store/hooks';
 
+import { CommandRow } from '../components/CommandRow';
 import { GroupFilters } from '../components/GroupFilters';
 import { ImportButton } from '../components/ImportButton';
 import { OmittedLineRow } from '../components/OmittedLineRow';
@@ -14,12 +16,13 @@ import { ReportLineRow } from '../components/ReportLineRow';
 import { ReportSummary } from '../components/ReportSummary';
 import { useLineCommands } from '../hooks/useLineCommands';
 import type { ReportRow } from '../reportGroups';
-import { selectHasChanges, selectReportGroups } from '../selectors';
+import { selectHasChanges, selectReport, selectReportGroups } from '../selectors';
 
 export function ImportReportScreen(): ReactNode {
   const [selectedKey, setSelectedKey] = useState<string>();
   const showSnackbar = useSnackbar();
   const commands = useLineCommands();
+  const { lines } = useAppSelector(selectReport);
   const groups = useAppSelector(selectReportGroups);
   const releaseGuard = useDiscardGuard(useAppSelector(selectHasChanges));
 
@@ -33,8 +36,18 @@ export function ImportReportScreen(): ReactNode {
   // Fixing the last line of the selected group ends the filter.
   if (selectedKey && !selectedGroup) setSelectedKey(undefined);
 
-  const showAllAction = { label: 'Show all', onPress: () => setSelectedKey(undefined) };
-  const visibleGroups = selectedGroup ? [{ ...selectedGroup, action: showAllAction }] : groups;
+  const keepAllAction = {
+    label: 'Keep all',
+    accessibilityLabel: 'Keep all as non-catalogue items',
+    onPress: () => commands.keepWithoutCode(lines.filter(line => line.status === 'unknownCode')),
+  };
+  const visibleGroups = (selectedGroup ? [selectedGroup] : groups).map(
+    ({ tone, status, ...group }) => ({
+      ...group,
+      hasLargeTitle: true,
+      action: status === 'unknownCode' ? keepAllAction : undefined,
+    }),
+  );
 
   function renderRow(row: ReportRow): ReactNode {
     switch (row.kind) {
@@ -56,10 +69,20 @@ export function ImportReportScreen(): ReactNode {
             <GroupFilters groups={groups} selectedKey={selectedKey} onSelect={setSelectedKey} />
           </>
         }
-        groups={visibleGroups.map(({ tone, ...group }) => ({ ...group, hasLargeTitle: true }))}
+        groups={visibleGroups}
         getRowKey={row => String(row.id)}
         renderRow={renderRow}
-        scrollResetKey={selectedKey ?? 'all'}
+        footer={
+          selectedGroup && (
+            <ListGroup>
+              <CommandRow
+                icon="filter-variant-remove"
+                title="Show all rows"
+                onPress={() => setSelectedKey(undefined)}
+              />
+            </ListGroup>
+          )
+        }
       />
     </Screen>
   );

@@ -47,9 +47,9 @@ export function PasteListScreen(): ReactNode {
     );
   }
 
-  function checkList(): Promise<void> {
+  function checkList(): void {
     Keyboard.dismiss();
-    return checkSource(async () => ({ fileName: null, source: await readPastedText(text) }));
+    checkSource(async () => ({ fileName: null, source: await readPastedText(text) }));
   }
 
   return (
@@ -80,7 +80,7 @@ export function PasteListScreen(): ReactNode {
               aria-label="Your list"
               multiline
               autoCapitalize="none"
-              placeholder={EXAMPLE_LIST}
+              placeholder={`For example:\n${EXAMPLE_LIST}`}
               value={text}
               onChangeText={setText}
               style={styles.input}

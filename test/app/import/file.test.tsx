@@ -1,0 +1,143 @@
+import { readdir } from 'node:fs/promises';
+import { setTimeout } from 'node:timers/promises';
+
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { REQUISITION_LIMITS } from '@forepeak/domain/table/limits';
+
+import { pressButton } from '@test/support/interactions';
+import type { TestDevice } from '@test/support/testDevice';
+
+import {
+  chooseCartCommand,
+  goBack,
+  HEADINGS,
+  launchOnCart,
+  pickFile,
+  setPickedFile,
+} from './importFlows';
+
+const VALID_FILE = `${HEADINGS}\n230410,Shackle,PCS,4`;
+const XLS_FILE = Uint8Array.of(0xd0, 0xcf, 0x11, 0xe0, 0xa1, 0xb1);
+const OVERSIZED_FILE = new Uint8Array(REQUISITION_LIMITS.fileBytes + 1);
+
+function overridePickedDocument({ services: { documentPicker } }: TestDevice, fields: object) {
+  const { pickDocument } = documentPicker;
+  documentPicker.pickDocument = async () => ({ ...(await pickDocument())!, ...fields });
+}
+
+it.each([
+  ['an empty file', '', /is empty\. Save or download it again/],
+  ['an .xls file', XLS_FILE, /old Excel file.*save it as "Excel Workbook/],
+  ['text that is not UTF-8', Uint8Array.of(0x41, 0xe9, 0x41), /save it as .*"CSV UTF-8"/],
+  ['a table without items', HEADINGS, /No items were found\. Write one item a line/],
+])('says why it refuses %s, and what to do', async (_, content, expectedMessage) => {
+  await pickFile(await launchOnCart(), content);
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(expectedMessage);
+});
+
+it('refuses an oversized file without copying it', async () => {
+  const device = await launchOnCart();
+  const copyToCache = jest.fn();
+  overridePickedDocument(device, { copyToCache });
+
+  await pickFile(device, OVERSIZED_FILE);
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/larger than 10 MB/);
+  expect(copyToCache).not.toHaveBeenCalled();
+});
+
+it('refuses an oversized file of unreported size without reading it', async () => {
+  const device = await launchOnCart();
+  const readBytes = jest.spyOn(device.services.fileSystem, 'readBytes');
+  overridePickedDocument(device, { sizeBytes: null });
+
+  await pickFile(device, OVERSIZED_FILE);
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/larger than 10 MB/);
+  expect(readBytes).not.toHaveBeenCalled();
+});
+
+it('says what to do when the file cannot be copied', async () => {
+  const device = await launchOnCart();
+  overridePickedDocument(device, { copyToCache: () => Promise.reject(new Error('ENOSPC')) });
+
+  await pickFile(device, VALID_FILE);
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/Save the file on this phone/);
+});
+
+it.each([
+  ['read', VALID_FILE, 'stores.csv'],
+  ['refused', XLS_FILE, 'This file could not be read'],
+])('removes the copy of a file that was %s', async (_, content, expectedText) => {
+  const device = await launchOnCart();
+
+  await pickFile(device, content);
+  await screen.findByText(expectedText);
+
+  expect(await readdir(device.services.fileSystem.cacheDirectory)).toEqual([]);
+});
+
+it('removes the copy when reading it fails', async () => {
+  const device = await launchOnCart();
+  jest.spyOn(device.services.fileSystem, 'readBytes').mockRejectedValue(new Error('EIO'));
+
+  await pickFile(device, VALID_FILE);
+  await screen.findByRole('alert');
+
+  expect(await readdir(device.services.fileSystem.cacheDirectory)).toEqual([]);
+});
+
+it('checks another file after a refusal', async () => {
+  const device = await launchOnCart();
+  await pickFile(device, XLS_FILE);
+  await screen.findByRole('alert');
+
+  await setPickedFile(device, VALID_FILE);
+  await pressButton('Choose file');
+
+  expect(await screen.findByRole('heading', { name: '1 line, nothing to fix' })).toBeOnTheScreen();
+});
+
+it('shows no error when the picker is cancelled', async () => {
+  await launchOnCart();
+  await chooseCartCommand('Import or check a file');
+
+  await pressButton('Choose file');
+
+  expect(await screen.findByRole('button', { name: 'Choose file' })).toBeEnabled();
+  expect(screen.queryAllByRole('alert').length).toBe(0);
+});
+
+it('opens one picker for a double tap', async () => {
+  const { services } = await launchOnCart();
+  const pickDocument = jest
+    .spyOn(services.documentPicker, 'pickDocument')
+    .mockReturnValue(new Promise(() => {}));
+  await chooseCartCommand('Import or check a file');
+  const button = await screen.findByRole('button', { name: 'Choose file' });
+
+  await fireEvent.press(button);
+  await fireEvent.press(button);
+
+  expect(pickDocument).toHaveBeenCalledTimes(1);
+});
+
+it('opens no report if the user goes back while the file is read', async () => {
+  const device = await launchOnCart();
+  let finishReading!: (bytes: Uint8Array) => void;
+  jest
+    .spyOn(device.services.fileSystem, 'readBytes')
+    .mockReturnValue(new Promise(resolve => (finishReading = resolve)));
+  await pickFile(device, VALID_FILE);
+
+  await goBack();
+  await act(async () => {
+    finishReading(Buffer.from(VALID_FILE));
+    await setTimeout(500);
+  });
+
+  expect(screen.getByText('The cart is empty')).toBeOnTheScreen();
+});
