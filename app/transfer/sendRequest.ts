@@ -44,8 +44,12 @@ export async function sendRequest(
 ): Promise<void> {
   signal?.throwIfAborted();
   const controller = new AbortController();
-  const forwardAbort = (): void => controller.abort(signal?.reason);
   let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function forwardAbort(): void {
+    clearTimeout(timer);
+    controller.abort(signal?.reason);
+  }
 
   function restartTimeout(timeoutMs: number): void {
     clearTimeout(timer);

@@ -80,7 +80,7 @@ export function createCatalogueController(
 
   async function fetchRelease(signal: AbortSignal): Promise<void> {
     await setRelease(await api.getLatestRelease(signal));
-    isReleaseFetched = getMeta().release !== null;
+    isReleaseFetched = true;
     signal.throwIfAborted();
   }
 
@@ -92,7 +92,7 @@ export function createCatalogueController(
     await Promise.allSettled([removeLeftoverFiles(services, installedRelease, getMeta().release)]);
   }
 
-  async function installRelease(release: Release, signal: AbortSignal): Promise<void> {
+  async function downloadAndInstall(release: Release, signal: AbortSignal): Promise<void> {
     saveMeta({ release });
     await downloadDatabase(services, release, {
       signal,
@@ -111,9 +111,11 @@ export function createCatalogueController(
 
   async function attemptDownload(signal: AbortSignal): Promise<void> {
     try {
-      if (!isReleaseFetched && !hasAllBytes(getMeta())) await fetchRelease(signal);
+      // A complete download is installed without the network.
+      const canSkipFetch = getMeta().release && (isReleaseFetched || hasAllBytes(getMeta()));
+      if (!canSkipFetch) await fetchRelease(signal);
       const { release } = getMeta();
-      if (release) await installRelease(release, signal);
+      if (release) await downloadAndInstall(release, signal);
     } catch (error) {
       await refreshRelease();
       throw error;

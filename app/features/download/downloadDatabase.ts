@@ -28,6 +28,7 @@ export async function downloadDatabase(
 ): Promise<void> {
   const { fileSystem } = services;
   if (await hasDigest(fileSystem, getDatabasePath(fileSystem, release), release)) return;
+  // Only a later publisher can exceed this limit, so the remedy is an app update.
   if (release.sizeBytes > MAX_DATABASE_BYTES) {
     const message = `sizeBytes ${release.sizeBytes} exceeds ${MAX_DATABASE_BYTES}`;
     throw new TransferError('unsupportedSchema', message);

@@ -22,10 +22,10 @@ export function getStepLabel(meta: CatalogueMeta): string {
 export function getProgressHint(meta: CatalogueMeta, isRetryScheduled: boolean): string {
   if (meta.state === 'verifying') return 'Checking that every byte arrived intact.';
   if (meta.state === 'downloading') {
-    return 'Keep Forepeak open. If the link drops, the download continues where it stopped.';
+    return 'Keep Forepeak open. If the connection drops, the download continues where it stopped.';
   }
   if (!isDownloadActive(meta)) return 'What you have downloaded is kept.';
   return isRetryScheduled
     ? 'Forepeak will try again by itself.'
-    : 'Tap Retry when the link is back.';
+    : 'Tap Retry when the connection is back.';
 }

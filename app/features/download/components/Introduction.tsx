@@ -1,18 +1,22 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@app/components/AppText/AppText';
 import { useAppSelector } from '@app/store/hooks';
 import { CONTENT_COLUMN, CORNER_RADIUS, GROUP_SPACING } from '@app/theme/metrics';
 
-import { selectCatalogueProblem } from '../slice';
+import { isDownloadUnfinished } from '../catalogueMeta';
+import { selectCatalogueMeta, selectCatalogueProblem } from '../slice';
 import { ShipIllustration } from './ShipIllustration';
+
+/** In a shorter window, a failure and the progress would begin below the visible area. */
+const MIN_UNSCALED_HEIGHT = 740;
 
 const TEXTS = {
   welcome: {
     title: 'Take the catalogue to sea',
     message:
-      'Download it once. Then find stores by IMPA code or name, build a requisition and export it to Excel, with no internet.',
+      'Download it once. After that you need no internet to find stores by IMPA code or name, build a requisition and export it to Excel.',
   },
   damaged: {
     title: 'The catalogue is missing or damaged',
@@ -32,6 +36,13 @@ const TEXTS = {
 /** Welcomes a new user, or says why a returning one needs a catalogue again. */
 export function Introduction(): ReactNode {
   const { title, message } = TEXTS[useAppSelector(selectCatalogueProblem) ?? 'welcome'];
+  const { height, fontScale } = useWindowDimensions();
+  const hasStarted = useAppSelector(state => {
+    const meta = selectCatalogueMeta(state);
+    return meta.lastError !== null || isDownloadUnfinished(meta);
+  });
+  if (hasStarted && height / fontScale < MIN_UNSCALED_HEIGHT) return null;
+
   return (
     <View style={styles.column}>
       <View style={styles.illustration}>

@@ -20,7 +20,12 @@ import { FailureBanner } from './FailureBanner';
 
 export function UpdateGroup(): ReactNode {
   const { checkLatestRelease, startDownload } = useCatalogueController();
-  const { isRunning: isChecking, failure: checkFailure, startTask } = useReportedTask();
+  const {
+    isRunning: isChecking,
+    failure: checkFailure,
+    clearFailure,
+    startTask,
+  } = useReportedTask();
   const meta = useAppSelector(selectCatalogueMeta);
   const isInstallingFile = useAppSelector(selectIsInstallingFile);
   const { release } = meta;
@@ -34,6 +39,11 @@ export function UpdateGroup(): ReactNode {
     setHasChecked(true);
   }
 
+  function downloadUpdate(): void {
+    clearFailure();
+    startDownload();
+  }
+
   return (
     <>
       <ListGroup
@@ -41,7 +51,7 @@ export function UpdateGroup(): ReactNode {
         footer={
           release
             ? 'You can go on using the catalogue while the update downloads.'
-            : 'Forepeak checks only when you ask, so it uses no data by itself.'
+            : 'Forepeak checks for updates only when you ask.'
         }
       >
         <ActionRow
@@ -66,7 +76,7 @@ export function UpdateGroup(): ReactNode {
                 : formatBytes(getTransferredFile(release).sizeBytes),
             ])}
             isDisabled={isDownloadRunning(meta) || isInstallingFile}
-            onPress={startDownload}
+            onPress={downloadUpdate}
           />
         )}
       </ListGroup>

@@ -7,6 +7,7 @@ interface ReportedTask {
   isRunning: boolean;
   /** Why the last run failed. Null while a task runs. */
   failure: TransferFailure | null;
+  clearFailure: () => void;
   startTask: (task: () => Promise<void>) => void;
 }
 
@@ -15,10 +16,12 @@ export function useReportedTask(): ReportedTask {
   const { isRunning, runTask } = useExclusiveTask();
   const [failure, setFailure] = useState<TransferFailure | null>(null);
 
+  const clearFailure = (): void => setFailure(null);
+
   function startTask(task: () => Promise<void>): void {
-    setFailure(null);
+    clearFailure();
     runTask(task).catch(error => setFailure(getFailure(error)));
   }
 
-  return { isRunning, failure, startTask };
+  return { isRunning, failure, clearFailure, startTask };
 }
