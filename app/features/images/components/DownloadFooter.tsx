@@ -44,7 +44,7 @@ export function DownloadFooter({
     plan => plan.imageCount > 0 && (isAllSelected || selectedIds.includes(plan.category.id)),
   );
   const categoryIds = pendingPlans.map(plan => plan.category.id);
-  const totalSize = sumDownloadSizes(pendingPlans);
+  const distinctImageCount = new Set(pendingPlans.flatMap(plan => plan.missingKeys)).size;
   const overflowText = describeOverflow(plans, categoryIds, cache);
 
   function getSizeText(): string {
@@ -59,6 +59,7 @@ export function DownloadFooter({
   }
 
   function startJob(): void {
+    const totalSize = sumDownloadSizes(pendingPlans);
     const job = resumableJob ?? { catalogueSha256, categoryIds, totalSize };
     dispatch(setJob({ ...job, isPaused: false }));
     onStart();
@@ -74,7 +75,7 @@ export function DownloadFooter({
       >
         {overflowText ??
           joinDetails([
-            formatCount(totalSize.imageCount, 'image'),
+            formatCount(distinctImageCount, 'image'),
             getSizeText(),
             isOffline && 'needs a connection',
           ])}

@@ -44,7 +44,7 @@ export function StorageGroup({ images, onClear }: StorageGroupProps): ReactNode 
   return (
     <>
       <ListGroup
-        footer={`Images that you open online are saved too. Above ${capacityText}, those that you have not opened for the longest time are removed.`}
+        footer={`Images that you open online are saved too. When the ${capacityText} are full, those unused for longest are removed.`}
       >
         <ListRow
           leading={<IconTile icon="image-multiple" color="teal" />}

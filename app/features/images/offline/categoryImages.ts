@@ -9,15 +9,33 @@ export interface ArchiveSource {
   isInstalledCatalogue: boolean;
 }
 
-export interface CategoryImages {
+interface CategoryKeys {
   id: string;
   name: string;
   imageKeys: string[];
+}
+
+export interface CategoryImages extends CategoryKeys {
   /** The size of all its images: exact with `archive`, else an estimate, or null if unknown. */
   imageBytes: number | null;
   archive: ImageArchive | null;
   /** The bytes of `archive` that an interrupted download left on disk. */
   partialBytes: number;
+}
+
+/** Listing the keys scans every item, and a download asks again after each category. */
+const categoryKeysByDatabase = new WeakMap<CatalogueDb, CategoryKeys[]>();
+
+async function queryCategoryKeys(database: CatalogueDb): Promise<CategoryKeys[]> {
+  const categories = await database.listCategories();
+  const categoryKeys = await Promise.all(
+    categories.map(async ({ id, name }) => ({
+      id,
+      name,
+      imageKeys: await database.listImageKeys(id),
+    })),
+  );
+  return categoryKeys.filter(category => category.imageKeys.length > 0);
 }
 
 /** Returns the categories that have images, once the cache is ready for lookups. */
@@ -26,19 +44,21 @@ export async function loadCategoryImages(
   database: CatalogueDb,
   source: ArchiveSource | null,
 ): Promise<CategoryImages[]> {
-  async function loadCategory(id: string, name: string): Promise<CategoryImages> {
-    const imageKeys = await database.listImageKeys(id);
-    const listedArchive = source?.archives.find(archive => archive.categoryId === id) ?? null;
+  async function addSizes(category: CategoryKeys): Promise<CategoryImages> {
+    const listedArchive =
+      source?.archives.find(archive => archive.categoryId === category.id) ?? null;
     const archive = source?.isInstalledCatalogue ? listedArchive : null;
     const imageBytes =
-      listedArchive && (listedArchive.extractedBytes * imageKeys.length) / listedArchive.imageCount;
+      listedArchive &&
+      (listedArchive.extractedBytes * category.imageKeys.length) / listedArchive.imageCount;
     const partialBytes = archive ? await archiveDownloads.getDownloadedBytes(archive) : 0;
-    return { id, name, imageKeys, imageBytes, archive, partialBytes };
+    return { ...category, imageBytes, archive, partialBytes };
   }
 
-  const [categories] = await Promise.all([database.listCategories(), cache.loadEntries()]);
-  const loadedCategories = await Promise.all(
-    categories.map(({ id, name }) => loadCategory(id, name)),
-  );
-  return loadedCategories.filter(category => category.imageKeys.length > 0);
+  const [categories] = await Promise.all([
+    categoryKeysByDatabase.get(database) ?? queryCategoryKeys(database),
+    cache.loadEntries(),
+  ]);
+  categoryKeysByDatabase.set(database, categories);
+  return Promise.all(categories.map(addSizes));
 }

@@ -12,7 +12,8 @@ import type { Viewer } from './useViewer';
 import { getRestingZoom, INITIAL_ZOOM, MIN_SCALE, panByOffset, zoomAboutPoint } from './zoom';
 
 const DOUBLE_TAP_SCALE = 2.5;
-const MAX_TAP_DISTANCE = 24;
+/** Android measures it from the first tap, so it also limits the distance between the two. */
+const MAX_TAP_DISTANCE = 40;
 const MAX_TAP_DELAY_MS = 300;
 /** A released drag continues as far as its velocity would take it in this time. */
 const FLING_SECONDS = 0.15;
