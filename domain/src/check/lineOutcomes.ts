@@ -15,6 +15,9 @@ interface CodeTotal {
   quantity: number;
 }
 
+const DATE_TEXT =
+  /^(?:\d{4}-\d\d-\d\d|\d\d?[.-]\d\d?[.-]\d{4}|\d+\/\d\d?\/\d+|\d\d?-[a-z]{3}-\d+)$/i;
+
 const QUANTITY_REASONS: Record<
   QuantityError | NumberProblem,
   (text: string, unit: string) => string
@@ -44,6 +47,9 @@ function rejectLine(status: LineStatus, reason: string): LineOutcome {
 }
 
 function getUnknownCodeReason({ code, codeText, hasRestoredZeros }: MatchedLine): string {
+  if (code === null && DATE_TEXT.test(codeText)) {
+    return `"${codeText}" is a date. The spreadsheet may have turned the code into it.`;
+  }
   if (code === null) return `"${codeText}" is not a six-digit code.`;
   if (!hasRestoredZeros) return `${code} is not in the catalogue.`;
   return `The catalogue has no item ${code} that fits this line. ${codeText} may be a section number.`;

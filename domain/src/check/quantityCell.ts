@@ -50,9 +50,6 @@ export function readQuantityCell(
   lineUnit: string,
   decimalSeparator: DecimalSeparator | null,
 ): QuantityReading {
-  if (cell.number !== undefined)
-    return { quantity: cell.number, quantityProblem: null, unit: lineUnit };
-
   const { numberText, suffix } = splitCellText(cell.text);
   const cellUnit = suffix !== '' && isKnownUnit(suffix) ? suffix : '';
   const unit = lineUnit || cellUnit;
@@ -65,6 +62,7 @@ export function readQuantityCell(
   if (cell.text === '') return reportProblem('empty');
   if (suffix !== cellUnit) return reportProblem('notANumber');
   if (cellUnit !== '' && !areUnitsEqual(cellUnit, unit)) return reportProblem('conflictingUnit');
+  if (cell.number !== undefined) return { quantity: cell.number, quantityProblem: null, unit };
 
   if (UNDECIDED_NUMBER.test(numberText)) {
     if (!decimalSeparator) return reportProblem('thousandsSeparator');

@@ -180,16 +180,6 @@ describe('workbooks', () => {
     });
   });
 
-  it('says that it read hidden rows', async () => {
-    const file = await createWorkbookFile({ Deck: DECK_ROWS }, workbook => {
-      workbook.worksheets[0].getRow(2).hidden = true;
-    });
-
-    expect((await readRequisitionFile(file)).warnings).toEqual([
-      expect.stringContaining('hidden or filtered rows'),
-    ]);
-  });
-
   it('counts a quantity that is merged over two rows once', async () => {
     const file = await createWorkbookFile(
       { Deck: [...DECK_ROWS, [null, 'with certificate']] },

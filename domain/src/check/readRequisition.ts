@@ -2,22 +2,26 @@ import { parseDelimitedText } from '../table/delimitedText';
 import { readFileContent } from '../table/fileContent';
 import { matchHeading } from '../table/headings';
 import { assertWithinLimit, REQUISITION_LIMITS } from '../table/limits';
-import { formatRowLocation, listFilledTexts, type Sheet } from '../table/sheet';
+import { formatRowLocation, formatRowText, listFilledTexts, type Sheet } from '../table/sheet';
+import { quoteHeadings, type Table } from '../table/table';
 import { assertNoItemAboveHeader } from '../table/tableChecks';
 import { TableError } from '../table/tableError';
-import { quoteHeadings, type Table } from '../table/tables';
+import { parseAlignedText } from './alignedText';
 import { type HeaderEntry, listHeaderEntries, parseHeaderEntries } from './headerFields';
-import { findRequisitionTables, listTableWarnings } from './requisitionTables';
-import { type ClassifiedRows, readTableLines } from './tableLines';
+import { splitMessageRows } from './messageRows';
+import { findRequisitionTables } from './requisitionTables';
+import { readTableLines } from './tableLines';
 import { HEADER_ROW_HINT, readTypedLines } from './typedList';
-import type { SkippedRow, SourceRequisition } from './types';
+import type { ClassifiedRows, SkippedRow, SourceRequisition } from './types';
 
 function assembleRequisition(blocks: ClassifiedRows[], sheetWarnings: string[]): SourceRequisition {
   const lines = blocks.flatMap(block => block.lines);
+  const sourceWarnings = [
+    ...new Set([...sheetWarnings, ...blocks.flatMap(block => block.warnings)]),
+  ];
   if (lines.length === 0) {
-    throw new TableError(
-      `No items were found. Write one item a line, as in "190210 x 24", or use a table. ${HEADER_ROW_HINT}`,
-    );
+    const remedy = `Write one item a line, as in "190210 x 24", or use a table. ${HEADER_ROW_HINT}`;
+    throw new TableError(`No items were found. ${sourceWarnings.pop() ?? remedy}`);
   }
 
   const entries: HeaderEntry[] = [];
@@ -30,12 +34,12 @@ function assembleRequisition(blocks: ClassifiedRows[], sheetWarnings: string[]):
       skippedRows.push({
         sheetName,
         rowNumber: row.rowNumber,
-        text: listFilledTexts(row).join(' · '),
+        text: formatRowText(row),
       });
     }
   }
   const { header, warnings } = parseHeaderEntries(entries);
-  return { header, lines, skippedRows, warnings: [...new Set(sheetWarnings), ...warnings] };
+  return { header, lines, skippedRows, warnings: [...sourceWarnings, ...warnings] };
 }
 
 /** Returns those rows above a sheet's first table that hold a header value or perhaps a code. */
@@ -49,7 +53,7 @@ function readTitleRows(sheet: Sheet): ClassifiedRows {
         listHeaderEntries(row).length > 0 ||
         listFilledTexts(row).some(text => /(?:\d ?){6}/.test(text)),
     );
-  return { sheetName: sheet.name, lines: [], otherRows };
+  return { sheetName: sheet.name, lines: [], otherRows, warnings: [] };
 }
 
 function readTables(sheets: Sheet[], tables: Table[], sheetWarnings: string[]): SourceRequisition {
@@ -61,7 +65,7 @@ function readTables(sheets: Sheet[], tables: Table[], sheetWarnings: string[]): 
     );
   return assembleRequisition(
     [...sheets.map(readTitleRows), ...tables.map(readTableLines)],
-    [...sheetWarnings, ...unreadSheetWarnings, ...tables.flatMap(listTableWarnings)],
+    [...sheetWarnings, ...unreadSheetWarnings],
   );
 }
 
@@ -83,23 +87,18 @@ function readTypedSheets(sheets: Sheet[], sheetWarnings: string[]): SourceRequis
   return assembleRequisition(blocks, sheetWarnings);
 }
 
-/** Splits only at tabs, because a typed list mixes its separators and has decimal commas. */
-function splitTypedText(text: string): Sheet {
-  const rows = text.split(/\r\n?|\n/).flatMap((line, index) => {
-    if (line.trim() === '') return [];
-    return { rowNumber: index + 1, cells: line.split('\t').map(part => ({ text: part.trim() })) };
-  });
-  return { name: null, rows };
-}
-
 /** Reads pasted text: a table with a header row, or one item a line. Throws `TableError`. */
 export function readRequisitionText(text: string): SourceRequisition {
   assertWithinLimit(REQUISITION_LIMITS, 'fileBytes', text.length);
   const sheets = [parseDelimitedText(text, REQUISITION_LIMITS, matchHeading)];
   const tables = findRequisitionTables(sheets);
-  return tables.length > 0
-    ? readTables(sheets, tables, [])
-    : readTypedSheets([splitTypedText(text)], []);
+  if (tables.length > 0) return readTables(sheets, tables, []);
+
+  const alignedSheet = parseAlignedText(text);
+  if (alignedSheet) return readTables([alignedSheet], findRequisitionTables([alignedSheet]), []);
+  const rows = splitMessageRows(text);
+  assertWithinLimit(REQUISITION_LIMITS, 'rowCount', rows.length);
+  return readTypedSheets([{ name: null, rows }], []);
 }
 
 /** Reads an .xlsx, CSV, TSV or plain text file. Rejects with `TableError`. */

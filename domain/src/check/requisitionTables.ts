@@ -1,19 +1,19 @@
+import { findTables } from '../table/findTables';
 import { type Field, matchHeading } from '../table/headings';
-import type { Sheet } from '../table/sheet';
-import { isUnitValue } from '../table/tableChecks';
+import { formatRowLocation, formatRowText, type Row, type Sheet } from '../table/sheet';
 import {
-  findTables,
   formatHeaderLocation,
   hasColumn,
+  ITEM_TEXT_FIELDS,
   quoteHeadings,
   type Table,
-} from '../table/tables';
+} from '../table/table';
+import { isUnitValue } from '../table/tableChecks';
 
 const READ_FIELDS: Field[] = [
   'lineNumber',
   'code',
-  'name',
-  'description',
+  ...ITEM_TEXT_FIELDS,
   'unit',
   'quantity',
   'remainingOnBoard',
@@ -24,7 +24,7 @@ const READ_FIELDS: Field[] = [
 
 function isItemTable(table: Table): boolean {
   const hasItemColumn =
-    hasColumn(table, 'code') || hasColumn(table, 'name') || hasColumn(table, 'description');
+    hasColumn(table, 'code') || ITEM_TEXT_FIELDS.some(field => hasColumn(table, field));
   return hasItemColumn && table.headings.length > 1;
 }
 
@@ -64,7 +64,7 @@ export function findRequisitionTables(sheets: Sheet[]): Table[] {
   return preferSheetsWith(preferSheetsWith(tables, ['code', 'unit', 'partNumber']), ['quantity']);
 }
 
-/** Returns sentences for users about what a table lacks, hides or has in columns that are not read. */
+/** Returns sentences for users about what a table lacks, or has in columns that are not read. */
 export function listTableWarnings(table: Table): string[] {
   const warnings: string[] = [];
   if (!hasColumn(table, 'quantity')) {
@@ -78,9 +78,10 @@ export function listTableWarnings(table: Table): string[] {
     .flatMap(index => table.headings[index] || []);
   if (unreadHeadings.length > 0)
     warnings.push(`Columns that were not read: ${quoteHeadings(unreadHeadings)}.`);
-
-  if (table.rows.some(row => row.isHidden)) {
-    warnings.push(`Sheet "${table.sheetName}" has hidden or filtered rows. They were read too.`);
-  }
   return warnings;
+}
+
+export function describeExcludedRow(sheetName: string | null, row: Row): string {
+  const location = formatRowLocation({ sheetName, rowNumber: row.rowNumber });
+  return `${location} is hidden or struck through, and was left out: ${formatRowText(row)}`;
 }

@@ -2,23 +2,20 @@ import { type DecimalSeparator, MAX_QUANTITY } from '../quantities';
 import { readCodeCell } from '../table/codeCell';
 import { type Field, getHeadingUnit, getLabelKey } from '../table/headings';
 import { EMPTY_CELL, listFilledTexts, type Row } from '../table/sheet';
-import { assertAlignedRow, assertUnambiguousColumns } from '../table/tableChecks';
-import { getCell, hasColumn, type Table } from '../table/tables';
+import { getCell, hasColumn, ITEM_TEXT_FIELDS, type Table } from '../table/table';
+import { assertAlignedRow, assertUnambiguousColumns, hasPageNumber } from '../table/tableChecks';
 import { isKnownUnit } from '../units';
 import { isFormLabel } from './headerFields';
 import { joinTexts } from './joinTexts';
 import { inferDecimalSeparator, readQuantityCell } from './quantityCell';
-import type { SourceLine } from './types';
-
-export interface ClassifiedRows {
-  sheetName: string | null;
-  lines: SourceLine[];
-  otherRows: Row[];
-}
+import { describeExcludedRow, listTableWarnings } from './requisitionTables';
+import type { ClassifiedRows, SourceLine } from './types';
 
 type ColumnSeparators = Record<'quantity' | 'remainingOnBoard', DecimalSeparator | null>;
 
 const TOTAL_LABEL = /^(?:sub|grand)?(?:totals?|sum)(?:items|lines|qty|quantity)?$/;
+/** Also occurs in names such as "Total hardness test", so it marks only a row that lacks its unit. */
+const TOTAL_WORD = /total\b|\b(?:carried|brought) (?:forward|fwd|over)\b|^[bc]\/f$/i;
 const SIGNATORY_LABEL =
   /^(?:master|captain|(?:chief|ch|c)(?:engineer|eng|officer|off|mate|cook)|superintendent|name)$/;
 const LABELLED_CODE = /\bimpa[ -]?(?:code|no)?[ :#.-]*\d\d[ .-]?\d\d[ .-]?\d\d\b/i;
@@ -44,6 +41,9 @@ function isLineRow(table: Table, row: Row, line: SourceLine): boolean {
   if (line.code !== null || MISTYPED_CODE.test(line.codeText)) return true;
 
   const isNumbered = /^\d/.test(getCell(table, row, 'lineNumber').text);
+  const lacksUnit = hasColumn(table, 'unit') && line.unit === '';
+  if (!isNumbered && (hasPageNumber(row) || (lacksUnit && TOTAL_WORD.test(firstText))))
+    return false;
   if (line.description !== '') return hasUnit || isNumbered || line.quantityText !== '';
   return hasQuantity && (line.codeText !== '' || line.partNumber !== '');
 }
@@ -55,7 +55,7 @@ function getJoinedText(table: Table, row: Row, fields: Field[]): string {
 }
 
 function readLine(table: Table, row: Row, separators: ColumnSeparators): SourceLine {
-  const description = getJoinedText(table, row, ['name', 'description']);
+  const description = getJoinedText(table, row, ITEM_TEXT_FIELDS);
   const codeText = hasColumn(table, 'code')
     ? getCell(table, row, 'code').text
     : (LABELLED_CODE.exec(description)?.[0] ?? '');
@@ -110,11 +110,15 @@ export function readTableLines(table: Table): ClassifiedRows {
 
   const lines: SourceLine[] = [];
   const otherRows: Row[] = [];
+  const excludedRows: Row[] = [];
   for (const row of table.rows) {
     if (isUnusedRow(table, row)) continue;
     const line = readLine(table, row, separators);
     const previousLine = lines[lines.length - 1];
-    if (previousLine && isContinuationRow(table, row)) {
+    if (row.isExcluded) {
+      // A form is often filtered to its ordered items, and the other rows need no mention.
+      if (!BLANK_VALUE.test(line.quantityText)) excludedRows.push(row);
+    } else if (previousLine && isContinuationRow(table, row)) {
       for (const field of ['description', 'remark', 'maker', 'partNumber'] as const) {
         if (previousLine[field].includes(line[field])) continue;
         previousLine[field] = joinTexts([previousLine[field], line[field]]);
@@ -126,5 +130,13 @@ export function readTableLines(table: Table): ClassifiedRows {
       otherRows.push(row);
     }
   }
-  return { sheetName: table.sheetName, lines, otherRows };
+  return {
+    sheetName: table.sheetName,
+    lines,
+    otherRows,
+    warnings: [
+      ...listTableWarnings(table),
+      ...excludedRows.map(row => describeExcludedRow(table.sheetName, row)),
+    ],
+  };
 }

@@ -76,3 +76,64 @@ it.each([
 ])('rejects %j with its cause', (text, expectedMessage) => {
   expect(() => readRequisitionText(text)).toThrow(expectedMessage);
 });
+
+function readOrderedAmounts(text) {
+  return readRequisitionText(text).lines.map(line => [line.code, line.quantity]);
+}
+
+it.each([
+  '190210 x 24, 230410 x 6',
+  'Please order 24 x 190210 and 6 x 230410',
+  '190210 x 24 230410 x 6',
+  '> - 190210 gloves 24 prs\n>> 230410 x 6',
+  '[07/01/27, 10:15:30] Bosun: 24 prs gloves 190210\n07.01.27, 10:16 - C/O: 230410 x 6',
+  '1. Gloves\n   IMPA: 190210\n   Qty: 24 prs\n2. Shackle\n   IMPA: 230410\n   Qty: 6',
+  'IMPA: 190210\nDescription: Gloves\nQty: 24\nIMPA: 230410\nDescription: Shackle\nQty: 6',
+  'Item: Gloves\nCode: 190210\nQty: 24\nItem: Shackle\nCode: 230410\nQty: 6',
+  'IMPA     Description   ROB  Qty\n190210   Work gloves   3    24\n230410   Bow shackle   -    6',
+])('reads two items from %j', text => {
+  expect(readOrderedAmounts(text)).toEqual([
+    ['190210', 24],
+    ['230410', 6],
+  ]);
+});
+
+it.each([
+  ['190210 gloves 24 prs (ROB 6 prs)', 24, 'ROB 6 prs'],
+  ['190210 gloves ROB: 6, req 24', 24, 'ROB: 6'],
+  ['190210 gloves, 6 prs on board, need 24 prs', 24, '6 prs on board'],
+  ['190210 gloves 24 prs, approved 12 prs', 24, 'approved 12 prs'],
+  ['190210 gloves 24 prs @ USD 1.20', 24, '@ USD 1.20'],
+  ['190210 gloves 24 prs ROB nil', 24, 'ROB nil'],
+  ['190210 gloves, have 6 prs', null, 'have 6 prs'],
+  ['190210 gloves in stock 6 prs', null, 'in stock 6 prs'],
+])('keeps the other amount of %j as the remark', (text, quantity, remark) => {
+  expect(readRequisitionText(text).lines).toMatchObject([{ quantity, remark }]);
+});
+
+it.each([
+  'Sent: 07 January 2027 10:15',
+  'Subject: Stores 230510',
+  'Please supply at Santos, ETA 19.02.10',
+  'Tel: +870 773 190210',
+  '[19.02.10, 10:18:00] C/O: thanks',
+])('takes no code from %j', text => {
+  expect(readOrderedAmounts(`230410 x 6\n${text}`)).toEqual([['230410', 6]]);
+});
+
+it('does not take a part number for a code', () => {
+  expect(readOrderedAmounts('Seal kit P/N 230410, 2 sets')).toEqual([[null, 2]]);
+});
+
+it('does not take a second code for a quantity', () => {
+  expect(readOrderedAmounts('190210, 230410')).toEqual([
+    ['190210', null],
+    ['230410', null],
+  ]);
+});
+
+it('does not guess the column of a number in an aligned table with an empty cell', () => {
+  expect(() => readRequisitionText('IMPA    ROB  Qty\n190210  3')).toThrow(
+    'Row 2 does not have a value under each heading',
+  );
+});

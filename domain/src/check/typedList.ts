@@ -4,20 +4,24 @@ import { listFilledTexts, type Row, type Sheet } from '../table/sheet';
 import { TableError } from '../table/tableError';
 import { isFormLabel } from './headerFields';
 import { inferDecimalSeparator, readQuantityCell } from './quantityCell';
-import type { ClassifiedRows } from './tableLines';
+import { describeExcludedRow } from './requisitionTables';
 import { splitTypedLine, type TypedLine } from './typedLine';
-import type { SourceLine } from './types';
+import type { ClassifiedRows, SourceLine } from './types';
 
 export const HEADER_ROW_HINT =
   'Head the columns "IMPA Code", "Description", "Unit" and "Quantity".';
 
 /** Longer text is prose or data of another kind, not an item. */
 const MAX_LINE_LENGTH = 1000;
+/** A mail's header or a signature's contact details, whose numbers are not codes. */
+const MAIL_LINE =
+  /^(?:(?:from|sent|to|cc|subject|re|fwd?|e-?mail|address) ?:|(?:tel|phone|mob|mobile|fax|[tmf])[ .:]+[+(]?\d[\d ()-]{7}|\+\d[\d ()-]{8}|on .* wrote:$)/i;
 
 function splitRow(row: Row): TypedLine | null {
   const texts = listFilledTexts(row);
   const lineText = texts.join('\t');
   if (lineText.length > MAX_LINE_LENGTH || isFormLabel(texts[0] ?? '')) return null;
+  if (MAIL_LINE.test(lineText)) return null;
   const line = splitTypedLine(lineText);
   const isItem = line.description !== '' && (line.isListItem || line.quantityTexts.length > 0);
   return line.codeText !== '' || isItem ? line : null;
@@ -48,7 +52,7 @@ function assertOneNumberColumn(lines: TypedLine[]): void {
 export function readTypedLines(sheet: Sheet): ClassifiedRows {
   const typedLines: (TypedLine & { rowNumber: number })[] = [];
   const otherRows: Row[] = [];
-  for (const row of sheet.rows) {
+  for (const row of sheet.rows.filter(({ isExcluded }) => !isExcluded)) {
     const typedLine = splitRow(row);
     if (typedLine) typedLines.push({ ...typedLine, rowNumber: row.rowNumber });
     else otherRows.push(row);
@@ -60,7 +64,7 @@ export function readTypedLines(sheet: Sheet): ClassifiedRows {
     typedLines.flatMap(line => line.quantityTexts.map(text => ({ text }))),
   );
   const lines = typedLines.map(
-    ({ rowNumber, codeText, description, quantityTexts, unit }): SourceLine => {
+    ({ rowNumber, codeText, description, quantityTexts, unit, remark }): SourceLine => {
       const quantityText = quantityTexts.join(' / ');
       return {
         sheetName: sheet.name,
@@ -73,8 +77,12 @@ export function readTypedLines(sheet: Sheet): ClassifiedRows {
           ? { quantity: null, quantityProblem: 'severalNumbers', unit }
           : readQuantityCell({ text: quantityText }, unit, decimalSeparator)),
         ...EMPTY_LINE_DETAILS,
+        remark,
       };
     },
   );
-  return { sheetName: sheet.name, lines, otherRows };
+  const warnings = sheet.rows
+    .filter(row => row.isExcluded)
+    .map(row => describeExcludedRow(sheet.name, row));
+  return { sheetName: sheet.name, lines, otherRows, warnings };
 }

@@ -1,6 +1,6 @@
 import type { ItemSummary } from '../catalogue/types';
 import type { RequisitionHeader } from '../requisition/schema';
-import type { RowLocation } from '../table/sheet';
+import type { Row, RowLocation } from '../table/sheet';
 
 /** Why a quantity's text gives no number. */
 export type NumberProblem =
@@ -25,6 +25,14 @@ export interface SourceLine extends RowLocation {
   partNumber: string;
 }
 
+/** The rows of one table or list, divided into lines and everything else. */
+export interface ClassifiedRows {
+  sheetName: string | null;
+  lines: SourceLine[];
+  otherRows: Row[];
+  warnings: string[];
+}
+
 /** A row that was not read as a line, such as a section title, a total or a signature. */
 export interface SkippedRow extends RowLocation {
   text: string;
@@ -35,7 +43,7 @@ export interface SourceRequisition {
   header: Partial<RequisitionHeader>;
   lines: SourceLine[];
   skippedRows: SkippedRow[];
-  /** Sentences for users about the sheets, columns and header values that were not read. */
+  /** Sentences for users about the sheets, columns, rows and header values that were not read. */
   warnings: string[];
 }
 

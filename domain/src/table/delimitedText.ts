@@ -1,9 +1,10 @@
 import Papa from 'papaparse';
 
+import { getHeaderScore } from './findTables';
+import type { HeadingMatcher } from './headings';
 import { assertCellLengths, assertWithinLimit, type TableLimits } from './limits';
-import type { Row, Sheet } from './sheet';
+import { createTextCell, type Row, type Sheet } from './sheet';
 import { TableError } from './tableError';
-import { getHeaderScore, type HeadingMatcher } from './tables';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const DETECTION_LINE_COUNT = 100;
@@ -40,23 +41,42 @@ function trimQuotedCells(text: string, delimiter: string): string {
   return text.replace(quotedCell, '$1$2');
 }
 
-/** Parses CSV or TSV text with any line ends. */
-export function parseDelimitedText(
-  text: string,
-  limits: TableLimits,
-  matchHeading: HeadingMatcher,
-): Sheet {
-  const normalizedText = text.replace(/\r\n?/g, '\n');
-  const { delimiter, score } = detectDelimiter(normalizedText, matchHeading);
-  const rows: Row[] = [];
-  let rowNumber = 0;
-  let cellCount = 0;
+/** Quotes a cell such as `"O" ring`, which Excel copies unquoted and Papa Parse would reject. */
+function quotePartlyQuotedCells(text: string, delimiter: string): string {
+  const boundaries = `${delimiter}\\n`;
+  const partlyQuotedCell = new RegExp(
+    `(^|[${boundaries}])("[^"${boundaries}]+"[^"${boundaries}][^${boundaries}]*)`,
+    'g',
+  );
+  return text.replace(
+    partlyQuotedCell,
+    (_, boundary: string, cellText: string) => `${boundary}"${cellText.replace(/"/g, '""')}"`,
+  );
+}
 
-  Papa.parse<string[]>(trimQuotedCells(normalizedText, delimiter), {
-    delimiter,
+function countLines(text: string): number {
+  let lineCount = 1;
+  for (let index = text.indexOf('\n'); index !== -1; index = text.indexOf('\n', index + 1)) {
+    lineCount += 1;
+  }
+  return lineCount;
+}
+
+/** Calls `onRow` for each row that is not empty, and throws at the first one past `limits`. */
+function scanRows(
+  text: string,
+  format: Pick<Papa.ParseConfig, 'delimiter' | 'quoteChar'>,
+  limits: TableLimits,
+  onRow?: (texts: string[], rowNumber: number) => void,
+): void {
+  let rowNumber = 0;
+  let rowCount = 0;
+  let cellCount = 0;
+  Papa.parse<string[]>(text, {
+    ...format,
     newline: '\n',
-    // Text without a known heading is a typed list, whose quotation marks are plain characters.
-    fastMode: score === 0 ? true : undefined,
+    // Fast mode would split the whole text into lines before the first step.
+    fastMode: false,
     step: ({ data: texts, errors }) => {
       rowNumber += 1;
       if (errors.length > 0) {
@@ -65,11 +85,36 @@ export function parseDelimitedText(
         );
       }
       if (texts.every(cellText => cellText.trim() === '')) return;
+      rowCount += 1;
       cellCount += texts.length;
-      assertWithinLimit(limits, 'rowCount', rows.length + 1);
+      assertWithinLimit(limits, 'rowCount', rowCount);
       assertWithinLimit(limits, 'cellCount', cellCount);
-      rows.push({ rowNumber, cells: texts.map(cellText => ({ text: cellText.trim() })) });
+      onRow?.(texts, rowNumber);
     },
+  });
+}
+
+/** Parses CSV or TSV text with any line ends. */
+export function parseDelimitedText(
+  text: string,
+  limits: TableLimits,
+  matchHeading: HeadingMatcher,
+): Sheet {
+  const normalizedText = text.replace(/\r\n?/g, '\n');
+  const { delimiter, score } = detectDelimiter(normalizedText, matchHeading);
+  // Text without a known heading is a typed list, whose quotation marks are plain characters.
+  const format = { delimiter, quoteChar: score === 0 ? '\0' : '"' };
+  const standardText =
+    score === 0
+      ? normalizedText
+      : quotePartlyQuotedCells(trimQuotedCells(normalizedText, delimiter), delimiter);
+
+  // A scan that keeps nothing refuses an oversized list before its rows take memory.
+  if (countLines(standardText) > limits.rowCount) scanRows(standardText, format, limits);
+
+  const rows: Row[] = [];
+  scanRows(standardText, format, limits, (texts, rowNumber) => {
+    rows.push({ rowNumber, cells: texts.map(createTextCell) });
   });
   const sheet = { name: null, rows };
   assertCellLengths(sheet);

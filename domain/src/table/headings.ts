@@ -19,12 +19,17 @@ const HEADING_PATTERNS = {
     `(?:${ITEM}|stock|catalog|catalogue)?codes?${NUMBER}?|(?:cat|catalog|catalogue)${NUMBER}`,
     `(?:part|code|ref)${NUMBER}?impa(?:code|${NUMBER})?|impa(?:code|${NUMBER})part${NUMBER}`,
   ],
-  name: [`${ITEM}name|nameof${ITEM}|(?:english)?name|nameen(?:glish)?`, `(?!impa)${ITEM}|title`],
-  description: [
-    `${ITEM}?(?:descriptions?|descr?|particulars?|designation)(?:of${ITEM})?`,
-    `(?:${ITEM}|name|full|long|short)?(?:and)?description(?:and)?(?:specifications?|specs?|size)?`,
-    'specifications?|specs?|details',
+  name: [
+    `english${ITEM}?name|${ITEM}?nameen(?:g|glish)?`,
+    `${ITEM}name|nameof${ITEM}|name`,
+    `(?!impa)${ITEM}|title|short(?:description|text)`,
   ],
+  description: [
+    'englishdescription|descriptionen(?:g|glish)?',
+    `${ITEM}?(?:descriptions?|descr?|particulars?|designation)(?:of${ITEM})?`,
+    `(?:${ITEM}|name)?(?:and)?description(?:and)?(?:specifications?|specs?|size)?`,
+  ],
+  specification: ['(?:full|long)(?:description|text)', 'specifications?|specs?|details'],
   unit: [`(?:${REQUESTED}|order)${UNIT}`, UNIT, `(?:impa|${QUANTITY}|base|sales|packing)${UNIT}`],
   quantity: [
     `${QUANTITY}?toorder${QUANTITY}?`,
@@ -52,6 +57,8 @@ export interface HeadingMatch {
   rank: number;
 }
 
+export type HeadingMatcher = (heading: string) => HeadingMatch | null;
+
 const HEADING_RULES = Object.entries(HEADING_PATTERNS).flatMap(([field, patterns]) =>
   patterns.map((pattern, rank) => ({
     field: field as Field,
@@ -60,8 +67,15 @@ const HEADING_RULES = Object.entries(HEADING_PATTERNS).flatMap(([field, patterns
   })),
 );
 
-const OTHER_QUANTITY_LABEL =
-  /^(?:appr?|appd|approved|supplied|delivered|received|used|min|max|(?:for)?officeuse(?:only)?)$/;
+const OTHER_AMOUNT_PATTERNS = [
+  ON_BOARD,
+  '(?:appr?|appd|approved|supplied|delivered|received|used|consumed)(?:by[a-z]+)?|consumption|min|max',
+  '(?:last|previous)(?:order|ordered|supply|supplied|received|delivery)',
+  '(?:for|(?:tobe)?filled(?:in)?by)?office(?:use)?(?:only)?',
+  '(?:price|cost|rate|weight)(?:in)?(?:[a-z]{2,3})?',
+];
+const OTHER_AMOUNT_LABEL = new RegExp(`^(?:${OTHER_AMOUNT_PATTERNS.join('|')})$`);
+const GENERIC_HEADING = new RegExp(`^(?:${QUANTITY}|${UNIT})$`);
 const MAX_HEADING_LENGTH = 80;
 /** The end of "Remarks / Reason" or "Description (size, type)". */
 const HEADING_SUFFIX = /[([/&][^]*/;
@@ -88,6 +102,11 @@ function findRule(heading: string): HeadingMatch | null {
   return HEADING_RULES.find(rule => rule.pattern.test(labelKey)) ?? null;
 }
 
+/** Returns whether the whole of `heading` is known, and not only the part before a suffix. */
+export function isExactHeading(heading: string): boolean {
+  return findRule(heading) !== null;
+}
+
 export function matchHeading(heading: string): HeadingMatch | null {
   if (heading === '' || heading.length > MAX_HEADING_LENGTH) return null;
   const exactMatch = findRule(heading);
@@ -100,12 +119,18 @@ export function matchHeading(heading: string): HeadingMatch | null {
   return { field: match.field, rank: match.rank + SUFFIX_RANK_PENALTY };
 }
 
-/** Returns whether `text` says which quantity a column holds, as "Required" and "Approved" do. */
+/** Returns whether `text` is only "Qty" or "Unit", whose meaning another heading can change. */
+export function isGenericHeading(text: string): boolean {
+  return GENERIC_HEADING.test(getLabelKey(text));
+}
+
+/** Returns whether `text` names an amount that is not requested: "On board", "Approved", "Price". */
+export function isOtherAmountLabel(text: string): boolean {
+  return OTHER_AMOUNT_LABEL.test(getLabelKey(text));
+}
+
+/** Returns whether `text` says which amount a column holds, as "Required" and "Approved" do. */
 export function isQuantityLabel(text: string): boolean {
   const field = matchHeading(text)?.field;
-  return (
-    field === 'quantity' ||
-    field === 'remainingOnBoard' ||
-    OTHER_QUANTITY_LABEL.test(getLabelKey(text))
-  );
+  return field === 'quantity' || field === 'remainingOnBoard' || isOtherAmountLabel(text);
 }

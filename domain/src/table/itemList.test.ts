@@ -174,3 +174,57 @@ it.each([
 ])('rejects %j with its cause', async (lines, expectedMessage) => {
   await expect(readItemList(createTextFile(...lines))).rejects.toThrow(expectedMessage);
 });
+
+it.each([
+  [
+    'headings over two rows',
+    'IMPA,Item,Unit of,Unit',
+    'Code,Description,Measure,Price',
+    '230410,Shackle,PCS,2',
+  ],
+  [
+    'a unit under a price heading',
+    'Code,Name,Packing,Price,',
+    ',,Unit,Unit,Case',
+    '230410,Shackle,PCS,2,90',
+  ],
+  [
+    'languages as subheadings',
+    'Code,Description,,Unit',
+    ',Chinese,English,',
+    '230410,卸扣,Shackle,PCS',
+  ],
+  [
+    'a column for each language',
+    'Code,Name (Chinese),Name (English),Unit',
+    '230410,卸扣,Shackle,PCS',
+  ],
+  ['a numbered section title', 'Code,Name,Unit', '2304,SHACKLES,', '230410,Shackle,PCS'],
+  ['a page footer', 'Code,Name,Unit', '230410,Shackle,PCS', 'Edition 2027,Example Ltd,Page 1 of 2'],
+  ['failed formulas', 'Code,Name,Description,Unit', '230410,Shackle,#N/A,PCS'],
+  ['a trailing separator', 'Code,Name,Unit', '230410,Shackle,PCS,'],
+])('reads a list with %s', async (_, ...lines) => {
+  expect(await readItemList(createTextFile(...lines))).toMatchObject([
+    { code: '230410', name: 'Shackle', description: '', unit: 'PCS' },
+  ]);
+});
+
+it.each(['Description,Specification', 'Short Description,Long Description'])(
+  'reads the columns %j as name and description',
+  async headings => {
+    const file = createTextFile(`Code,${headings},Unit`, '230410,Shackle,Forged,PCS');
+
+    expect(await readItemList(file)).toMatchObject([{ name: 'Shackle', description: 'Forged' }]);
+  },
+);
+
+it("reads a workbook's carriage return escape in a CSV cell as a line break", async () => {
+  const file = createTextFile(
+    'code,name,description,unit',
+    '230410,Shackle_x000D_,"Forged_x000D_\nTested",PCS',
+  );
+
+  expect(await readItemList(file)).toMatchObject([
+    { name: 'Shackle', description: 'Forged\nTested' },
+  ]);
+});

@@ -1,27 +1,28 @@
-import { parseCode } from '../codes';
+import { getSectionId, parseCode } from '../codes';
 import { isKnownUnit, normalizeUnit } from '../units';
 import { readCodeCell } from './codeCell';
 import { parseDelimitedText } from './delimitedText';
 import { readFileContent } from './fileContent';
-import { matchHeading } from './headings';
+import { findTables } from './findTables';
+import { type Field, type HeadingMatcher, matchHeading } from './headings';
 import { ITEM_LIST_LIMITS } from './limits';
 import type { Row, RowLocation, Sheet } from './sheet';
+import {
+  formatHeaderLocation,
+  getCell,
+  hasColumn,
+  ITEM_TEXT_FIELDS,
+  quoteHeadings,
+  type Table,
+} from './table';
 import {
   assertAlignedRow,
   assertNoItemAboveHeader,
   assertUnambiguousColumns,
   hasCodeAndUnit,
+  hasPageNumber,
 } from './tableChecks';
 import { TableError } from './tableError';
-import {
-  findTables,
-  formatHeaderLocation,
-  getCell,
-  hasColumn,
-  type HeadingMatcher,
-  quoteHeadings,
-  type Table,
-} from './tables';
 
 export const ITEM_FIELDS = [
   'code',
@@ -58,6 +59,8 @@ export interface ItemListRow extends RowLocation {
 }
 
 const NO_BREAK_SPACE = /[\xa0\u202f]/g;
+/** What a failed formula or a database export leaves in place of a value. */
+const MISSING_VALUE = /^(?:#N\/A|#[A-Z/0]+[!?]|NULL)$/;
 const COLUMN_OPTION_HINT = 'Name other headings with --column FIELD=HEADER.';
 
 /** Unlike `getLabelKey`, keeps the letters of every script. */
@@ -81,7 +84,7 @@ function createHeadingMatcher(columns: ColumnHeadings): HeadingMatcher {
 
 function findMissingField(table: Table): ItemField | undefined {
   if (!hasColumn(table, 'code')) return 'code';
-  if (!hasColumn(table, 'name') && !hasColumn(table, 'description')) return 'name';
+  if (!ITEM_TEXT_FIELDS.some(field => hasColumn(table, field))) return 'name';
   return hasColumn(table, 'unit') ? undefined : 'unit';
 }
 
@@ -111,19 +114,32 @@ function isItemRow({ code, codeText, name, unit }: ItemListRow): boolean {
   return name !== '' && (unit !== '' || /\d{3}/.test(codeText));
 }
 
+/** "1901 GLOVES" above item 190101 is a section's title, not item 001901. */
+function isSectionTitle({ codeText, unit }: ItemListRow, nextRow?: ItemListRow): boolean {
+  return (
+    unit === '' && !!nextRow?.code && codeText.replace(/[ .-]/g, '') === getSectionId(nextRow.code)
+  );
+}
+
+function normalizeItemText(text: string): string {
+  if (text === '' || MISSING_VALUE.test(text)) return '';
+  return text.normalize('NFC').replace(NO_BREAK_SPACE, ' ');
+}
+
 function readItemRow(table: Table, row: Row): ItemListRow {
-  const getText = (field: ItemField): string =>
-    getCell(table, row, field).text.normalize('NFC').replace(NO_BREAK_SPACE, ' ');
+  const getText = (field: Field): string => normalizeItemText(getCell(table, row, field).text);
   // A "Group" or "Section" column often holds the number instead of the name.
   const getGroupName = (field: ItemField): string => getText(field).replace(/^[\d .-]+$/, '');
-  const hasNameColumn = hasColumn(table, 'name');
+  const [name = '', ...details] = ITEM_TEXT_FIELDS.filter(field => hasColumn(table, field)).map(
+    getText,
+  );
   return {
     sheetName: table.sheetName,
     rowNumber: row.rowNumber,
     codeText: getText('code'),
     code: readCodeCell(getText('code')).code,
-    name: getText(hasNameColumn ? 'name' : 'description'),
-    description: hasNameColumn ? getText('description') : '',
+    name,
+    description: details.filter(detail => detail !== '').join('\n'),
     unit: normalizeUnit(getText('unit')),
     category: getGroupName('category'),
     section: getGroupName('section'),
@@ -137,9 +153,10 @@ function readItemRow(table: Table, row: Row): ItemListRow {
 
 function readItemRows(table: Table): ItemListRow[] {
   assertUnambiguousColumns(table, ITEM_FIELDS);
-  return table.rows.flatMap(row => {
-    const itemRow = readItemRow(table, row);
-    if (!isItemRow(itemRow)) return [];
+  const readings = table.rows.map(row => ({ row, itemRow: readItemRow(table, row) }));
+  return readings.flatMap(({ row, itemRow }, index) => {
+    if (!isItemRow(itemRow) || isSectionTitle(itemRow, readings[index + 1]?.itemRow)) return [];
+    if (itemRow.code === null && !isKnownUnit(itemRow.unit) && hasPageNumber(row)) return [];
     assertAlignedRow(table, row);
     return itemRow;
   });

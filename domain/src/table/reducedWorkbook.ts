@@ -23,6 +23,8 @@ const SHARED_PART_PATHS = ['xl/sharedStrings.xml', 'xl/styles.xml'];
 const EMPTY_CELL_ELEMENT = /<c r="[^<>]*(?:\/>|><\/c>)/g;
 const EMPTY_ROW_ELEMENT = /<row [^<>]*(?:\/>|>\s*<\/row>)/g;
 const CELL_PAST_COLUMN_ZZ = /<c [^<>]*\br="([A-Z]{3}\d+)"/;
+const MAX_COLUMN_COUNT = 702;
+const HIDDEN_COLUMN_TAG = /<col [^<>]*hidden="(?:1|true)"[^<>]*/g;
 const MERGED_RANGE = /<mergeCell ref="([A-Z]{1,2})(\d+):[A-Z]+(\d+)"/g;
 
 /** Returns a part without the `x:` element prefix of .NET programs, which exceljs cannot read. */
@@ -74,6 +76,18 @@ function extractFilledRows(sheetXml: string): string {
   return rowsXml;
 }
 
+/** Returns the column definitions that hide columns, cut off at column ZZ. */
+function extractHiddenColumns(sheetXml: string): string {
+  const columnTags = (sheetXml.match(HIDDEN_COLUMN_TAG) ?? [])
+    .slice(0, MAX_COLUMN_COUNT)
+    .map(tag => {
+      const getBound = (name: string): number =>
+        Math.min(Number(getAttribute(tag, name)), MAX_COLUMN_COUNT);
+      return `<col min="${getBound('min')}" max="${getBound('max')}" hidden="1"/>`;
+    });
+  return `<cols>${columnTags.join('')}</cols>`;
+}
+
 function listVerticalMerges(sheetXml: string): VerticalMerge[] {
   return Array.from(sheetXml.matchAll(MERGED_RANGE), ([, columnLetters = '', first, last]) => ({
     columnLetters,
@@ -107,7 +121,9 @@ export function reduceWorkbook(bytes: Uint8Array, limits: TableLimits): ReducedW
 
     const id = index + 1;
     const target = `worksheets/sheet${id}.xml`;
-    files[`xl/${target}`] = strToU8(`<worksheet><sheetData>${rowsXml}</sheetData></worksheet>`);
+    files[`xl/${target}`] = strToU8(
+      `<worksheet>${extractHiddenColumns(sheetXml)}<sheetData>${rowsXml}</sheetData></worksheet>`,
+    );
     sheetTags += `<sheet name="${name}" state="${state}" sheetId="${id}" r:id="rId${id}"/>`;
     relationshipTags += `<Relationship Id="rId${id}" Target="${target}"/>`;
     mergesBySheetId.set(id, listVerticalMerges(sheetXml));

@@ -1,38 +1,62 @@
-import { isQuantityLabel, matchHeading } from './headings';
-import { listOwnTexts, type Row } from './sheet';
+import {
+  getLabelKey,
+  isExactHeading,
+  isGenericHeading,
+  isOtherAmountLabel,
+  isQuantityLabel,
+  matchHeading,
+} from './headings';
+import { hasNumberCell, listOwnTexts, type Row } from './sheet';
 
-/** Returns whether `row` continues the header, as "On board" and "Required" do under "Quantity". */
-export function isSubheadingRow(headerRow: Row, row: Row): boolean {
-  return listOwnTexts(row).some((text, index) => {
-    const heading = headerRow.cells[index]?.text ?? '';
-    return isQuantityLabel(text) && (isQuantityLabel(heading) || !matchHeading(heading));
-  });
+interface ColumnHeadings {
+  heading: string;
+  /** The nearest heading at or before the column, as a merged cell shows it. */
+  groupHeading: string;
+  subheading: string;
 }
 
-export function joinSubheadings(headerRow: Row, subheadingRow: Row): string[] {
-  const subheadings = listOwnTexts(subheadingRow);
-  const columnCount = Math.max(headerRow.cells.length, subheadings.length);
+function listColumnHeadings(upperRow: Row, lowerRow: Row): ColumnHeadings[] {
+  const subheadings = listOwnTexts(lowerRow);
+  const columnCount = Math.max(upperRow.cells.length, subheadings.length);
   let groupHeading = '';
-
   return Array.from({ length: columnCount }, (_, index) => {
-    const heading = headerRow.cells[index]?.text ?? '';
-    const subheading = subheadings[index] ?? '';
+    const heading = upperRow.cells[index]?.text ?? '';
     groupHeading = heading || groupHeading;
-    if (subheading === '') return heading;
-
-    const joinedHeading = `${groupHeading} ${subheading}`;
-    // An unknown word under "Quantity", such as "Approved", makes it another quantity.
-    const candidates = [joinedHeading, subheading, isQuantityLabel(heading) ? '' : heading];
-    return candidates.find(matchHeading) ?? joinedHeading;
+    return { heading, groupHeading, subheading: subheadings[index] ?? '' };
   });
 }
 
-/** Returns a row's headings, with "Qty" directly below "Approved" as "Approved Qty". */
-export function qualifyQuantityHeadings(headerRow: Row, rowAbove: Row | undefined): string[] {
-  const cellsAbove = rowAbove?.rowNumber === headerRow.rowNumber - 1 ? rowAbove.cells : [];
-  return headerRow.cells.map(({ text, isInherited }, index) => {
-    const textAbove = cellsAbove[index]?.text ?? '';
-    const isQualified = !isInherited && isQuantityLabel(text) && isQuantityLabel(textAbove);
-    return isQualified ? `${textAbove} ${text}` : text;
-  });
+function hasSubheading({ heading, groupHeading, subheading }: ColumnHeadings): boolean {
+  if (getLabelKey(groupHeading) === '' || getLabelKey(subheading) === '') return false;
+  if (isExactHeading(`${groupHeading} ${subheading}`)) return true;
+  return (
+    isQuantityLabel(subheading) &&
+    (isGenericHeading(heading) || isQuantityLabel(heading) || !matchHeading(heading))
+  );
+}
+
+/** Recognises "On board" and "Required" under "Quantity", or "Measure" under "Unit of". */
+export function isTwoRowHeader(upperRow: Row, lowerRow: Row): boolean {
+  const isUpperRowTitle = upperRow.cells.slice(1).every(cell => cell.text === '');
+  return (
+    lowerRow.rowNumber === upperRow.rowNumber + 1 &&
+    !isUpperRowTitle &&
+    !hasNumberCell(lowerRow) &&
+    listColumnHeadings(upperRow, lowerRow).some(hasSubheading)
+  );
+}
+
+function joinColumnHeadings({ heading, groupHeading, subheading }: ColumnHeadings): string {
+  if (subheading === '') return heading;
+  const joinedHeading = `${groupHeading} ${subheading}`.trim();
+  // "Qty" under "Approved" is not the requested quantity, and "Unit" under "Price" is no unit.
+  const isQualified = isGenericHeading(subheading) && isOtherAmountLabel(groupHeading);
+  if (isQualified || isExactHeading(joinedHeading)) return joinedHeading;
+  if (matchHeading(subheading) || !matchHeading(heading)) return subheading;
+  return isQuantityLabel(heading) || isOtherAmountLabel(subheading) ? joinedHeading : heading;
+}
+
+/** Returns one heading for each column of a two-row header. */
+export function joinHeaderRows(upperRow: Row, lowerRow: Row): string[] {
+  return listColumnHeadings(upperRow, lowerRow).map(joinColumnHeadings);
 }
