@@ -1,9 +1,7 @@
-import { readFile, stat } from 'node:fs/promises';
-
 import type { Item } from '@forepeak/domain/catalogue/types';
 import { CATALOGUE_SCHEMA_VERSION, type Release } from '@forepeak/domain/release';
 import { type ItemListOptions, readItemList } from '@forepeak/domain/table/itemList';
-import { assertWithinLimit, ITEM_LIST_LIMITS } from '@forepeak/domain/table/limits';
+import { ITEM_LIST_LIMITS } from '@forepeak/domain/table/limits';
 import { isKnownUnit } from '@forepeak/domain/units';
 
 import { countValues } from './collections';
@@ -15,6 +13,7 @@ import { compareItems, type ItemChanges, listAllItems } from './items/compareIte
 import { formatRowProblem, type RowProblem } from './items/rowProblems';
 import { validateRows } from './items/validateRows';
 import { PublishError } from './publishError';
+import { readInputFile } from './readInputFile';
 import { buildRelease } from './releases/buildRelease';
 import { computeSha256 } from './releases/files';
 import { openLatestCatalogue, readLatestRelease } from './releases/latestCatalogue';
@@ -70,14 +69,6 @@ function parseNotice(text = ''): string | null {
   return notice || null;
 }
 
-async function readItemsFile(itemsFile: string): Promise<Buffer> {
-  const fileStats = await stat(itemsFile);
-  if (fileStats.isDirectory())
-    throw new PublishError(`${itemsFile} is a directory, not an item list.`);
-  assertWithinLimit(ITEM_LIST_LIMITS, 'fileBytes', fileStats.size);
-  return readFile(itemsFile);
-}
-
 function describeInvalidRows(invalidRows: RowProblem[]): string {
   return [
     `The item list has ${formatCount(invalidRows.length, 'invalid row')}:`,
@@ -108,7 +99,8 @@ export async function publishCatalogue(options: PublishOptions): Promise<Publish
   const previousRelease = await readLatestRelease(releasesDirectory);
 
   onProgress?.({ stage: 'reading' });
-  const rows = await readItemList(await readItemsFile(itemsFile), { columns, encoding });
+  const listBytes = await readInputFile(itemsFile, ITEM_LIST_LIMITS);
+  const rows = await readItemList(listBytes, { columns, encoding });
   const { validRows, invalidRows, mergedDuplicateCount } = validateRows(rows);
   if (invalidRows.length > 0 && !options.skipInvalid) {
     throw new PublishError(describeInvalidRows(invalidRows));
@@ -135,7 +127,7 @@ export async function publishCatalogue(options: PublishOptions): Promise<Publish
   const changes = await compareWithLatestRelease(releasesDirectory, content.items);
 
   onProgress?.({ stage: 'writing' });
-  const { release, files } = buildRelease({
+  const { release, files } = await buildRelease({
     manifest: {
       version,
       publishedAt: options.publishedAt ?? choosePublicationTime(version, previousRelease),

@@ -2,11 +2,16 @@ import { spawnSync } from 'node:child_process';
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { unzipSync } from 'fflate';
+
+import { createWorkbookFile, FIRST_SHEET_PATH } from '@test/factories/spreadsheets';
 import { createTemporaryDirectory } from '@test/support/cleanup';
 
 import { publishCatalogue } from '../publishCatalogue';
+import { buildZip } from '../releases/buildZip';
 
 const MAIN_PATH = path.join(__dirname, '..', 'main.ts');
+const HEAP_LIMIT_OPTION = '--max-old-space-size=96';
 
 async function runCheck(fileContent, ...options) {
   const directory = createTemporaryDirectory();
@@ -17,9 +22,13 @@ async function runCheck(fileContent, ...options) {
   await publishCatalogue({ itemsFile, version: '1', releasesDirectory: directory });
 
   const checkArguments = ['check', requisitionFile, '--releases-directory', directory, ...options];
-  return spawnSync(process.execPath, ['--import', 'tsx', MAIN_PATH, ...checkArguments], {
-    encoding: 'utf8',
-  });
+  return spawnSync(
+    process.execPath,
+    [HEAP_LIMIT_OPTION, '--import', 'tsx', MAIN_PATH, ...checkArguments],
+    {
+      encoding: 'utf8',
+    },
+  );
 }
 
 it('exits with 0 and prints only JSON when all lines are fine', async () => {
@@ -63,5 +72,45 @@ it('exits with 2 and says how to save a file that it cannot read', async () => {
     status: 2,
     stdout: '',
     stderr: expect.stringContaining('CSV UTF-8'),
+  });
+});
+
+it('suggests items for every line of a long list without codes', async () => {
+  const rows = Array.from({ length: 150 }, (_, index) => `Shackle ${index} mm,pcs,1`);
+
+  const { stdout } = await runCheck(['Description,Unit,Qty', ...rows].join('\n'));
+
+  expect(stdout.match(/Close match: 230410/g)).toHaveLength(150);
+});
+
+describe('within the heap limit', () => {
+  const INFLATED_BYTES = 0x0800_0000;
+
+  /** Returns a workbook of about 150 kB whose sheet inflates to 134 MB. */
+  async function createCompressedWorkbook() {
+    const parts = unzipSync(await createWorkbookFile({ Stores: [['IMPA']] }));
+    return buildZip(
+      Object.entries({ ...parts, [FIRST_SHEET_PATH]: Buffer.alloc(INFLATED_BYTES, ' ') }),
+    );
+  }
+
+  async function createWorkbookWithFalseSize() {
+    const file = await createCompressedWorkbook();
+    // In the central directory, an entry's inflated size is 22 bytes before its name.
+    file.writeUInt32LE(100, file.lastIndexOf(FIRST_SHEET_PATH) - 22);
+    return file;
+  }
+
+  it.each([
+    ['an oversized file', () => Buffer.alloc(11_000_000, 'a'), 'larger than 10 MB'],
+    ['a highly compressed workbook', createCompressedWorkbook, '20 MB once uncompressed'],
+    ['such a workbook with a false size', createWorkbookWithFalseSize, '20 MB once uncompressed'],
+    ['millions of rows', () => `IMPA,Qty\n${'1\n'.repeat(4_900_000)}`, 'more than 10,000 rows'],
+    ['millions of empty lines', () => '\n'.repeat(9_900_000), 'No items were found'],
+  ])('refuses %s', async (_, createContent, expectedMessage) => {
+    expect(await runCheck(await createContent())).toMatchObject({
+      status: 2,
+      stderr: expect.stringContaining(expectedMessage),
+    });
   });
 });

@@ -1,13 +1,13 @@
-import { readFile, stat } from 'node:fs/promises';
-
 import { Command } from 'commander';
 
 import { readRequisitionFile } from '@forepeak/domain/check/readRequisition';
 import { checkRequisition } from '@forepeak/domain/check/report';
-import { assertWithinLimit, REQUISITION_LIMITS } from '@forepeak/domain/table/limits';
+import { REQUISITION_LIMITS } from '@forepeak/domain/table/limits';
 
+import { readInputFile } from '../readInputFile';
 import { openLatestCatalogue } from '../releases/latestCatalogue';
 import { formatJsonReport, formatTextReport, listDiagnostics } from './checkOutput';
+import { findSuggestions } from './suggestions';
 
 interface CheckCommandOptions {
   releasesDirectory: string;
@@ -18,23 +18,23 @@ interface CheckCommandOptions {
 const NEEDS_ATTENTION_EXIT_CODE = 1;
 
 async function runCheck(filePath: string, options: CheckCommandOptions): Promise<void> {
-  assertWithinLimit(REQUISITION_LIMITS, 'fileBytes', (await stat(filePath)).size);
-  const source = await readRequisitionFile(await readFile(filePath), {
-    encoding: options.encoding,
-  });
+  const bytes = await readInputFile(filePath, REQUISITION_LIMITS);
+  const source = await readRequisitionFile(bytes, { encoding: options.encoding });
   const catalogue = await openLatestCatalogue(options.releasesDirectory);
-  try {
-    const report = await checkRequisition(source, catalogue);
-    for (const diagnostic of listDiagnostics(report, options.json ?? false))
-      console.error(diagnostic);
-    console.log(
-      options.json ? formatJsonReport(report) : await formatTextReport(report, catalogue),
-    );
-    if (report.lines.some(line => line.status !== 'ok'))
-      process.exitCode = NEEDS_ATTENTION_EXIT_CODE;
-  } finally {
-    await catalogue.close();
+  const report = await checkRequisition(source, catalogue).finally(() => catalogue.close());
+
+  for (const diagnostic of listDiagnostics(report, options.json ?? false)) {
+    console.error(diagnostic);
   }
+  if (options.json) {
+    console.log(formatJsonReport(report));
+  } else {
+    const descriptions = report.lines.filter(line => !line.item).map(line => line.description);
+    console.log(
+      formatTextReport(report, await findSuggestions(options.releasesDirectory, descriptions)),
+    );
+  }
+  if (report.lines.some(line => line.status !== 'ok')) process.exitCode = NEEDS_ATTENTION_EXIT_CODE;
 }
 
 export function createCheckCommand(): Command {

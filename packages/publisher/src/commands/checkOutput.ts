@@ -1,5 +1,5 @@
-import type { CatalogueDb } from '@forepeak/domain/catalogue/types';
-import { groupLinesByStatus, suggestItems } from '@forepeak/domain/check/report';
+import type { ItemSummary } from '@forepeak/domain/catalogue/types';
+import { groupLinesByStatus } from '@forepeak/domain/check/report';
 import type { CheckedLine, CheckReport } from '@forepeak/domain/check/types';
 import { formatRowLocation } from '@forepeak/domain/table/sheet';
 
@@ -33,32 +33,31 @@ export function formatJsonReport(report: CheckReport): string {
   return JSON.stringify({ lines });
 }
 
-async function describeLine(line: CheckedLine, catalogue: CatalogueDb): Promise<string[]> {
+function describeLine(line: CheckedLine, suggestions: ItemSummary[] = []): string[] {
   const code = line.hasRestoredZeros
     ? `${line.codeText} (read as ${line.code})`
     : getShownCode(line);
   const amount = `${line.quantity ?? '?'} ${line.unit}`.trim();
   const details = line.item
     ? [`Catalogue: ${line.item.name} (${line.item.unit})`]
-    : (await suggestItems(line, catalogue)).map(
-        item => `Close match: ${item.code} ${item.name} (${item.unit})`,
-      );
+    : suggestions.map(item => `Close match: ${item.code} ${item.name} (${item.unit})`);
   return [
     `  ${formatRowLocation(line)}: ${[code, line.description, amount].filter(Boolean).join(' | ')}`,
     ...[line.reason, ...details].filter(Boolean).map(detail => `      ${detail}`),
   ];
 }
 
-export async function formatTextReport(
+export function formatTextReport(
   report: CheckReport,
-  catalogue: CatalogueDb,
-): Promise<string> {
+  suggestionsByDescription: Map<string, ItemSummary[]>,
+): string {
   const { vesselName, reference, department } = report.header;
   const title = [vesselName, reference, department].filter(Boolean).join(' | ');
   const outputLines = title === '' ? [] : [title, ''];
   for (const group of groupLinesByStatus(report.lines)) {
     outputLines.push(`${group.title} (${group.lines.length})`);
-    for (const line of group.lines) outputLines.push(...(await describeLine(line, catalogue)));
+    for (const line of group.lines)
+      outputLines.push(...describeLine(line, suggestionsByDescription.get(line.description)));
     outputLines.push('');
   }
   const problemCount = report.lines.filter(line => line.status !== 'ok').length;

@@ -10,6 +10,7 @@ import { getCategoryId, getSectionId } from '@forepeak/domain/codes';
 
 import { groupBy, sortBySize, splitIntoRuns } from '../collections';
 import { findCorrections } from './correctSpelling';
+import { addImpliedNouns } from './impliedNouns';
 import { nameSiblings } from './nameSiblings';
 import { createNameTokenizer } from './nameTokens';
 import { type ParsedName, parseName } from './parseName';
@@ -62,16 +63,17 @@ function nameGroups(itemGroups: ParsedItem[][], level: Level): NamedGroup[] {
   }));
 }
 
+/** `categoryItems` are in code order. */
 function parseItems(categoryItems: SourceItem[]): ParsedItem[] {
   const tokenizeName = createNameTokenizer();
-  const tokenizedItems = categoryItems.map(source => ({
+  const sections = groupBy(categoryItems, item => getSectionId(item.code));
+  const names = [...sections.values()].flatMap(items =>
+    addImpliedNouns(items.map(item => tokenizeName(item.name))),
+  );
+  const corrections = findCorrections(names);
+  return categoryItems.map((source, index) => ({
     source,
-    tokens: tokenizeName(source.name),
-  }));
-  const corrections = findCorrections(tokenizedItems.map(item => item.tokens));
-  return tokenizedItems.map(({ source, tokens }) => ({
-    source,
-    parsedName: parseName(tokens.map(token => corrections.get(token) ?? token)),
+    parsedName: parseName((names[index] ?? []).map(token => corrections.get(token) ?? token)),
   }));
 }
 

@@ -61,14 +61,13 @@ function listVariants(
   names: ParsedName[],
   sharedKeys: Set<string>,
   maxLength: number,
+  minFraction: number,
 ): ListEntry[] {
   const variants = names
     .map(name => findVariantWords(name, sharedKeys))
     .filter(words => words.length > 0);
   const groups = sortBySize(groupBy(variants, words => words[0]?.key).values());
-  const frequentGroups = groups.filter(
-    group => group.length >= names.length * MIN_VARIANT_FRACTION,
-  );
+  const frequentGroups = groups.filter(group => group.length >= names.length * minFraction);
   return listEntries(frequentGroups, describeVariant, maxLength);
 }
 
@@ -84,8 +83,17 @@ export function describeFamily(names: ParsedName[]): string {
     typicalName.headWord,
   );
 
-  const variants = listVariants(names, sharedKeys, MAX_NAME_LENGTH - familyName.length);
-  if (variants.length < 2 || countItems(variants) < names.length / 3) return familyName;
+  // Every sign has its own text, so a few examples say more than "sign" alone.
+  const needsExamples = /^signs?$/.test(familyName);
+  const minFraction = needsExamples ? 0 : MIN_VARIANT_FRACTION;
+  const variants = listVariants(
+    names,
+    sharedKeys,
+    MAX_NAME_LENGTH - familyName.length,
+    minFraction,
+  );
+  const areVariantsRare = countItems(variants) < names.length / 3;
+  if (variants.length < 2 || (areVariantsRare && !needsExamples)) return familyName;
 
   const isComplete = countItems(variants) >= names.length * SHARED_FRACTION;
   const areVariantsFirst = names.every(name => !sharedKeys.has(name.words[0]?.key ?? ''));

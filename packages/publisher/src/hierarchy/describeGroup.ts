@@ -1,10 +1,10 @@
 import { groupBy, sortBySize, takeWhile } from '../collections';
 import { describeFamily } from './describeFamily';
 import { countItems, formatList, listEntries, MAX_NAME_LENGTH } from './nameLists';
-import { isWord, type Token } from './nameTokens';
+import { isMetal, isWord, type Token } from './nameTokens';
 import type { ParsedName } from './parseName';
 import { findSharedWords, joinTokens, SHARED_FRACTION } from './sharedWords';
-import { GROUP_MODIFIERS, PRODUCT_NOUNS } from './vocabulary';
+import { BAR_SHAPES, GROUP_MODIFIERS, METAL_STOCK_NOUNS, PRODUCT_NOUNS } from './vocabulary';
 
 const MAX_PRODUCT_WORD_COUNT = 3;
 const MIN_ATTRIBUTE_FRACTION = 0.7;
@@ -13,10 +13,29 @@ const MIN_ALPHABETICAL_FRACTION = 0.7;
 const MAX_SECTION_SIZE = 100;
 const FALLBACK_NAME = 'other items';
 
+/** Returns "brass" for "BRASS SHEET", which is another product than "COPPER SHEET". */
+function findStockMetal({ words, headWord }: ParsedName): Token | undefined {
+  const isMetalStock =
+    METAL_STOCK_NOUNS.has(headWord?.key ?? '') &&
+    takeWhile(words, word => word !== headWord).every(word => word.kind !== 'noun') &&
+    words[words.findIndex(word => word === headWord) + 1]?.kind !== 'noun';
+  return isMetalStock ? words.find(isMetal) : undefined;
+}
+
+function getProductKey(name: ParsedName): string {
+  return [findStockMetal(name)?.key, name.headWord?.key].join(' ');
+}
+
 /** Names items by their common head word and the shared words beside it: "life jacket". */
 function describeProduct(names: ParsedName[]): string {
   const { sharedKeys, typicalName } = findSharedWords(names);
   const { tokens = [], headWord } = typicalName ?? {};
+  const metal = typicalName && findStockMetal(typicalName);
+  if (metal && headWord) {
+    const shapes = tokens.filter(token => BAR_SHAPES.has(token.key) && sharedKeys.has(token.key));
+    return joinTokens([metal, ...shapes, headWord]);
+  }
+
   const headIndex = tokens.findIndex(token => token === headWord);
   const isShared = (token: Token): boolean =>
     isWord(token) && token.kind !== 'material' && sharedKeys.has(token.key);
@@ -73,14 +92,16 @@ function describeAlphabeticalRange(names: ParsedName[]): string | undefined {
   );
   if (longest.length < minLength) return undefined;
   return [longest[0], longest.at(-1)]
-    .map(name => joinTokens(name?.words.slice(0, 2) ?? []))
+    .map(name =>
+      joinTokens(name?.words.slice(0, 2).filter(word => !GROUP_MODIFIERS.has(word.key)) ?? []),
+    )
     .join(' to ');
 }
 
 /** Names a group of items after what it mostly holds. The name starts in lower case. */
 export function describeGroup(names: ParsedName[]): string {
   const namesWithWords = names.filter(name => name.headWord);
-  const products = sortBySize(groupBy(namesWithWords, name => name.headWord?.key).values());
+  const products = sortBySize(groupBy(namesWithWords, getProductKey).values());
   const [mainProduct] = products;
   if (!mainProduct) return FALLBACK_NAME;
   if (mainProduct.length >= names.length * SHARED_FRACTION) return describeFamily(mainProduct);

@@ -58,7 +58,7 @@ const QUALIFIER_FINDERS: QualifierFinder[] = [
 ];
 
 /** "Globe and angle valve" and "Angle and globe valves" do not tell two groups apart. */
-function getComparisonKey({ name }: Sibling): string {
+function getComparisonKey(name: string): string {
   return name
     .replace(/s\b/g, '')
     .split(/[\s,:]+/)
@@ -71,8 +71,11 @@ export function nameSiblings(groups: ParsedName[][]): string[] {
   const siblings = groups.map(itemNames => ({ name: describeGroup(itemNames), itemNames }));
 
   for (const findQualifiers of QUALIFIER_FINDERS) {
-    for (const duplicates of groupBy(siblings, getComparisonKey).values()) {
+    for (const duplicates of groupBy(siblings, sibling =>
+      getComparisonKey(sibling.name),
+    ).values()) {
       const qualifiers = duplicates.length > 1 ? findQualifiers(duplicates) : [];
+      if (new Set(qualifiers.map(getComparisonKey)).size < 2) continue;
       duplicates.forEach((sibling, index) => {
         if (qualifiers[index]) sibling.name += `, ${qualifiers[index]}`;
       });

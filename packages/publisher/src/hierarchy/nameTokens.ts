@@ -5,6 +5,7 @@ import {
   CONJUNCTIONS,
   FILLER_WORDS,
   MATERIALS,
+  METALS,
   MODIFIER_SUFFIX,
   MODIFIERS,
   PREPOSITIONS,
@@ -24,10 +25,14 @@ export interface Token {
 
 const UNITS = 'mm|cm|mtr|kg|grm|ton|ml|ltr|bar|deg|feet|ft|inch|m|g|t';
 
+/** These words stay with the next one, which alone would say the opposite: "no smoking". */
+const PROHIBITION = '(?:do not|no) ';
+
 const TOKEN_PATTERN = new RegExp(
   [
     `(?:${COMPOUND_MODIFIERS.join('|').replaceAll(' ', '[ -]')}|st?\\.steel|w/o(?:ut)?)\\b`,
     '[wf]/',
+    `${PROHIBITION}[a-z]{3,}`,
     // A specification: 1-1/2", 150 x 300 mm, SUS-304, 3-way.
     String.raw`(?:[a-z]{1,3}-?)?\d(?:(?<=\d)(?:[./-]\d|-[a-z])| ?x ?\d|\(\d+\)|[a-z\d"'])*(?: (?:${UNITS}|[avw]|way|point|strand)\b)?`,
     // A word. A hyphen joins only a short prefix to it: "hot-rolled", but not "shackles-BA".
@@ -40,9 +45,9 @@ const TOKEN_PATTERN = new RegExp(
 /** Matches a word that lost the space before a size, as in "SAUCE340GRM" and "STEELM8X85". */
 const WORD_BEFORE_SIZE = /drive(?=x ?\d)|[a-z]{4}(?=m\d+x|\d)/g;
 
-/** Matches a supplier's notes, the label in "36mm diax200mtr" and the package in "340grm/btl". */
+/** Matches a supplier's name and notes, the label in "36mm diax200mtr" and the package in "340grm/btl". */
 const IGNORED_TEXT =
-  /^old model\b|(?<=\W)(?:need|offer|please|specify|with further)\b.*|(?:diam?|cir)(?=x ?\d)|(?<=\d ?[a-z]{1,4})\/[a-z]{3,}/g;
+  /^old model\b|\b[a-z]+ (?:\(\w+\) )?(?:ltd|gmbh)\b|(?<=\W)(?:need|offer|please|specify|with further)\b.*|(?:diam?|cir)(?=x ?\d)|(?<=\d ?[a-z]{1,4})\/[a-z]{3,}/g;
 
 const UNIT_AFTER_NUMBER = new RegExp(String.raw`(?<=\d)(?:${UNITS})(?=$|x\d)`, 'gi');
 
@@ -75,19 +80,23 @@ function getWordKind(word: string, singular: string): TokenKind {
   return isModifier ? 'modifier' : 'noun';
 }
 
-function createToken(text: string): Token {
+export function createToken(text: string): Token {
   if (/\d/.test(text)) {
     const key = text.replaceAll(' ', '');
     return { kind: 'specification', key, text: formatSpecification(key) };
   }
   const compound = COMPOUND_MODIFIERS.find(modifier => modifier === text.replace('-', ' '));
-  const word = ABBREVIATIONS.get(text) ?? compound ?? text.replace(' ', '-');
+  const word = ABBREVIATIONS.get(text) ?? compound ?? text.replace('non ', 'non-');
   const key = getSingular(word);
   return { kind: getWordKind(word, key), key, text: restoreCapitals(word) };
 }
 
 export function isAttribute(token: Token): boolean {
   return token.kind === 'material' || token.kind === 'modifier';
+}
+
+export function isMetal(token: Token): boolean {
+  return token.kind === 'material' && token.key.split(' ').some(word => METALS.has(word));
 }
 
 export function isWord(token: Token): boolean {

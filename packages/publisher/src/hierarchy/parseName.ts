@@ -1,6 +1,6 @@
 import { takeWhile } from '../collections';
 import { isWord, type Token } from './nameTokens';
-import { PRODUCT_NOUNS, SECONDARY_NOUNS } from './vocabulary';
+import { DOMINANT_NOUNS, PRODUCT_NOUNS, SECONDARY_NOUNS } from './vocabulary';
 
 export interface ParsedName {
   tokens: Token[];
@@ -26,6 +26,12 @@ function findHeadWord(tokens: Token[]): Token | undefined {
     tokens.slice(0, HEAD_WORD_SEARCH_LENGTH),
     token => token.kind !== 'preposition',
   );
+  const dominantNoun = subject.find(
+    (token, index) =>
+      DOMINANT_NOUNS.has(token.key) && !PRODUCT_NOUNS.has(subject[index + 1]?.key ?? ''),
+  );
+  if (dominantNoun) return dominantNoun;
+
   const firstClause = takeWhile(subject, token => !',;:('.includes(token.key));
   for (const candidates of [firstClause, subject]) {
     const headWord =

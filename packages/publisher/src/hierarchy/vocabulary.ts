@@ -33,14 +33,27 @@ export const PRODUCT_NOUNS = createWordSet(`
   separator sextant shackle shampoo sharpener shear sheave sheet shield shirt shoe shovel sieve
   sign skewer sleeve slicer sling snip soap sock spanner spatula spike splint sponge spoon sprayer
   stand staple stapler starter steamer stencil stone stopper strainer strap suit switch swivel
-  symbol syringe tag tap tape tarpaulin tee terminal tester thermometer thimble thinner tie tip
+  syringe tag tap tape tarpaulin tee terminal tester thermometer thimble thinner tie tip
   toaster tong torch towel transformer trap tray trolley trouser trowel tumbler tureen turnbuckle
   twine union valve varnish vest vice vise visor washer wedge wheel whistle winch wiper wrench
 
-  bean beef beer biscuit bread butter candy cereal cheese chocolate cigarette cookie cracker flour
-  ham jam juice lamb mutton noodle pickle pork sauce sausage soup syrup veal vinegar whisky wine
-  yoghurt yogurt
+  absorbent acid bleach cleanser deodorant descaler dispersant emulsifier freshener inhibitor
+  insecticide killer poison polish repellent softener starch stripper
+
+  bacon bean beer biscuit bread butter candy cereal cheese chocolate cigarette cookie cracker
+  essence flour ham honey jam juice ketchup margarine marmalade masala mayonnaise nectar noodle
+  pickle salami sauce sausage soup spaghetti syrup vinegar whisky wine yoghurt yogurt
 `);
+
+/** Nouns that name the item whatever else its name mentions: "DISH WASHING DETERGENT". */
+export const DOMINANT_NOUNS = createWordSet('degreaser detergent poster sign');
+
+/** Nouns that say little without their metal: "brass sheet". */
+export const METAL_STOCK_NOUNS = createWordSet('angle bar beam channel plate rod sheet wire');
+
+/** A metal and a shape without a noun name a bar: "BRASS HEXAGON 6MM". */
+export const METALS = createWordSet('aluminium brass bronze copper iron stainless steel');
+export const BAR_SHAPES = createWordSet('flat hexagon round square');
 
 /** Nouns that name the item only if no product noun does: "PIPE", but "PIPE WRENCH". */
 export const SECONDARY_NOUNS = createWordSet(`
@@ -48,6 +61,8 @@ export const SECONDARY_NOUNS = createWordSet(`
   chicken cloth coffee cord cylinder disc door drum film fish flange gauze glass hose kit level
   line milk oil paint paper paste pipe powder razor rice screw signal socket solution spray spring
   stick table tank tea tool tube tubing wax wire
+
+  beef lamb mackerel mutton onion pork prawn salmon salt sardine shrimp squid sugar tuna veal
 `);
 
 export const MATERIALS = createWordSet(`
@@ -64,11 +79,11 @@ export const MODIFIERS = createWordSet(`
   non-spark open red right silver transparent upper white yellow
 
   anti assorted automatic big blank canned chemical coarse cold common complete cordless deep
-  digital double dried dry electric electrical electronic extra female fine flat fresh frozen full
+  digital double dried dry electric electrical electronic equal extra female fine flat fresh frozen full
   general half hard heavy hexagon high horizontal hot hydraulic industrial inside internal large
   long low magnetic male manual marine medium metric mini natural new non old ordinary outside
-  oval plain pneumatic quick regular round self semi short single small soft solid spare special
-  square standard straight super thick thin twin universal vertical watertight whole wide
+  oval plain pneumatic quick regular round sea self semi short single small soft solid spare special
+  square standard straight super thick thin twin unequal universal vertical watertight whole wide
 
   american british chinese english european french german indian italian japanese korean
 `);
@@ -104,14 +119,15 @@ export const COMPOUND_MODIFIERS = [
   'mild steel',
   'open end',
   'quick frozen',
+  'self adhesive',
   'stainless steel',
   'tool steel',
 ];
 
 /** Words that say nothing once the number or model that follows them is dropped. */
 export const FILLER_WORDS = createWordSet(`
-  a acc an approved approx are at be brand btl capacity ccs cert cir cm color colour continued deg
-  detail dia diam diameter dn do etc feet ft grade grm id inch is it item keep kg length ltr max
+  a acc an app approved approx are at be brand btl capacity ccs cert cir cm color colour continued deg
+  detail dia diam diameter dn do etc feet ft grade grm id inch is it item keep kg length local ltr max
   met mett min ml mm model mtr must no nom nominal not od only over pc pcs pk pkt pn qty size sq
   swl the thick thickness this ty type under use used very width wll
 `);
@@ -141,6 +157,8 @@ export const ABBREVIATIONS: ReadonlyMap<string, string> = new Map([
   ['s.steel', 'stainless steel'],
   ['st.steel', 'stainless steel'],
   ['stl', 'steel'],
+  ['symbol', 'sign'],
+  ['symbols', 'signs'],
   ['un-galv', 'ungalvanised'],
   ['ungalv', 'ungalvanised'],
   ['ungalvanized', 'ungalvanised'],
@@ -152,10 +170,10 @@ export const ABBREVIATIONS: ReadonlyMap<string, string> = new Map([
 /** Any other word of up to three letters, unless it is listed above, is taken for an acronym. */
 export const SHORT_WORDS = createWordSet(`
   aid air ale all arc arm ash awl bat bay bed bib bin bob bow bun can car cat cob cod cow cut day
-  de dee dip dog dot dye ear eel egg end eye fat fid fig fin fit flu fly fog fry gap gas gel gin
-  gum gym hi hip hoe hub ice jaw jet jig keg lag lay leg lid lip log lug man map men mix mud oak
-  oar oat off one out ox pea peg pie ply pop pry ram rat raw ray re rib rig rim roe row rum run
-  rye sea set six soy sun tin toe top tow toy try tub tug two un up wad way web wet wok yam zip
+  de dee dip do dog dot dye ear eco eel egg end eye fat fid fig fin fit flu fly fog fry gap gas gel gin
+  gum gym hi hip hoe hub ice jaw jet jig keg lag lay leg lid lip log lug man map men mix mud no not oak
+  oar oat off one out ox pea peg per pie ply pop pry ram rat raw ray re rib rig rim roe row rum run
+  rye set six soy sun tin toe top tow toy try tub tug two un up wad way web wet wok yam zip
 `);
 
 /** Words that keep these capitals. An acronym that is short or has no vowel needs no entry. */

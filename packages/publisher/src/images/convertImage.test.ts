@@ -105,3 +105,10 @@ describe('an SVG', () => {
     await expect(convertImage(gzipSync(createSvg('')))).rejects.toThrow('not plain UTF-8 text');
   });
 });
+
+it('rejects an SVG that the app cannot size', async () => {
+  const svg =
+    '<svg xmlns="http://www.w3.org/2000/svg" width="100%"><rect width="9" height="9"/></svg>';
+
+  await expect(convertImage(Buffer.from(svg))).rejects.toThrow('neither a viewBox');
+});

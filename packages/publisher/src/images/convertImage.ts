@@ -1,6 +1,6 @@
 import type { default as Sharp, Metadata } from 'sharp';
 
-import { assertSafeSvg } from './svgSafety';
+import { assertPublishableSvg } from './svgChecks';
 
 /** Increment after any change to the output, so that earlier conversions are not reused. */
 export const CONVERSION_VERSION = 1;
@@ -37,7 +37,7 @@ export async function convertImage(source: Buffer): Promise<ConvertedImage> {
   const image = loadSharp()(source);
   const metadata = await image.metadata();
   if (metadata.format === 'svg') {
-    assertSafeSvg(source);
+    assertPublishableSvg(source);
     return { bytes: source, extension: 'svg' };
   }
 

@@ -46,36 +46,42 @@ function createReleaseFile(
   };
 }
 
-function createImageArchives({ items, imagesByKey }: ReleaseContent): ReleaseFile<ImageArchive>[] {
+function createImageArchives({
+  items,
+  imagesByKey,
+}: ReleaseContent): Promise<ReleaseFile<ImageArchive>[]> {
   const sortedImages = [...imagesByKey].sort(([firstKey], [secondKey]) =>
     firstKey < secondKey ? -1 : 1,
   );
   const illustratedItems = items.filter(item => item.imageKeys.length > 0);
   const itemsByCategory = groupBy(illustratedItems, item => getCategoryId(item.code));
 
-  return [...itemsByCategory].map(([categoryId, categoryItems]) => {
+  const archives = [...itemsByCategory].map(async ([categoryId, categoryItems]) => {
     const imageKeys = new Set(categoryItems.flatMap(item => item.imageKeys));
     const images = sortedImages.filter(([imageKey]) => imageKeys.has(imageKey));
     const extractedBytes = images.reduce((sum, [, bytes]) => sum + bytes.length, 0);
-    const file = createReleaseFile(`images-${categoryId}`, 'zip', buildZip(images));
+    const file = createReleaseFile(`images-${categoryId}`, 'zip', await buildZip(images));
     return {
       ...file,
       descriptor: { ...file.descriptor, categoryId, imageCount: images.length, extractedBytes },
     };
   });
+  return Promise.all(archives);
 }
 
 /** Builds every file of a release in memory, and the manifest that describes them. */
-export function buildRelease(content: ReleaseContent): { release: Release; files: OutputFile[] } {
+export async function buildRelease(
+  content: ReleaseContent,
+): Promise<{ release: Release; files: OutputFile[] }> {
   const { manifest, database, imagesByKey } = content;
   const baseName = `forepeak-${getVersionSlug(manifest.version)}`;
   const databaseFile = createReleaseFile(baseName, 'sqlite', database);
-  const archive = buildZip([
+  const archive = await buildZip([
     [ARCHIVE_MANIFEST_NAME, encodeJson(manifest)],
     [ARCHIVE_DATABASE_NAME, database],
   ]);
   const archiveFile = createReleaseFile(baseName, 'zip', archive);
-  const imageArchiveFiles = createImageArchives(content);
+  const imageArchiveFiles = await createImageArchives(content);
   const imageFiles = [...imagesByKey].map(([imageKey, bytes]) => ({
     relativePath: `${IMAGES_DIRECTORY_NAME}/${imageKey}`,
     bytes,

@@ -1,6 +1,6 @@
-import { constants, deflateRawSync } from 'node:zlib';
-
 import { Zip, ZipPassThrough } from 'fflate';
+
+import { deflateInParallel } from './deflate';
 
 const DEFLATE_METHOD = 8;
 
@@ -12,19 +12,26 @@ class ZlibEntry extends ZipPassThrough {
   override compression = DEFLATE_METHOD;
   override mtime = ENTRY_DATE;
 
-  protected override process(content: Uint8Array, isFinal: boolean): void {
-    this.ondata(null, deflateRawSync(content, { level: constants.Z_BEST_COMPRESSION }), isFinal);
+  constructor(
+    name: string,
+    private readonly deflatedContent: Buffer<ArrayBuffer>,
+  ) {
+    super(name);
+  }
+
+  protected override process(_content: Uint8Array, isFinal: boolean): void {
+    this.ondata(null, this.deflatedContent, isFinal);
   }
 }
 
-export function buildZip(entries: [name: string, content: Uint8Array][]): Buffer {
+export async function buildZip(entries: [name: string, content: Uint8Array][]): Promise<Buffer> {
   const chunks: Uint8Array[] = [];
   const zip = new Zip((error, chunk) => {
     if (error) throw error;
     chunks.push(chunk);
   });
   for (const [name, content] of entries) {
-    const entry = new ZlibEntry(name);
+    const entry = new ZlibEntry(name, await deflateInParallel(content));
     zip.add(entry);
     entry.push(content, true);
   }

@@ -46,24 +46,37 @@ function findUnsafeElementContent(element: Element): string | undefined {
   return Array.from(element.attributes, findUnsafeAttribute).find(Boolean);
 }
 
-function findUnsafeContent(svg: string): string | undefined {
-  if (/<\?xml-stylesheet/i.test(svg)) return 'an external reference (xml-stylesheet)';
-  if (/<!ENTITY/i.test(svg)) return 'an entity declaration';
-
+function parseElements(svg: string): Element[] {
   const parser = new DOMParser({
     errorHandler: { warning: throwParseError, error: throwParseError, fatalError: throwParseError },
   });
-  const elements = Array.from(
-    parser.parseFromString(svg, 'image/svg+xml').getElementsByTagName('*'),
-  );
-  return elements.map(findUnsafeElementContent).find(Boolean);
+  return Array.from(parser.parseFromString(svg, 'image/svg+xml').getElementsByTagName('*'));
 }
 
-/** Throws if displaying the SVG could run a script or make a network request. */
-export function assertSafeSvg(bytes: Buffer): void {
+function findUnsafeDeclaration(svg: string): string | undefined {
+  if (/<\?xml-stylesheet/i.test(svg)) return 'an external reference (xml-stylesheet)';
+  return /<!ENTITY/i.test(svg) ? 'an entity declaration' : undefined;
+}
+
+function hasIntrinsicSize(root: Element | undefined): boolean {
+  const isAbsoluteLength = (name: string): boolean =>
+    /^[\d.]+[a-z]*$/.test(root?.getAttribute(name) ?? '');
+  return Boolean(root?.getAttribute('viewBox')) || ['width', 'height'].every(isAbsoluteLength);
+}
+
+/** Throws if displaying the SVG could run a script or make a network request, or if it has no size. */
+export function assertPublishableSvg(bytes: Buffer): void {
   // The app reads SVG as UTF-8 text, and compressed or UTF-16 content would escape the checks.
   if (!isUtf8(bytes) || bytes.includes(0)) throw new Error('the SVG is not plain UTF-8 text');
 
-  const unsafeContent = findUnsafeContent(new TextDecoder().decode(bytes));
+  const svg = new TextDecoder().decode(bytes);
+  const unsafeDeclaration = findUnsafeDeclaration(svg);
+  if (unsafeDeclaration) throw new Error(`the SVG contains ${unsafeDeclaration}`);
+
+  const elements = parseElements(svg);
+  const unsafeContent = elements.map(findUnsafeElementContent).find(Boolean);
   if (unsafeContent) throw new Error(`the SVG contains ${unsafeContent}`);
+  if (!hasIntrinsicSize(elements[0])) {
+    throw new Error('the SVG has neither a viewBox nor an absolute width and height');
+  }
 }
