@@ -90,6 +90,16 @@ it('shows an image that was never viewed offline, after its category was downloa
   expect(await screen.findByTestId('diagram')).toBeOnTheScreen();
 });
 
+it('offers every category again after Deselect all', async () => {
+  await launchWithImages();
+  await openOfflineImages();
+  await selectCategory(RIGGING_ROW);
+
+  await pressButton('Deselect all');
+
+  expect(screen.getByRole('button', { name: 'Download all' })).toBeEnabled();
+});
+
 it('disables the download while offline', async () => {
   await launchWithCatalogue(await createIllustratedRelease());
 

@@ -201,6 +201,18 @@ describe('restart', () => {
   });
 });
 
+it('lists the remaining images after a failed removal of all', async () => {
+  const cache = await openCache(['a', 'b']);
+  jest.spyOn(fileSystem, 'removePath').mockImplementationOnce(async () => {
+    rmSync(cache.getFilePath(getImageKey('a')));
+    throw new Error('EIO');
+  });
+
+  await expect(cache.removeAllImages()).rejects.toThrow('EIO');
+
+  expectCachedImages(cache, ['b']);
+});
+
 it('writes the index once for a burst of uses', async () => {
   const cache = await openCache(['a', 'b', 'c']);
   await cache.flushIndex();

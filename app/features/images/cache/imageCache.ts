@@ -33,17 +33,10 @@ export class ImageCache {
 
   /** Reads the directory once. After a failure, the next call tries again. */
   loadEntries(): Promise<void> {
-    this.pendingLoad ??= readCacheEntries(this.fileSystem, this.directory).then(
-      sizesByKey => {
-        this.sizesByKey = sizesByKey;
-        sizesByKey.forEach(sizeBytes => (this.totalBytes += sizeBytes));
-        this.notifyListeners();
-      },
-      (error: unknown) => {
-        this.pendingLoad = undefined;
-        throw error;
-      },
-    );
+    this.pendingLoad ??= this.readEntries().catch((error: unknown) => {
+      this.pendingLoad = undefined;
+      throw error;
+    });
     return this.pendingLoad;
   }
 
@@ -118,11 +111,10 @@ export class ImageCache {
   }
 
   removeAllImages(): Promise<void> {
-    return this.enqueueMutation(async () => {
-      await this.fileSystem.removePath(this.directory);
-      this.sizesByKey.clear();
-      this.totalBytes = 0;
-    });
+    // A removal that fails may have removed some of the files.
+    return this.enqueueMutation(() =>
+      this.fileSystem.removePath(this.directory).finally(() => this.readEntries()),
+    );
   }
 
   /** Writes a pending change of order now. A failure is ignored: the next change writes it all. */
@@ -133,6 +125,13 @@ export class ImageCache {
     await this.enqueueMutation(() =>
       writeIndex(this.fileSystem, this.directory, [...this.sizesByKey.keys()]),
     ).catch(() => undefined);
+  }
+
+  private async readEntries(): Promise<void> {
+    this.sizesByKey = await readCacheEntries(this.fileSystem, this.directory);
+    this.totalBytes = 0;
+    for (const sizeBytes of this.sizesByKey.values()) this.totalBytes += sizeBytes;
+    this.notifyListeners();
   }
 
   private scheduleIndexWrite(): void {

@@ -57,6 +57,7 @@ export function OfflineImagesScreen(): ReactNode {
   const job = storedJob?.categoryIds.some(id => incompleteIds.includes(id)) ? storedJob : null;
   const selectedIds = incompleteIds.filter(id => (editedIds ?? job?.categoryIds)?.includes(id));
   const isJobRunning = job !== null && !job.isPaused;
+  const canDeselect = !isJobRunning && selectedIds.length > 0;
   const isTransferring = isJobRunning && !hasFailure;
 
   function renderCategoryRow(plan: CategoryPlan): ReactNode {
@@ -97,10 +98,19 @@ export function OfflineImagesScreen(): ReactNode {
       <GroupedList
         header={header}
         groups={[
-          { key: 'incomplete', title: 'To download', rows: incompletePlans },
+          {
+            key: 'incomplete',
+            title: 'To download',
+            hasLargeTitle: true,
+            action: canDeselect
+              ? { label: 'Deselect all', onPress: () => setEditedIds([]) }
+              : undefined,
+            rows: incompletePlans,
+          },
           {
             key: 'complete',
             title: 'Available offline',
+            hasLargeTitle: true,
             rows: plans.filter(plan => plan.imageCount === 0),
           },
         ]}

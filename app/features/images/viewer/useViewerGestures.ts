@@ -1,5 +1,6 @@
 import {
   type ComposedGesture,
+  useCompetingGestures,
   usePanGesture,
   usePinchGesture,
   useSimultaneousGestures,
@@ -86,5 +87,6 @@ export function useViewerGestures({
     },
   });
 
-  return useSimultaneousGestures(pinch, pan, doubleTap);
+  // A tap tracks the centre of all fingers, so two quick pinches would also be a double tap.
+  return useCompetingGestures(useSimultaneousGestures(pinch, pan), doubleTap);
 }
