@@ -1,3 +1,5 @@
+import { setImmediate as waitForPendingPromises } from 'node:timers/promises';
+
 import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { blobUtilModule } from '@test/native/fakeNativeModules';
@@ -78,6 +80,23 @@ it('ignores the response of a concurrent download', () => {
 
   expect(download.request.onResponse).not.toHaveBeenCalled();
 });
+
+it.each([
+  [true, 0],
+  [false, Platform.OS === 'android' ? 1 : 0],
+])(
+  'cancels only a response whose body Android discards (file exists: %s)',
+  async (hasFile, expectedCancelCount) => {
+    blobUtilModule.exists.mockImplementationOnce((_path, callback) => callback(hasFile, false));
+    blobUtilModule.cancelRequest.mockClear();
+    const download = startDownload();
+
+    download.emitResponse(206);
+    await Promise.race([Promise.allSettled([download.result]), waitForPendingPromises()]);
+
+    expect(blobUtilModule.cancelRequest).toHaveBeenCalledTimes(expectedCancelCount);
+  },
+);
 
 it('reports the received bytes', () => {
   const download = startDownload();

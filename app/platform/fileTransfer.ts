@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import BlobUtil, {
   type FetchBlobResponse,
   type ReactNativeBlobUtilResponseInfo,
@@ -27,6 +28,7 @@ async function downloadToFile(request: TransferRequest): Promise<void> {
 
   const client = BlobUtil.config({ path: destinationPath, timeout: NATIVE_TIMEOUT_MS });
   const task = client.fetch('GET', url, headers) as DownloadTask;
+  const cancelTask = (): void => void task.cancel();
 
   // The listener receives the response of every task, and Android emits each one twice.
   let hasResponse = false;
@@ -34,13 +36,17 @@ async function downloadToFile(request: TransferRequest): Promise<void> {
     if (response.taskId !== task.taskId || hasResponse) return;
     hasResponse = true;
     request.onResponse({ status: response.status, headers: normalizeHeaders(response.headers) });
+    // After its own retry, Android downloads the whole body without creating the file. Otherwise it
+    // creates the file before this event.
+    if (Platform.OS === 'android') {
+      void BlobUtil.fs.exists(destinationPath).then(hasFile => hasFile || cancelTask());
+    }
   });
   // Cancelling removes the listener above, but not this one.
   void task.progress(receivedBytes => {
     if (!signal.aborted) request.onProgress(receivedBytes);
   });
 
-  const cancelTask = (): void => void task.cancel();
   signal.addEventListener('abort', cancelTask);
   try {
     await task;

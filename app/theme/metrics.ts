@@ -6,6 +6,8 @@ export const CORNER_RADIUS = 12;
 export const MIN_ROW_HEIGHT = 50;
 export const MIN_TOUCH_SIZE = 48;
 export const BODY_FONT_SIZE = 17;
+/** iOS offers more than 350%, at which one word no longer fits a row. */
+export const MAX_FONT_SCALE = 2;
 export const MAX_CONTENT_WIDTH = 720;
 
 /** The column that holds a screen's content: inset on a phone, centred on a tablet. */

@@ -24,6 +24,9 @@ function findChromiumPath(): string {
   return executablePath;
 }
 
-export function launchChromium(): Promise<Browser> {
-  return chromium.launch({ executablePath: findChromiumPath(), args: ['--disable-quic'] });
+export function launchChromium(extraFlags: string[] = []): Promise<Browser> {
+  return chromium.launch({
+    executablePath: findChromiumPath(),
+    args: ['--disable-quic', ...extraFlags],
+  });
 }

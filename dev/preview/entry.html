@@ -34,6 +34,11 @@
       * {
         scrollbar-width: none;
       }
+      /* A covered screen keeps its layout, as on a phone. Otherwise its list measures rows as 0 high and mounts them all. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

@@ -2,9 +2,10 @@ import { type Faults, FAULTS_PATH, faultsSchema } from '@dev/backend/faults';
 import type { SwitchableNetwork } from '@dev/standIns/switchableNetwork';
 
 const FAULT_SWITCHES: { label: string; faults: Faults }[] = [
-  { label: 'Slow link (100 KB/s)', faults: { bytesPerSecond: 100_000 } },
-  { label: 'Fail after 500 KB', faults: { failAfterBytes: 500_000 } },
-  { label: 'Stall after 500 KB', faults: { stallAfterBytes: 500_000 } },
+  // Throttled, because a browser drops the unread bytes of a failed response.
+  { label: 'Fail after 200 KB', faults: { failAfterBytes: 200_000, bytesPerSecond: 300_000 } },
+  { label: 'Slow link (50 KB/s)', faults: { bytesPerSecond: 50_000 } },
+  { label: 'Stall after 200 KB', faults: { stallAfterBytes: 200_000 } },
   { label: 'Refuse (503)', faults: { refuseWithStatus: 503 } },
   { label: 'Login page', faults: { loginPage: true } },
   { label: 'Ignore Range', faults: { ignoreRange: true } },
@@ -32,7 +33,9 @@ async function connectFaultSwitches(container: HTMLElement, faultsUrl: string): 
   const switches = FAULT_SWITCHES.map(({ label, faults }) => {
     const checkbox = document.createElement('input');
     checkbox.type = 'checkbox';
-    checkbox.checked = Object.keys(faults).every(name => name in activeFaults);
+    checkbox.checked = Object.entries(faults).some(
+      ([name, value]) => activeFaults[name as keyof Faults] === value,
+    );
     const element = document.createElement('label');
     element.append(checkbox, label);
     return { faults, checkbox, element };

@@ -28,6 +28,8 @@ export function createBrowserDocumentPicker(fileSystem: FileSystem): DocumentPic
     async pickDocument() {
       const file = await chooseFile();
       if (!file) return null;
+      // The app benchmark times an import from this mark.
+      performance.mark('userAction');
       return {
         fileName: file.name,
         sizeBytes: file.size,

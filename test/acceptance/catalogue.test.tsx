@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { SHACKLE, TEST_ITEMS } from '@test/factories/items';
 import { launchWithCatalogue } from '@test/support/app';
-import { enterText, openTab, pressButton } from '@test/support/interactions';
+import { pressButton } from '@test/support/interactions';
 import { listVisibleCodes, matchRow, searchCatalogue } from '@test/support/userFlows';
 
 // Tests are not timed. `npm run bench -- --suite app` measures the one-second limit.

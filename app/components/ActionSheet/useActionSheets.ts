@@ -1,10 +1,13 @@
 import { useMemo } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, useWindowDimensions } from 'react-native';
 import { useActionSheet } from '@expo/react-native-action-sheet';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useThemeColors } from '@app/theme/colors';
 import { BODY_FONT_SIZE, SHEET_SHAPE } from '@app/theme/metrics';
+
+/** The Android sheet's rows have a fixed height, which holds two lines at this scale. */
+const MAX_OPTION_FONT_SCALE = 1.35;
 
 export interface MenuOption {
   label: string;
@@ -36,6 +39,8 @@ export function useActionSheets(): ActionSheets {
   const { showActionSheetWithOptions } = useActionSheet();
   const colors = useThemeColors();
   const bottomInset = useSafeAreaInsets().bottom;
+  const { fontScale } = useWindowDimensions();
+  const optionFontSize = BODY_FONT_SIZE * Math.min(1, MAX_OPTION_FONT_SCALE / fontScale);
 
   return useMemo(() => {
     function showMenu({ title, message, options, cancelLabel = 'Cancel', onCancel }: Menu): void {
@@ -59,7 +64,7 @@ export function useActionSheets(): ActionSheets {
           },
           titleTextStyle: { color: colors.text, fontSize: 20, fontWeight: '700' },
           messageTextStyle: { color: colors.secondaryText, fontSize: 15 },
-          textStyle: { color: colors.text, fontSize: BODY_FONT_SIZE },
+          textStyle: { color: colors.text, fontSize: optionFontSize, flexShrink: 1 },
         },
         (selectedIndex = options.length) => (options[selectedIndex]?.onSelect ?? onCancel)?.(),
       );
@@ -80,5 +85,5 @@ export function useActionSheets(): ActionSheets {
     }
 
     return { showMenu, requestConfirmation };
-  }, [showActionSheetWithOptions, colors, bottomInset]);
+  }, [showActionSheetWithOptions, colors, bottomInset, optionFontSize]);
 }

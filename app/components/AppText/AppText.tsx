@@ -2,7 +2,7 @@ import { StyleSheet, Text, type TextProps } from 'react-native';
 import type { ReactNode } from 'react';
 
 import { type ColorName, useThemeColors } from '@app/theme/colors';
-import { BODY_FONT_SIZE } from '@app/theme/metrics';
+import { BODY_FONT_SIZE, MAX_FONT_SCALE } from '@app/theme/metrics';
 
 interface AppTextProps extends TextProps {
   variant?: keyof typeof styles;
@@ -12,11 +12,18 @@ interface AppTextProps extends TextProps {
 export function AppText({
   variant = 'body',
   color = 'text',
+  maxFontSizeMultiplier = MAX_FONT_SCALE,
   style,
   ...textProps
 }: AppTextProps): ReactNode {
   const colors = useThemeColors();
-  return <Text {...textProps} style={[styles[variant], { color: colors[color] }, style]} />;
+  return (
+    <Text
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      {...textProps}
+      style={[styles[variant], { color: colors[color] }, style]}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -2,7 +2,7 @@ import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import type { ComponentRef, ReactNode, Ref } from 'react';
 
 import { useThemeColors } from '@app/theme/colors';
-import { BODY_FONT_SIZE, MIN_TOUCH_SIZE } from '@app/theme/metrics';
+import { BODY_FONT_SIZE, MAX_FONT_SCALE, MIN_TOUCH_SIZE } from '@app/theme/metrics';
 
 export type TextInputHandle = ComponentRef<typeof TextInput>;
 
@@ -14,6 +14,7 @@ export function AppTextInput({ style, ...inputProps }: AppTextInputProps): React
   return (
     <TextInput
       autoCorrect={false}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       cursorColor={colors.primary}
       placeholderTextColor={colors.secondaryText}
       // On iOS this also adds a Done bar to number pads, which have no return key.

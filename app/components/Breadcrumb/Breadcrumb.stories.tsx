@@ -14,4 +14,4 @@ export default meta;
 type Story = StoryObj<typeof meta>;
 
 export const Short: Story = { args: { links: LINKS.slice(0, 1) } };
-export const Overflowing: Story = { args: { links: LINKS } };
+export const Long: Story = { args: { links: LINKS } };

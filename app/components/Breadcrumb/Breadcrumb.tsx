@@ -1,52 +1,52 @@
-import { type ComponentRef, Fragment, type ReactNode, useRef } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@app/components/AppText/AppText';
 import { Icon } from '@app/components/Icon/Icon';
 import { Touchable } from '@app/components/Touchable/Touchable';
-import { CORNER_RADIUS, MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, PAGE_MARGIN } from '@app/theme/metrics';
+import { CONTENT_COLUMN, CORNER_RADIUS, MIN_TOUCH_SIZE, useIsLargeText } from '@app/theme/metrics';
+
+/** A label of up to this many characters keeps its width, and longer ones share the rest. */
+const MAX_UNWRAPPED_LENGTH = 11;
 
 export interface BreadcrumbLink {
   label: string;
   onPress: () => void;
 }
 
-/** One scrolling line of links, from the top level down. The nearest level starts in view. */
+/** The whole path, from the top level down. Long labels wrap side by side, or stack at large text. */
 export function Breadcrumb({ links }: { links: BreadcrumbLink[] }): ReactNode {
-  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const isLargeText = useIsLargeText();
   return (
-    <ScrollView
-      ref={scrollViewRef}
-      horizontal
-      scrollsToTop={false}
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      onContentSizeChange={() => scrollViewRef.current?.scrollToEnd({ animated: false })}
-      style={styles.scrollView}
-      contentContainerStyle={styles.content}
-    >
+    <View style={[styles.path, isLargeText && styles.stackedPath]}>
       {links.map(({ label, onPress }, index) => (
-        <Fragment key={index}>
-          {index > 0 && <Icon name="chevron-right" size={16} />}
-          <Touchable aria-label={`Go to ${label}`} onPress={onPress} style={styles.link}>
-            <AppText variant="subhead" color="primary">
-              {label}
-            </AppText>
-          </Touchable>
-        </Fragment>
+        <Touchable
+          key={index}
+          aria-label={`Go to ${label}`}
+          onPress={onPress}
+          style={[styles.link, label.length > MAX_UNWRAPPED_LENGTH && styles.longLink]}
+        >
+          {index > 0 && <Icon name="chevron-right" size={14} />}
+          <AppText variant="footnote" color="primary" style={styles.label}>
+            {label}
+          </AppText>
+        </Touchable>
       ))}
-    </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0, alignSelf: 'center', width: '100%', maxWidth: MAX_CONTENT_WIDTH },
-  content: { alignItems: 'center', paddingHorizontal: PAGE_MARGIN },
+  path: { ...CONTENT_COLUMN, flexDirection: 'row', paddingBottom: 4 },
+  stackedPath: { flexWrap: 'wrap' },
   link: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
-    justifyContent: 'center',
-    paddingHorizontal: 4,
-    borderRadius: CORNER_RADIUS,
+    borderRadius: CORNER_RADIUS / 2,
     overflow: 'hidden',
   },
+  longLink: { flexShrink: 1, minWidth: 74 },
+  label: { flexShrink: 1, paddingLeft: 4, paddingRight: 2, lineHeight: 16 },
 });

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Button as PaperButton } from 'react-native-paper';
 
 import { Icon, type IconName } from '@app/components/Icon/Icon';
-import { CORNER_RADIUS, MIN_TOUCH_SIZE, useIsLargeText } from '@app/theme/metrics';
+import { CORNER_RADIUS, MAX_FONT_SCALE, MIN_TOUCH_SIZE, useIsLargeText } from '@app/theme/metrics';
 
 const PAPER_MODES = { filled: 'contained', tonal: 'contained-tonal', text: 'text' } as const;
 
@@ -38,7 +38,7 @@ export function Button({
       accessibilityLabel={label}
       disabled={isDisabled || isLoading}
       loading={isLoading && !isLargeText}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       onPress={() => void onPress()}
       style={styles.button}
       contentStyle={styles.content}
@@ -53,5 +53,5 @@ const styles = StyleSheet.create({
   button: { borderRadius: Platform.OS === 'ios' ? CORNER_RADIUS : MIN_TOUCH_SIZE / 2 },
   content: { minHeight: MIN_TOUCH_SIZE },
   label: { fontSize: 16, fontWeight: '600' },
-  largeLabel: { marginHorizontal: 8 },
+  largeLabel: { marginHorizontal: 14 },
 });

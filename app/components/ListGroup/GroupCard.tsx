@@ -14,7 +14,7 @@ interface GroupCardProps {
 export function GroupCard({ children, isFirst = true, isLast = true }: GroupCardProps): ReactNode {
   const colors = useThemeColors();
   return (
-    <View style={CONTENT_COLUMN}>
+    <View style={[CONTENT_COLUMN, isLast && styles.restoredHeight]}>
       <View
         style={[
           styles.card,
@@ -35,4 +35,6 @@ const styles = StyleSheet.create({
   last: { borderBottomLeftRadius: CORNER_RADIUS, borderBottomRightRadius: CORNER_RADIUS },
   // Every row draws a separator below itself. This moves the last one outside the card.
   clippedSeparator: { marginBottom: -1 },
+  // FlashList ignores a change of 1 pt, so a row has the same height whether or not it is last.
+  restoredHeight: { paddingBottom: 1 },
 });

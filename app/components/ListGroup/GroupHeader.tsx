@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
   },
   largeHeader: { minHeight: MIN_TOUCH_SIZE, alignContent: 'center' },
   subtitle: { width: '100%', paddingHorizontal: PAGE_MARGIN, paddingBottom: 8 },
-  largeTitle: { flexShrink: 1, paddingHorizontal: 4 },
+  largeTitle: { flexShrink: 1, padding: 4 },
   smallTitle: {
     flexShrink: 1,
     paddingHorizontal: PAGE_MARGIN,
