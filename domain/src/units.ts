@@ -4,6 +4,7 @@ const WHOLE_COUNT_UNITS = [
   'SET SETS',
   'PRS PR PAIR PAIRS',
   'BAG BAGS',
+  'BALE BALES',
   'BAR BARS',
   'BDL BDLS BUNDLE BUNDLES',
   'BLT',
@@ -88,18 +89,22 @@ const DEFINITIONS = new Map([
   ...listDefinitions(MEASURED_UNITS, false),
 ]);
 
+/** Most units are already in their normal spelling, and normalising is the slow part. */
+function findDefinition(unit: string): UnitDefinition | undefined {
+  return DEFINITIONS.get(unit) ?? DEFINITIONS.get(getLookupKey(unit));
+}
+
 export function isKnownUnit(unit: string): boolean {
-  return DEFINITIONS.has(getLookupKey(unit));
+  return findDefinition(unit) !== undefined;
 }
 
 /** Returns whether quantities of `unit` must be integers. An unknown unit allows decimals. */
 export function isWholeCountUnit(unit: string): boolean {
-  return DEFINITIONS.get(getLookupKey(unit))?.isWholeCount ?? false;
+  return findDefinition(unit)?.isWholeCount ?? false;
 }
 
 function getCanonicalSpelling(unit: string): string {
-  const lookupKey = getLookupKey(unit);
-  return DEFINITIONS.get(lookupKey)?.canonicalSpelling ?? lookupKey;
+  return findDefinition(unit)?.canonicalSpelling ?? getLookupKey(unit);
 }
 
 /** Returns whether two spellings name one unit, as PRS and "pair" do. */

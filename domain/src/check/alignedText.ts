@@ -1,4 +1,5 @@
 import { matchHeading } from '../table/headings';
+import { assertWithinLimit, REQUISITION_LIMITS } from '../table/limits';
 import { createTextCell, hasNumberCell, type Sheet } from '../table/sheet';
 import { hasColumn } from '../table/table';
 import { TableError } from '../table/tableError';
@@ -10,10 +11,13 @@ import { listFilledLines } from './textLines';
  * `text` is no such table, or if a row has an empty cell, because its column is then unknown.
  */
 export function parseAlignedText(text: string): Sheet | null {
-  const rows = listFilledLines(text).map(({ rowNumber, lineText }) => ({
-    rowNumber,
-    cells: lineText.split(/\s{2,}/).map(createTextCell),
-  }));
+  let cellCount = 0;
+  const rows = listFilledLines(text).map(({ rowNumber, lineText }) => {
+    const texts = lineText.split(/\s{2,}/);
+    cellCount += texts.length;
+    assertWithinLimit(REQUISITION_LIMITS, 'cellCount', cellCount);
+    return { rowNumber, cells: texts.map(createTextCell) };
+  });
   const sheet = { name: null, rows };
   const tables = findRequisitionTables([sheet]);
 

@@ -78,6 +78,16 @@ describe('a CSV form', () => {
     ]);
   });
 
+  it('keeps a stock in another unit as a remark', () => {
+    expect(readLines('IMPA,ROB,Unit,Required,Unit', '230410,1,DOZ,8,PCS')).toMatchObject([
+      { ...SHACKLES, remainingOnBoard: null, remark: 'On board: 1 DOZ' },
+    ]);
+  });
+
+  it('does not take a first item without numbers for subheadings', () => {
+    expect(readLines(`${HEADER_ROW},Status`, ',Seal kit,SET,some,Required')).toHaveLength(1);
+  });
+
   it('keeps a specification with its description', () => {
     expect(readLines('Description,Specification,Qty', 'Shackle,16 mm,8')).toMatchObject([
       { description: 'Shackle; 16 mm' },

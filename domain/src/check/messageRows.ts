@@ -1,6 +1,8 @@
+import { assertWithinLimit, REQUISITION_LIMITS } from '../table/limits';
 import { createTextCell, listFilledTexts, type Row } from '../table/sheet';
-import { listFilledLines } from './textLines';
-import { listCodeIndexes, splitTypedLine } from './typedLine';
+import { listFilledLines, MAX_LINE_LENGTH } from './textLines';
+import { listCodeIndexes } from './typedCode';
+import { splitTypedLine } from './typedLine';
 
 const QUOTE_MARKER = /^[>\s\u200e]+/;
 /** `[07/01/27, 10:15] Bosun: ` and `07/01/2027, 10:15 - Bosun: `. */
@@ -15,8 +17,9 @@ const REDUNDANT_LABEL = /^(?:code|description|item|unit)\.? ?[:=]\s*/i;
 
 /** Splits `190210 x 24, 230410 x 6` so that each part has one code. */
 function splitItems(text: string): string[] {
+  if (text.length > MAX_LINE_LENGTH || text.includes('\t')) return [text];
   const codeIndexes = listCodeIndexes(text);
-  if (codeIndexes.length < 2 || text.includes('\t')) return [text];
+  if (codeIndexes.length < 2) return [text];
   const parts = text.split(ITEM_SEPARATOR).filter(part => part.trim() !== '');
   if (parts.every(part => listCodeIndexes(part).length === 1)) return parts;
   return codeIndexes.map((start, index) =>
@@ -32,14 +35,15 @@ function getFieldLabel(text: string): string | undefined {
 function isFieldOfItem(row: Row, itemRow: Row): boolean {
   const text = listFilledTexts(row).join('\t');
   const label = getFieldLabel(text);
-  if (!label) return false;
-
   const itemTexts = listFilledTexts(itemRow);
+  if (!label || text.length + itemTexts.join('\t').length > MAX_LINE_LENGTH) return false;
+
   const itemLabels = itemTexts.flatMap(itemText => getFieldLabel(itemText) ?? []);
   const item = splitTypedLine(itemTexts.join('\t'));
   const field = splitTypedLine(text.replace(REDUNDANT_LABEL, ''));
   const isItem = item.isListItem || item.codeText !== '' || itemLabels.length > 0;
-  const startsItem = field.codeText !== '' && (item.codeText !== '' || field.description !== '');
+  const hasOnlyCode = field.description === '' && field.quantityTexts.length === 0;
+  const startsItem = field.codeText !== '' && (item.codeText !== '' || !hasOnlyCode);
   return isItem && !startsItem && !itemLabels.includes(label);
 }
 
@@ -62,15 +66,17 @@ function joinFieldRows(rows: Row[]): Row[] {
  * a typed list mixes its separators and has decimal commas.
  */
 export function splitMessageRows(text: string): Row[] {
-  const rows = listFilledLines(text).flatMap(({ rowNumber, lineText }) =>
-    splitItems(
-      lineText.replace(QUOTE_MARKER, '').replace(CHAT_PREFIX, '').replace(REQUEST_PREFIX, ''),
-    )
-      .filter(itemText => itemText.trim() !== '')
-      .map(itemText => ({
-        rowNumber,
-        cells: itemText.split('\t').map(createTextCell),
-      })),
-  );
+  const rows: Row[] = [];
+  for (const { rowNumber, lineText } of listFilledLines(text)) {
+    const bodyText = lineText
+      .replace(QUOTE_MARKER, '')
+      .replace(CHAT_PREFIX, '')
+      .replace(REQUEST_PREFIX, '');
+    if (bodyText === '') continue;
+    for (const itemText of splitItems(bodyText)) {
+      rows.push({ rowNumber, cells: itemText.split(/\t+/).map(createTextCell) });
+    }
+    assertWithinLimit(REQUISITION_LIMITS, 'rowCount', rows.length);
+  }
   return joinFieldRows(rows);
 }

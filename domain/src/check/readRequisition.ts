@@ -96,9 +96,7 @@ export function readRequisitionText(text: string): SourceRequisition {
 
   const alignedSheet = parseAlignedText(text);
   if (alignedSheet) return readTables([alignedSheet], findRequisitionTables([alignedSheet]), []);
-  const rows = splitMessageRows(text);
-  assertWithinLimit(REQUISITION_LIMITS, 'rowCount', rows.length);
-  return readTypedSheets([{ name: null, rows }], []);
+  return readTypedSheets([{ name: null, rows: splitMessageRows(text) }], []);
 }
 
 /** Reads an .xlsx, CSV, TSV or plain text file. Rejects with `TableError`. */

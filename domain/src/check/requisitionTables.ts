@@ -1,5 +1,5 @@
 import { findTables } from '../table/findTables';
-import { type Field, matchHeading } from '../table/headings';
+import { type Field, isQuantityLabel, matchHeading } from '../table/headings';
 import { formatRowLocation, formatRowText, type Row, type Sheet } from '../table/sheet';
 import {
   formatHeaderLocation,
@@ -44,6 +44,17 @@ function addUnnamedUnitColumn(table: Table): Table {
   return { ...table, columnIndexes: { ...table.columnIndexes, unit: [unitIndex] } };
 }
 
+/** Where each amount is followed by its own unit column, the line's unit is the quantity's. */
+function chooseQuantityUnitColumn(table: Table): Table {
+  const unitIndexes = table.columnIndexes.unit ?? [];
+  const unitIndex = unitIndexes.find(index => table.columnIndexes.quantity?.includes(index - 1));
+  const followAmounts = unitIndexes.every(index =>
+    isQuantityLabel(table.headings[index - 1] ?? ''),
+  );
+  if (unitIndex === undefined || !followAmounts) return table;
+  return { ...table, columnIndexes: { ...table.columnIndexes, unit: [unitIndex] } };
+}
+
 /** Keeps the tables of the sheets that have a table with one of `fields`, if any sheet does. */
 function preferSheetsWith(tables: Table[], fields: Field[]): Table[] {
   const sheetNames = new Set(
@@ -60,7 +71,8 @@ export function findRequisitionTables(sheets: Sheet[]): Table[] {
     .map(sheet => findTables(sheet, matchHeading))
     .filter(sheetTables => sheetTables.some(isItemTable))
     .flat()
-    .map(addUnnamedUnitColumn);
+    .map(addUnnamedUnitColumn)
+    .map(chooseQuantityUnitColumn);
   return preferSheetsWith(preferSheetsWith(tables, ['code', 'unit', 'partNumber']), ['quantity']);
 }
 

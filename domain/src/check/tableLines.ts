@@ -1,7 +1,7 @@
 import { type DecimalSeparator, MAX_QUANTITY } from '../quantities';
 import { readCodeCell } from '../table/codeCell';
 import { type Field, getHeadingUnit, getLabelKey } from '../table/headings';
-import { EMPTY_CELL, listFilledTexts, type Row } from '../table/sheet';
+import { type Cell, EMPTY_CELL, listFilledTexts, type Row } from '../table/sheet';
 import { getCell, hasColumn, ITEM_TEXT_FIELDS, type Table } from '../table/table';
 import { assertAlignedRow, assertUnambiguousColumns, hasPageNumber } from '../table/tableChecks';
 import { isKnownUnit } from '../units';
@@ -54,6 +54,16 @@ function getJoinedText(table: Table, row: Row, fields: Field[]): string {
   return joinTexts(columnIndexes.map(index => row.cells[index]?.text ?? ''));
 }
 
+/** Returns the stock on board, with its unit if the next column gives it one of its own. */
+function getStockCell(table: Table, row: Row): Cell {
+  const cell = getCell(table, row, 'remainingOnBoard');
+  if (!/\d$/.test(cell.text)) return cell;
+  const nextIndex = row.cells.indexOf(cell) + 1;
+  const nextText = row.cells[nextIndex]?.text ?? '';
+  const isRead = Object.values(table.columnIndexes).some(indexes => indexes.includes(nextIndex));
+  return !isRead && isKnownUnit(nextText) ? { ...cell, text: `${cell.text} ${nextText}` } : cell;
+}
+
 function readLine(table: Table, row: Row, separators: ColumnSeparators): SourceLine {
   const description = getJoinedText(table, row, ITEM_TEXT_FIELDS);
   const codeText = hasColumn(table, 'code')
@@ -68,7 +78,7 @@ function readLine(table: Table, row: Row, separators: ColumnSeparators): SourceL
     separators.quantity,
   );
 
-  const stockCell = getCell(table, row, 'remainingOnBoard');
+  const stockCell = getStockCell(table, row);
   const remainingOnBoard = /^(?:nil|none)$/i.test(stockCell.text)
     ? 0
     : readQuantityCell(stockCell, quantityReading.unit, separators.remainingOnBoard).quantity;
@@ -111,13 +121,14 @@ export function readTableLines(table: Table): ClassifiedRows {
   const lines: SourceLine[] = [];
   const otherRows: Row[] = [];
   const excludedRows: Row[] = [];
+  let previousLine: SourceLine | undefined;
   for (const row of table.rows) {
     if (isUnusedRow(table, row)) continue;
     const line = readLine(table, row, separators);
-    const previousLine = lines[lines.length - 1];
     if (row.isExcluded) {
       // A form is often filtered to its ordered items, and the other rows need no mention.
       if (!BLANK_VALUE.test(line.quantityText)) excludedRows.push(row);
+      previousLine = undefined;
     } else if (previousLine && isContinuationRow(table, row)) {
       for (const field of ['description', 'remark', 'maker', 'partNumber'] as const) {
         if (previousLine[field].includes(line[field])) continue;
@@ -126,6 +137,7 @@ export function readTableLines(table: Table): ClassifiedRows {
     } else if (isLineRow(table, row, line)) {
       assertAlignedRow(table, row);
       lines.push(line);
+      previousLine = line;
     } else {
       otherRows.push(row);
     }

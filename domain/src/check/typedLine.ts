@@ -1,5 +1,6 @@
-import { isKnownUnit } from '../units';
-import { joinTexts } from './joinTexts';
+import { isKnownUnit, isWholeCountUnit } from '../units';
+import { extractCode } from './typedCode';
+import { extractRemark } from './typedRemark';
 
 export interface TypedLine {
   codeText: string;
@@ -11,40 +12,15 @@ export interface TypedLine {
   remark: string;
   /** True if the line starts with a bullet or a number such as `1.`. */
   isListItem: boolean;
-  /** NaN if the line does not start with a number. */
+  /** A first number without a unit or an `x`, which may be a line number. NaN if there is none. */
   leadingNumber: number;
 }
 
-const LIST_MARKER = /^(?:[-*•–]|\d{1,3}[.)])\s+/;
-const CODE_LABEL = /\bimpa\b(?: ?(?:code|no)\b)?[ :#.-]*/i;
-/** Matches where no label makes the next digits a date, a part number or an order number. */
-const NO_OTHER_LABEL = String.raw`(?<!\b(?:et[abd]|on|by|before|until|dated?|p/?n|s/n|p\.?o|issa|(?:part|order|serial|drawing) ?(?:no|nr|number|#))[ .:#]{1,4})`;
-const CODE_END = String.raw`(?![\d/]|[.-]\d|[a-wyz])`;
-const SIX_DIGIT_CODE = String.raw`(?:(?<![\w./-])|(?<=^\d{1,3}x))${NO_OTHER_LABEL}\d{6}${CODE_END}`;
-/** In order of preference. The last is a mistyped code, or one that lost its zeros. */
-const CODE_PATTERNS = [
-  new RegExp(SIX_DIGIT_CODE, 'i'),
-  new RegExp(
-    String.raw`(?<![\w./-])${NO_OTHER_LABEL}\d\d[ .-]?\d\d[ .-]?\d\d${CODE_END}(?!:\d\d)`,
-    'i',
-  ),
-  /^(?:\d{5,7}\b|\d{3,4}(?=(?:\t.*)?\t\d))/,
-];
-/** In `230410 x 100000` the second number is the quantity. */
-const EVERY_SIX_DIGIT_CODE = new RegExp(String.raw`(?<!\d{6} ?[x×] ?)${SIX_DIGIT_CODE}`, 'gi');
-
-/** A number that is too short for a code, and the word after it. */
-const AMOUNT = String.raw`\d{1,5}(?:[.,]\d{1,3})?(?!\d)(?: ?[a-z]+\b\.?)?`;
-const STOCK_WORDS = '(?:on ?board|in stock|remaining|left(?![ -][a-z]))';
-/** Stock, approved quantities and prices. They become the remark, so that none is the quantity. */
-const OTHER_AMOUNT_PATTERNS = [
-  String.raw`\b(?:r\.?o\.?b|approved|received|supplied|last order|(?<=[,;(] ?)(?:(?:we )?have|stock))[ .:=-]{0,4}(?:nil|${AMOUNT})`,
-  String.raw`\b${AMOUNT} ${STOCK_WORDS}(?:[ :=-]{1,4}${AMOUNT})?`,
-  String.raw`\b${STOCK_WORDS}[ :=-]{1,4}${AMOUNT}`,
-  String.raw`\b${AMOUNT} (?:rob|approved|received|supplied)(?=[,;)]|$)`,
-  String.raw`(?:(?:@ ?)?(?:\b(?:usd|eur|sgd)|[$€£])|@) ?${AMOUNT}`,
-];
-const OTHER_AMOUNT = new RegExp(String.raw`\(?(${OTHER_AMOUNT_PATTERNS.join('|')})\)?`, 'gi');
+const LIST_MARKER = /^(?:(?:[-*•–]|\d{1,3}[.)])\s+|\d{1,3}[.)](?=\d{6}|[a-z]))/i;
+const BARE_LEADING_NUMBER = /^\d{1,3}(?=[\s,;|])(?!\s*[x×]|,\d)/i;
+/** `Size: 10` stays together, whereas `Gloves: 10` is a description and a quantity. */
+const ATTRIBUTE_LABEL =
+  /\b(size|price|cost|grit|grade|dia|diameter|length|width|height|weight|type|model|no\.?): +/gi;
 /** A comma between digits is part of a number. */
 const PART_SEPARATOR = /[\t;|=]|,(?!\d)|(?<!\d),|(?<=\s)[-–](?=\s)|:\s| {2}/;
 const QUANTITY_PART =
@@ -58,28 +34,45 @@ const EMBEDDED_QUANTITIES = [
   /^(?:[x×] ?)?(\d+(?:[.,]\d+)*) ?([^\s\d]+) (?:of )?/i,
   /^[x×] ?(\d+(?:[.,]\d+)*) ()/i,
 ];
-/** `Paint 5 ltr` names a quantity only if the line has no other; otherwise it is a size. */
 const TRAILING_AMOUNT = /(?<![\d ][x×]) (\d+(?:[.,]\d+)*) ?([^\s\d]+)$/i;
 
+interface EmbeddedQuantity {
+  quantityText: string;
+  unit: string;
+  otherText: string;
+}
+
 /** Splits `3 pcs padlock 40 mm` or `Padlock 40 mm x 3` into its quantity and the other words. */
-function extractEmbeddedQuantity(
-  text: string,
-  separateQuantityTexts: string[],
-): Pick<TypedLine, 'quantityTexts' | 'description'> {
-  const patterns =
-    separateQuantityTexts.length > 0
-      ? EMBEDDED_QUANTITIES
-      : [...EMBEDDED_QUANTITIES, TRAILING_AMOUNT];
+function extractQuantity(text: string, patterns: RegExp[]): EmbeddedQuantity | null {
   for (const pattern of patterns) {
     const [, numberText, unit = ''] = pattern.exec(text) ?? [];
-    if (numberText !== undefined && (unit === '' || isKnownUnit(unit))) {
-      return {
-        quantityTexts: [...separateQuantityTexts, `${numberText} ${unit}`.trim()],
-        description: text.replace(pattern, '').trim(),
-      };
-    }
+    if (numberText === undefined || (unit !== '' && !isKnownUnit(unit))) continue;
+    return {
+      quantityText: `${numberText} ${unit}`.trim(),
+      unit,
+      otherText: text.replace(pattern, '').trim(),
+    };
   }
-  return { quantityTexts: separateQuantityTexts, description: text };
+  return null;
+}
+
+function addQuantity(line: TypedLine, quantity: EmbeddedQuantity | null): TypedLine {
+  if (!quantity) return line;
+  return {
+    ...line,
+    quantityTexts: [...line.quantityTexts, quantity.quantityText],
+    description: quantity.otherText,
+  };
+}
+
+/** The amount in `paint 5 ltr` is a size if the line counts something else, as in `4 x paint 5 ltr`. */
+function findTrailingQuantity(line: TypedLine, lastPart: string): EmbeddedQuantity | null {
+  const amount = extractQuantity(line.description, [TRAILING_AMOUNT]);
+  if (!amount || line.quantityTexts.every(text => text === String(line.leadingNumber)))
+    return amount;
+  const endsLine =
+    extractQuantity(lastPart, [TRAILING_AMOUNT])?.quantityText === amount.quantityText;
+  return endsLine && isWholeCountUnit(amount.unit) ? amount : null;
 }
 
 function getQuantityText(part: string): string | null {
@@ -88,37 +81,29 @@ function getQuantityText(part: string): string | null {
   return `${numberText} ${unit}`.trim();
 }
 
-/** Returns the index in `text` of each code that is written as six digits. */
-export function listCodeIndexes(text: string): number[] {
-  return Array.from(text.matchAll(EVERY_SIX_DIGIT_CODE), match => match.index);
-}
-
 /** Splits a line such as `232946 x 6` or `Rags, 23 29 08, 250 kg`, which has no column headings. */
 export function splitTypedLine(lineText: string): TypedLine {
-  const text = lineText
-    .replace(/[^\S\t]/g, ' ')
-    .replace(LIST_MARKER, '')
-    .replace(CODE_LABEL, '');
-  const codePattern = CODE_PATTERNS.find(pattern => pattern.test(text));
-  const uncodedText = codePattern ? text.replace(codePattern, '\t').replace('(\t)', '\t') : text;
-  const otherText = uncodedText.replace(OTHER_AMOUNT, '\t');
+  const text = lineText.replace(/[^\S\t]/g, ' ').replace(LIST_MARKER, '');
+  const { codeText, otherText: uncodedText } = extractCode(text);
+  const { remark, otherText } = extractRemark(uncodedText.replace(ATTRIBUTE_LABEL, '$1 '));
   const parts = otherText
     .split(PART_SEPARATOR)
     .map(part => part.trim())
     .filter(part => !/^(?:|[x×]|qty|quantity)$/i.test(part));
 
-  const quantityTexts = parts.flatMap(part => getQuantityText(part) ?? []);
   const unit = parts.find(isKnownUnit) ?? WORD_AFTER_QUANTITY.exec(otherText)?.[1] ?? '';
   const description = parts
     .filter(part => part !== unit && getQuantityText(part) === null)
     .join(', ');
-
-  return {
-    codeText: codePattern?.exec(text)?.[0] ?? '',
+  const separatedLine = {
+    codeText,
+    quantityTexts: parts.flatMap(part => getQuantityText(part) ?? []),
     unit,
-    remark: joinTexts(Array.from(uncodedText.matchAll(OTHER_AMOUNT), ([, phrase = '']) => phrase)),
+    description,
+    remark,
     isListItem: LIST_MARKER.test(lineText),
-    leadingNumber: parseInt(text, 10),
-    ...extractEmbeddedQuantity(description, quantityTexts),
+    leadingNumber: Number(BARE_LEADING_NUMBER.exec(text)?.[0]),
   };
+  const line = addQuantity(separatedLine, extractQuantity(description, EMBEDDED_QUANTITIES));
+  return addQuantity(line, findTrailingQuantity(line, parts[parts.length - 1] ?? ''));
 }

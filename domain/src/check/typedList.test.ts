@@ -16,6 +16,9 @@ it.each([
   ['- 4 pcs bow shackle 16 mm (IMPA 230410)', '230410', 4, 'pcs', 'bow shackle 16 mm'],
   ['Bow shackle, 230410, qty: 4', '230410', 4, '', 'Bow shackle'],
   ['250110 Deck paint 5 ltr x 4', '250110', 4, '', 'Deck paint 5 ltr'],
+  ['4 x 250110 deck paint 5 ltr', '250110', 4, '', 'deck paint 5 ltr'],
+  ['Spanner set 12 pcs, 2 sets', null, 2, 'sets', 'Spanner set 12 pcs'],
+  ['190210 gloves, size: 10, qty: 24', '190210', 24, '', 'gloves, size 10'],
   ['2 x seal kit', null, 2, '', 'seal kit'],
   ['Seal kit 2 sets', null, 2, 'sets', 'Seal kit'],
   ['250\tkg\tRags', null, 250, 'kg', 'Rags'],
@@ -31,6 +34,9 @@ it.each([
   '230610 Tarpaulin 4 x 6 m',
   '230610 4 x 6 m',
   '230410 3 4',
+  '190210 gloves, size: 10',
+  '230710 10 kg bale of rags 5 pcs',
+  '7 230710 rags 50 kg',
   '4 pcs bow shackle, 16',
 ])('takes no quantity from %j', text => {
   expect(readRequisitionText(text).lines).toMatchObject([{ quantity: null }]);
@@ -48,6 +54,12 @@ it('does not take a column of line numbers for quantities', () => {
   );
 
   expect(lines.map(line => line.quantity)).toEqual([8, null, 50]);
+});
+
+it('does not take line numbers for quantities in a list that has none', () => {
+  const { lines } = readRequisitionText('1\t230410\tPCS\n2\t230510\tPCS\n3\t210330\tMTR');
+
+  expect(lines.map(line => line.quantity)).toEqual([null, null, null]);
 });
 
 it('keeps a mistyped code as a line', () => {
@@ -85,6 +97,8 @@ it.each([
   '190210 x 24, 230410 x 6',
   'Please order 24 x 190210 and 6 x 230410',
   '190210 x 24 230410 x 6',
+  '7 190210 gloves 24 prs\n8 230410 shackle 6 pcs',
+  '1.190210 gloves 24 prs urgent\n2.230410 shackle 6 pcs (for crane)',
   '> - 190210 gloves 24 prs\n>> 230410 x 6',
   '[07/01/27, 10:15:30] Bosun: 24 prs gloves 190210\n07.01.27, 10:16 - C/O: 230410 x 6',
   '1. Gloves\n   IMPA: 190210\n   Qty: 24 prs\n2. Shackle\n   IMPA: 230410\n   Qty: 6',

@@ -5,14 +5,13 @@ import { TableError } from '../table/tableError';
 import { isFormLabel } from './headerFields';
 import { inferDecimalSeparator, readQuantityCell } from './quantityCell';
 import { describeExcludedRow } from './requisitionTables';
+import { MAX_LINE_LENGTH } from './textLines';
 import { splitTypedLine, type TypedLine } from './typedLine';
 import type { ClassifiedRows, SourceLine } from './types';
 
 export const HEADER_ROW_HINT =
   'Head the columns "IMPA Code", "Description", "Unit" and "Quantity".';
 
-/** Longer text is prose or data of another kind, not an item. */
-const MAX_LINE_LENGTH = 1000;
 /** A mail's header or a signature's contact details, whose numbers are not codes. */
 const MAIL_LINE =
   /^(?:(?:from|sent|to|cc|subject|re|fwd?|e-?mail|address) ?:|(?:tel|phone|mob|mobile|fax|[tmf])[ .:]+[+(]?\d[\d ()-]{7}|\+\d[\d ()-]{8}|on .* wrote:$)/i;
@@ -27,15 +26,16 @@ function splitRow(row: Row): TypedLine | null {
   return line.codeText !== '' || isItem ? line : null;
 }
 
-/** Lines that start with 1, 2, 3 and go on to another number are numbered. */
+/** Consecutive first numbers are line numbers if they run 1, 2, 3, or if another number follows. */
 function hasLineNumbers(lines: TypedLine[]): boolean {
+  const firstNumber = lines[0]?.leadingNumber ?? NaN;
+  const areConsecutive = lines.every(
+    ({ leadingNumber, quantityTexts }, index) =>
+      leadingNumber === firstNumber + index && quantityTexts[0] === String(leadingNumber),
+  );
+  if (lines.length < 2 || !areConsecutive) return false;
   return (
-    lines.length > 1 &&
-    lines.every(
-      (line, index) =>
-        line.leadingNumber === index + 1 && line.quantityTexts[0] === String(index + 1),
-    ) &&
-    lines.some(line => line.quantityTexts.length > 1)
+    (firstNumber === 1 && lines.length > 2) || lines.some(line => line.quantityTexts.length > 1)
   );
 }
 

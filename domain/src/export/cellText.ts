@@ -1,6 +1,9 @@
 /** Control characters other than the line feed, and code points that XML cannot hold. */
 const UNPRINTABLE_CHARACTER = /(?!\n)[\p{Cc}\p{Cs}\ufffe\uffff]/gu;
 
+/** The width of a CJK character or an emoji. */
+const MAX_CHARACTER_WIDTH = 2.2;
+
 /** Returns `text` as a cell can hold it: line breaks are line feeds, control characters are spaces. */
 export function normalizeCellText(text: string): string {
   return text
@@ -16,7 +19,7 @@ export function escapeCellText(text: string): string {
 
 /** Returns an upper estimate of a character's width in Arial 10, in column width units. */
 function getCharacterWidth(character: string): number {
-  if (character >= '\u1100') return 2.2;
+  if (character >= '\u1100') return MAX_CHARACTER_WIDTH;
   if (" .,:;'!|()/-fijlrtI".includes(character)) return 0.65;
   if ('MWmw@%'.includes(character)) return 1.9;
   const isCapitalOrNonAscii = (character >= 'A' && character <= 'Z') || character > '~';
@@ -47,6 +50,7 @@ function countParagraphLines(paragraph: string, columnWidth: number): number {
 
 /** Returns an upper estimate of the lines that `text` takes when wrapped at `columnWidth`. */
 export function countWrappedLines(text: string, columnWidth: number): number {
+  if (text.length * MAX_CHARACTER_WIDTH <= columnWidth && !text.includes('\n')) return 1;
   return text
     .split('\n')
     .reduce((lineCount, paragraph) => lineCount + countParagraphLines(paragraph, columnWidth), 0);

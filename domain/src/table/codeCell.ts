@@ -14,6 +14,8 @@ const FORMATTED_INTEGER = /^(\d{3,6}|\d{1,3}[,.' ’]\d{3})(?:[.,]00?)?$/;
 const CODE_WITHOUT_ZEROS = /^[1-9]\d{2,3}$/;
 
 export function readCodeCell(text: string): CodeReading {
+  if (/^\d{6}$/.test(text)) return { code: text, hasRestoredZeros: false };
+
   const unmarkedText = text.replace(TEXT_MARKERS, '');
   const codeText = normalizeCodeText(unmarkedText);
   const digits = FORMATTED_INTEGER.exec(codeText)?.[1]?.replace(/\D/g, '');

@@ -2,9 +2,9 @@ import { isKnownUnit } from '../units';
 
 const QUANTITY = '(?:qty|qtty|qnty|qnt|quan|quant|quantity|quantities)';
 const REQUESTED =
-  '(?:req|reqd|rqd|request|requested|required|requisition|requisitioned|needed|apply|applied)';
+  '(?:req|reqd|rqd|request|requested|required|requisition|requisitioned|needed|apply|applied)(?:by(?:vessel|ship|master))?';
 const ON_BOARD =
-  '(?:rob|(?:remaining|remain|stock)?onboard|(?:in|current|present)?stock|onhand|remain(?:ed|ing)?)';
+  '(?:rob|(?:remaining|remain|stock|balance)?onboard|(?:in|current|present)?stock|onhand|remain(?:ed|ing)?)';
 const NUMBER = '(?:no|nr|num|number)';
 const ITEM = '(?:items?|products?|articles?|materials?|goods|stores?|parts?|impa)';
 const UNIT = '(?:units?|uom|um|unitofmeasure(?:ment)?|unitofissue|measureunit)';
@@ -34,7 +34,7 @@ const HEADING_PATTERNS = {
   quantity: [
     `${QUANTITY}?toorder${QUANTITY}?`,
     `${QUANTITY}${REQUESTED}|${REQUESTED}${QUANTITY}`,
-    `${QUANTITY}order|order${QUANTITY}|reqd?|requested|required`,
+    `${QUANTITY}order|(?:order|vessel|ships?)${QUANTITY}|reqd?|requested|required`,
     QUANTITY,
     `${QUANTITY}ordered|ordered${QUANTITY}|order|request|demand`,
   ],
@@ -74,7 +74,9 @@ const OTHER_AMOUNT_PATTERNS = [
   '(?:for|(?:tobe)?filled(?:in)?by)?office(?:use)?(?:only)?',
   '(?:price|cost|rate|weight)(?:in)?(?:[a-z]{2,3})?',
 ];
-const OTHER_AMOUNT_LABEL = new RegExp(`^(?:${OTHER_AMOUNT_PATTERNS.join('|')})$`);
+const OTHER_AMOUNT_LABEL = new RegExp(
+  `^${QUANTITY}?(?:${OTHER_AMOUNT_PATTERNS.join('|')})${QUANTITY}?$`,
+);
 const GENERIC_HEADING = new RegExp(`^(?:${QUANTITY}|${UNIT})$`);
 const MAX_HEADING_LENGTH = 80;
 /** The end of "Remarks / Reason" or "Description (size, type)". */

@@ -7,6 +7,7 @@ import {
   matchHeading,
 } from './headings';
 import { hasNumberCell, listOwnTexts, type Row } from './sheet';
+import { isUnitValue } from './tableChecks';
 
 interface ColumnHeadings {
   heading: string;
@@ -38,11 +39,18 @@ function hasSubheading({ heading, groupHeading, subheading }: ColumnHeadings): b
 /** Recognises "On board" and "Required" under "Quantity", or "Measure" under "Unit of". */
 export function isTwoRowHeader(upperRow: Row, lowerRow: Row): boolean {
   const isUpperRowTitle = upperRow.cells.slice(1).every(cell => cell.text === '');
+  const columns = listColumnHeadings(upperRow, lowerRow);
+  const isLowerRowItem =
+    hasNumberCell(lowerRow) ||
+    columns.some(
+      ({ heading, subheading }) =>
+        matchHeading(heading)?.field === 'unit' && isUnitValue(subheading),
+    );
   return (
     lowerRow.rowNumber === upperRow.rowNumber + 1 &&
     !isUpperRowTitle &&
-    !hasNumberCell(lowerRow) &&
-    listColumnHeadings(upperRow, lowerRow).some(hasSubheading)
+    !isLowerRowItem &&
+    columns.some(hasSubheading)
   );
 }
 

@@ -1,4 +1,5 @@
-import { spawnSync } from 'node:child_process';
+import { spawn, spawnSync } from 'node:child_process';
+import { once } from 'node:events';
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 
@@ -6,6 +7,7 @@ import { createTemporaryDirectory } from '@test/support/cleanup';
 
 import { readLatestRelease } from './releases/latestCatalogue';
 
+const NODE_ARGUMENTS = ['--import', 'tsx', path.join(__dirname, 'main.ts')];
 const PUBLISH_ARGUMENTS = [
   'publish',
   'items.csv',
@@ -16,14 +18,10 @@ const PUBLISH_ARGUMENTS = [
 ];
 
 function runCatalogue(callerDirectory, commandArguments) {
-  return spawnSync(
-    process.execPath,
-    ['--import', 'tsx', path.join(__dirname, 'main.ts'), ...commandArguments],
-    {
-      encoding: 'utf8',
-      env: { ...process.env, INIT_CWD: callerDirectory },
-    },
-  );
+  return spawnSync(process.execPath, [...NODE_ARGUMENTS, ...commandArguments], {
+    encoding: 'utf8',
+    env: { ...process.env, INIT_CWD: callerDirectory },
+  });
 }
 
 it('resolves relative paths from the directory where npm was called', async () => {
@@ -45,4 +43,12 @@ it('reports bad input without a stack trace', () => {
 
 it('exits with 2 after a usage error', () => {
   expect(runCatalogue(createTemporaryDirectory(), ['publish']).status).toBe(2);
+});
+
+it('succeeds if the reader of its output has closed the pipe', async () => {
+  const child = spawn(process.execPath, [...NODE_ARGUMENTS, '--help']);
+
+  child.stdout.destroy();
+
+  expect(await once(child, 'exit')).toEqual([0, null]);
 });

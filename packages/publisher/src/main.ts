@@ -39,4 +39,9 @@ function reportFailure(error: unknown): void {
 // npm runs scripts in the project root, and sets INIT_CWD to the directory where it was called.
 if (process.env.INIT_CWD) process.chdir(process.env.INIT_CWD);
 
+// A reader such as `head` closes the pipe once it has enough output.
+process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+  if (error.code !== 'EPIPE') reportFailure(error);
+});
+
 createProgram().parseAsync().catch(reportFailure);

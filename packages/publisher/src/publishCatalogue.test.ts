@@ -155,9 +155,9 @@ describe('validation', () => {
   });
 
   it('reports unknown units', async () => {
-    const result = await publishRows([SHACKLE, '230411,Oakum,BALE,']);
+    const result = await publishRows([SHACKLE, '230411,Oakum,FATHOM,']);
 
-    expect([...result.itemCountsByUnknownUnit]).toEqual([['BALE', 1]]);
+    expect([...result.itemCountsByUnknownUnit]).toEqual([['FATHOM', 1]]);
   });
 });
 

@@ -47,7 +47,7 @@ it('prints the changes since the previous release', async () => {
 it.each([
   ['skipped rows', '1502XX,Pillow,PCS,', 'Skipped 1 invalid row:\n  Row 3: code "1502XX"'],
   ['merged duplicates', '230410,Shackle,PCS,', 'Merged 1 identical duplicate row.'],
-  ['unknown units', '230411,Oakum,BALE,', 'BALE: 1 item'],
+  ['unknown units', '230411,Oakum,FATHOM,', 'FATHOM: 1 item'],
   ['missing images', '230411,Hook,PCS,hook.png', 'Left out 1 image:\n  Row 3: hook.png: not found'],
 ])('reports %s on standard error', async (_subject, row, expectedText) => {
   const content = `code,name,unit,image\n230410,Shackle,PCS,\n${row}`;

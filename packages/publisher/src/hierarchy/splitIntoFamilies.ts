@@ -81,10 +81,13 @@ function getFamilyCost(...adjacentSeries: (SizeSeries<unknown> | undefined)[]): 
 
 function addSeries(totals: Map<string, WordTotal>, series: SizeSeries<unknown>): void {
   for (const [key, weight] of series.weightsByWord) {
-    const total = totals.get(key) ?? { itemCount: 0, weight: 0 };
+    let total = totals.get(key);
+    if (!total) {
+      total = { itemCount: 0, weight: 0 };
+      totals.set(key, total);
+    }
     total.itemCount += series.items.length;
     total.weight += weight * series.items.length;
-    totals.set(key, total);
   }
 }
 
