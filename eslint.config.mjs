@@ -17,6 +17,8 @@ const SERVICE_LIBRARIES = [
   '@react-native-clipboard/clipboard',
   '@react-native-community/netinfo',
   '@react-native-documents/picker',
+  '@react-native-community/datetimepicker',
+  'expo-keep-awake',
   'react-native-blob-util',
   'react-native-haptic-feedback',
   'react-native-share',

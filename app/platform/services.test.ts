@@ -2,6 +2,9 @@ import { blobUtilModule, storageModule } from '@test/native/fakeNativeModules';
 
 import { createServices } from './services';
 
+// Expo modules throw on import without their native runtime.
+jest.mock('expo-keep-awake', () => ({}));
+
 let keyValueStorage;
 
 beforeEach(async () => {

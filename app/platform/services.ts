@@ -12,6 +12,7 @@ import { fileTransfer } from './fileTransfer';
 import { haptics } from './haptics';
 import { createShareSheet } from './shareSheet';
 import { sqlDriver } from './sqlDriver';
+import { WakeLock } from './WakeLock';
 import { zipExtractor } from './zipExtractor';
 
 export async function createServices(): Promise<Services> {
@@ -29,6 +30,7 @@ export async function createServices(): Promise<Services> {
     keyValueStorage: createAsyncStorage('forepeak'),
     shareSheet: createShareSheet(fileSystem),
     sqlDriver,
+    WakeLock,
     zipExtractor,
   };
 }

@@ -153,5 +153,7 @@ export interface Services {
   keyValueStorage: KeyValueStorage;
   shareSheet: ShareSheet;
   sqlDriver: SqlDriver;
+  /** Keeps the screen on while mounted. */
+  WakeLock: ComponentType;
   zipExtractor: ZipExtractor;
 }

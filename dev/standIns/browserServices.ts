@@ -43,6 +43,7 @@ export async function createBrowserServices(): Promise<{
     },
     shareSheet: createBrowserShareSheet(fileSystem),
     sqlDriver: createBrowserSqlDriver(sqlite3, fileSystem),
+    WakeLock: () => null,
     zipExtractor: createZipExtractor(fileSystem),
   };
   return { services, network };

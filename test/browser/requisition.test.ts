@@ -82,3 +82,17 @@ it('deletes a swiped line, and restores it unswiped on Undo', async () => {
   await phone.pressButton('Undo');
   expect((await ropeRow.boundingBox()).x).toBe(rowX);
 });
+
+it('keeps the focused field above the Save button when the screen shrinks', async () => {
+  const { page, phone } = await openInstalledApp();
+  await phone.openTab('Cart');
+  await phone.pressButton('Add non-catalogue item');
+  const remarkField = page.getByLabel('Remark');
+  await remarkField.click();
+
+  await page.setViewportSize({ width: 390, height: 500 });
+
+  await page.waitForFunction(() => document.activeElement.getBoundingClientRect().bottom < 420);
+  const { y, height } = await remarkField.boundingBox();
+  expect(y + height).toBeLessThan((await phone.getButton('Save').boundingBox()).y);
+});

@@ -2,6 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { copyFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 
+import { createElement } from 'react';
+import { View } from 'react-native';
+
 import { openNodeSqlConnection } from '@forepeak/publisher/database/nodeSqlConnection';
 
 import type { PickedDocument, Services } from '@app/services/types';
@@ -75,6 +78,7 @@ export function createTestDevice(catalogueUrl: string): TestDevice {
       keyValueStorage: createMemoryStorage(storedValues),
       shareSheet: { shareFile: async file => void device.sharedFiles.push(file) },
       sqlDriver: { openReadOnly: async filePath => openNodeSqlConnection(filePath) },
+      WakeLock: () => createElement(View, { testID: 'wakeLock' }),
       zipExtractor: createZipExtractor(fileSystem),
     },
   };

@@ -1,10 +1,12 @@
 import { useMemo } from 'react';
 import { Keyboard, useWindowDimensions } from 'react-native';
-import { useActionSheet } from '@expo/react-native-action-sheet';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useRequiredContext } from '@app/hooks/useRequiredContext';
 import { useThemeColors } from '@app/theme/colors';
 import { BODY_FONT_SIZE, SHEET_SHAPE } from '@app/theme/metrics';
+
+import { ActionSheetContext } from './ActionSheetHost';
 
 /** The Android sheet's rows have a fixed height, which holds two lines at this scale. */
 const MAX_OPTION_FONT_SCALE = 1.35;
@@ -36,7 +38,7 @@ interface ActionSheets {
 }
 
 export function useActionSheets(): ActionSheets {
-  const { showActionSheetWithOptions } = useActionSheet();
+  const providerRef = useRequiredContext(ActionSheetContext, 'ActionSheetContext');
   const colors = useThemeColors();
   const bottomInset = useSafeAreaInsets().bottom;
   const { fontScale } = useWindowDimensions();
@@ -46,7 +48,7 @@ export function useActionSheets(): ActionSheets {
     function showMenu({ title, message, options, cancelLabel = 'Cancel', onCancel }: Menu): void {
       // The Android sheet would open behind the keyboard.
       Keyboard.dismiss();
-      showActionSheetWithOptions(
+      providerRef.current?.showActionSheetWithOptions(
         {
           title,
           message,
@@ -55,6 +57,7 @@ export function useActionSheets(): ActionSheets {
           destructiveButtonIndex: options.flatMap((option, index) =>
             option.isDestructive ? [index] : [],
           ),
+          useModal: true,
           destructiveColor: colors.danger,
           containerStyle: {
             ...SHEET_SHAPE,
@@ -85,5 +88,5 @@ export function useActionSheets(): ActionSheets {
     }
 
     return { showMenu, requestConfirmation };
-  }, [showActionSheetWithOptions, colors, bottomInset, optionFontSize]);
+  }, [providerRef, colors, bottomInset, optionFontSize]);
 }

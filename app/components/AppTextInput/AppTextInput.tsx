@@ -1,5 +1,5 @@
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import type { ComponentRef, ReactNode, Ref } from 'react';
+import { type ComponentRef, type ReactNode, type Ref, useImperativeHandle, useRef } from 'react';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { useThemeColors } from '@app/theme/colors';
 import { BODY_FONT_SIZE, MAX_FONT_SCALE, MIN_TOUCH_SIZE } from '@app/theme/metrics';
@@ -9,8 +9,17 @@ export type TextInputHandle = ComponentRef<typeof TextInput>;
 export type AppTextInputProps = TextInputProps & { ref?: Ref<TextInputHandle> };
 
 /** A text input in the theme's colours. Autocorrection is off, as it rewrites trade terms. */
-export function AppTextInput({ style, ...inputProps }: AppTextInputProps): ReactNode {
+export function AppTextInput({ ref, style, ...inputProps }: AppTextInputProps): ReactNode {
   const colors = useThemeColors();
+  const inputRef = useRef<TextInputHandle>(null);
+  useImperativeHandle<TextInputHandle | null, TextInputHandle | null>(ref, () => inputRef.current);
+
+  // iOS applies `selectTextOnFocus` only to `focus()`, not to a tap or `autoFocus`. Typing 5 over the
+  // quantity 1 would give 15.
+  function selectText(): void {
+    if (Platform.OS === 'ios') inputRef.current?.setSelection(0, inputProps.value?.length ?? 0);
+  }
+
   return (
     <TextInput
       autoCorrect={false}
@@ -19,7 +28,9 @@ export function AppTextInput({ style, ...inputProps }: AppTextInputProps): React
       placeholderTextColor={colors.secondaryText}
       // On iOS this also adds a Done bar to number pads, which have no return key.
       returnKeyType={inputProps.multiline ? 'default' : 'done'}
+      onFocus={inputProps.selectTextOnFocus ? selectText : undefined}
       {...inputProps}
+      ref={inputRef}
       style={[styles.input, { color: colors.text }, style]}
     />
   );

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { AppText } from '@app/components/AppText/AppText';
 import { Button } from '@app/components/Button/Button';
 import { Icon, type IconName } from '@app/components/Icon/Icon';
+import { useAnnouncement } from '@app/hooks/useAnnouncement';
 import { type Tone, useThemeColors } from '@app/theme/colors';
 import { CONTENT_COLUMN, CORNER_RADIUS, PAGE_MARGIN } from '@app/theme/metrics';
 
@@ -23,6 +24,7 @@ interface BannerProps {
 
 export function Banner({ tone, title, message, action }: BannerProps): ReactNode {
   const colors = useThemeColors();
+  useAnnouncement(title);
   return (
     <View style={styles.column}>
       <View style={[styles.card, { backgroundColor: colors[`${tone}Container`] }]}>

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
 
 import { AppText } from '@app/components/AppText/AppText';
 import { Icon } from '@app/components/Icon/Icon';
@@ -47,6 +47,6 @@ const styles = StyleSheet.create({
     borderRadius: CORNER_RADIUS / 2,
     overflow: 'hidden',
   },
-  longLink: { flexShrink: 1, minWidth: 74 },
+  longLink: { flexShrink: 1, minWidth: 88 },
   label: { flexShrink: 1, paddingLeft: 4, paddingRight: 2, lineHeight: 16 },
 });

@@ -26,13 +26,16 @@ export function Button({
   isLoading = false,
 }: ButtonProps): ReactNode {
   const isLargeText = useIsLargeText();
+  const visibleIcon = isLargeText ? undefined : icon;
   const iconColor = variant === 'filled' ? 'onPrimary' : 'primary';
   return (
     <PaperButton
       mode={PAPER_MODES[variant]}
       icon={
-        icon && !isLargeText
-          ? () => <Icon name={icon} size={20} color={isDisabled ? 'secondaryText' : iconColor} />
+        visibleIcon
+          ? () => (
+              <Icon name={visibleIcon} size={20} color={isDisabled ? 'secondaryText' : iconColor} />
+            )
           : undefined
       }
       accessibilityLabel={label}
@@ -42,7 +45,7 @@ export function Button({
       onPress={() => void onPress()}
       style={styles.button}
       contentStyle={styles.content}
-      labelStyle={[styles.label, isLargeText && styles.largeLabel]}
+      labelStyle={[styles.label, !visibleIcon && !isLoading && styles.labelWithoutIcon]}
     >
       {label}
     </PaperButton>
@@ -53,5 +56,5 @@ const styles = StyleSheet.create({
   button: { borderRadius: Platform.OS === 'ios' ? CORNER_RADIUS : MIN_TOUCH_SIZE / 2 },
   content: { minHeight: MIN_TOUCH_SIZE },
   label: { fontSize: 16, fontWeight: '600' },
-  largeLabel: { marginHorizontal: 14 },
+  labelWithoutIcon: { marginHorizontal: 14 },
 });

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 import dayjs from 'dayjs';
 
 import { Icon } from '@app/components/Icon/Icon';
@@ -7,6 +7,9 @@ import { IconButton } from '@app/components/IconButton/IconButton';
 import { ListRow } from '@app/components/ListRow/ListRow';
 import { useServices } from '@app/services/ServicesContext';
 import { formatDate } from '@app/text/format';
+
+/** The iOS calendar stays open below the row. Android shows a dialog. */
+const IS_INLINE = Platform.OS === 'ios';
 
 interface DateRowProps {
   label: string;
@@ -23,11 +26,18 @@ export function DateRow({ label, value, onChange }: DateRowProps): ReactNode {
   function togglePicker(): void {
     Keyboard.dismiss();
     setIsOpen(!isOpen);
+    // The calendar opens with today selected, and reports no tap on the selected day.
+    if (IS_INLINE && !isOpen && value === null) selectDate(new Date());
   }
 
   function selectDate(date: Date): void {
-    setIsOpen(false);
+    if (!IS_INLINE) setIsOpen(false);
     onChange(dayjs(date).format('YYYY-MM-DD'));
+  }
+
+  function clearDate(): void {
+    setIsOpen(false);
+    onChange(null);
   }
 
   return (
@@ -45,7 +55,7 @@ export function DateRow({ label, value, onChange }: DateRowProps): ReactNode {
               color="secondaryText"
               iconSize={20}
               label="Clear date"
-              onPress={() => onChange(null)}
+              onPress={clearDate}
             />
           )
         }

@@ -45,7 +45,9 @@ export function Screen({ children, footer, ...headerProps }: ScreenProps): React
   ];
 
   return (
-    <View style={[styles.fill, { backgroundColor: colors.background }]}>
+    // iOS finds the scroll view under a large title through first children, so this view must not
+    // be flattened.
+    <View collapsable={false} style={[styles.fill, { backgroundColor: colors.background }]}>
       <ScreenHeader {...headerProps} />
       <View style={[styles.fill, sideInsets]}>
         {children}

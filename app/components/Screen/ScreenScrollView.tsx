@@ -1,8 +1,59 @@
-import { ScrollView } from 'react-native';
-import type { ReactNode } from 'react';
+import { type ComponentRef, type ReactNode, useRef } from 'react';
+import {
+  type FocusEvent,
+  type HostInstance,
+  type LayoutChangeEvent,
+  ScrollView,
+  View,
+} from 'react-native';
 
 import { SCREEN_SCROLL_PROPS } from './scrollProps';
 
+/** Room for a line of error text below the focused field. */
+const FIELD_MARGIN = 44;
+
+/** Keeps the focused field in view when the keyboard shrinks the screen, which iOS does not do. */
 export function ScreenScrollView({ children }: { children: ReactNode }): ReactNode {
-  return <ScrollView {...SCREEN_SCROLL_PROPS}>{children}</ScrollView>;
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const contentRef = useRef<ComponentRef<typeof View>>(null);
+  const focusedFieldRef = useRef<HostInstance>(null);
+  const viewportRef = useRef({ offset: 0, height: Infinity });
+
+  function revealFocusedField(): void {
+    if (!contentRef.current) return;
+    focusedFieldRef.current?.measureLayout(contentRef.current, (_left, top, _width, height) => {
+      const offset = top + height + FIELD_MARGIN - viewportRef.current.height;
+      if (offset > viewportRef.current.offset) scrollViewRef.current?.scrollTo({ y: offset });
+    });
+  }
+
+  function handleLayout(event: LayoutChangeEvent): void {
+    viewportRef.current.height = event.nativeEvent.layout.height;
+    revealFocusedField();
+  }
+
+  function handleFocus(event: FocusEvent): void {
+    focusedFieldRef.current = event.target as HostInstance;
+    revealFocusedField();
+  }
+
+  return (
+    <ScrollView
+      {...SCREEN_SCROLL_PROPS}
+      ref={scrollViewRef}
+      scrollEventThrottle={16}
+      onScroll={event => (viewportRef.current.offset = event.nativeEvent.contentOffset.y)}
+      onLayout={handleLayout}
+      onContentSizeChange={revealFocusedField}
+    >
+      <View
+        ref={contentRef}
+        collapsable={false}
+        onFocus={handleFocus}
+        onBlur={() => (focusedFieldRef.current = null)}
+      >
+        {children}
+      </View>
+    </ScrollView>
+  );
 }

@@ -7,9 +7,10 @@ import {
   useEffect,
   useState,
 } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
+import { useAnnouncement } from '@app/hooks/useAnnouncement';
 import { useRequiredContext } from '@app/hooks/useRequiredContext';
 import { CORNER_RADIUS, MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE } from '@app/theme/metrics';
 
@@ -30,10 +31,9 @@ const SetMessageContext = createContext<SetMessage | null>(null);
 export function SnackbarProvider({ children }: { children: ReactNode }): ReactNode {
   const [message, setMessage] = useState<SnackbarMessage | null>(null);
 
+  useAnnouncement(message?.text);
   useEffect(() => {
     if (!message) return undefined;
-    // iOS has no live regions.
-    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message.text);
     const timer = setTimeout(
       () => setMessage(null),
       message.action ? DURATION_WITH_ACTION_MS : DURATION_MS,

@@ -21,14 +21,18 @@ export function SwipeToDelete({ rowKey, onDelete, children }: SwipeToDeleteProps
   const colors = useThemeColors();
   const swipeableRef = useRef<SwipeableMethods>(null);
 
-  useEffect(() => swipeableRef.current?.reset(), [rowKey]);
+  useEffect(() => {
+    swipeableRef.current?.reset();
+    // Only `close` disables the tap gesture that an open row uses, which would block the row's press.
+    swipeableRef.current?.close();
+  }, [rowKey]);
 
   return (
     <ReanimatedSwipeable
       ref={swipeableRef}
       overshootRight={false}
       rightThreshold={DELETE_THRESHOLD}
-      onSwipeableOpen={() => onDelete()}
+      onSwipeableWillOpen={() => onDelete()}
       childrenContainerStyle={{ backgroundColor: colors.surface }}
       renderRightActions={() => (
         <View style={[styles.action, { backgroundColor: colors.danger }]}>

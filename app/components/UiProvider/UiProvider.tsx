@@ -1,10 +1,10 @@
 import { StatusBar, StyleSheet } from 'react-native';
-import { ActionSheetProvider } from '@expo/react-native-action-sheet';
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { ActionSheetHost } from '@app/components/ActionSheet/ActionSheetHost';
 import { SnackbarProvider } from '@app/components/Snackbar/Snackbar';
 import { useLibraryThemes } from '@app/theme/libraryThemes';
 
@@ -16,9 +16,9 @@ export function UiProvider({ children }: { children: ReactNode }): ReactNode {
       <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <PaperProvider theme={theme}>
-          <ActionSheetProvider>
+          <ActionSheetHost>
             <SnackbarProvider>{children}</SnackbarProvider>
-          </ActionSheetProvider>
+          </ActionSheetHost>
         </PaperProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -7,6 +7,9 @@ import { Breadcrumb, type BreadcrumbLink } from '@app/components/Breadcrumb/Brea
 import { createOpenTabAction, getBrowsedId } from '@app/navigation/tabRoutes';
 import type { TabNavigation } from '@app/navigation/types';
 
+/** More do not fit a narrow phone, so an item's path starts at its category. */
+const MAX_LINK_COUNT = 3;
+
 type ListScreenName = 'SectionList' | 'SubsectionList' | 'ItemList';
 
 /** The levels above the current screen. */
@@ -50,7 +53,7 @@ export function CatalogueBreadcrumb({
         ...createLinks('SectionList', category),
         ...createLinks('SubsectionList', section),
         ...createLinks('ItemList', subsection),
-      ]}
+      ].slice(-MAX_LINK_COUNT)}
     />
   );
 }

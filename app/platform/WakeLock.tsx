@@ -1,0 +1,8 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import type { ReactNode } from 'react';
+
+export function WakeLock(): ReactNode {
+  // On Android, releasing the lock rejects if the activity is already gone.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return null;
+}
