@@ -34,10 +34,10 @@ CREATE TABLE descriptions (id INTEGER PRIMARY KEY, text TEXT NOT NULL);
 
 CREATE TABLE items (
   code INTEGER PRIMARY KEY,
-  name TEXT NOT NULL,
   unit TEXT NOT NULL,
   image_keys TEXT NOT NULL,
-  description_id INTEGER NOT NULL
+  description_id INTEGER NOT NULL,
+  name TEXT NOT NULL
 );
 
 CREATE TABLE terms (

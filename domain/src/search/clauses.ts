@@ -19,3 +19,7 @@ export interface Clause {
 export function createAlternatives(terms: string[], weight: number): Alternative[] {
   return terms.map(term => ({ terms: [term], weight }));
 }
+
+export function listClauseTerms(clauses: Clause[]): string[] {
+  return clauses.flatMap(clause => clause.alternatives).flatMap(alternative => alternative.terms);
+}

@@ -24,6 +24,20 @@ const NAMES = [
   'Parashute rocket',
   ...Array.from({ length: 12 }, (_, index) => `Shackle ${10 + index} mm`),
   'Shackle, long',
+  'Hose joiner 15-24 mm',
+  'Hose joiner 22-32 mm',
+  'Masking tape 12 mm',
+  'Masking tape 48 mm',
+  'Exit sign 150x400 mm',
+  'Exit sign 200x150 mm',
+  'Exit sign 150x150 mm, 200 pack',
+  'Gate valve 80 mm, model 100',
+  'Gate valve 100 mm, model 80',
+  'Letter tray',
+  'Letter opener',
+  'Leather apron',
+  'Grease 40 kg',
+  'Lubricant ZX-40',
 ];
 /** Each item is in a category of its own. */
 const ITEMS = NAMES.map((name, index) => ({
@@ -63,6 +77,12 @@ describe('the first fuzzy match', () => {
     ['a number that is not a code', '6205', 'Ball bearing No.6205ZZ'],
     ['a size in another unit', 'spanner 12"', 'Adjustable wrench 300 mm'],
     ['the nearest size', 'wrench 290mm', 'Adjustable wrench 300 mm'],
+    ['a size inside a range', 'hose joiners 25', 'Hose joiner 22-32 mm'],
+    ['the nearest size in another unit', 'masking tape 2"', 'Masking tape 48 mm'],
+    ['swapped dimensions', 'exit (150x200)mm', 'Exit sign 200x150 mm'],
+    ['a nominal bore', 'gate valve DN100', 'Gate valve 100 mm, model 80'],
+    ['a misspelling that sounds like the rarer word', 'lether', 'Leather apron'],
+    ['a misspelled split word', 'water tigt', 'Flashlight, watertight, rubber body'],
     ['a word of the description', 'nitrile seals', 'O-ring kit'],
   ])('handles %s', async (_, query, expectedName) => {
     expect((await findNames(query))[0]).toBe(expectedName);
@@ -71,6 +91,17 @@ describe('the first fuzzy match', () => {
 
 it('corrects a misspelling that the catalogue has too', async () => {
   expect(await findNames('tarpulin')).toContain('Tarpaulin, PVC');
+});
+
+it('corrects a misspelling that many names have', async () => {
+  const names = [...Array(6).fill('Shakle'), ...Array(24).fill('Shackle')];
+  const misspelledCatalogue = await createInMemoryCatalogueDb(
+    names.map((name, index) => ({ code: formatCode(230101 + index), name, unit: 'PCS' })),
+  );
+
+  const { items } = await misspelledCatalogue.findFuzzyMatches('shakle');
+
+  expect(items.map(item => item.name)).toContain('Shackle');
 });
 
 it('does not let the sizes of one product hide another product', async () => {
@@ -84,6 +115,16 @@ it.each(['', 'with the', 'zzzzzz', '10 11 12'])('finds nothing for %j', async qu
 describe('options', () => {
   it('omits the excluded codes', async () => {
     expect(await findNames('buckets', { excludedCodes: ['060101'] })).toEqual(['Bucket, plastic']);
+  });
+
+  it('omits items that score far below the excluded codes', async () => {
+    const { matches } = await catalogue.findMatches('lubricant zx40');
+
+    const names = await findNames('lubricant zx40', {
+      excludedCodes: matches.map(match => match.code),
+    });
+
+    expect(names).toEqual([]);
   });
 
   it('searches only the category', async () => {

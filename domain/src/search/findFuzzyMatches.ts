@@ -1,4 +1,4 @@
-import { getCodeRange, ITEM_SUMMARY_FIELDS, queryJsonValues } from '../catalogue/queries';
+import { ITEM_SUMMARY_FIELDS, queryJsonValues } from '../catalogue/queries';
 import type { SqlConnection } from '../catalogue/sqlConnection';
 import type {
   FuzzyMatchResult,
@@ -7,18 +7,20 @@ import type {
   Substitution,
 } from '../catalogue/types';
 import { parseCode } from '../codes';
-import type { Clause } from './clauses';
+import { type Clause, listClauseTerms } from './clauses';
 import { getDocumentTerms } from './documentTerms';
 import { DESCRIPTION_MARKER } from './indexFormat';
+import { resolveClauses } from './postings';
 import { parseQuery, scanQuery } from './queryTerms';
 import { rerankItems } from './rerankItems';
-import { pruneClauses, scoreClauses } from './scoreClauses';
-import { createSizeClauses, parseSizeValue } from './sizeClauses';
+import { scoreClauses } from './scoreClauses';
+import { createSizeClauses } from './sizeClauses';
+import { listSizeValues } from './sizeValues';
 import { readSpellings } from './spelling';
 import { createWordClauses } from './wordClauses';
 
 const DEFAULT_LIMIT = 50;
-const CANDIDATE_COUNT = 300;
+const CANDIDATE_COUNT = 150;
 /** Substitutions are reported only if they found one of this many first items. */
 const EXPLAINED_ITEM_COUNT = 5;
 
@@ -42,10 +44,7 @@ function listSubstitutions(clauses: Clause[], items: ItemSummary[]): Substitutio
 }
 
 function getSearchedTerms(clauses: Clause[]): Set<string> {
-  const terms = clauses.flatMap(clause =>
-    clause.alternatives.flatMap(alternative => alternative.terms),
-  );
-  return new Set(terms.map(term => term.replace(DESCRIPTION_MARKER, '')));
+  return new Set(listClauseTerms(clauses).map(term => term.replace(DESCRIPTION_MARKER, '')));
 }
 
 /** Ranks items by how much of `query` they match. `itemCount` is the size of the catalogue. */
@@ -59,17 +58,17 @@ export async function findFuzzyMatches(
   const { words, sizes } = parseQuery(scanQuery(parseCode(query) ?? query));
   const typedWords = words.map(word => word.text);
   const spellings = await readSpellings(connection, typedWords);
-  const clauses = await pruneClauses(connection, [
-    ...createWordClauses(typedWords, spellings),
-    ...createSizeClauses(sizes),
-  ]);
-
-  const scores = await scoreClauses(connection, clauses, {
-    codeRange: getCodeRange(categoryId),
+  const clauses = await resolveClauses(
+    connection,
+    [...createWordClauses(typedWords, spellings), ...createSizeClauses(sizes)],
     itemCount,
-    limit: Math.max(CANDIDATE_COUNT, limit),
-    excludedCodes,
-  });
+    categoryId,
+  );
+
+  // The excluded items are scored too, so that a close match must be close to them.
+  const candidateCount = Math.max(CANDIDATE_COUNT, limit) + excludedCodes.length;
+  const scores = scoreClauses(clauses, itemCount, candidateCount);
+  for (const code of excludedCodes) scores.delete(Number(code));
   const candidates = await queryJsonValues<ItemSummary>(connection, ITEM_SUMMARIES_SQL, [
     JSON.stringify([...scores.keys()]),
   ]);
@@ -78,7 +77,7 @@ export async function findFuzzyMatches(
   const items = rerankItems(
     candidates.map(item => ({ item, score: scores.get(Number(item.code)) ?? 0 })),
     searchedTerms,
-    sizes.map(size => parseSizeValue(size.number.text)),
+    sizes.map(listSizeValues),
   ).slice(0, limit);
   return {
     items,

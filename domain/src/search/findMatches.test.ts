@@ -98,8 +98,16 @@ describe('findMatches', () => {
 });
 
 describe('on a generated catalogue', () => {
-  // Three letters give prefixes both below and above the number of completions that is indexed.
-  const word = fc.string({ unit: fc.constantFrom('d', 'e', 'k'), minLength: 1, maxLength: 7 });
+  // The random words give rare prefixes, and common ones that are indexed as terms. The fixed words
+  // give common prefixes that expand to their completions, one of which is rare.
+  const word = fc.oneof(
+    {
+      weight: 60,
+      arbitrary: fc.string({ unit: fc.constantFrom('d', 'e', 'k'), minLength: 1, maxLength: 7 }),
+    },
+    { weight: 39, arbitrary: fc.constantFrom('ro', 'rod', 'rope') },
+    { weight: 1, arbitrary: fc.constant('rotor') },
+  );
   const size = fc
     .tuple(
       fc.constantFrom('', 'M'),
@@ -110,12 +118,14 @@ describe('on a generated catalogue', () => {
   const createText = (part: fc.Arbitrary<string>, maxLength: number) =>
     fc.array(part, { minLength: 1, maxLength }).map(parts => parts.join(', '));
   const itemText = createText(fc.oneof(word, word, size), 6);
-  const items = fc.sample(fc.tuple(itemText, itemText), 900).map(([name, description], index) => ({
-    code: formatCode(index * 1111),
-    name,
-    description,
-    unit: 'PCS',
-  }));
+  const items = fc
+    .sample(fc.noBias(fc.tuple(itemText, itemText)), 1800)
+    .map(([name, description], index) => ({
+      code: formatCode(index * 555),
+      name,
+      description,
+      unit: 'PCS',
+    }));
 
   let catalogue: CatalogueDb;
   beforeAll(async () => {

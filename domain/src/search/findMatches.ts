@@ -2,7 +2,7 @@ import { CODE_RANGE_SQL, formatCodeSql, getCodeRange } from '../catalogue/querie
 import type { SqlConnection, SqlValue } from '../catalogue/sqlConnection';
 import type { Match, MatchKind, MatchResult, SearchOptions } from '../catalogue/types';
 import { CODE_LENGTH, normalizeCodeText, parseCode } from '../codes';
-import { DESCRIPTION_MARKER, PREFIX_MARKER } from './indexFormat';
+import { DESCRIPTION_MARKER, MAX_RARE_POSTING_COUNT, PREFIX_MARKER } from './indexFormat';
 import { MAX_MATCH_COUNT } from './limits';
 import { getQueryReadings } from './queryTerms';
 
@@ -31,16 +31,17 @@ const TEXT_MATCHES_SQL = `${SELECT_MATCH_COLUMNS}
   ) CROSS JOIN items USING (code)`;
 
 /**
- * Gives an FTS5 expression of exact terms for each prefix. FTS5's own prefix query reads every
- * posting before it returns a row, whereas exact terms let LIMIT stop early.
+ * Gives an FTS5 expression for each prefix. FTS5's own prefix query reads every posting before it
+ * returns a row, so a common prefix has an expression of exact terms, which lets LIMIT stop early.
  */
 const PREFIX_EXPRESSIONS_SQL = `
-  SELECT value AS prefix, '"' || coalesce(
-    (SELECT term FROM terms WHERE term = value || '${PREFIX_MARKER}'),
-    (SELECT group_concat(term, '" OR "') FROM terms
-      WHERE term >= value AND term < value || char(0x10ffff)),
-    value
-  ) || '"' AS expression
+  SELECT value AS prefix, coalesce(
+    (SELECT '"' || term || '"' FROM terms WHERE term = value || '${PREFIX_MARKER}'),
+    (SELECT '"' || group_concat(term, '" OR "') || '"' FROM terms
+      WHERE term >= value AND term < value || char(0x10ffff)
+      HAVING sum(item_count) > ${MAX_RARE_POSTING_COUNT}),
+    '"' || value || '"*'
+  ) AS expression
   FROM json_each(?)`;
 
 async function queryMatches(

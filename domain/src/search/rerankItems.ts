@@ -1,6 +1,7 @@
 import type { ItemSummary } from '../catalogue/types';
 import { normalizeText } from './normalizeText';
 import { getSizeUnit } from './sizeUnits';
+import { getSizeSimilarity } from './sizeValues';
 import { isStopWord } from './words';
 
 interface Candidate {
@@ -10,7 +11,7 @@ interface Candidate {
 
 /** Items whose names differ only in their numbers. */
 interface Family {
-  nameFactor: number;
+  nameWords: string[];
   members: Candidate[];
 }
 
@@ -21,10 +22,22 @@ const HALF_PENALTY_WORD_COUNT = 4;
 const FIRST_WORD_PENALTY = 0.04;
 const ACCESSORY_PENALTY = 0.1;
 const REPEAT_PENALTY = 0.06;
-const MAX_REPEAT_PENALTY = 0.25;
-const MAX_SIZE_BONUS = 0.1;
-/** An item below this fraction of the best score is not a close match. */
-const MIN_SCORE_RATIO = 0.4;
+/** A user who typed no size still has to choose one, so the other sizes stay near the top. */
+const MAX_REPEAT_PENALTIES = { withSize: 0.4, withoutSize: 0.1 };
+/** Favours the nearest size when the catalogue lacks the typed one. */
+const MAX_SIZE_BONUS = 0.2;
+
+function groupIntoFamilies(candidates: Candidate[]): Family[] {
+  const families = new Map<string, Family>();
+  for (const candidate of candidates) {
+    const nameWords = normalizeText(candidate.item.name).match(/\b[a-z]{2,}/g) ?? [];
+    const familyKey = nameWords.join(' ');
+    const family = families.get(familyKey);
+    if (family) family.members.push(candidate);
+    else families.set(familyKey, { nameWords, members: [candidate] });
+  }
+  return [...families.values()];
+}
 
 function getNameFactor(nameWords: string[], searchedTerms: Set<string>): number {
   const unmatchedCount = nameWords.filter(
@@ -40,31 +53,15 @@ function getNameFactor(nameWords: string[], searchedTerms: Set<string>): number 
   );
 }
 
-/** Favours the nearest size when the catalogue lacks the typed one. */
-function getSizeFactor(name: string, typedValues: number[]): number {
-  if (typedValues.length === 0) return 1;
-  const nameValues = (name.match(/\d+(?:\.\d+)?/g) ?? []).map(Number);
-  let ratioSum = 0;
-  for (const typedValue of typedValues) {
-    let bestRatio = 0;
-    for (const nameValue of nameValues) {
-      const ratio = nameValue < typedValue ? nameValue / typedValue : typedValue / nameValue;
-      if (ratio > bestRatio) bestRatio = ratio;
-    }
-    ratioSum += bestRatio;
-  }
-  return 1 + (MAX_SIZE_BONUS * ratioSum) / typedValues.length;
-}
-
 function compareScores(first: Candidate, second: Candidate): number {
   return second.score - first.score;
 }
 
 /** Keeps the many sizes of one product from hiding every other product. */
-function penalizeRepeats({ members }: Family): Candidate[] {
+function penalizeRepeats(members: Candidate[], maxPenalty: number): Candidate[] {
   return members.sort(compareScores).map(({ item, score }, index) => ({
     item,
-    score: score * (1 - Math.min(MAX_REPEAT_PENALTY, index * REPEAT_PENALTY)),
+    score: score * (1 - Math.min(maxPenalty, index * REPEAT_PENALTY)),
   }));
 }
 
@@ -72,21 +69,16 @@ function penalizeRepeats({ members }: Family): Candidate[] {
 export function rerankItems(
   candidates: Candidate[],
   searchedTerms: Set<string>,
-  typedValues: number[],
+  typedSizes: number[][],
 ): ItemSummary[] {
-  const families = new Map<string, Family>();
-  for (const { item, score } of candidates) {
-    const nameWords = normalizeText(item.name).match(/\b[a-z]{2,}/g) ?? [];
-    const familyKey = nameWords.join(' ');
-    let family = families.get(familyKey);
-    if (!family) {
-      family = { nameFactor: getNameFactor(nameWords, searchedTerms), members: [] };
-      families.set(familyKey, family);
-    }
-    const factor = family.nameFactor * getSizeFactor(item.name, typedValues);
-    family.members.push({ item, score: score * factor });
-  }
-  const rankedCandidates = [...families.values()].flatMap(penalizeRepeats).sort(compareScores);
-  const minScore = (rankedCandidates[0]?.score ?? 0) * MIN_SCORE_RATIO;
-  return rankedCandidates.filter(({ score }) => score >= minScore).map(({ item }) => item);
+  const maxRepeatPenalty = MAX_REPEAT_PENALTIES[typedSizes.length > 0 ? 'withSize' : 'withoutSize'];
+  const adjustedCandidates = groupIntoFamilies(candidates).flatMap(({ nameWords, members }) => {
+    const nameFactor = getNameFactor(nameWords, searchedTerms);
+    const adjustedMembers = members.map(({ item, score }) => {
+      const sizeFactor = 1 + MAX_SIZE_BONUS * getSizeSimilarity(item.name, typedSizes);
+      return { item, score: score * nameFactor * sizeFactor };
+    });
+    return penalizeRepeats(adjustedMembers, maxRepeatPenalty);
+  });
+  return adjustedCandidates.sort(compareScores).map(({ item }) => item);
 }

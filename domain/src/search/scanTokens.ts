@@ -85,7 +85,8 @@ function splitAtDimensionSign(word: Token): Token[] {
 /** Splits the output of `normalizeText` into words, numbers and inch marks. */
 export function scanTokens(normalizedText: string): Token[] {
   const tokens: Token[] = [];
-  for (const match of normalizedText.matchAll(TOKEN_PATTERN)) {
+  // `matchAll` copies the pattern on each call, which costs more than scanning a name.
+  for (let match; (match = TOKEN_PATTERN.exec(normalizedText));) {
     const previousToken = tokens[tokens.length - 1];
     const separator = normalizedText.slice(previousToken?.end ?? 0, match.index);
     const token = createToken(match, separator.replace(/\s+/g, ' '));

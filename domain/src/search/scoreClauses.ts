@@ -1,110 +1,102 @@
-import { CODE_RANGE_SQL, queryJsonValues } from '../catalogue/queries';
-import type { SqlConnection } from '../catalogue/sqlConnection';
-import type { Alternative, Clause } from './clauses';
-import { DESCRIPTION_MARKER } from './indexFormat';
-import { type ScoredCodes, sumTopScores } from './topScores';
+import { CODE_LENGTH } from '../codes';
+import type { ResolvedClause } from './postings';
 
-/** An alternative, and the numeric codes of the items that have it. */
-interface Postings {
-  alternative: Alternative;
+interface ScoredCodes {
   codes: number[];
+  score: number;
 }
 
-/** A description term that is in more items than both limits says little about any of them. */
-const MAX_DESCRIPTION_SHARE = 0.02;
-const MAX_DESCRIPTION_ITEM_COUNT = 200;
 /** Weaker alternatives do not count towards how common a clause is. */
 const MIN_EQUIVALENT_WEIGHT = 0.7;
-
-const USEFUL_TERMS_SQL = `
-  SELECT json_group_array(term) AS json FROM json_each(?) CROSS JOIN terms ON term = value
-  WHERE term NOT GLOB '${DESCRIPTION_MARKER}*' OR item_count <= (
-    SELECT max(${MAX_DESCRIPTION_ITEM_COUNT}, item_count * ${MAX_DESCRIPTION_SHARE}) FROM info
-  )`;
-
-const POSTINGS_SQL = `
-  SELECT value AS expression,
-    (SELECT json_group_array(rowid) FROM item_search(value) WHERE rowid ${CODE_RANGE_SQL}) AS codes
-  FROM json_each(?)`;
-
-function formatExpression({ terms }: Alternative): string {
-  return `"${terms.join('" AND "')}"`;
-}
-
-/** Keeps the alternatives whose terms are in the index, each once, ordered by descending weight. */
-export async function pruneClauses(
-  connection: SqlConnection,
-  clauses: Clause[],
-): Promise<Clause[]> {
-  const terms = clauses.flatMap(clause =>
-    clause.alternatives.flatMap(alternative => alternative.terms),
-  );
-  const usefulTerms = new Set(
-    await queryJsonValues<string>(connection, USEFUL_TERMS_SQL, [JSON.stringify(terms)]),
-  );
-  return clauses.map(clause => {
-    const alternatives = clause.alternatives
-      .filter(alternative => alternative.terms.every(term => usefulTerms.has(term)))
-      .sort((first, second) => second.weight - first.weight);
-    const expressions = alternatives.map(formatExpression);
-    return {
-      ...clause,
-      alternatives: alternatives.filter(
-        (alternative, index) => expressions.indexOf(formatExpression(alternative)) === index,
-      ),
-    };
-  });
-}
+/** Added to each frequency, so that one rare extra word does not outweigh the product's name. */
+const FREQUENCY_SMOOTHING = 0.001;
+/** An item below this fraction of the best score is not a close match. */
+const MIN_SCORE_RATIO = 0.4;
+const CODE_COUNT = 10 ** CODE_LENGTH;
+/** Scores are summed as 16-bit integers. The longest query scores under 2,000 before scaling. */
+const SCORE_SCALE = 32;
 
 /**
  * Returns each alternative's score, highest first. Equivalent alternatives share one inverse
  * document frequency, so that a rare misspelling does not outrank the usual spelling.
  */
-function scorePostings(
-  postingLists: Postings[],
-  clauseWeight: number,
-  itemCount: number,
-): ScoredCodes[] {
-  const clauseFrequency = Math.max(
-    ...postingLists.map(({ alternative, codes }) =>
-      alternative.weight >= MIN_EQUIVALENT_WEIGHT ? codes.length : 0,
+function scoreAlternatives(clause: ResolvedClause, itemCount: number): ScoredCodes[] {
+  const clauseItemCount = Math.max(
+    ...clause.alternatives.map(({ weight, codes }) =>
+      weight >= MIN_EQUIVALENT_WEIGHT ? codes.length : 0,
     ),
   );
-  return postingLists
-    .map(({ alternative, codes }) => {
-      const inverseFrequency = Math.log(1 + itemCount / Math.max(clauseFrequency, codes.length, 1));
-      return { codes, score: clauseWeight * alternative.weight * inverseFrequency };
+  return clause.alternatives
+    .map(({ weight, codes }) => {
+      const frequency = Math.max(clauseItemCount, codes.length) / itemCount;
+      const inverseFrequency = Math.log(1 + 1 / (frequency + FREQUENCY_SMOOTHING));
+      return { codes, score: Math.ceil(clause.weight * weight * inverseFrequency * SCORE_SCALE) };
     })
     .sort((first, second) => second.score - first.score);
 }
 
-/** Returns the scores of the best `limit` items by numeric code. */
-export async function scoreClauses(
-  connection: SqlConnection,
-  clauses: Clause[],
-  options: {
-    codeRange: [number, number];
-    itemCount: number;
-    limit: number;
-    excludedCodes: string[];
-  },
-): Promise<Map<number, number>> {
-  const { codeRange, itemCount, limit, excludedCodes } = options;
-  const expressions = new Set(clauses.flatMap(clause => clause.alternatives.map(formatExpression)));
-  const rows = await connection.queryRows<{ expression: string; codes: string }>(POSTINGS_SQL, [
-    ...codeRange,
-    JSON.stringify([...expressions]),
-  ]);
-  const codesByExpression = new Map(
-    rows.map(row => [row.expression, JSON.parse(row.codes) as number[]]),
-  );
+function getMaxScore(alternatives: ScoredCodes[]): number {
+  return alternatives[0]?.score ?? 0;
+}
 
-  const scoredClauses = clauses.map(({ alternatives, weight }) => {
-    const postingLists = alternatives.map(alternative => ({
-      alternative,
-      codes: codesByExpression.get(formatExpression(alternative)) ?? [],
-    }));
-    return scorePostings(postingLists, weight, itemCount);
-  });
-  return sumTopScores(scoredClauses, limit, excludedCodes.map(Number));
+/**
+ * Returns the numeric codes that can be close matches, each at the index of its total score. This
+ * visits tens of thousands of codes without a JIT, hence the typed arrays, the indexed loops and
+ * the bucket sort.
+ */
+function groupCodesByTotal(clauses: ScoredCodes[][]): (number[] | undefined)[] {
+  const totals = new Uint16Array(CODE_COUNT);
+  const lastClauseNumbers = new Uint8Array(CODE_COUNT);
+  const scoredCodes: number[] = [];
+  let maxTotal = 0;
+  let remainingScore = clauses.reduce((sum, clause) => sum + getMaxScore(clause), 0);
+  for (const [clauseIndex, alternatives] of clauses.entries()) {
+    const clauseNumber = clauseIndex + 1;
+    const canAddCodes = remainingScore >= maxTotal * MIN_SCORE_RATIO;
+    for (const { codes, score } of alternatives) {
+      for (let index = 0; index < codes.length; index++) {
+        const code = codes[index] as number;
+        const lastClauseNumber = lastClauseNumbers[code];
+        if (lastClauseNumber === clauseNumber) continue;
+        if (lastClauseNumber === 0) {
+          if (!canAddCodes) continue;
+          scoredCodes.push(code);
+        }
+        const total = (totals[code] as number) + score;
+        totals[code] = total;
+        lastClauseNumbers[code] = clauseNumber;
+        if (total > maxTotal) maxTotal = total;
+      }
+    }
+    remainingScore -= getMaxScore(alternatives);
+  }
+
+  const minTotal = maxTotal * MIN_SCORE_RATIO;
+  const codesByTotal: (number[] | undefined)[] = new Array(maxTotal + 1);
+  for (let index = 0; index < scoredCodes.length; index++) {
+    const code = scoredCodes[index] as number;
+    const total = totals[code] as number;
+    if (total >= minTotal) (codesByTotal[total] ??= []).push(code);
+  }
+  return codesByTotal;
+}
+
+/** Sums each item's best alternative in each clause. Returns the best `limit` by numeric code. */
+export function scoreClauses(
+  clauses: ResolvedClause[],
+  itemCount: number,
+  limit: number,
+): Map<number, number> {
+  // The most common clauses come last, where they only add to the codes that are already scored.
+  const codesByTotal = groupCodesByTotal(
+    clauses
+      .map(clause => scoreAlternatives(clause, itemCount))
+      .sort((first, second) => getMaxScore(second) - getMaxScore(first)),
+  );
+  const totalsByCode = new Map<number, number>();
+  for (let total = codesByTotal.length - 1; total > 0 && totalsByCode.size < limit; total--) {
+    const codes = codesByTotal[total]?.slice(0, limit - totalsByCode.size);
+    codes?.forEach(code => totalsByCode.set(code, total));
+  }
+  return totalsByCode;
 }

@@ -1,7 +1,7 @@
 import { normalizeText } from './normalizeText';
 import { parseQuery } from './queryTerms';
 import { scanTokens } from './scanTokens';
-import { isStopWord, listPluralForms } from './words';
+import { isStopWord, listInflections } from './words';
 
 function listContentWords(text: string): string[] {
   return parseQuery(scanTokens(normalizeText(text)))
@@ -13,6 +13,6 @@ function listContentWords(text: string): string[] {
 export function hasSharedWord(firstText: string, secondText: string): boolean {
   const firstWords = new Set(listContentWords(firstText));
   return listContentWords(secondText).some(word =>
-    [word, ...listPluralForms(word)].some(form => firstWords.has(form)),
+    listInflections(word).some(form => firstWords.has(form)),
   );
 }

@@ -1,120 +1,151 @@
-import { queryJsonValues } from '../catalogue/queries';
 import type { SqlConnection } from '../catalogue/sqlConnection';
 import { getEditDistance } from './editDistance';
-import { getLetterMask } from './indexFormat';
+import { type CountedWord, MAX_RARE_ITEM_COUNT, readSimilarWords } from './similarWords';
 import { listSynonymWords } from './synonymLookup';
-import { listPluralForms } from './words';
+import { listInflections } from './words';
 
 /** What the catalogue's names say about one typed word. */
 export interface WordSpelling {
   /** True if the word or its plural occurs in a name or in a synonym. */
   isKnown: boolean;
+  /** The words that the user may have meant, most likely first. */
   corrections: string[];
+  /** Rarer words one edit away, which are usually the catalogue's own misspellings. */
+  misspellings: string[];
   /** The most frequent longer words that start with it. */
   completions: string[];
 }
 
-type CountedWord = [word: string, itemCount: number];
+export interface QuerySpellings {
+  /** Omits the words that are too short to correct or not in the Latin alphabet. */
+  spellingsByWord: Map<string, WordSpelling>;
+  /** For adjacent words written as one, the words one edit away: `lifebouy` gives `lifebuoy`. */
+  correctionsByJoinedWord: Map<string, string[]>;
+}
 
 const MIN_CORRECTED_LENGTH = 4;
+const MIN_JOINED_PART_LENGTH = 3;
 /** From this length, a word one edit away is rarely a different word, and two edits are allowed. */
 const LONG_WORD_LENGTH = 7;
-/** A short, rare word is corrected only to a word that is this many times more frequent. */
+/** A word this many times more frequent is suggested even though a nearer word exists. */
 const MIN_FREQUENCY_RATIO = 4;
-const MAX_RARE_ITEM_COUNT = 5;
 const MAX_SUGGESTION_COUNT = 4;
 
-/** `n & (n - 1)` clears the lowest set bit of `n`. */
-function formatHasAtMostTwoBits(bits: string): string {
-  const remainingBits = `((${bits}) & ((${bits}) - 1))`;
-  return `${remainingBits} & (${remainingBits} - 1) = 0`;
+/** Returns the consonant sounds of `word`. `lether` and `leather` both give `lthr`. */
+function getPhoneticKey(word: string): string {
+  return word
+    .replace(/^[kp]n/, 'n')
+    .replace(/ph/g, 'f')
+    .replace(/c(?=[eiy])|z/g, 's')
+    .replace(/[cq]/g, 'k')
+    .replace(/(.)\1/g, '$1')
+    .replace(/\B[aeiouy]/g, '');
 }
 
-/** For each typed word: its completions, and the words that two edits could reach. */
-const SIMILAR_WORDS_SQL = `
-  WITH typed_words AS MATERIALIZED (
-    SELECT key, value ->> 0 AS word, value ->> 1 AS mask, value -> 2 AS initials FROM json_each(?)
-  )
-  SELECT json_group_array(json((
-    SELECT json_group_array(json_array(term, item_count) ORDER BY item_count DESC, term)
-    FROM json_each(initials) CROSS JOIN terms ON term >= value AND term < value || '{'
-    WHERE (
-      ${formatHasAtMostTwoBits('mask & ~letter_mask')}
-      AND (
-        (${formatHasAtMostTwoBits('letter_mask & ~mask')} AND abs(length(term) - length(word)) <= 2)
-        OR instr(term, word) = 1
-      )
-    )
-  )) ORDER BY key) AS json
-  FROM typed_words`;
-
-/** First letters that sound alike. */
-const SIMILAR_INITIALS: Record<string, string> = {
-  a: 'e',
-  c: 'ks',
-  e: 'ai',
-  f: 'p',
-  i: 'e',
-  k: 'c',
-  n: 'k',
-  r: 'w',
-  s: 'c',
-  v: 'w',
-  w: 'v',
-};
-
-/** The second letter covers an extra or transposed first letter. */
-function listInitials(word: string): string[] {
-  return [...new Set(word.slice(0, 2) + (SIMILAR_INITIALS[word.charAt(0)] ?? ''))];
+function isHomophone(word: string, other: CountedWord): boolean {
+  return getPhoneticKey(word) === getPhoneticKey(other.word);
 }
 
-function listNearestWords(word: string, candidates: string[], maxDistance: number): string[] {
-  const distances = candidates.map(candidate => getEditDistance(word, candidate, maxDistance));
-  const minDistance = Math.min(maxDistance, ...distances);
-  return candidates.filter((_, index) => distances[index] === minDistance);
+function listSuggestions(candidates: CountedWord[]): string[] {
+  return [...new Set(candidates.map(({ word }) => word))].slice(0, MAX_SUGGESTION_COUNT);
+}
+
+function filterByDistance(
+  word: string,
+  candidates: CountedWord[],
+  distance: number,
+): CountedWord[] {
+  return candidates.filter(other => getEditDistance(word, other.word, distance) === distance);
+}
+
+function correctUnknownWord(word: string, similarWords: CountedWord[]): string[] {
+  if (word.length < MIN_CORRECTED_LENGTH) return [];
+  const synonymWords = listSynonymWords(word.charAt(0)).map(text => ({ word: text, itemCount: 1 }));
+  const candidates = [...similarWords, ...synonymWords];
+
+  const oneEditWords = filterByDistance(word, candidates, 1);
+  // The nearest word may be the catalogue's own misspelling of a much more frequent word.
+  const minItemCount = (oneEditWords[0]?.itemCount ?? 0) * MIN_FREQUENCY_RATIO;
+  const frequentWords = candidates.filter(other => other.itemCount >= minItemCount);
+  const twoEditWords = filterByDistance(word, frequentWords, 2).filter(
+    other =>
+      isHomophone(word, other) || (word.length >= LONG_WORD_LENGTH && oneEditWords.length === 0),
+  );
+  const corrections = [...twoEditWords, ...oneEditWords];
+  return listSuggestions([
+    ...corrections.filter(other => isHomophone(word, other)),
+    ...corrections,
+  ]);
+}
+
+/** Returns the other spellings of a known word that `itemCount` names have. */
+function listOtherSpellings(
+  word: string,
+  itemCount: number,
+  otherWords: CountedWord[],
+): CountedWord[] {
+  if (word.length >= LONG_WORD_LENGTH) return filterByDistance(word, otherWords, 1);
+  if (word.length < MIN_CORRECTED_LENGTH) return [];
+  const frequentWords = otherWords.filter(
+    other => other.itemCount >= itemCount * MIN_FREQUENCY_RATIO,
+  );
+  // Omitting a silent letter (`shakle`) is a misspelling; changing a vowel (`belt`, `bolt`) is not.
+  return filterByDistance(word, frequentWords, 1).filter(
+    other =>
+      itemCount <= MAX_RARE_ITEM_COUNT ||
+      (other.word.length > word.length && isHomophone(word, other)),
+  );
 }
 
 function getWordSpelling(word: string, similarWords: CountedWord[]): WordSpelling {
-  const forms = [word, ...listPluralForms(word)];
-  const otherWords = similarWords.filter(entry => !forms.includes(entry[0]));
-  const itemCount = similarWords.find(entry => forms.includes(entry[0]))?.[1] ?? 0;
-  const synonymWords = listSynonymWords(word.charAt(0));
-  const isKnown = itemCount > 0 || forms.some(form => synonymWords.includes(form));
-  const isLong = word.length >= LONG_WORD_LENGTH;
+  const forms = listInflections(word);
+  const otherWords = similarWords.filter(other => !forms.includes(other.word));
+  const completions = listSuggestions(otherWords.filter(other => other.word.startsWith(word)));
 
-  let corrections: string[] = [];
-  if (!isKnown && word.length >= MIN_CORRECTED_LENGTH) {
-    const candidates = new Set([...otherWords.map(entry => entry[0]), ...synonymWords]);
-    corrections = listNearestWords(word, [...candidates], isLong ? 2 : 1);
-  } else if (isLong || (word.length >= MIN_CORRECTED_LENGTH && itemCount <= MAX_RARE_ITEM_COUNT)) {
-    const candidates = otherWords.filter(
-      entry => isLong || entry[1] >= itemCount * MIN_FREQUENCY_RATIO,
-    );
-    corrections = listNearestWords(
-      word,
-      candidates.map(entry => entry[0]),
-      1,
-    );
+  const itemCount = similarWords.find(other => forms.includes(other.word))?.itemCount;
+  if (itemCount === undefined) {
+    const isKnown = forms.some(form => listSynonymWords(word.charAt(0)).includes(form));
+    const corrections = isKnown ? [] : correctUnknownWord(word, otherWords);
+    return { isKnown, corrections, misspellings: [], completions };
   }
 
-  const completions = otherWords.map(entry => entry[0]).filter(other => other.startsWith(word));
+  const otherSpellings = listOtherSpellings(word, itemCount, otherWords);
   return {
-    isKnown,
-    corrections: corrections.slice(0, MAX_SUGGESTION_COUNT),
-    completions: completions.slice(0, MAX_SUGGESTION_COUNT),
+    isKnown: true,
+    corrections: listSuggestions(otherSpellings.filter(other => other.itemCount >= itemCount)),
+    misspellings: listSuggestions(otherSpellings.filter(other => other.itemCount < itemCount)),
+    completions,
   };
 }
 
-/** Looks `words` up in the database, so that no vocabulary is held in JavaScript memory. */
+function joinAdjacentWords(words: string[]): string[] {
+  return words.flatMap((word, index) => {
+    const nextWord = words[index + 1] ?? '';
+    return Math.min(word.length, nextWord.length) >= MIN_JOINED_PART_LENGTH
+      ? [word + nextWord]
+      : [];
+  });
+}
+
+/** `words` are in typed order. */
 export async function readSpellings(
   connection: SqlConnection,
   words: string[],
-): Promise<Map<string, WordSpelling>> {
-  const checkedWords = [...new Set(words)].filter(word => getLetterMask(word) !== null);
-  const similarWordLists = await queryJsonValues<CountedWord[]>(connection, SIMILAR_WORDS_SQL, [
-    JSON.stringify(checkedWords.map(word => [word, getLetterMask(word), listInitials(word)])),
-  ]);
-  return new Map(
-    checkedWords.map((word, index) => [word, getWordSpelling(word, similarWordLists[index] ?? [])]),
-  );
+): Promise<QuerySpellings> {
+  const joinedWords = joinAdjacentWords(words).filter(word => word.length >= LONG_WORD_LENGTH);
+  const spellings: QuerySpellings = {
+    spellingsByWord: new Map(),
+    correctionsByJoinedWord: new Map(),
+  };
+  for (const [word, similarWords] of await readSimilarWords(connection, words, joinedWords)) {
+    if (words.includes(word)) {
+      spellings.spellingsByWord.set(word, getWordSpelling(word, similarWords));
+    } else {
+      spellings.correctionsByJoinedWord.set(
+        word,
+        listSuggestions(filterByDistance(word, similarWords, 1)),
+      );
+    }
+  }
+  return spellings;
 }

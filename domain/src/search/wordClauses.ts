@@ -1,8 +1,14 @@
 import { type Alternative, type Clause, createAlternatives } from './clauses';
 import { DESCRIPTION_MARKER } from './indexFormat';
-import type { WordSpelling } from './spelling';
+import type { QuerySpellings, WordSpelling } from './spelling';
 import { findSynonyms } from './synonymLookup';
-import { isStopWord, listDerivedForms, listPluralForms } from './words';
+import { isStopWord, listDerivedForms, listInflections, listPluralForms } from './words';
+
+/** Alternatives to a typed phrase. Each one satisfies the clause of every word in the phrase. */
+interface PhraseAlternatives {
+  typedWords: string[];
+  alternatives: Alternative[];
+}
 
 const WEIGHTS = {
   plural: 0.98,
@@ -10,12 +16,12 @@ const WEIGHTS = {
   split: 0.9,
   synonym: 0.85,
   derived: 0.8,
-  /** A correction or completion of a word that no name has. */
+  /** A completion, or the most likely correction, of a word that no name has. */
   replacement: 0.85,
   correction: 0.7,
-  completion: 0.5,
+  completion: 0.6,
   abbreviation: 0.5,
-  description: 0.35,
+  description: 0.45,
 };
 
 /** Words that introduce a size or a quantity. Names often omit them. */
@@ -25,6 +31,8 @@ const MEASURE_WORDS = new Set(
   ),
 );
 const MEASURE_WORD_WEIGHT = 0.3;
+/** A letter usually labels a size (`L = 250`). These name a shape: `O-ring`, `V-belt`, `U-bolt`. */
+const SHAPE_LETTERS = new Set('couvy');
 const COLORS = new Set('black blue brown gray green grey orange red white yellow'.split(' '));
 /** In `red mop with handle`, the product counts more than the colour and what follows `with`. */
 const QUALIFIER_WEIGHT = 0.7;
@@ -50,16 +58,16 @@ function listAbbreviations(word: string): string[] {
   return abbreviations.filter(abbreviation => abbreviation.length >= MIN_ABBREVIATION_LENGTH);
 }
 
-function createSubstitute(typedText: string, terms: string[], weight: number): Alternative {
-  return { terms, weight, substitution: { typedText, searchedText: terms.join(' ') } };
-}
-
-function listInflections(word: string): string[] {
-  return [word, ...listPluralForms(word)];
+/** Returns an alternative for each inflection of `phrase`, which is searched in place of `typedText`. */
+function createSubstitutes(typedText: string, phrase: string[], weight: number): Alternative[] {
+  return listInflections(phrase[phrase.length - 1] ?? '').map(lastWord => {
+    const terms = [...phrase.slice(0, -1), lastWord];
+    return { terms, weight, substitution: { typedText, searchedText: terms.join(' ') } };
+  });
 }
 
 function listWordAlternatives(word: string, spelling: WordSpelling | undefined): Alternative[] {
-  const { isKnown = true, corrections = [], completions = [] } = spelling ?? {};
+  const { isKnown = true, corrections = [], misspellings = [], completions = [] } = spelling ?? {};
   const descriptionWords = [...listInflections(word), ...(isKnown ? [] : corrections)];
   return [
     ...createAlternatives([word], 1),
@@ -69,11 +77,11 @@ function listWordAlternatives(word: string, spelling: WordSpelling | undefined):
       .flatMap(listSplits)
       .map(terms => ({ terms, weight: WEIGHTS.split })),
     ...createAlternatives(completions, isKnown ? WEIGHTS.completion : WEIGHTS.replacement),
-    ...corrections
-      .flatMap(listInflections)
-      .map(correction =>
-        createSubstitute(word, [correction], isKnown ? WEIGHTS.correction : WEIGHTS.replacement),
-      ),
+    ...corrections.flatMap((correction, index) => {
+      const weight = !isKnown && index === 0 ? WEIGHTS.replacement : WEIGHTS.correction;
+      return createSubstitutes(word, [correction], weight);
+    }),
+    ...createAlternatives(misspellings, WEIGHTS.correction),
     ...createAlternatives(listAbbreviations(word), WEIGHTS.abbreviation),
     ...createAlternatives(
       descriptionWords.map(form => DESCRIPTION_MARKER + form),
@@ -83,52 +91,57 @@ function listWordAlternatives(word: string, spelling: WordSpelling | undefined):
 }
 
 function getClauseWeight(word: string, precedingWords: string[]): number {
-  if (MEASURE_WORDS.has(word) || word.length === 1) return MEASURE_WORD_WEIGHT;
+  const isSizeLabel = word.length === 1 && !SHAPE_LETTERS.has(word);
+  if (isSizeLabel || MEASURE_WORDS.has(word)) return MEASURE_WORD_WEIGHT;
   const isQualifier =
     COLORS.has(word) || precedingWords.includes('with') || precedingWords.includes('for');
   return isQualifier ? QUALIFIER_WEIGHT : 1;
 }
 
-/** Returns a clause for each of `words` but the stop words. `words` are in typed order. */
-export function createWordClauses(words: string[], spellings: Map<string, WordSpelling>): Clause[] {
-  const clausesByWord = new Map<string, Clause>();
-  for (const [index, word] of words.entries()) {
-    if (isStopWord(word) || clausesByWord.has(word)) continue;
-    clausesByWord.set(word, {
-      alternatives: listWordAlternatives(word, spellings.get(word)),
-      weight: getClauseWeight(word, words.slice(0, index)),
-    });
-  }
-
-  /** An alternative to a phrase satisfies the clause of each word in it. */
-  function addAlternatives(phrase: string[], alternatives: Alternative[]): void {
-    for (const word of phrase) clausesByWord.get(word)?.alternatives.push(...alternatives);
-  }
-
-  const wordForms = words.map(word => {
-    const spelling = spellings.get(word);
-    return [word, ...(spelling?.isKnown === false ? spelling.corrections : [])].flatMap(
-      listInflections,
-    );
+/** Returns the alternatives for each two adjacent words written as one: `saw dust`, `sawdust`. */
+function listJoinedPhrases(words: string[], spellings: QuerySpellings): PhraseAlternatives[] {
+  return words.slice(1).map((_, index) => {
+    const typedWords = words.slice(index, index + 2);
+    const joinedWord = typedWords.join('');
+    const corrections = spellings.correctionsByJoinedWord.get(joinedWord) ?? [];
+    const alternatives = [
+      ...createAlternatives(listInflections(joinedWord), WEIGHTS.joined),
+      ...corrections.flatMap(correction =>
+        createSubstitutes(typedWords.join(' '), [correction], WEIGHTS.correction),
+      ),
+    ];
+    return { typedWords, alternatives };
   });
-  for (let index = 0; index < words.length; index++) {
-    const pair = words.slice(index, index + 2);
-    if (pair.length === 2) {
-      addAlternatives(pair, createAlternatives(listInflections(pair.join('')), WEIGHTS.joined));
-    }
-    for (const { phrase, synonyms } of findSynonyms(wordForms.slice(index))) {
+}
+
+/** Returns the alternatives for each typed phrase that has synonyms, even if it is misspelled. */
+function listSynonymPhrases(words: string[], spellings: QuerySpellings): PhraseAlternatives[] {
+  const wordForms = words.map(word => {
+    const spelling = spellings.spellingsByWord.get(word);
+    const corrections = spelling?.isKnown === false ? spelling.corrections : [];
+    return [word, ...corrections].flatMap(listInflections);
+  });
+  return words.flatMap((_, index) =>
+    findSynonyms(wordForms.slice(index)).map(({ phrase, synonyms }) => {
       const typedWords = words.slice(index, index + phrase.length);
       const alternatives = synonyms.flatMap(synonym =>
-        listInflections(synonym[synonym.length - 1] ?? '').map(lastWord =>
-          createSubstitute(
-            typedWords.join(' '),
-            [...synonym.slice(0, -1), lastWord],
-            WEIGHTS.synonym,
-          ),
-        ),
+        createSubstitutes(typedWords.join(' '), synonym, WEIGHTS.synonym),
       );
-      addAlternatives(typedWords, alternatives);
-    }
-  }
-  return [...clausesByWord.values()];
+      return { typedWords, alternatives };
+    }),
+  );
+}
+
+/** Returns a clause for each of `words` but the stop words. `words` are in typed order. */
+export function createWordClauses(words: string[], spellings: QuerySpellings): Clause[] {
+  const phrases = [...listJoinedPhrases(words, spellings), ...listSynonymPhrases(words, spellings)];
+  return [...new Set(words)]
+    .filter(word => !isStopWord(word))
+    .map(word => ({
+      alternatives: [
+        ...listWordAlternatives(word, spellings.spellingsByWord.get(word)),
+        ...phrases.flatMap(phrase => (phrase.typedWords.includes(word) ? phrase.alternatives : [])),
+      ],
+      weight: getClauseWeight(word, words.slice(0, words.indexOf(word))),
+    }));
 }

@@ -37,6 +37,10 @@ export function listPluralForms(word: string): string[] {
   return forms.filter(form => form.length >= MIN_STEM_LENGTH);
 }
 
+export function listInflections(word: string): string[] {
+  return [word, ...listPluralForms(word)];
+}
+
 /** Returns the words that may share a stem with `word`: `gauging` gives `gauge` and `gauged`. */
 export function listDerivedForms(word: string): string[] {
   const strippedWord = word.replace(/(?:ing|ed|er|or|ion|ive|ant|ance|al|en|e)?s?$/, '');

@@ -6,6 +6,9 @@ import { CATALOGUE_SCHEMA_VERSION } from '@forepeak/domain/release';
 
 import { writeSearchIndex } from './searchIndex';
 
+/** Larger pages than the default compress better. */
+const PAGE_SIZE_BYTES = 8192;
+
 function writeHierarchy(database: Database.Database, content: CatalogueContent): void {
   const insertCategory = database.prepare('INSERT INTO categories VALUES (?, ?, ?, ?, ?)');
   for (const { id, name, sortOrder, sectionCount, itemCount } of content.categories) {
@@ -32,7 +35,7 @@ function writeItems(database: Database.Database, items: Item[]): void {
       descriptionIds.set(description, descriptionId);
       insertDescription.run(descriptionId, description);
     }
-    insertItem.run(Number(code), name, unit, JSON.stringify(imageKeys), descriptionId);
+    insertItem.run(Number(code), unit, JSON.stringify(imageKeys), descriptionId, name);
   }
 }
 
@@ -40,6 +43,9 @@ function writeItems(database: Database.Database, items: Item[]): void {
 export function buildDatabase(content: CatalogueContent): Buffer {
   const database = new Database(':memory:');
   try {
+    database.pragma(`page_size = ${PAGE_SIZE_BYTES}`);
+    // Zeroes the unused space in each page, which otherwise holds stale rows.
+    database.pragma('secure_delete = ON');
     database.pragma(`application_id = ${CATALOGUE_APPLICATION_ID}`);
     database.pragma(`user_version = ${CATALOGUE_SCHEMA_VERSION}`);
     database.exec(CATALOGUE_SCHEMA_SQL);

@@ -5,22 +5,27 @@ import { getDocumentTerms } from '@forepeak/domain/search/documentTerms';
 import {
   DESCRIPTION_MARKER,
   getLetterMask,
+  isNameWord,
+  MAX_RARE_POSTING_COUNT,
   PREFIX_MARKER,
 } from '@forepeak/domain/search/indexFormat';
 
-/** A prefix with more completions is indexed as a term. A lower value trades size for speed. */
-const MAX_COMPLETION_COUNTS = { name: 32, description: 128 };
+/** A common prefix with more completions is indexed as a term. A lower value trades size for speed. */
+const MAX_COMPLETION_COUNT = 48;
 
 interface TermEntry {
   term: string;
   itemCount: number;
   /** The term and its indexed prefixes, separated by spaces. */
   indexText: string;
+  /** For a description term, the same term in names. */
+  nameEntry?: TermEntry;
 }
 
 interface IndexDocument {
   code: string;
   nameEntries: TermEntry[];
+  /** Items with the same description share one array. */
   descriptionEntries: TermEntry[];
 }
 
@@ -47,11 +52,14 @@ function tokenizeItems(items: Item[]): { documents: IndexDocument[]; entries: Te
     for (const entry of descriptionEntries) entry.itemCount++;
     return { code, nameEntries, descriptionEntries };
   });
+  for (const [term, nameEntry] of entriesByTerm) {
+    const descriptionEntry = entriesByTerm.get(DESCRIPTION_MARKER + term);
+    if (descriptionEntry) descriptionEntry.nameEntry = nameEntry;
+  }
   return { documents, entries: [...entriesByTerm.values()] };
 }
 
-/** Adds each prefix with too many completions to the `indexText` of those. Returns the new terms. */
-function addPrefixTerms(entries: TermEntry[]): string[] {
+function groupByPrefix(entries: TermEntry[]): Map<string, TermEntry[]> {
   const completionsByPrefix = new Map<string, TermEntry[]>();
   for (const entry of entries) {
     for (let length = 1; length <= entry.term.length; length++) {
@@ -62,33 +70,52 @@ function addPrefixTerms(entries: TermEntry[]): string[] {
     }
   }
   completionsByPrefix.delete(DESCRIPTION_MARKER);
+  return completionsByPrefix;
+}
 
-  const prefixTerms: string[] = [];
-  for (const [prefix, completions] of completionsByPrefix) {
-    const field = prefix.startsWith(DESCRIPTION_MARKER) ? 'description' : 'name';
-    if (completions.length <= MAX_COMPLETION_COUNTS[field]) continue;
-    const prefixTerm = prefix + PREFIX_MARKER;
-    prefixTerms.push(prefixTerm);
-    for (const entry of completions) entry.indexText += ` ${prefixTerm}`;
+function isCommon(entries: TermEntry[]): boolean {
+  return entries.reduce((sum, entry) => sum + entry.itemCount, 0) > MAX_RARE_POSTING_COUNT;
+}
+
+/** Also adds each prefix that is indexed as a term to the `indexText` of its completions. */
+function writeTerms(database: Database.Database, entries: TermEntry[]): void {
+  const insertTerm = database.prepare('INSERT INTO terms VALUES (?, ?, ?)');
+  const listedEntries = new Set(
+    entries.filter(entry => isNameWord(entry.term) || isCommon([entry])),
+  );
+  for (const [prefix, completions] of groupByPrefix(entries)) {
+    if (!isCommon(completions)) continue;
+    if (completions.length > MAX_COMPLETION_COUNT) {
+      const prefixTerm = prefix + PREFIX_MARKER;
+      insertTerm.run(prefixTerm, null, null);
+      for (const entry of completions) entry.indexText += ` ${prefixTerm}`;
+    } else {
+      for (const entry of completions) listedEntries.add(entry);
+    }
   }
-  return prefixTerms;
+  for (const { term, itemCount } of listedEntries) {
+    insertTerm.run(term, itemCount, getLetterMask(term));
+  }
+}
+
+function writeDocuments(database: Database.Database, documents: IndexDocument[]): void {
+  const insertDocument = database.prepare(
+    'INSERT INTO item_search (rowid, item_terms) VALUES (?, ?)',
+  );
+  for (const { code, nameEntries, descriptionEntries } of documents) {
+    // A description term that the name has too would change no result.
+    const additionalEntries = descriptionEntries.filter(
+      ({ nameEntry }) => !nameEntry || !nameEntries.includes(nameEntry),
+    );
+    const indexTexts = nameEntries.concat(additionalEntries).map(entry => entry.indexText);
+    insertDocument.run(BigInt(code), indexTexts.join(' '));
+  }
+  database.exec("INSERT INTO item_search (item_search) VALUES ('optimize')");
 }
 
 /** Fills the tables `terms` and `item_search`. */
 export function writeSearchIndex(database: Database.Database, items: Item[]): void {
   const { documents, entries } = tokenizeItems(items);
-  const prefixTerms = addPrefixTerms(entries);
-
-  const insertTerm = database.prepare('INSERT INTO terms VALUES (?, ?, ?)');
-  for (const { term, itemCount } of entries) insertTerm.run(term, itemCount, getLetterMask(term));
-  for (const term of prefixTerms) insertTerm.run(term, null, null);
-
-  const insertDocument = database.prepare(
-    'INSERT INTO item_search (rowid, item_terms) VALUES (?, ?)',
-  );
-  for (const { code, nameEntries, descriptionEntries } of documents) {
-    const indexTexts = [...nameEntries, ...descriptionEntries].map(entry => entry.indexText);
-    insertDocument.run(BigInt(code), indexTexts.join(' '));
-  }
-  database.exec("INSERT INTO item_search (item_search) VALUES ('optimize')");
+  writeTerms(database, entries);
+  writeDocuments(database, documents);
 }
