@@ -10,7 +10,7 @@ export function describeQuantityError(error: QuantityError, unit: string): strin
     negative: 'The quantity cannot be negative.',
     zero: 'Enter a quantity above 0.',
     tooLarge: `The most you can order is ${formatInteger(MAX_QUANTITY)}.`,
-    tooManyDecimals: `Use at most ${MAX_DECIMAL_PLACES} decimals.`,
+    tooManyDecimals: `Use up to ${MAX_DECIMAL_PLACES} decimal places.`,
     notWholeNumber: `${unit} needs a whole number.`,
   };
   return messages[error];

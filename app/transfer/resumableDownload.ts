@@ -63,12 +63,15 @@ export function createResumableDownloads(
       }
     }
 
+    const receivedBytes = (await fileSystem.getFileSize(destinationPath)) ?? 0;
     const sizeBytes = await partialFile.commitSegments();
     if (sizeBytes < file.sizeBytes) {
-      throw new TransferError(
+      const error = new TransferError(
         'noConnection',
         `expected ${file.sizeBytes} bytes of ${file.url}, got ${sizeBytes}`,
       );
+      error.receivedBytes = receivedBytes;
+      throw error;
     }
   }
 

@@ -7,6 +7,7 @@ const HOUR_MS = 3_600_000;
 function startFailingJob(
   reason: FailureReason,
   getBytesDone: (attemptCount: number) => number = () => 0,
+  receivedBytes = 0,
 ) {
   const controller = new AbortController();
   const triggerListeners = new Set<() => void>();
@@ -15,7 +16,7 @@ function startFailingJob(
   const error = runWithRetry(
     async () => {
       attemptSeconds.push(Date.now() / 1000);
-      throw new TransferError(reason, 'injected failure');
+      throw Object.assign(new TransferError(reason, 'injected failure'), { receivedBytes });
     },
     {
       signal: controller.signal,
@@ -89,4 +90,13 @@ it('leaves no timer or subscription after an abort', async () => {
 
   expect(await error).toBe(controller.signal.reason);
   expect([jest.getTimerCount(), triggerListeners.size]).toEqual([0, 0]);
+});
+
+it('stops retrying once attempts that gain nothing have received 500 KB', async () => {
+  const { attemptSeconds, triggerListeners } = startFailingJob('noConnection', () => 0, 300_000);
+
+  await jest.advanceTimersByTimeAsync(HOUR_MS);
+
+  expect(attemptSeconds).toEqual([0, 2]);
+  expect(triggerListeners.size).toBe(0);
 });

@@ -1,17 +1,22 @@
-import { getFailure, isNetworkFailure, type TransferFailure } from './transferError';
+import { getFailure, isNetworkFailure, TransferError, type TransferFailure } from './transferError';
 
 /** Eight minutes in all: a satellite link drops for over a minute while the Wi-Fi stays up. */
 const RETRY_DELAYS_MS = [2, 5, 10, 20, 30, 60, 60, 60, 120, 120].map(seconds => seconds * 1000);
 
+/** A server that ignores Range resends the same bytes, so past this waste only the user retries. */
+const MAX_WASTED_BYTES = 500_000;
+
 /** Calls `onTrigger` when a retry has become likely to succeed. Returns the unsubscribe function. */
 export type RetryTrigger = (onTrigger: () => void) => () => void;
+
+const NO_TRIGGER: RetryTrigger = () => () => undefined;
 
 interface RetryOptions {
   signal: AbortSignal;
   retryTrigger: RetryTrigger;
   /** A new maximum restarts the backoff, so a link that delivers anything is never given up. */
   getBytesDone(): number;
-  /** Called before each wait. If `isRetryScheduled` is false, only `retryTrigger` ends the wait. */
+  /** Called before each wait. If `isRetryScheduled` is false, no timer ends the wait. */
   onFailure(failure: TransferFailure, isRetryScheduled: boolean): void | Promise<void>;
 }
 
@@ -48,6 +53,7 @@ export async function runWithRetry<Result>(
   options: RetryOptions,
 ): Promise<Result> {
   let retryCount = 0;
+  let wastedBytes = 0;
   let maxBytesDone = options.getBytesDone();
 
   while (true) {
@@ -61,10 +67,16 @@ export async function runWithRetry<Result>(
       if (options.getBytesDone() > maxBytesDone) {
         maxBytesDone = options.getBytesDone();
         retryCount = 0;
+      } else if (error instanceof TransferError) {
+        wastedBytes += error.receivedBytes;
       }
-      const delayMs = RETRY_DELAYS_MS[retryCount];
+      const canRetry = wastedBytes <= MAX_WASTED_BYTES;
+      const delayMs = canRetry ? RETRY_DELAYS_MS[retryCount] : undefined;
       await options.onFailure(failure, delayMs !== undefined);
-      const waitResult = await waitForRetry(delayMs, options);
+      const waitResult = await waitForRetry(
+        delayMs,
+        canRetry ? options : { ...options, retryTrigger: NO_TRIGGER },
+      );
       retryCount = waitResult === 'trigger' ? 0 : retryCount + 1;
     }
   }

@@ -1,6 +1,6 @@
 import type { FileTransfer, TransferRequest, TransferResponse } from '@app/services/types';
 
-import { TransferError } from './transferError';
+import { type FailureReason, TransferError } from './transferError';
 
 const CONNECT_TIMEOUT_MS = 30_000;
 const STALL_TIMEOUT_MS = 60_000;
@@ -45,6 +45,13 @@ export async function sendRequest(
   signal?.throwIfAborted();
   const controller = new AbortController();
   let timer: ReturnType<typeof setTimeout> | undefined;
+  let lastReceivedBytes = 0;
+
+  function failRequest(reason: FailureReason, message: string): void {
+    const error = new TransferError(reason, `GET ${url} ${message}`);
+    error.receivedBytes = lastReceivedBytes;
+    controller.abort(error);
+  }
 
   function forwardAbort(): void {
     clearTimeout(timer);
@@ -53,9 +60,7 @@ export async function sendRequest(
 
   function restartTimeout(timeoutMs: number): void {
     clearTimeout(timer);
-    timer = setTimeout(() => {
-      controller.abort(new TransferError('stalled', `GET ${url} was idle for ${timeoutMs} ms`));
-    }, timeoutMs);
+    timer = setTimeout(() => failRequest('stalled', `was idle for ${timeoutMs} ms`), timeoutMs);
   }
 
   function handleResponse(response: TransferResponse): void {
@@ -70,9 +75,9 @@ export async function sendRequest(
 
   function handleProgress(receivedBytes: number): void {
     restartTimeout(STALL_TIMEOUT_MS);
+    lastReceivedBytes = receivedBytes;
     if (receivedBytes <= maxBytes) onProgress?.(receivedBytes);
-    else
-      controller.abort(new TransferError('serverRefused', `GET ${url} exceeds ${maxBytes} bytes`));
+    else failRequest('serverRefused', `exceeds ${maxBytes} bytes`);
   }
 
   signal?.addEventListener('abort', forwardAbort);
@@ -88,7 +93,7 @@ export async function sendRequest(
     });
   } catch (error) {
     // If the request was aborted, the earlier reason stays.
-    controller.abort(new TransferError('noConnection', `GET ${url} failed: ${String(error)}`));
+    failRequest('noConnection', `failed: ${String(error)}`);
   }
   clearTimeout(timer);
   signal?.removeEventListener('abort', forwardAbort);

@@ -25,6 +25,8 @@ export type FailureReason = TransferFailure['reason'];
 
 export class TransferError extends Error {
   readonly failure: TransferFailure;
+  /** The body bytes that the failed request had received. */
+  receivedBytes = 0;
 
   constructor(reason: FailureReason, message: string, details?: Omit<TransferFailure, 'reason'>) {
     super(message);

@@ -1,4 +1,9 @@
+import { setTimeout as delay } from 'node:timers/promises';
+
 import type { FrameLocator, Locator, Page } from 'playwright-core';
+
+/** The action sheet ignores taps until it has opened. */
+const ACTION_SHEET_DELAY_MS = 1_000;
 
 /** Operates the previewed app by its labels, for browser tests, screenshots and benchmarks. */
 export interface PhoneDriver {
@@ -6,6 +11,8 @@ export interface PhoneDriver {
   pressButton(name: string | RegExp): Promise<void>;
   enterText(label: string, text: string): Promise<void>;
   openTab(title: 'Catalogue' | 'Search' | 'Cart'): Promise<void>;
+  /** Chooses an option of the action sheet that is opening. */
+  chooseAction(label: string): Promise<void>;
   installCatalogue(): Promise<void>;
   searchCatalogue(query: string): Promise<void>;
   /** Searches for `code`, and adds that item through its row's add button. */
@@ -19,6 +26,12 @@ export function createPhoneDriver(app: Page | FrameLocator): PhoneDriver {
     enterText: (label, text) =>
       app.getByLabel(label, { exact: true }).filter({ visible: true }).last().fill(text),
     openTab: title => app.getByLabel(new RegExp(`^${title} tab`)).click(),
+    async chooseAction(label) {
+      const option = app.getByRole('dialog').getByRole('button', { name: label, exact: true });
+      await option.waitFor();
+      await delay(ACTION_SHEET_DELAY_MS);
+      await option.click();
+    },
     async installCatalogue() {
       await driver.pressButton('Download');
       await app.getByRole('heading', { name: 'Categories' }).waitFor();

@@ -96,3 +96,16 @@ it('keeps the focused field above the Save button when the screen shrinks', asyn
   const { y, height } = await remarkField.boundingBox();
   expect(y + height).toBeLessThan((await phone.getButton('Save').boundingBox()).y);
 });
+
+it('opens a confirmation from a menu', async () => {
+  const { page, phone } = await openInstalledApp();
+  await phone.addItem(ROPE.code, '220');
+  await phone.openTab('Cart');
+
+  await phone.pressButton('More actions');
+  await phone.chooseAction('Clear cart');
+  await phone.chooseAction('Remove 1 line');
+
+  await page.getByText('The cart is empty').waitFor();
+  expect(await phone.getButton('Export to Excel').isDisabled()).toBe(true);
+});

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { Keyboard, useWindowDimensions } from 'react-native';
+import { Keyboard, Platform, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useRequiredContext } from '@app/hooks/useRequiredContext';
@@ -25,10 +25,8 @@ interface Menu {
   onCancel?: () => void;
 }
 
-interface Confirmation extends Pick<Menu, 'title' | 'message' | 'cancelLabel'> {
+interface Confirmation extends Pick<Menu, 'title' | 'message'> {
   confirmLabel: string;
-  /** Defaults to true. */
-  isDestructive?: boolean;
 }
 
 interface ActionSheets {
@@ -69,19 +67,21 @@ export function useActionSheets(): ActionSheets {
           messageTextStyle: { color: colors.secondaryText, fontSize: 15 },
           textStyle: { color: colors.text, fontSize: optionFontSize, flexShrink: 1 },
         },
-        (selectedIndex = options.length) => (options[selectedIndex]?.onSelect ?? onCancel)?.(),
+        (selectedIndex = options.length) => {
+          const runSelection = (): void => (options[selectedIndex]?.onSelect ?? onCancel)?.();
+          // The Android sheet calls back before it has rendered as closed, and would drop a second
+          // sheet that the selection opens.
+          if (Platform.OS === 'ios') runSelection();
+          else setTimeout(runSelection);
+        },
       );
     }
 
-    function requestConfirmation({
-      confirmLabel,
-      isDestructive = true,
-      ...menu
-    }: Confirmation): Promise<boolean> {
+    function requestConfirmation({ confirmLabel, ...menu }: Confirmation): Promise<boolean> {
       return new Promise(resolve =>
         showMenu({
           ...menu,
-          options: [{ label: confirmLabel, isDestructive, onSelect: () => resolve(true) }],
+          options: [{ label: confirmLabel, isDestructive: true, onSelect: () => resolve(true) }],
           onCancel: () => resolve(false),
         }),
       );

@@ -2,14 +2,23 @@ import { type ComponentRef, type ReactNode, type Ref, useImperativeHandle, useRe
 import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { useThemeColors } from '@app/theme/colors';
-import { BODY_FONT_SIZE, MAX_FONT_SCALE, MIN_TOUCH_SIZE } from '@app/theme/metrics';
+import { BODY_FONT_SIZE, CORNER_RADIUS, MAX_FONT_SCALE, MIN_TOUCH_SIZE } from '@app/theme/metrics';
 
 export type TextInputHandle = ComponentRef<typeof TextInput>;
 
-export type AppTextInputProps = TextInputProps & { ref?: Ref<TextInputHandle> };
+export type AppTextInputProps = TextInputProps & {
+  ref?: Ref<TextInputHandle>;
+  /** Draws a background, for an input that is not in a row. */
+  isFilled?: boolean;
+};
 
 /** A text input in the theme's colours. Autocorrection is off, as it rewrites trade terms. */
-export function AppTextInput({ ref, style, ...inputProps }: AppTextInputProps): ReactNode {
+export function AppTextInput({
+  ref,
+  isFilled = false,
+  style,
+  ...inputProps
+}: AppTextInputProps): ReactNode {
   const colors = useThemeColors();
   const inputRef = useRef<TextInputHandle>(null);
   useImperativeHandle<TextInputHandle | null, TextInputHandle | null>(ref, () => inputRef.current);
@@ -31,11 +40,17 @@ export function AppTextInput({ ref, style, ...inputProps }: AppTextInputProps): 
       onFocus={inputProps.selectTextOnFocus ? selectText : undefined}
       {...inputProps}
       ref={inputRef}
-      style={[styles.input, { color: colors.text }, style]}
+      style={[
+        styles.input,
+        { color: colors.text },
+        isFilled && [styles.filled, { backgroundColor: colors.fill }],
+        style,
+      ]}
     />
   );
 }
 
 const styles = StyleSheet.create({
   input: { minWidth: 0, minHeight: MIN_TOUCH_SIZE, padding: 0, fontSize: BODY_FONT_SIZE },
+  filled: { borderRadius: CORNER_RADIUS, paddingHorizontal: 14 },
 });

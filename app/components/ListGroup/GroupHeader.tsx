@@ -32,7 +32,7 @@ export function GroupHeader({
       </AppText>
       {action && <TextButton {...action} />}
       {subtitle ? (
-        <AppText variant="subhead" style={styles.subtitle}>
+        <AppText variant="subhead" style={[styles.subtitle, hasLargeTitle && styles.largeSubtitle]}>
           {subtitle}
         </AppText>
       ) : null}
@@ -50,6 +50,7 @@ const styles = StyleSheet.create({
   },
   largeHeader: { minHeight: MIN_TOUCH_SIZE, alignContent: 'center' },
   subtitle: { width: '100%', paddingHorizontal: PAGE_MARGIN, paddingBottom: 8 },
+  largeSubtitle: { paddingHorizontal: 4 },
   largeTitle: { flexShrink: 1, padding: 4 },
   smallTitle: {
     flexShrink: 1,

@@ -11,7 +11,7 @@ import { CONTENT_COLUMN, CORNER_RADIUS, MIN_TOUCH_SIZE } from '@app/theme/metric
 
 interface SearchFieldProps extends Pick<
   AppTextInputProps,
-  'ref' | 'placeholder' | 'maxLength' | 'autoFocus'
+  'ref' | 'placeholder' | 'maxLength' | 'autoFocus' | 'selectTextOnFocus'
 > {
   label: string;
   value: string;

@@ -17,7 +17,7 @@ import { CORNER_RADIUS, MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE } from '@app/theme/met
 const DURATION_MS = 3_000;
 const DURATION_WITH_ACTION_MS = 8_000;
 
-interface SnackbarMessage {
+export interface SnackbarMessage {
   text: string;
   action?: { label: string; onPress: () => void };
 }

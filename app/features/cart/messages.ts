@@ -1,12 +1,14 @@
 import type { LineRuleError, LineWarning } from '@forepeak/domain/requisition/lines';
 import {
   DEPARTMENT_LABELS,
+  type LineContent,
   MAX_LINE_COUNT,
+  PRIORITY_LABELS,
   type Requisition,
   type RequisitionHeader,
 } from '@forepeak/domain/requisition/schema';
 
-import { formatDateTime } from '@app/text/format';
+import { formatDate, formatDateTime, joinDetails } from '@app/text/format';
 import { describeQuantityError } from '@app/text/quantityErrors';
 
 export function describeLineRuleError({ rule, lineContent }: LineRuleError): string {
@@ -34,10 +36,34 @@ export function getRequisitionName({ reference, department }: RequisitionHeader)
 }
 
 export function describeExportStatus({
+  header,
   exportedAt,
   isChangedSinceExport,
 }: Requisition): string | null {
-  if (exportedAt === null) return null;
+  if (exportedAt === null) return header.vesselName === '' ? 'The vessel name is not set' : null;
   const time = formatDateTime(exportedAt);
   return isChangedSinceExport ? `Changed since the export of ${time}` : `Exported ${time}`;
+}
+
+export function describeOptionalFields(header: Partial<RequisitionHeader>): string {
+  return joinDetails([
+    header.priority && PRIORITY_LABELS[header.priority],
+    header.imoNumber && `IMO ${header.imoNumber}`,
+    header.deliveryPort && `Delivery at ${header.deliveryPort}`,
+    header.requiredByDate && `Required by ${formatDate(header.requiredByDate)}`,
+    header.requestedBy && `Requested by ${header.requestedBy}`,
+    header.approvedBy && `Approved by ${header.approvedBy}`,
+  ]);
+}
+
+export function describeLineDetails(
+  line: Pick<LineContent, 'remainingOnBoard' | 'maker' | 'partNumber' | 'remark'>,
+  formatStock: (quantity: number) => string,
+): string {
+  return joinDetails([
+    line.remainingOnBoard !== null && `On board: ${formatStock(line.remainingOnBoard)}`,
+    line.maker,
+    line.partNumber && `P/N ${line.partNumber}`,
+    line.remark,
+  ]);
 }

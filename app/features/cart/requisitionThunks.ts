@@ -1,3 +1,4 @@
+import { shallowEqual } from 'react-redux';
 import { v4 as createUuid } from 'uuid';
 
 import { addLines } from '@forepeak/domain/requisition/lines';
@@ -37,11 +38,26 @@ export function createEmptyRequisition(
   return createRequisition(createUuid(), filledHeader, new Date().toISOString());
 }
 
-/** Makes a new requisition the cart. Throws `LineRuleError` if the draft's lines break a rule. */
+function removeRequisition(id: string): AppThunk {
+  return (dispatch, _getState, { persistence }) => {
+    dispatch(removeOtherRequisition(id));
+    persistence.enqueueRemoval(getRequisitionEntry(id).key);
+  };
+}
+
+/**
+ * Makes a new requisition the cart. One with lines replaces a cart that was never used. Throws
+ * `LineRuleError` if the draft's lines break a rule.
+ */
 export function startRequisition({ header, lines }: RequisitionDraft): AppThunk {
   return (dispatch, getState) => {
+    const cart = selectCart(getState());
+    const isCartUnused =
+      cart.lines.length === 0 &&
+      shallowEqual(cart.header, createEmptyRequisition(getState()).header);
     const requisition = createEmptyRequisition(getState(), header);
     dispatch(activateRequisition({ ...requisition, lines: addLines([], createCartLines(lines)) }));
+    if (isCartUnused && lines.length > 0) dispatch(removeRequisition(cart.id));
   };
 }
 
@@ -68,15 +84,14 @@ export function openRequisition(id: string): AppThunk<Promise<boolean>> {
 
 /** If `id` is the cart, the most recently changed other requisition, or a new one, replaces it. */
 export function deleteRequisition(id: string): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { persistence }) => {
+  return async (dispatch, getState) => {
     if (selectCart(getState()).id === id) {
       const { requisitions } = await dispatch(
         loadOtherRequisitions(selectOtherRequisitionIds(getState())),
       );
       dispatch(activateRequisition(requisitions[0] ?? createEmptyRequisition(getState())));
     }
-    dispatch(removeOtherRequisition(id));
-    persistence.enqueueRemoval(getRequisitionEntry(id).key);
+    dispatch(removeRequisition(id));
   };
 }
 

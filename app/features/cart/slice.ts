@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { NIL as NIL_UUID } from 'uuid';
 
-import { createRequisition } from '@forepeak/domain/requisition/requisition';
+import { createRequisition, getReusableFields } from '@forepeak/domain/requisition/requisition';
 import type { Requisition } from '@forepeak/domain/requisition/schema';
 
 interface CartState {
@@ -37,6 +37,18 @@ export const cartSlice = createSlice({
         state.requisition.isChangedSinceExport = state.requisition.exportedAt !== null;
       },
     },
+    /** An approval, a priority and delivery details belong to the lines, and go with them. */
+    clearCart: {
+      prepare: () => ({ payload: new Date().toISOString() }),
+      reducer(state, { payload: updatedAt }: PayloadAction<string>) {
+        const { id, header } = state.requisition;
+        state.requisition = createRequisition(
+          id,
+          { ...getReusableFields(header), reference: header.reference },
+          updatedAt,
+        );
+      },
+    },
     setLineOrder(state, action: PayloadAction<Requisition['lineOrder']>) {
       state.requisition.lineOrder = action.payload;
     },
@@ -60,6 +72,7 @@ export const cartSlice = createSlice({
 export const {
   activateRequisition,
   changeCart,
+  clearCart,
   dismissUnreadableCart,
   removeOtherRequisition,
   restoreCart,

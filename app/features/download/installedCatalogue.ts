@@ -49,13 +49,15 @@ export function createInstalledCatalogue(
 
   /** Removes the database only if its checksum fails, because a query error can be transient. */
   async function verifyCurrent(): Promise<void> {
-    const verified = current;
-    if (!verified || isVerifying) return;
+    const checkedCatalogue = current;
+    if (!checkedCatalogue || isVerifying) return;
     isVerifying = true;
-    const databasePath = getDatabasePath(fileSystem, verified.release);
-    const isIntact = await hasDigest(fileSystem, databasePath, verified.release).catch(() => true);
+    const databasePath = getDatabasePath(fileSystem, checkedCatalogue.release);
+    const isIntact = await hasDigest(fileSystem, databasePath, checkedCatalogue.release).catch(
+      () => true,
+    );
     isVerifying = false;
-    if (isIntact || current !== verified) return;
+    if (isIntact || current !== checkedCatalogue) return;
     replaceCurrent(null, 'damaged');
     await discardPath(fileSystem, databasePath);
   }

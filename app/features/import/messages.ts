@@ -5,12 +5,11 @@ import type { LineRuleError } from '@forepeak/domain/requisition/lines';
 import {
   DEPARTMENT_LABELS,
   MAX_LINE_COUNT,
-  PRIORITY_LABELS,
   type RequisitionHeader,
 } from '@forepeak/domain/requisition/schema';
 
-import { describeLineRuleError } from '@app/features/cart/messages';
-import { formatCount, formatDate, formatInteger, joinDetails } from '@app/text/format';
+import { describeLineRuleError, describeOptionalFields } from '@app/features/cart/messages';
+import { formatCount, formatInteger, joinDetails } from '@app/text/format';
 
 export function describeLineName({ description, item }: CheckedLine): string {
   return description || item?.name || 'No description';
@@ -34,14 +33,9 @@ export function describeLineQuantity(
 export function describeHeader(header: Partial<RequisitionHeader>): string {
   return joinDetails([
     header.vesselName,
-    header.imoNumber && `IMO ${header.imoNumber}`,
     header.reference && `Ref. ${header.reference}`,
     header.department && `${DEPARTMENT_LABELS[header.department]} department`,
-    header.priority && PRIORITY_LABELS[header.priority],
-    header.deliveryPort && `Delivery at ${header.deliveryPort}`,
-    header.requiredByDate && `Required by ${formatDate(header.requiredByDate)}`,
-    header.requestedBy && `Requested by ${header.requestedBy}`,
-    header.approvedBy && `Approved by ${header.approvedBy}`,
+    describeOptionalFields(header),
     header.note && `Note: ${header.note}`,
   ]);
 }
@@ -56,14 +50,20 @@ export function describeReportResult(lines: CheckedLine[], draft: ImportDraft): 
   if (lines.length === 0) return 'Every line is left out';
   if (unfixedCount > 0) return `${formatInteger(unfixedCount)} of ${total} to fix`;
   if (draft.excludedLines.length > 0) return `${total}: too many for one requisition`;
-  return `${total}, nothing to fix`;
+  const unrelatedCount = lines.filter(line => line.status === 'ok' && line.isItemUnrelated).length;
+  return unrelatedCount > 0
+    ? `${formatInteger(unrelatedCount)} of ${total} to check`
+    : `${total}, nothing to fix`;
 }
 
 /** Says what an import of `draft` would not keep, and names the cart. It may be the empty string. */
 export function describeImport(
-  { header, excludedLines, warnings }: ImportDraft,
+  { header, lines, excludedLines, warnings }: ImportDraft,
   cartName: string | null,
+  cartCodes: string[],
 ): string {
+  const existingCodes = new Set<string | null>(cartCodes);
+  const mergedCount = lines.filter(line => existingCodes.has(line.itemCode)).length;
   const unfixedCount = countUnfixedLines(excludedLines);
   const surplusCount = excludedLines.length - unfixedCount;
   const sentences = [
@@ -72,7 +72,9 @@ export function describeImport(
       `${formatCount(surplusCount, 'line')} past the first ${MAX_LINE_COUNT} will be left out.`,
     warnings.length === 1 && surplusCount === 0 && warnings[0],
     warnings.length > 1 && 'Some text will be shortened: see the warnings in the report.',
-    describeHeader(header) !== '' && 'Only a new requisition takes the header.',
+    describeHeader(header) !== '' && '“Add to cart” does not copy the vessel or reference.',
+    mergedCount > 0 &&
+      `“Add to cart” raises the quantity of ${formatCount(mergedCount, 'item')} already there.`,
     cartName && `The cart is ${cartName}.`,
   ];
   return sentences.filter(Boolean).join(' ');

@@ -20,27 +20,27 @@ export interface ReportGroup {
   status?: LineStatus;
 }
 
-const STATUS_FOOTERS: Partial<Record<LineStatus, string>> = {
-  noCode: 'These lines are imported as non-catalogue items.',
-  duplicate: 'Lines with the same code are imported as one.',
+const GROUP_TEXTS: Partial<
+  Record<`${LineStatus}:${Tone}`, { title: string } | { footer: string }>
+> = {
+  'noCode:danger': { title: 'No code, incomplete' },
+  'noCode:warning': { footer: 'These lines are imported as non-catalogue items.' },
+  'duplicate:warning': { footer: 'Lines with the same code are imported as one.' },
+  'ok:warning': { title: 'Check the code' },
 };
 
-export function getLineTone({
-  status,
-  isImportable,
-}: Pick<CheckedLine, 'status' | 'isImportable'>): Tone {
+export function getLineTone({ reason, isImportable }: CheckedLine): Tone {
   if (!isImportable) return 'danger';
-  return status === 'ok' ? 'success' : 'warning';
+  return reason === '' ? 'success' : 'warning';
 }
 
-function createLineGroups(lines: CheckedLine[], isImportable: boolean): ReportGroup[] {
-  const statusGroups = groupLinesByStatus(lines.filter(line => line.isImportable === isImportable));
+function createLineGroups(lines: CheckedLine[], tone: Tone): ReportGroup[] {
+  const statusGroups = groupLinesByStatus(lines.filter(line => getLineTone(line) === tone));
   return statusGroups.map(({ status, title, lines: groupLines }) => ({
-    key: `${status}:${isImportable}`,
-    // Only `noCode` has lines of both kinds.
-    title: status === 'noCode' && !isImportable ? `${title}, incomplete` : title,
-    footer: isImportable ? STATUS_FOOTERS[status] : undefined,
-    tone: getLineTone({ status, isImportable }),
+    key: `${status}:${tone}`,
+    title,
+    ...GROUP_TEXTS[`${status}:${tone}`],
+    tone,
     rows: groupLines.map(line => ({ kind: 'line', id: line.id, line })),
     status,
   }));
@@ -59,8 +59,9 @@ export function createReportGroups(
       tone: 'warning',
       rows: [...report.warnings, ...draft.warnings].map((text, id) => ({ kind: 'note', id, text })),
     },
-    ...createLineGroups(report.lines, false),
-    ...createLineGroups(report.lines, true),
+    ...createLineGroups(report.lines, 'danger'),
+    ...createLineGroups(report.lines, 'warning'),
+    ...createLineGroups(report.lines, 'success'),
     {
       key: 'omitted',
       title: 'Left out',

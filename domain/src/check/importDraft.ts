@@ -1,6 +1,7 @@
 import { addQuantities } from '../quantities';
 import type { RequisitionDraft } from '../requisition/requisition';
 import { type LineContent, MAX_LINE_COUNT, MAX_TEXT_LENGTHS } from '../requisition/schema';
+import { getQueryTerms } from '../search/highlight';
 import { formatRowLocation } from '../table/sheet';
 import { joinTexts } from './joinTexts';
 import type { CheckedLine, CheckReport } from './types';
@@ -54,17 +55,39 @@ function createTextLimiter(
   };
 }
 
+/** Returns whether `description` has a word or size that `name` lacks. */
+function hasExtraWords(description: string, name: string): boolean {
+  if (description === name) return false;
+  const nameTerms = getQueryTerms(name);
+  return getQueryTerms(description).some(
+    term => !nameTerms.some(nameTerm => nameTerm.startsWith(term) || `${nameTerm}s` === term),
+  );
+}
+
+/** The item's name replaces the description, so a colour or size written there joins the remark. */
+function listDescriptionRemarks(lines: LineGroup): string[] {
+  return lines
+    .filter(({ description, item }) => item && hasExtraWords(description, item.name))
+    .map(
+      ({ description, quantity }) =>
+        `${lines.length > 1 ? `${quantity} listed` : 'Listed'} as ${description}`,
+    );
+}
+
 function mergeGroup(lines: LineGroup, warnings: string[]): LineContent {
   const [{ item, description, unit }] = lines;
   const limitText = createTextLimiter(formatRowLocation(lines[0]), warnings);
-  const mergeText = (field: 'remark' | 'maker' | 'partNumber'): string =>
+  const mergeText = (field: 'maker' | 'partNumber'): string =>
     limitText(field, joinTexts(lines.map(line => line[field])));
   return {
     itemCode: item?.code ?? null,
     nameSnapshot: limitText('description', item?.name ?? description),
     unitSnapshot: limitText('unit', item?.unit ?? unit),
     quantity: lines.reduce((sum, line) => addQuantities(sum, line.quantity ?? 0), 0),
-    remark: mergeText('remark'),
+    remark: limitText(
+      'remark',
+      joinTexts([...lines.map(line => line.remark), ...listDescriptionRemarks(lines)]),
+    ),
     remainingOnBoard: lines.find(line => line.remainingOnBoard !== null)?.remainingOnBoard ?? null,
     maker: mergeText('maker'),
     partNumber: mergeText('partNumber'),

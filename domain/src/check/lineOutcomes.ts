@@ -74,7 +74,12 @@ function getItemOutcome(line: MatchedLine, item: ItemSummary, total?: CodeTotal)
   }
   const quantityReason = getQuantityReason(line, item.unit);
   if (quantityReason !== '') return rejectLine('invalidQuantity', quantityReason);
-  if (!total) return { status: 'ok', reason: '', isImportable: true };
+  if (!total) {
+    const reason = line.isItemUnrelated
+      ? 'The description is unlike this item. Check the code.'
+      : '';
+    return { status: 'ok', reason, isImportable: true };
+  }
 
   const quantity = addQuantities(total.quantity, line.quantity ?? 0);
   const reason = `${formatRowLocation(total.firstLine)} has the same code. Together they make ${quantity} ${item.unit}.`;

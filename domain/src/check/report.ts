@@ -39,10 +39,12 @@ const STATUS_TITLES: [LineStatus, string][] = [
 ];
 const DEFAULT_SUGGESTION_COUNT = 3;
 
-/** A section number such as 3724 looks like a code that lost its zeros, so the words must agree. */
-function isSameItem(line: SourceLine, item: Item): boolean {
-  if (!line.hasRestoredZeros || line.description === '') return true;
-  return hasSharedWord(line.description, `${item.name} ${item.description}`);
+const WORD = /[a-z]{3}/i;
+
+function isUnrelated({ description, hasRestoredZeros }: SourceLine, item: Item): boolean {
+  const isComparable = hasRestoredZeros ? description !== '' : WORD.test(description);
+  if (!isComparable || description === item.name) return false;
+  return !hasSharedWord(description, item.name) && !hasSharedWord(description, item.description);
 }
 
 /** Looks up every code in one query. */
@@ -56,7 +58,10 @@ export async function checkRequisition(
 
   const matchedLines = source.lines.map((line, index): MatchedLine => {
     const item = itemsByCode.get(line.code ?? '');
-    return { ...line, id: index, item: item && isSameItem(line, item) ? item : null };
+    const isItemUnrelated = item !== undefined && isUnrelated(line, item);
+    // A section number such as 3724 looks like a code that lost its zeros, so the words must agree.
+    const isSectionNumber = line.hasRestoredZeros && isItemUnrelated;
+    return { ...line, id: index, item: item && !isSectionNumber ? item : null, isItemUnrelated };
   });
   return { ...source, lines: assignOutcomes(matchedLines) };
 }
@@ -85,6 +90,7 @@ function replaceItem(line: MatchedLine, item: ItemSummary | null): MatchedLine {
     code: item?.code ?? null,
     codeText: item?.code ?? '',
     hasRestoredZeros: false,
+    isItemUnrelated: false,
   };
   if (item) return { ...line, ...codeFields };
   return {

@@ -42,7 +42,7 @@ interface EmbeddedQuantity {
   otherText: string;
 }
 
-/** Splits `3 pcs padlock 40 mm` or `Padlock 40 mm x 3` into its quantity and the other words. */
+/** Splits `3 pcs padlock 40 mm` or `Brass padlock x 3` into its quantity and the other words. */
 function extractQuantity(text: string, patterns: RegExp[]): EmbeddedQuantity | null {
   for (const pattern of patterns) {
     const [, numberText, unit = ''] = pattern.exec(text) ?? [];

@@ -151,3 +151,13 @@ it('does not guess the column of a number in an aligned table with an empty cell
     'Row 2 does not have a value under each heading',
   );
 });
+
+it.each(['bow shackle 16mm x 4', 'Padlock 40 mm x3', 'wire brush 12'])(
+  'keeps %j as a line that needs its quantity',
+  text => {
+    expect(readOrderedAmounts(`230410 x 6\n${text}`)).toEqual([
+      ['230410', 6],
+      [null, null],
+    ]);
+  },
+);

@@ -16,13 +16,18 @@ export const HEADER_ROW_HINT =
 const MAIL_LINE =
   /^(?:(?:from|sent|to|cc|subject|re|fwd?|e-?mail|address) ?:|(?:tel|phone|mob|mobile|fax|[tmf])[ .:]+[+(]?\d[\d ()-]{7}|\+\d[\d ()-]{8}|on .* wrote:$)/i;
 
+/** The number in `wire brush 12` may be a size, so the line is an item without a quantity. */
+const TRAILING_NUMBER = /[a-z].* [x×]?\d{1,4}$/i;
+
 function splitRow(row: Row): TypedLine | null {
   const texts = listFilledTexts(row);
   const lineText = texts.join('\t');
   if (lineText.length > MAX_LINE_LENGTH || isFormLabel(texts[0] ?? '')) return null;
   if (MAIL_LINE.test(lineText)) return null;
   const line = splitTypedLine(lineText);
-  const isItem = line.description !== '' && (line.isListItem || line.quantityTexts.length > 0);
+  const isItem =
+    line.description !== '' &&
+    (line.isListItem || line.quantityTexts.length > 0 || TRAILING_NUMBER.test(line.description));
   return line.codeText !== '' || isItem ? line : null;
 }
 

@@ -55,11 +55,13 @@ export interface MatchedLine extends SourceLine {
   id: number;
   /** Null if the line has no usable code. */
   item: ItemSummary | null;
+  /** True if the description shares no word with `item`, which suggests a mistyped code. */
+  isItemUnrelated: boolean;
 }
 
 export interface LineOutcome {
   status: LineStatus;
-  /** Sentences for users that explain the status. Empty for `ok`. */
+  /** Sentences for users that explain the status. Empty for `ok`, unless `isItemUnrelated`. */
   reason: string;
   /** True for `ok`, `duplicate`, and a `noCode` line with a description, unit and valid quantity. */
   isImportable: boolean;

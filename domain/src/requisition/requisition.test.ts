@@ -21,6 +21,7 @@ it('sorts by code with non-catalogue lines last', () => {
 
 it.each([
   ['16 BOW', ['230410']],
+  ['shackles 16mm', ['230410']],
   ['2103', ['210330']],
   ['23.04.10', ['230410']],
   ['gangway', ['210330']],

@@ -3,6 +3,9 @@ import { areUnitsEqual } from '../units';
 import type { ItemLookup } from './lines';
 import type { CartLine, LineContent, Requisition, RequisitionHeader } from './schema';
 
+const WORD_OR_NUMBER = /\p{L}+|\d+(?:[./]\d+)*/gu;
+const PLURAL_ENDING = /(?<=...)e?s$/;
+
 export const EMPTY_HEADER: RequisitionHeader = {
   vesselName: '',
   reference: '',
@@ -46,6 +49,12 @@ export function sortLines(lines: CartLine[], lineOrder: Requisition['lineOrder']
   return [...catalogueLines, ...lines.filter(line => line.itemCode === null)];
 }
 
+/** Returns the header fields that stay true from one order to the next. */
+export function getReusableFields(header: RequisitionHeader): Partial<RequisitionHeader> {
+  const { vesselName, imoNumber, department, note, requestedBy } = header;
+  return { vesselName, imoNumber, department, note, requestedBy };
+}
+
 /**
  * Returns the draft for ordering `requisition` again, without what was true of the earlier order
  * only. A line takes the catalogue's current name, unless its item is gone or has another unit.
@@ -54,9 +63,8 @@ export function createRepeatOrder(
   { header, lines }: Requisition,
   itemLookup: ItemLookup,
 ): RequisitionDraft {
-  const { vesselName, imoNumber, department, note, requestedBy } = header;
   return {
-    header: { vesselName, imoNumber, department, note, requestedBy },
+    header: getReusableFields(header),
     lines: lines.map(({ id, addedAt, ...line }) => {
       const item = line.itemCode === null ? undefined : itemLookup.get(line.itemCode);
       const nameSnapshot =
@@ -85,7 +93,9 @@ export function applyDefaultVessel(
 
 /** Returns the lines whose code or text contains every word of `filterText`. */
 export function filterLines(lines: CartLine[], filterText: string): CartLine[] {
-  const words = filterText.toLowerCase().split(/\s+/).filter(Boolean);
+  const words = (filterText.toLowerCase().match(WORD_OR_NUMBER) ?? []).map(word =>
+    word.replace(PLURAL_ENDING, ''),
+  );
   if (words.length === 0) return lines;
 
   const code = parseCode(filterText);

@@ -5,7 +5,13 @@ import { createLine, createLines, createTestRequisition } from '@test/factories/
 import { launchWithCatalogue } from '@test/support/app';
 import { chooseAction, enterText, openTab, pressButton } from '@test/support/interactions';
 import { launchWithCart } from '@test/support/storedRequisitions';
-import { addItem, listItemRowLabels, openItem, saveForm } from '@test/support/userFlows';
+import {
+  addItem,
+  listItemRowLabels,
+  openItem,
+  saveForm,
+  searchCatalogue,
+} from '@test/support/userFlows';
 
 function launchWithShackles(fields) {
   return launchWithCart(createTestRequisition([createLine(SHACKLE, fields)]));
@@ -106,4 +112,27 @@ it('requires a description for a non-catalogue line', async () => {
   await pressButton('Save');
 
   expect(await screen.findByText('Enter a description.')).toBeOnTheScreen();
+});
+
+it('restores the earlier quantity on Undo', async () => {
+  await launchWithShackles({ quantity: 24 });
+  await openItem(SHACKLE);
+  await pressButton('Update quantity');
+  await screen.findByText('Changed from 24 PCS to 1 PCS');
+
+  await pressButton('Undo');
+
+  expect(screen.getByText('In cart: 24 PCS')).toBeOnTheScreen();
+});
+
+it('takes a remark together with the quantity', async () => {
+  await launchWithCatalogue();
+  await searchCatalogue(SHACKLE.code);
+  await pressButton('Add 230410 to cart');
+
+  await enterText('Remark', 'With certificate');
+  await pressButton('Add to cart');
+  await openTab('Cart');
+
+  expect(listItemRowLabels()).toEqual([`${SHACKLE.name}, 230410, 1 PCS, With certificate`]);
 });

@@ -7,9 +7,15 @@ import {
   createNonCatalogueLine,
   createTestRequisition,
 } from '@test/factories/requisitions';
-import { chooseAction, enterText, pressButton } from '@test/support/interactions';
+import { chooseAction, enterText, openTab, pressButton } from '@test/support/interactions';
 import { launchWithCart } from '@test/support/storedRequisitions';
-import { listItemRowLabels, listVisibleCodes, matchRow, saveForm } from '@test/support/userFlows';
+import {
+  addItem,
+  listItemRowLabels,
+  listVisibleCodes,
+  matchRow,
+  saveForm,
+} from '@test/support/userFlows';
 
 function launchWithLines(lines = [SHACKLE, ROPE, ONIONS].map(item => createLine(item))) {
   return launchWithCart(createTestRequisition(lines, { reference: '014' }));
@@ -120,4 +126,39 @@ it('asks for the quantity again when a line moves to the new unit', async () => 
   await saveForm({ Quantity: '2' });
 
   expect(listItemRowLabels()).toEqual([`${SHACKLE.name}, 230410, 2 PCS`]);
+});
+
+async function clearCart(confirmLabel) {
+  await pressButton('More actions');
+  await chooseAction('Clear cart');
+  await chooseAction(confirmLabel);
+  await screen.findByText('The cart is empty');
+}
+
+it('removes the approval together with the cleared lines', async () => {
+  await launchWithCart(createTestRequisition(createLines(2), { approvedBy: 'Master' }));
+
+  await clearCart('Remove 2 lines');
+
+  expect(screen.queryByText('Approved by Master')).not.toBeOnTheScreen();
+});
+
+it('drops the filter when the cart is cleared', async () => {
+  await launchWithLines(createLines(9));
+  await enterText('Filter lines', 'bolt');
+  await clearCart('Remove 9 lines');
+
+  await addItem(ROPE, '5');
+  await openTab('Cart');
+
+  expect(listVisibleCodes()).toEqual([ROPE.code]);
+});
+
+it('opens the item of a line', async () => {
+  await launchWithLines();
+  await pressButton(matchRow(ROPE.name));
+
+  await pressButton(`${ROPE.name}, 210330 · MTR`);
+
+  expect(await screen.findByText(ROPE.description)).toBeOnTheScreen();
 });

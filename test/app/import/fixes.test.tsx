@@ -51,7 +51,7 @@ describe('a line with an unknown code', () => {
 
     await pressButton(/^Use 230410/);
 
-    await expectImportedRows(`${SHACKLE.name}, 230410, 6 PCS`);
+    await expectImportedRows(`${SHACKLE.name}, 230410, 6 PCS, Listed as Bow shackle 22 mm`);
   });
 
   it.each(['19 02 10', 'gloves'])('takes the item found by "%s"', async query => {
@@ -59,7 +59,7 @@ describe('a line with an unknown code', () => {
 
     await chooseItemBySearch(query, GLOVES.code);
 
-    await expectImportedRows(`${GLOVES.name}, 190210, 12 PRS`);
+    await expectImportedRows(`${GLOVES.name}, 190210, 12 PRS, Listed as Handschuhe`);
   });
 
   it('is kept as a non-catalogue line, with its code in the remark', async () => {
@@ -190,14 +190,14 @@ describe('leaving out and undoing', () => {
   it('does not import a line that is left out', async () => {
     await launchWithOpenLine('230410,Shackle,PCS,4', '230410,Shackle,PCS,2');
 
-    await pressButton('Leave out');
+    await pressButton('Do not import');
 
     await expectImportedRows(`${SHACKLE.name}, 230410, 2 PCS`);
   });
 
   it("puts a line back in the file's order", async () => {
     await launchWithOpenLine('230410,Shackle,PCS,4', '190210,Gloves,PRS,12');
-    await pressButton('Leave out');
+    await pressButton('Do not import');
 
     await pressButton(/^Put back row 2/);
 

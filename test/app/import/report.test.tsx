@@ -98,3 +98,9 @@ it('lists the rows that are not items', async () => {
   expect(listGroupCounts()).toContain('Not an item: 1');
   expect(screen.getByText('DECK STORES')).toBeOnTheScreen();
 });
+
+it('separates a valid code whose description names another item', async () => {
+  await launchWithReport('230410,Mooring rope,PCS,4', '190210,Gloves,PRS,12');
+
+  expect(listGroupCounts()).toEqual(['Check the code: 1', 'OK: 1']);
+});

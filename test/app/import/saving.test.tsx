@@ -5,7 +5,7 @@ import { GLOVES, SHACKLE } from '@test/factories/items';
 import { createLine, createLines, createTestRequisition } from '@test/factories/requisitions';
 import { chooseAction, pressButton, readActionSheetText } from '@test/support/interactions';
 import { launchWithCart } from '@test/support/storedRequisitions';
-import { listItemRowLabels } from '@test/support/userFlows';
+import { addItem, listItemRowLabels } from '@test/support/userFlows';
 
 import {
   goBack,
@@ -29,6 +29,15 @@ describe('saving a new requisition', () => {
     expect(listItemRowLabels()).toEqual([`${SHACKLE.name}, 230410, 4 PCS`]);
   });
 
+  it('replaces a cart that was never used', async () => {
+    await launchWithReport(SHACKLE_ROW);
+
+    await importReport('New requisition');
+    await addItem(GLOVES, '2');
+
+    expect(screen.getByText('Added 2 PRS to the cart')).toBeOnTheScreen();
+  });
+
   it('keeps the previous cart among the requisitions', async () => {
     const { device } = await launchWithCart(
       createTestRequisition([createLine(GLOVES)], { reference: '013/2027' }),
@@ -43,13 +52,20 @@ describe('saving a new requisition', () => {
 });
 
 describe('adding to the cart', () => {
-  it('adds to the quantity of an item that is already there, and says so', async () => {
+  it('adds to the quantity of an item that is already there', async () => {
     await openReport(await launchOnCart([createLine(SHACKLE, { quantity: 3 })]), [SHACKLE_ROW]);
 
     await importReport();
 
     expect(listItemRowLabels()).toEqual([`${SHACKLE.name}, 230410, 7 PCS`]);
-    expect(screen.getByText(/added up for 1 item already there/)).toBeOnTheScreen();
+  });
+
+  it('says beforehand that quantities will be raised', async () => {
+    await openReport(await launchOnCart([createLine(SHACKLE)]), [SHACKLE_ROW]);
+
+    await pressButton('Import 1 line');
+
+    expect(await readActionSheetText()).toContain('raises the quantity of 1 item already there');
   });
 
   it('names the cart when there are several requisitions', async () => {

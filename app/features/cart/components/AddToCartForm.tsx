@@ -4,12 +4,14 @@ import { Keyboard } from 'react-native';
 import type { ItemSummary } from '@forepeak/domain/catalogue/types';
 import { parseQuantity } from '@forepeak/domain/quantities';
 import { createItemLine } from '@forepeak/domain/requisition/lines';
+import { type CartLine, MAX_TEXT_LENGTHS } from '@forepeak/domain/requisition/schema';
 
 import { AppText } from '@app/components/AppText/AppText';
+import { AppTextInput } from '@app/components/AppTextInput/AppTextInput';
 import { Button } from '@app/components/Button/Button';
 import { ButtonRow } from '@app/components/ButtonRow/ButtonRow';
 import { QuantityStepper } from '@app/components/QuantityStepper/QuantityStepper';
-import { useSnackbar } from '@app/components/Snackbar/Snackbar';
+import { type SnackbarMessage, useSnackbar } from '@app/components/Snackbar/Snackbar';
 import { useDoubleTapGuard } from '@app/hooks/useDoubleTapGuard';
 import { useServices } from '@app/services/ServicesContext';
 import { useAppDispatch, useAppSelector } from '@app/store/hooks';
@@ -24,7 +26,7 @@ import { selectLineByCode, selectTargetName } from '../selectors';
 
 interface AddToCartFormProps {
   item: Omit<ItemSummary, 'imageKeys'>;
-  /** Focuses the quantity, and lets the keyboard's Done key add the item. */
+  /** Focuses the quantity, offers a remark, and lets the keyboard's Done key add the item. */
   isQuickEntry?: boolean;
   onDone?: () => void;
 }
@@ -37,18 +39,19 @@ export function AddToCartForm({
   const dispatch = useAppDispatch();
   const { config, haptics } = useServices();
   const showSnackbar = useSnackbar();
-  const formatQuantity = useQuantityFormatter();
+  const formatAmount = useQuantityFormatter();
   const { confirmAndDeleteLine } = useLineDeletion();
-  const isDoubleTap = useDoubleTapGuard();
+  const detectDoubleTap = useDoubleTapGuard();
   const cartLine = useAppSelector(state => selectLineByCode(state, item.code));
   const targetName = useAppSelector(selectTargetName);
   const [quantityText, setQuantityText] = useState('1');
+  const [remark, setRemark] = useState('');
   const [ruleMessage, setRuleMessage] = useState<string | null>(null);
 
   const { quantity, error } = parseQuantity(quantityText, item.unit, config.decimalSeparator);
   const isRemoval = cartLine !== undefined && error === 'zero';
   const status = joinDetails([
-    cartLine && `In cart: ${formatQuantity(cartLine.quantity, cartLine.unitSnapshot)}`,
+    cartLine && `In cart: ${formatAmount(cartLine.quantity, cartLine.unitSnapshot)}`,
     targetName && `Requisition ${targetName}`,
   ]);
 
@@ -57,37 +60,36 @@ export function AddToCartForm({
     setRuleMessage(null);
   }
 
-  function applyChange(change: LineThunk, confirmationText: string): void {
-    if (isDoubleTap(quantityText)) return;
+  function applyChange(change: LineThunk, confirmation: SnackbarMessage): void {
+    if (detectDoubleTap(quantityText)) return;
     const ruleError = dispatch(change);
     setRuleMessage(ruleError && describeLineRuleError(ruleError));
     if (ruleError) return;
 
     Keyboard.dismiss();
     haptics.playTick();
-    showSnackbar({ text: confirmationText });
+    showSnackbar(confirmation);
     onDone?.();
   }
 
   function addItem(): void {
     if (quantity === null) return;
-    applyChange(
-      addCartLines([createItemLine(item, quantity)]),
-      `Added ${formatQuantity(quantity, item.unit)} to ${targetName ?? 'the cart'}`,
-    );
+    applyChange(addCartLines([{ ...createItemLine(item, quantity), remark: remark.trim() }]), {
+      text: `Added ${formatAmount(quantity, item.unit)} to ${targetName ?? 'the cart'}`,
+    });
   }
 
-  async function updateQuantity(lineId: string): Promise<void> {
+  async function updateQuantity(line: CartLine): Promise<void> {
     if (quantity === null) {
-      if (await confirmAndDeleteLine(lineId)) onDone?.();
+      if (await confirmAndDeleteLine(line)) onDone?.();
       return;
     }
     // The quantity was typed beside the catalogue's current unit, so the snapshots follow it.
     const changes = { quantity, nameSnapshot: item.name, unitSnapshot: item.unit };
-    applyChange(
-      updateCartLine(lineId, changes),
-      `Quantity is now ${formatQuantity(quantity, item.unit)}`,
-    );
+    applyChange(updateCartLine(line.id, changes), {
+      text: `Changed from ${formatAmount(line.quantity, line.unitSnapshot)} to ${formatAmount(quantity, item.unit)}`,
+      action: { label: 'Undo', onPress: () => dispatch(updateCartLine(line.id, line)) },
+    });
   }
 
   return (
@@ -106,13 +108,24 @@ export function AddToCartForm({
         onChange={changeQuantityText}
         onSubmit={isQuickEntry && !cartLine ? addItem : undefined}
       />
+      {isQuickEntry && !cartLine && (
+        <AppTextInput
+          isFilled
+          aria-label="Remark"
+          placeholder="Remark (optional)"
+          maxLength={MAX_TEXT_LENGTHS.remark}
+          value={remark}
+          onChangeText={setRemark}
+          onSubmitEditing={addItem}
+        />
+      )}
       <ButtonRow>
         {cartLine && (
           <Button
             variant="tonal"
             label="Update quantity"
             isDisabled={error !== null && !isRemoval}
-            onPress={() => updateQuantity(cartLine.id)}
+            onPress={() => updateQuantity(cartLine)}
           />
         )}
         <Button label="Add to cart" isDisabled={error !== null} onPress={addItem} />

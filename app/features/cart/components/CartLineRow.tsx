@@ -10,11 +10,11 @@ import { RowFrame } from '@app/components/RowFrame/RowFrame';
 import { SwipeToDelete } from '@app/components/SwipeToDelete/SwipeToDelete';
 import type { TabNavigation } from '@app/navigation/types';
 import { useAppSelector } from '@app/store/hooks';
-import { joinDetails, joinLabelParts } from '@app/text/format';
+import { joinLabelParts } from '@app/text/format';
 
 import { useLineDeletion } from '../hooks/useLineDeletion';
 import { useQuantityFormatter } from '../hooks/useQuantityFormatter';
-import { describeLineWarning } from '../messages';
+import { describeLineDetails, describeLineWarning } from '../messages';
 import { selectLineById } from '../selectors';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete line' }];
@@ -30,7 +30,7 @@ export const CartLineRow = memo(function CartLineRow({
   itemLookup,
 }: CartLineRowProps): ReactNode {
   const navigation = useNavigation<TabNavigation>();
-  const formatQuantity = useQuantityFormatter();
+  const formatAmount = useQuantityFormatter();
   const { deleteLine } = useLineDeletion();
   const line = useAppSelector(state => selectLineById(state, lineId));
   if (!line) return null;
@@ -38,17 +38,11 @@ export const CartLineRow = memo(function CartLineRow({
   const warning = getLineWarning(line, itemLookup);
   const warningText = warning && describeLineWarning(warning);
   const codeText = line.itemCode ?? 'No IMPA code';
-  const quantityText = formatQuantity(line.quantity, line.unitSnapshot);
-  const detailsText = joinDetails([
-    line.remainingOnBoard !== null &&
-      `On board: ${formatQuantity(line.remainingOnBoard, line.unitSnapshot)}`,
-    line.maker,
-    line.partNumber && `P/N ${line.partNumber}`,
-    line.remark,
-  ]);
+  const quantityText = formatAmount(line.quantity, line.unitSnapshot);
+  const detailsText = describeLineDetails(line, stock => formatAmount(stock, line.unitSnapshot));
 
   return (
-    <SwipeToDelete rowKey={lineId} onDelete={() => deleteLine(lineId)}>
+    <SwipeToDelete rowKey={lineId} onDelete={() => deleteLine(line)}>
       <RowFrame
         aria-label={joinLabelParts([
           line.nameSnapshot,
@@ -59,7 +53,7 @@ export const CartLineRow = memo(function CartLineRow({
         ])}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={event =>
-          event.nativeEvent.actionName === 'delete' && deleteLine(lineId)
+          event.nativeEvent.actionName === 'delete' && deleteLine(line)
         }
         onPress={() => navigation.navigate('LineEditor', { lineId })}
       >

@@ -1,4 +1,5 @@
 import { type ReactNode, useMemo } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 
 import type { ItemSummary } from '@forepeak/domain/catalogue/types';
@@ -8,6 +9,7 @@ import { Banner } from '@app/components/Banner/Banner';
 import { ListGroup } from '@app/components/ListGroup/ListGroup';
 import { ListRow } from '@app/components/ListRow/ListRow';
 import { useItemLookup } from '@app/features/catalogue/hooks/useItemLookup';
+import type { RootNavigation } from '@app/navigation/types';
 import { joinDetails } from '@app/text/format';
 
 import type { LineFormValues } from '../lineForm';
@@ -20,12 +22,19 @@ interface CatalogueLineSummaryProps {
 
 /** The item of the line being edited, and how it differs from the installed catalogue. */
 export function CatalogueLineSummary({ itemCode, form }: CatalogueLineSummaryProps): ReactNode {
+  const navigation = useNavigation<RootNavigation>();
   const [nameSnapshot, unitSnapshot] = useWatch({
     control: form.control,
     name: ['nameSnapshot', 'unitSnapshot'],
   });
   const itemLookup = useItemLookup(useMemo(() => [itemCode], [itemCode]));
   const warning = getLineWarning({ itemCode, unitSnapshot }, itemLookup);
+  const isInCatalogue = warning?.kind !== 'missingItem';
+
+  function openItem(): void {
+    const params = { screen: 'ItemDetail', params: { code: itemCode } } as const;
+    navigation.navigate('Tabs', { screen: 'CartTab', params }, { pop: true });
+  }
 
   /** Both quantities were counted in the old unit, so the user enters them again. */
   function replaceSnapshots({ name, unit }: ItemSummary): void {
@@ -62,7 +71,12 @@ export function CatalogueLineSummary({ itemCode, form }: CatalogueLineSummaryPro
         />
       )}
       <ListGroup>
-        <ListRow title={nameSnapshot} subtitle={joinDetails([itemCode, unitSnapshot])} />
+        <ListRow
+          title={nameSnapshot}
+          subtitle={joinDetails([itemCode, unitSnapshot])}
+          hasChevron={isInCatalogue}
+          onPress={isInCatalogue ? openItem : undefined}
+        />
       </ListGroup>
     </>
   );

@@ -1,29 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { DEPARTMENT_LABELS, PRIORITY_LABELS } from '@forepeak/domain/requisition/schema';
+import { DEPARTMENT_LABELS } from '@forepeak/domain/requisition/schema';
 
 import { ListGroup } from '@app/components/ListGroup/ListGroup';
 import { ListRow } from '@app/components/ListRow/ListRow';
 import type { TabNavigation } from '@app/navigation/types';
 import { useAppSelector } from '@app/store/hooks';
-import { formatDate, joinDetails } from '@app/text/format';
 
+import { describeOptionalFields } from '../messages';
 import { selectHeader } from '../selectors';
 
 export function HeaderSummary(): ReactNode {
   const navigation = useNavigation<TabNavigation>();
   const header = useAppSelector(selectHeader);
   const openEditor = (): void => navigation.navigate('HeaderEditor');
-
-  const moreDetails = joinDetails([
-    header.priority && PRIORITY_LABELS[header.priority],
-    header.imoNumber && `IMO ${header.imoNumber}`,
-    header.deliveryPort && `Delivery at ${header.deliveryPort}`,
-    header.requiredByDate && `Required by ${formatDate(header.requiredByDate)}`,
-    header.requestedBy && `Requested by ${header.requestedBy}`,
-    header.approvedBy && `Approved by ${header.approvedBy}`,
-  ]);
+  const moreDetails = describeOptionalFields(header);
 
   return (
     <ListGroup

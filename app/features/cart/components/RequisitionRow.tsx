@@ -38,6 +38,7 @@ export function RequisitionRow({
   const { header, lines, updatedAt, exportedAt, isChangedSinceExport } = requisition;
   const title = header.reference || 'Untitled';
   const summary = joinDetails([
+    header.vesselName,
     DEPARTMENT_LABELS[header.department],
     formatCount(lines.length, 'line'),
   ]);

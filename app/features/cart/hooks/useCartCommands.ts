@@ -7,7 +7,7 @@ import { useAppDispatch, useAppSelector } from '@app/store/hooks';
 import { formatCount } from '@app/text/format';
 
 import { selectLineCount } from '../selectors';
-import { changeCart, setLineOrder } from '../slice';
+import { clearCart, setLineOrder } from '../slice';
 
 interface CartCommands {
   /** Listed below the lines, and in the menu for a long cart. */
@@ -48,10 +48,11 @@ export function useCartCommands(): CartCommands {
   async function confirmAndClearCart(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: 'Clear the cart?',
-      message: 'The vessel, reference, department and note are kept.',
+      message:
+        'The vessel, reference, department and note are kept. To keep the lines too, start a new requisition instead.',
       confirmLabel: `Remove ${formatCount(lineCount, 'line')}`,
     });
-    if (isConfirmed) dispatch(changeCart({ lines: [] }));
+    if (isConfirmed) dispatch(clearCart());
   }
 
   function showCartMenu(): void {

@@ -1,3 +1,5 @@
+import type { CartLine } from '@forepeak/domain/requisition/schema';
+
 import { useActionSheets } from '@app/components/ActionSheet/useActionSheets';
 import { useSnackbar } from '@app/components/Snackbar/Snackbar';
 import { useAppDispatch } from '@app/store/hooks';
@@ -7,9 +9,9 @@ import { describeLineRuleError } from '../messages';
 
 interface LineDeletion {
   /** Deletes at once and offers Undo. */
-  deleteLine: (lineId: string) => void;
+  deleteLine: (line: CartLine) => void;
   /** For a quantity of 0. Resolves to whether the user confirmed. */
-  confirmAndDeleteLine: (lineId: string) => Promise<boolean>;
+  confirmAndDeleteLine: (line: CartLine) => Promise<boolean>;
 }
 
 export function useLineDeletion(): LineDeletion {
@@ -17,24 +19,27 @@ export function useLineDeletion(): LineDeletion {
   const showSnackbar = useSnackbar();
   const { requestConfirmation } = useActionSheets();
 
-  function deleteLine(lineId: string): void {
-    const restoreDeletedLine = dispatch(deleteCartLine(lineId));
+  function deleteLine(line: CartLine): void {
+    const restoreDeletedLine = dispatch(deleteCartLine(line.id));
 
     function undoDeletion(): void {
       const error = dispatch(restoreDeletedLine);
       if (error) showSnackbar({ text: describeLineRuleError(error) });
     }
 
-    showSnackbar({ text: 'Line deleted', action: { label: 'Undo', onPress: undoDeletion } });
+    showSnackbar({
+      text: `Deleted: ${line.nameSnapshot}`,
+      action: { label: 'Undo', onPress: undoDeletion },
+    });
   }
 
-  async function confirmAndDeleteLine(lineId: string): Promise<boolean> {
+  async function confirmAndDeleteLine(line: CartLine): Promise<boolean> {
     const isConfirmed = await requestConfirmation({
       title: 'Remove this line?',
       message: 'A quantity of 0 removes the line from the cart.',
       confirmLabel: 'Remove line',
     });
-    if (isConfirmed) deleteLine(lineId);
+    if (isConfirmed) deleteLine(line);
     return isConfirmed;
   }
 

@@ -16,7 +16,7 @@ import { getRequisitionName } from '../messages';
 import { deleteRequisition, openRequisition, startRequisition } from '../requisitionThunks';
 
 interface RequisitionCommands {
-  createRequisition: () => void;
+  startEmptyRequisition: () => void;
   switchToRequisition: (requisition: Requisition) => Promise<void>;
   showRequisitionMenu: (requisition: Requisition) => void;
 }
@@ -35,15 +35,14 @@ export function useRequisitionCommands(): RequisitionCommands {
     closeScreen();
   }
 
-  function createRequisition(): void {
+  function startEmptyRequisition(): void {
     if (!navigation.isFocused()) return;
     dispatch(startRequisition({ header: {}, lines: [] }));
     returnToCart('New requisition started');
   }
 
   async function switchToRequisition({ id, header }: Requisition): Promise<void> {
-    if (await dispatch(openRequisition(id)))
-      returnToCart(`The cart is ${getRequisitionName(header)}`);
+    if (await dispatch(openRequisition(id))) returnToCart(`Opened ${getRequisitionName(header)}`);
     else showSnackbar({ text: 'This requisition could not be read. Try again.' });
   }
 
@@ -84,5 +83,5 @@ export function useRequisitionCommands(): RequisitionCommands {
     });
   }
 
-  return { createRequisition, switchToRequisition, showRequisitionMenu };
+  return { startEmptyRequisition, switchToRequisition, showRequisitionMenu };
 }

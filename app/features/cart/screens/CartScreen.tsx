@@ -1,6 +1,7 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { shallowEqual } from 'react-redux';
 
+import { getLineWarning } from '@forepeak/domain/requisition/lines';
 import { filterLines } from '@forepeak/domain/requisition/requisition';
 
 import { Button } from '@app/components/Button/Button';
@@ -22,13 +23,20 @@ import { CartLineRow } from '../components/CartLineRow';
 import { HeaderSummary } from '../components/HeaderSummary';
 import { UnreadableCartBanner } from '../components/UnreadableCartBanner';
 import { useCartCommands } from '../hooks/useCartCommands';
-import { selectItemCodes, selectLineCount, selectLineOrder, selectSortedLines } from '../selectors';
+import { useLineFilter } from '../hooks/useLineFilter';
+import {
+  selectItemCodes,
+  selectLineCount,
+  selectLineOrder,
+  selectLines,
+  selectSortedLines,
+} from '../selectors';
 
 const MIN_FILTERABLE_LINE_COUNT = 8;
 const LINE_ORDER_LABELS = { added: 'Sort: as added', code: 'Sort: by code' };
 
 export function CartScreen({ navigation }: TabScreenProps<'Cart'>): ReactNode {
-  const [filterText, setFilterText] = useState('');
+  const [filterText, setFilterText] = useLineFilter();
   const { commands, showCartMenu, showSortMenu } = useCartCommands();
   const lineCount = useAppSelector(selectLineCount);
   const lineOrder = useAppSelector(selectLineOrder);
@@ -37,13 +45,20 @@ export function CartScreen({ navigation }: TabScreenProps<'Cart'>): ReactNode {
     shallowEqual,
   );
   const itemLookup = useItemLookup(useAppSelector(selectItemCodes, shallowEqual));
-  const isFiltering = filterText !== '' && lineCount > 0;
+  const warningCount = useAppSelector(
+    state => selectLines(state).filter(line => getLineWarning(line, itemLookup)).length,
+  );
+  const isFiltering = filterText !== '';
 
   const lineGroup: RowGroup<string> = {
     key: 'lines',
     title: isFiltering
       ? `${lineIds.length} of ${formatCount(lineCount, 'line')}`
       : formatCount(lineCount, 'line'),
+    subtitle:
+      warningCount > 0
+        ? `The catalogue has changed for ${formatCount(warningCount, 'line')}.`
+        : undefined,
     hasLargeTitle: true,
     action:
       lineCount > 1 ? { label: LINE_ORDER_LABELS[lineOrder], onPress: showSortMenu } : undefined,
@@ -56,7 +71,7 @@ export function CartScreen({ navigation }: TabScreenProps<'Cart'>): ReactNode {
   const header = (
     <>
       <UnreadableCartBanner />
-      {(lineCount >= MIN_FILTERABLE_LINE_COUNT || filterText !== '') && (
+      {(lineCount >= MIN_FILTERABLE_LINE_COUNT || isFiltering) && (
         <SearchField label="Filter lines" value={filterText} onChangeText={setFilterText} />
       )}
       {lineCount === 0 && (

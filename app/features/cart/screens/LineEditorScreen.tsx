@@ -45,7 +45,7 @@ export function LineEditorScreen({ route }: RootScreenProps<'LineEditor'>): Reac
 
   async function saveLine(values: LineFormValues): Promise<boolean> {
     const changes = parseLineValues(values, decimalSeparator);
-    if (lineId && changes.quantity === 0) return confirmAndDeleteLine(lineId);
+    if (storedLine && changes.quantity === 0) return confirmAndDeleteLine(storedLine);
 
     const error = dispatch(
       lineId ? updateCartLine(lineId, changes) : addCartLines([{ ...line, ...changes }]),
@@ -61,9 +61,7 @@ export function LineEditorScreen({ route }: RootScreenProps<'LineEditor'>): Reac
       form={form}
       isNew={!lineId}
       onSave={saveLine}
-      deleteAction={
-        lineId ? { label: 'Delete line', onDelete: () => deleteLine(lineId) } : undefined
-      }
+      deleteAction={storedLine && { label: 'Delete line', onDelete: () => deleteLine(storedLine) }}
     >
       {line.itemCode === null ? (
         <NonCatalogueFields control={form.control} />

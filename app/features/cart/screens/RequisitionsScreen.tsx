@@ -16,7 +16,8 @@ import { selectCart, selectOtherRequisitionIds } from '../selectors';
 
 export function RequisitionsScreen(): ReactNode {
   const dispatch = useAppDispatch();
-  const { createRequisition, switchToRequisition, showRequisitionMenu } = useRequisitionCommands();
+  const { startEmptyRequisition, switchToRequisition, showRequisitionMenu } =
+    useRequisitionCommands();
   const cart = useAppSelector(selectCart);
   const otherIds = useAppSelector(selectOtherRequisitionIds);
   const others = useAsyncResult(
@@ -37,14 +38,14 @@ export function RequisitionsScreen(): ReactNode {
     <Screen
       title="Requisitions"
       hasLargeTitle
-      footer={<Button icon="plus" label="New requisition" onPress={createRequisition} />}
+      footer={<Button icon="plus" label="New requisition" onPress={startEmptyRequisition} />}
     >
       <GroupedList
         header={unreadableCount > 0 ? unreadableBanner : null}
         groups={[
           {
             key: 'cart',
-            title: 'In the cart',
+            title: 'Open now',
             rows: [cart],
             footer: 'Items that you add go here. Starting a new requisition keeps this one.',
           },
@@ -52,7 +53,7 @@ export function RequisitionsScreen(): ReactNode {
             key: 'others',
             title: 'Other requisitions',
             rows: requisitions.filter(({ id }) => otherIds.includes(id)),
-            footer: 'Tap one to put it in the cart.',
+            footer: 'Tap one to open it.',
           },
         ]}
         getRowKey={requisition => requisition.id}

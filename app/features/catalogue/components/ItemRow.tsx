@@ -33,11 +33,11 @@ export const ItemRow = memo(function ItemRow({
 }: ItemRowProps): ReactNode {
   const { code, name, unit } = item;
   const navigation = useNavigation<TabNavigation>();
-  const formatQuantity = useQuantityFormatter();
+  const formatAmount = useQuantityFormatter();
   const cachedImageKey = useCachedImageKey(item.imageKeys);
   const cartLine = useAppSelector(state => selectLineByCode(state, code));
   const cartLabel =
-    cartLine && `In cart: ${formatQuantity(cartLine.quantity, cartLine.unitSnapshot)}`;
+    cartLine && `In cart: ${formatAmount(cartLine.quantity, cartLine.unitSnapshot)}`;
 
   function openItem(): void {
     Keyboard.dismiss();

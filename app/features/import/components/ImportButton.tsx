@@ -37,7 +37,7 @@ export function ImportButton({ onImported }: { onImported: () => void }): ReactN
     return new Promise(resolve =>
       showMenu({
         title: `Import ${lineCountText}`,
-        message: describeImport(draft, cartName) || undefined,
+        message: describeImport(draft, cartName, cartCodes) || undefined,
         options: [
           { label: 'New requisition', onSelect: () => resolve('newRequisition') },
           { label: 'Add to cart', onSelect: () => resolve('cart') },
@@ -64,13 +64,7 @@ export function ImportButton({ onImported }: { onImported: () => void }): ReactN
       setRefusal({ draft, message: describeCartRefusal(error) });
       return;
     }
-    const existingCodes = new Set<string | null>(cartCodes);
-    const mergedCount = draft.lines.filter(line => existingCodes.has(line.itemCode)).length;
-    const mergeText =
-      mergedCount > 0
-        ? ` Quantities were added up for ${formatCount(mergedCount, 'item')} already there.`
-        : '';
-    openCart(`Added ${lineCountText} to ${cartName ?? 'the cart'}.${mergeText}`);
+    openCart(`Added ${lineCountText} to ${cartName ?? 'the cart'}.`);
   }
 
   async function importDraft(): Promise<void> {

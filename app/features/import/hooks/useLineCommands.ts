@@ -33,9 +33,9 @@ export function useLineCommands(onClose?: () => void): LineCommands {
   const dispatch = useAppDispatch();
   const navigation = useNavigation<RootNavigation>();
   const showSnackbar = useSnackbar();
-  const isDoubleTap = useDoubleTapGuard();
+  const detectDoubleTap = useDoubleTapGuard();
   const { decimalSeparator } = useServices().config;
-  const shouldIgnoreTap = (): boolean => isDoubleTap('row') || !navigation.isFocused();
+  const detectRepeatedTap = (): boolean => detectDoubleTap('row') || !navigation.isFocused();
 
   function openLine(line: CheckedLine): void {
     showSnackbar(null);
@@ -62,23 +62,23 @@ export function useLineCommands(onClose?: () => void): LineCommands {
   }
 
   function chooseFix(line: CheckedLine, fix: LineFix): void {
-    if (!shouldIgnoreTap()) saveFix(line, fix);
+    if (!detectRepeatedTap()) saveFix(line, fix);
   }
 
   function keepWithoutCode(lines: CheckedLine[]): void {
-    if (shouldIgnoreTap()) return;
+    if (detectRepeatedTap()) return;
     dispatch(keepLinesWithoutCode(lines));
     returnToReport(`${formatCount(lines.length, 'line')} kept without a code`, lines);
   }
 
   function omitLine(line: CheckedLine): void {
-    if (shouldIgnoreTap()) return;
+    if (detectRepeatedTap()) return;
     dispatch(omitReportLine(line));
     returnToReport(`Row ${line.rowNumber} left out`, [line]);
   }
 
   function restoreLine(earlierLine: CheckedLine): void {
-    if (!shouldIgnoreTap()) dispatch(restoreReportLines([earlierLine]));
+    if (!detectRepeatedTap()) dispatch(restoreReportLines([earlierLine]));
   }
 
   return { openLine, saveFix, chooseFix, keepWithoutCode, omitLine, restoreLine };

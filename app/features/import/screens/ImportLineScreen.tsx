@@ -35,7 +35,7 @@ export function ImportLineScreen({ navigation, route }: RootScreenProps<'ImportL
   const { lineId } = route.params;
   const dispatch = useAppDispatch();
   const closeScreen = useCloseScreen();
-  const formatQuantity = useQuantityFormatter();
+  const formatAmount = useQuantityFormatter();
   const { decimalSeparator } = useServices().config;
   const line = useAppSelector(state => selectReportLine(state, lineId));
   const originalLine = useAppSelector(state => selectOriginalLine(state, lineId));
@@ -111,8 +111,8 @@ export function ImportLineScreen({ navigation, route }: RootScreenProps<'ImportL
           {canReuseNumber && (
             <CommandRow
               icon="swap-horizontal"
-              title={`Order ${formatQuantity(quantity, item.unit)}`}
-              subtitle={`Instead of ${formatQuantity(quantity, line.unit)}`}
+              title={`Order ${formatAmount(quantity, item.unit)}`}
+              subtitle={`Instead of ${formatAmount(quantity, line.unit)}`}
               onPress={() => chooseFix(line, { unit: item.unit })}
             />
           )}
@@ -128,7 +128,7 @@ export function ImportLineScreen({ navigation, route }: RootScreenProps<'ImportL
           <CommandRow
             icon="minus-circle-outline"
             tone="danger"
-            title="Leave out"
+            title="Do not import"
             onPress={() => omitLine(line)}
           />
         </ListGroup>

@@ -37,7 +37,7 @@ export function ImportReportScreen(): ReactNode {
   if (selectedKey && !selectedGroup) setSelectedKey(undefined);
 
   const keepAllAction = {
-    label: 'Keep all',
+    label: 'Keep without codes',
     accessibilityLabel: 'Keep all as non-catalogue items',
     onPress: () => commands.keepWithoutCode(lines.filter(line => line.status === 'unknownCode')),
   };

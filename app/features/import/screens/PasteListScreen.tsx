@@ -22,7 +22,7 @@ const EXAMPLE_LIST = '190210 x 24\n21.03.30 rope 50 mtr\nbow shackle 16 mm 4 pcs
 export function PasteListScreen(): ReactNode {
   const { clipboard } = useServices();
   const showSnackbar = useSnackbar();
-  const isDoubleTap = useDoubleTapGuard();
+  const detectDoubleTap = useDoubleTapGuard();
   const [text, setText] = useState('');
   const [pastedText, setPastedText] = useState('');
   const { isChecking, errorMessage, checkSource } = useSourceCheck(
@@ -35,7 +35,7 @@ export function PasteListScreen(): ReactNode {
   useDiscardGuard(useIsFocused() && !isEmpty && text !== pastedText);
 
   async function appendClipboardText(): Promise<void> {
-    if (isDoubleTap('paste')) return;
+    if (detectDoubleTap('paste')) return;
     const clipboardText = await clipboard.readText().catch(() => '');
     if (clipboardText.trim() === '') {
       showSnackbar({ text: 'Nothing to paste. Copy the list first, and allow Forepeak to paste.' });
