@@ -8,10 +8,10 @@ export const BEARINGS_SECTIONS: SectionDefinition[] = [
     name: 'Rolling bearings',
     families: [
       {
-        title: 'Deep groove ball bearings',
+        title: 'Ball bearings',
         name: 'Deep groove ball bearing',
         options: [
-          ['open', 'shielded ZZ', 'sealed 2RS', 'one shield Z', 'one seal RS'],
+          ['open', 'one shield Z', 'one seal RS'],
           CLEARANCES,
           ['60', '62', '63', '68', '69'].flatMap(series => listBearings(series, 110)),
         ],
@@ -21,16 +21,39 @@ export const BEARINGS_SECTIONS: SectionDefinition[] = [
         images: ['ballBearing.svg'],
       },
       {
-        title: 'Stainless ball bearings',
+        title: 'Closed ball bearings',
+        name: 'Deep groove ball bearing',
+        options: [
+          ['shielded ZZ', 'sealed 2RS'],
+          CLEARANCES,
+          ['60', '62', '63', '68', '69'].flatMap(series => listBearings(series, 110)),
+        ],
+        unit: 'PCS',
+        description:
+          'Single row, chrome steel, for electric motors, pumps and fans. The number is stamped on the face of the ring.',
+      },
+      {
+        title: 'Open stainless ball bearings',
         name: 'Stainless ball bearing',
         options: [
-          ['open', 'shielded ZZ', 'sealed 2RS'],
+          ['open'],
           ['60', '62', '63', '68', '69'].flatMap(series => listBearings(series, 60)),
         ],
         unit: 'PCS',
         description:
           'Single row deep groove bearing in hardened stainless steel, for galley and deck equipment.',
         images: ['ballBearing.svg'],
+      },
+      {
+        title: 'Closed stainless ball bearings',
+        name: 'Stainless ball bearing',
+        options: [
+          ['shielded ZZ', 'sealed 2RS'],
+          ['60', '62', '63', '68', '69'].flatMap(series => listBearings(series, 60)),
+        ],
+        unit: 'PCS',
+        description:
+          'Single row deep groove bearing in hardened stainless steel, for galley and deck equipment.',
       },
       {
         title: 'Angular contact ball bearings',

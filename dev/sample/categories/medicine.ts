@@ -61,7 +61,6 @@ export const MEDICINE_SECTIONS: SectionDefinition[] = [
         options: [['nitrile', 'latex', 'vinyl'], listSizes('size #', 'S M L XL')],
         unit: 'BOX',
         description: 'Powder free. Box of 100.',
-        images: ['glove.svg'],
       },
       {
         title: 'First aid kits',

@@ -16,8 +16,8 @@ export const METAL_STOCK_SECTIONS: SectionDefinition[] = [
     name: 'Plate and sheet',
     families: [
       {
-        title: 'Sheet',
-        name: 'Sheet',
+        title: 'Metal sheet',
+        name: 'Metal sheet',
         options: [
           [
             'mild steel',

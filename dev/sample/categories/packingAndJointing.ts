@@ -152,7 +152,6 @@ export const PACKING_AND_JOINTING_SECTIONS: SectionDefinition[] = [
         ],
         unit: 'MTR',
         description: 'Round cord for making large static seals. Join with instant adhesive.',
-        images: ['roundBar.svg'],
       },
     ],
   },

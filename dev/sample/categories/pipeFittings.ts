@@ -152,18 +152,35 @@ export const PIPE_FITTINGS_SECTIONS: SectionDefinition[] = [
     name: 'Flanges',
     families: [
       {
-        title: 'Slip-on flanges',
+        title: 'Flat face slip-on flanges',
         name: 'Slip-on flange',
-        options: [WELDED_METALS, ['flat face', 'raised face'], FLANGE_RATINGS, NOMINAL_BORES],
+        options: [WELDED_METALS, ['flat face'], FLANGE_RATINGS, NOMINAL_BORES],
+        unit: 'PCS',
+        description:
+          'Slides over the pipe and is fillet welded on both sides. Check the pitch circle and number of bolt holes before ordering.',
+        images: ['flangeDrilling.png'],
+      },
+      {
+        title: 'Raised face slip-on flanges',
+        name: 'Slip-on flange',
+        options: [WELDED_METALS, ['raised face'], FLANGE_RATINGS, NOMINAL_BORES],
         unit: 'PCS',
         description:
           'Slides over the pipe and is fillet welded on both sides. Check the pitch circle and number of bolt holes before ordering.',
         images: ['flange.svg', 'flangeDrilling.png'],
       },
       {
-        title: 'Blind flanges',
+        title: 'Flat face blind flanges',
         name: 'Blind flange',
-        options: [WELDED_METALS, ['flat face', 'raised face'], FLANGE_RATINGS, NOMINAL_BORES],
+        options: [WELDED_METALS, ['flat face'], FLANGE_RATINGS, NOMINAL_BORES],
+        unit: 'PCS',
+        description: 'Blank flange that closes a pipe end or manifold.',
+        images: ['flangeDrilling.png'],
+      },
+      {
+        title: 'Raised face blind flanges',
+        name: 'Blind flange',
+        options: [WELDED_METALS, ['raised face'], FLANGE_RATINGS, NOMINAL_BORES],
         unit: 'PCS',
         description: 'Blank flange that closes a pipe end or manifold.',
         images: ['blindFlange.svg', 'flangeDrilling.png'],

@@ -37,7 +37,6 @@ export const PROTECTIVE_GEAR_SECTIONS: SectionDefinition[] = [
         ],
         unit: 'PRS',
         description: 'Liquid-tight gauntlets. Check the safety data sheet for the right material.',
-        images: ['glove.svg'],
       },
       {
         title: 'Safety boots',

@@ -13,22 +13,38 @@ export const RIGGING_AND_DECK_SECTIONS: SectionDefinition[] = [
     name: 'Shackles and rigging fittings',
     families: [
       {
-        title: 'Bow shackles',
+        title: 'Bow shackles with screw pin',
         name: 'Bow shackle',
-        options: [RIGGING_METALS, ['screw pin', 'safety bolt'], SHACKLE_LOADS],
+        options: [RIGGING_METALS, ['screw pin'], SHACKLE_LOADS],
         unit: 'PCS',
         description:
           'Forged anchor shackle, marked with its working load limit. The wide bow takes several sling legs.',
         images: ['bowShackle.svg'],
       },
       {
-        title: 'Dee shackles',
+        title: 'Bow shackles with safety bolt',
+        name: 'Bow shackle',
+        options: [RIGGING_METALS, ['safety bolt'], SHACKLE_LOADS],
+        unit: 'PCS',
+        description:
+          'Forged anchor shackle, marked with its working load limit. The wide bow takes several sling legs.',
+      },
+      {
+        title: 'Dee shackles with screw pin',
         name: 'Dee shackle',
-        options: [RIGGING_METALS, ['screw pin', 'safety bolt'], SHACKLE_LOADS],
+        options: [RIGGING_METALS, ['screw pin'], SHACKLE_LOADS],
         unit: 'PCS',
         description:
           'Forged chain shackle for a straight pull, marked with its working load limit.',
         images: ['deeShackle.svg'],
+      },
+      {
+        title: 'Dee shackles with safety bolt',
+        name: 'Dee shackle',
+        options: [RIGGING_METALS, ['safety bolt'], SHACKLE_LOADS],
+        unit: 'PCS',
+        description:
+          'Forged chain shackle for a straight pull, marked with its working load limit.',
       },
       {
         title: 'Wire rope thimbles',

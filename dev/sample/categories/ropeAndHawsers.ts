@@ -41,7 +41,7 @@ export const ROPE_AND_HAWSERS_SECTIONS: SectionDefinition[] = [
     families: [
       {
         title: 'Mooring ropes',
-        name: 'Eight-strand mooring rope',
+        name: 'Eight-strand plaited mooring rope',
         options: [
           ['polypropylene', 'polyester', 'nylon', 'mixed polyolefin and polyester'],
           ['eye at one end', 'eyes at both ends'],
@@ -84,10 +84,10 @@ export const ROPE_AND_HAWSERS_SECTIONS: SectionDefinition[] = [
     name: 'Wire rope',
     families: [
       {
-        title: 'Wire rope',
+        title: 'Wire rope 6x19',
         name: 'Wire rope',
         options: [
-          ['6x19', '6x36'],
+          ['6x19'],
           ['galvanised', 'ungalvanised'],
           ['fibre core', 'steel core'],
           listSizes('# m coil', '100 200 220 300'),
@@ -97,6 +97,20 @@ export const ROPE_AND_HAWSERS_SECTIONS: SectionDefinition[] = [
         description:
           'Six strands, right-hand ordinary lay, grade 1770, with a test certificate. Measure the diameter over the crowns of opposite strands.',
         images: ['wireRope.svg'],
+      },
+      {
+        title: 'Wire rope 6x36',
+        name: 'Wire rope',
+        options: [
+          ['6x36'],
+          ['galvanised', 'ungalvanised'],
+          ['fibre core', 'steel core'],
+          listSizes('# m coil', '100 200 220 300'),
+          listSizes('# mm dia', '8 9 10 11 12 13 14 16 18 19 20 22 24 26 28 30 32 36 38 40'),
+        ],
+        unit: 'C/L',
+        description:
+          'Six strands, right-hand ordinary lay, grade 1770, with a test certificate. Measure the diameter over the crowns of opposite strands.',
       },
       {
         title: 'Rotation-resistant wire rope',

@@ -42,7 +42,12 @@ export const VALVES_SECTIONS: SectionDefinition[] = [
       {
         title: 'Gate valves',
         name: 'Flanged gate valve',
-        options: [VALVE_BODIES, ['rising stem', 'non-rising stem'], VALVE_RATINGS, LARGE_BORES],
+        options: [
+          VALVE_BODIES,
+          ['works certificate', 'class certificate'],
+          VALVE_RATINGS,
+          LARGE_BORES,
+        ],
         unit: 'PCS',
         description:
           'Full bore sluice valve with a solid wedge, for ballast and cargo lines. Not for throttling.',

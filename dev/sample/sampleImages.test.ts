@@ -1,0 +1,50 @@
+import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import sharp from 'sharp';
+
+import { DIAGRAMS_DIRECTORY, writeSampleImages } from './sampleImages';
+import { createSampleRows } from './sampleItemList';
+
+const imageNames = [...new Set(createSampleRows().flatMap(row => row.images))];
+
+describe('writeSampleImages', () => {
+  let imagesDirectory;
+
+  beforeAll(async () => {
+    imagesDirectory = await mkdtemp(path.join(tmpdir(), 'forepeak-sample-images-'));
+    await writeSampleImages(imagesDirectory);
+  });
+
+  afterAll(() => rm(imagesDirectory, { recursive: true }));
+
+  it('writes exactly the images that items name', async () => {
+    expect(new Set(await readdir(imagesDirectory))).toEqual(new Set(imageNames));
+  });
+
+  it('renders a .png name as a raster image', async () => {
+    const metadata = await sharp(path.join(imagesDirectory, 'metricThread.png')).metadata();
+
+    expect(metadata).toMatchObject({ format: 'png', width: 1600, height: 1200 });
+  });
+});
+
+describe('diagrams', () => {
+  it('are each used by an item', async () => {
+    const usedFileNames = imageNames.map(name => name.replace('.png', '.svg'));
+
+    expect(new Set(await readdir(DIAGRAMS_DIRECTORY))).toEqual(new Set(usedFileNames));
+  });
+
+  it('use only elements that react-native-svg draws', async () => {
+    const fileNames = await readdir(DIAGRAMS_DIRECTORY);
+    const diagrams = await Promise.all(
+      fileNames.map(name => readFile(path.join(DIAGRAMS_DIRECTORY, name), 'utf8')),
+    );
+
+    const elementNames = new Set(diagrams.join('').match(/(?<=<)\w+/g));
+
+    expect(elementNames).toEqual(new Set(['svg', 'g', 'path', 'rect', 'circle', 'text']));
+  });
+});
