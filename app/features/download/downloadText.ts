@@ -16,7 +16,7 @@ export function getStartLabel(meta: CatalogueMeta, firstLabel: string): string {
 export function getStepLabel(meta: CatalogueMeta): string {
   if (meta.state === 'verifying') return 'Verifying';
   if (meta.state === 'downloading') return meta.release ? 'Downloading' : 'Connecting';
-  return isDownloadActive(meta) ? 'Waiting for the link' : 'Paused';
+  return isDownloadActive(meta) ? 'Waiting for a connection' : 'Paused';
 }
 
 export function getProgressHint(meta: CatalogueMeta, isRetryScheduled: boolean): string {

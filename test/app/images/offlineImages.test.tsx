@@ -159,7 +159,7 @@ describe('an interrupted archive', () => {
     await openOfflineImages();
     await selectCategory(RIGGING_ROW);
     await pressButton('Download');
-    await screen.findByText('Waiting for the link');
+    await screen.findByText('Waiting for a connection');
 
     backend.setFaults({});
 

@@ -15,7 +15,7 @@ import { type ImageJob, pauseJob, selectJobFailure, selectJobProgress } from '..
 
 const RUNNING_TEXT = { label: 'Downloading', hint: 'Keep Forepeak open. You can go on using it.' };
 const WAITING_TEXT = {
-  label: 'Waiting for the link',
+  label: 'Waiting for a connection',
   hint: 'The download continues where it stopped.',
 };
 const PAUSED_TEXT = { label: 'Paused', hint: 'What you have downloaded is kept.' };
