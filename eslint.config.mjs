@@ -74,7 +74,8 @@ export default defineConfig(
           groups: [
             ['^\\u0000'],
             ['^node:'],
-            ['^react$', '^react-native$', '^@?\\w'],
+            // The plugin appends \u0000 to the source of a type-only import.
+            ['^react\\u0000?$', '^react-native\\u0000?$', '^@?\\w'],
             ['^@forepeak/'],
             ['^@app/', '^@dev/', '^@test/'],
             ['^\\.'],

@@ -1,11 +1,11 @@
 /// <reference types="expo/types/metro-require" />
+import type { ComponentType, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { start } from '@storybook/react-native';
 import * as defaultAnnotations from '@storybook/react-native/preview';
 import { registerRootComponent } from 'expo';
-import type { ComponentType, ReactNode } from 'react';
 
 import { UiProvider } from '@app/components/UiProvider/UiProvider';
 import { ServicesContext } from '@app/services/ServicesContext';

@@ -1,6 +1,6 @@
+import type { ReactNode } from 'react';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactNode } from 'react';
 
 import { HAS_NATIVE_HEADER } from '@app/components/Screen/ScreenHeader';
 import { CartScreen } from '@app/features/cart/screens/CartScreen';

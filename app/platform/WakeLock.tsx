@@ -1,5 +1,5 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactNode } from 'react';
+import { useKeepAwake } from 'expo-keep-awake';
 
 export function WakeLock(): ReactNode {
   // On Android, releasing the lock rejects if the activity is already gone.

@@ -1,5 +1,5 @@
-import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
+import dayjs from 'dayjs';
 
 import type { DatePickerProps } from '@app/services/types';
 

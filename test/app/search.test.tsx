@@ -120,3 +120,12 @@ it('lists recently viewed items and favourites after a relaunch', async () => {
   await waitFor(() => expect(listHeadings()).toEqual(['Recently viewed', 'Favourites']));
   expect(listVisibleCodes()).toEqual([SHACKLE.code, SHACKLE.code]);
 });
+
+it('lists requested close matches before matches that are only in descriptions', async () => {
+  await launchWithCatalogue();
+  await searchCatalogue('alloy shackle');
+
+  await pressButton('Show close matches');
+
+  await waitFor(() => expect(listHeadings()).toEqual(['Close matches', 'Found in description']));
+});

@@ -1,5 +1,5 @@
-import { StyleSheet, Text, type TextProps } from 'react-native';
 import type { ReactNode } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { type ColorName, useThemeColors } from '@app/theme/colors';
 import { BODY_FONT_SIZE, MAX_FONT_SCALE } from '@app/theme/metrics';

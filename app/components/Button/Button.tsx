@@ -1,5 +1,5 @@
-import { Platform, StyleSheet } from 'react-native';
 import type { ReactNode } from 'react';
+import { Platform, StyleSheet } from 'react-native';
 import { Button as PaperButton } from 'react-native-paper';
 
 import { Icon, type IconName } from '@app/components/Icon/Icon';

@@ -1,5 +1,5 @@
-import { ScrollView, StyleSheet } from 'react-native';
 import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Button } from '@app/components/Button/Button';

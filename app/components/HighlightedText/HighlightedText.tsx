@@ -1,5 +1,5 @@
-import { StyleSheet, Text } from 'react-native';
 import type { ComponentProps, ReactNode } from 'react';
+import { StyleSheet, Text } from 'react-native';
 
 import { splitHighlightedText } from '@forepeak/domain/search/highlight';
 

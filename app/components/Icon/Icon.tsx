@@ -1,8 +1,8 @@
+import type { ReactNode } from 'react';
 import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons/static';
-import type { ReactNode } from 'react';
 
 import { type ColorName, useThemeColors } from '@app/theme/colors';
 

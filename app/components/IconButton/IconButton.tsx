@@ -1,5 +1,5 @@
-import { StyleSheet } from 'react-native';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Icon, type IconName } from '@app/components/Icon/Icon';
 import { Touchable } from '@app/components/Touchable/Touchable';

@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '@app/components/Icon/Icon';
 import { TILE_COLORS, type TileColorName } from '@app/theme/colors';

@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@app/components/AppText/AppText';
 import { CONTENT_COLUMN, GROUP_SPACING, PAGE_MARGIN } from '@app/theme/metrics';

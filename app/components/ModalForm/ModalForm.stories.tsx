@@ -1,5 +1,5 @@
-import type { Meta, StoryObj } from '@storybook/react-native';
 import type { ReactNode } from 'react';
+import type { Meta, StoryObj } from '@storybook/react-native';
 import { useForm } from 'react-hook-form';
 
 import { ListGroup } from '@app/components/ListGroup/ListGroup';

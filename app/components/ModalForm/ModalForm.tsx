@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
 
 import { Button } from '@app/components/Button/Button';

@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Touchable, type TouchableProps } from '@app/components/Touchable/Touchable';
 import { useThemeColors } from '@app/theme/colors';

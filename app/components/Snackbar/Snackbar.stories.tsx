@@ -1,5 +1,5 @@
-import type { Meta, StoryObj } from '@storybook/react-native';
 import type { ReactNode } from 'react';
+import type { Meta, StoryObj } from '@storybook/react-native';
 import { action } from 'storybook/actions';
 
 import { Button } from '@app/components/Button/Button';

@@ -1,5 +1,5 @@
-import { StyleSheet } from 'react-native';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@app/components/AppText/AppText';
 import { Touchable } from '@app/components/Touchable/Touchable';

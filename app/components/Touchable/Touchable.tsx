@@ -1,5 +1,5 @@
-import { Platform, Pressable, type PressableProps, type ViewProps } from 'react-native';
 import type { ReactNode } from 'react';
+import { Platform, Pressable, type PressableProps, type ViewProps } from 'react-native';
 
 import { useThemeColors } from '@app/theme/colors';
 

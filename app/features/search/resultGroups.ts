@@ -1,4 +1,4 @@
-import type { FuzzyMatchResult, MatchKind } from '@forepeak/domain/catalogue/types';
+import type { FuzzyMatchResult, Match, MatchKind } from '@forepeak/domain/catalogue/types';
 
 import type { RowGroup } from '@app/components/GroupedList/GroupedList';
 import type { ItemRowProps } from '@app/features/catalogue/components/ItemRow';
@@ -31,6 +31,11 @@ function createFuzzyGroup({
   };
 }
 
+/** Such matches are often incidental, so close matches are offered and listed before them. */
+export function hasOnlyDescriptionMatches(matches: Match[]): boolean {
+  return matches[0]?.kind === 'description';
+}
+
 export function createResultGroups({
   matches,
   terms,
@@ -44,5 +49,9 @@ export function createResultGroups({
       .filter(match => match.kind === kind)
       .map(item => ({ item, terms, matchedDescription: descriptions.get(item.code) })),
   }));
-  return fuzzyResult ? [...matchGroups, createFuzzyGroup(fuzzyResult)] : matchGroups;
+  if (!fuzzyResult) return matchGroups;
+  const fuzzyGroup = createFuzzyGroup(fuzzyResult);
+  return hasOnlyDescriptionMatches(matches)
+    ? [fuzzyGroup, ...matchGroups]
+    : [...matchGroups, fuzzyGroup];
 }

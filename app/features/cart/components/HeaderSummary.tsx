@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
 
 import { DEPARTMENT_LABELS } from '@forepeak/domain/requisition/schema';
 

@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
 
 import type { Category, Section, Subsection } from '@forepeak/domain/catalogue/types';
 

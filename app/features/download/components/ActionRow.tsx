@@ -1,5 +1,5 @@
-import { ActivityIndicator } from 'react-native';
 import type { ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
 
 import { IconTile, type IconTileProps } from '@app/components/IconTile/IconTile';
 import { ListRow } from '@app/components/ListRow/ListRow';

@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import type { ItemSummary } from '@forepeak/domain/catalogue/types';
 
 import { ListGroup } from '@app/components/ListGroup/ListGroup';
+import { CommandRow } from '@app/components/ListRow/CommandRow';
 import { LoadingState } from '@app/components/LoadingState/LoadingState';
 
 import { useSuggestions } from '../hooks/useSuggestions';
-import { CommandRow } from './CommandRow';
 import { ItemChoiceRow } from './ItemChoiceRow';
 
 interface SuggestionGroupProps {

@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
 import { useForm, useFormState } from 'react-hook-form';
 
 import type { LineFix } from '@forepeak/domain/check/report';
@@ -9,6 +9,7 @@ import { Banner } from '@app/components/Banner/Banner';
 import { Button } from '@app/components/Button/Button';
 import { GroupHeader } from '@app/components/ListGroup/GroupHeader';
 import { ListGroup } from '@app/components/ListGroup/ListGroup';
+import { CommandRow } from '@app/components/ListRow/CommandRow';
 import { ListRow } from '@app/components/ListRow/ListRow';
 import { useDiscardGuard } from '@app/components/ModalForm/useDiscardGuard';
 import { Screen } from '@app/components/Screen/Screen';
@@ -21,7 +22,6 @@ import { useServices } from '@app/services/ServicesContext';
 import { useAppDispatch, useAppSelector } from '@app/store/hooks';
 import { joinDetails } from '@app/text/format';
 
-import { CommandRow } from '../components/CommandRow';
 import { OriginalLineGroup } from '../components/OriginalLineGroup';
 import { SuggestionGroup } from '../components/SuggestionGroup';
 import { formatFixValues, parseFixValues } from '../fixForm';

@@ -2,13 +2,13 @@ import { type ReactNode, useEffect, useState } from 'react';
 
 import { GroupedList } from '@app/components/GroupedList/GroupedList';
 import { ListGroup } from '@app/components/ListGroup/ListGroup';
+import { CommandRow } from '@app/components/ListRow/CommandRow';
 import { ListRow } from '@app/components/ListRow/ListRow';
 import { useDiscardGuard } from '@app/components/ModalForm/useDiscardGuard';
 import { Screen } from '@app/components/Screen/Screen';
 import { useSnackbar } from '@app/components/Snackbar/Snackbar';
 import { useAppSelector } from '@app/store/hooks';
 
-import { CommandRow } from '../components/CommandRow';
 import { GroupFilters } from '../components/GroupFilters';
 import { ImportButton } from '../components/ImportButton';
 import { OmittedLineRow } from '../components/OmittedLineRow';

@@ -5,16 +5,15 @@ import { MAX_MATCH_COUNT } from '@forepeak/domain/search/limits';
 
 import { EmptyState } from '@app/components/EmptyState/EmptyState';
 import { GroupedList } from '@app/components/GroupedList/GroupedList';
-import { Icon } from '@app/components/Icon/Icon';
 import { ListGroup } from '@app/components/ListGroup/ListGroup';
-import { ListRow } from '@app/components/ListRow/ListRow';
+import { CommandRow } from '@app/components/ListRow/CommandRow';
 import { PageNote } from '@app/components/PageNote/PageNote';
 import { ItemRow } from '@app/features/catalogue/components/ItemRow';
 import type { TabNavigation } from '@app/navigation/types';
 import { formatCount } from '@app/text/format';
 
 import type { SearchResults } from '../queries';
-import { createResultGroups } from '../resultGroups';
+import { createResultGroups, hasOnlyDescriptionMatches } from '../resultGroups';
 
 interface SearchResultListProps {
   results: SearchResults;
@@ -49,33 +48,37 @@ export const SearchResultList = memo(function SearchResultList({
     <PageNote text={describeMatchCount(results)} />
   );
 
-  const footer = (
+  const nextStep = (
     <ListGroup>
       {fuzzyResult ? (
-        <ListRow
+        <CommandRow
+          icon="playlist-plus"
           title="Add non-catalogue item"
-          titleColor="primary"
-          leading={<Icon name="playlist-plus" color="primary" />}
           onPress={() => navigation.navigate('LineEditor', { description: request.query })}
         />
       ) : (
-        <ListRow
+        <CommandRow
+          icon="approximately-equal"
           title="Show close matches"
-          titleColor="primary"
-          leading={<Icon name="approximately-equal" color="primary" />}
           onPress={() => onShowFuzzyMatches(request.query)}
         />
       )}
     </ListGroup>
   );
+  const isNextStepFirst = !fuzzyResult && hasOnlyDescriptionMatches(matches);
 
   return (
     <GroupedList
-      header={header}
+      header={
+        <>
+          {header}
+          {isNextStepFirst && nextStep}
+        </>
+      }
       groups={createResultGroups(results)}
       getRowKey={row => row.item.code}
       renderRow={row => <ItemRow {...row} />}
-      footer={footer}
+      footer={isNextStepFirst ? null : nextStep}
       scrollResetKey={`${request.categoryId}:${request.query}`}
     />
   );
