@@ -93,15 +93,29 @@ it('corrects a misspelling that the catalogue has too', async () => {
   expect(await findNames('tarpulin')).toContain('Tarpaulin, PVC');
 });
 
-it('corrects a misspelling that many names have', async () => {
-  const names = [...Array(6).fill('Shakle'), ...Array(24).fill('Shackle')];
-  const misspelledCatalogue = await createInMemoryCatalogueDb(
-    names.map((name, index) => ({ code: formatCode(230101 + index), name, unit: 'PCS' })),
-  );
+describe('a misspelling that many names have', () => {
+  function createCatalogue(misspelledName: string, correctName: string) {
+    const names = [...Array(6).fill(misspelledName), ...Array(24).fill(correctName)];
+    return createInMemoryCatalogueDb(
+      names.map((name, index) => ({ code: formatCode(230101 + index), name, unit: 'PCS' })),
+    );
+  }
 
-  const { items } = await misspelledCatalogue.findFuzzyMatches('shakle');
+  it('is corrected', async () => {
+    const misspelledCatalogue = await createCatalogue('Shakle', 'Shackle');
 
-  expect(items.map(item => item.name)).toContain('Shackle');
+    const { items } = await misspelledCatalogue.findFuzzyMatches('shakle');
+
+    expect(items.map(item => item.name)).toContain('Shackle');
+  });
+
+  it('is not reported as a correction of the right spelling', async () => {
+    const misspelledCatalogue = await createCatalogue('Brass thimbel', 'Thimble');
+
+    const { items, substitutions } = await misspelledCatalogue.findFuzzyMatches('brass thimble');
+
+    expect([items[0].name, substitutions]).toEqual(['Brass thimbel', []]);
+  });
 });
 
 it('does not let the sizes of one product hide another product', async () => {

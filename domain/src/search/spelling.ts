@@ -58,6 +58,7 @@ function filterByDistance(
   return candidates.filter(other => getEditDistance(word, other.word, distance) === distance);
 }
 
+/** Returns the words that sound like `word` first, then the other near words. */
 function correctUnknownWord(word: string, similarWords: CountedWord[]): string[] {
   if (word.length < MIN_CORRECTED_LENGTH) return [];
   const synonymWords = listSynonymWords(word.charAt(0)).map(text => ({ word: text, itemCount: 1 }));
