@@ -26,11 +26,15 @@ function listVariants(family: ProductFamily): Variant[] {
   );
 }
 
-/** Groups by the option's first dimension, so that all lengths of an M12 bolt stay together. */
+/** Returns what an option shares with its neighbours: `M12` for a bolt, `6200 series` for a bearing. */
+function getGroupLabel(option: string): string {
+  return option.replace(/ x .*/, '').replace(/\d\d \(\d+ mm bore\)$/, '00 series');
+}
+
 function groupByOption(variants: Variant[], optionIndex: number): Map<string, Variant[]> {
   const variantsByLabel = new Map<string, Variant[]>();
   for (const variant of variants) {
-    const label = (variant[optionIndex] ?? '').replace(/ x .*| \(.*/, '');
+    const label = getGroupLabel(variant[optionIndex] ?? '');
     const group = variantsByLabel.get(label) ?? [];
     group.push(variant);
     variantsByLabel.set(label, group);
@@ -98,6 +102,15 @@ function createRows(family: ProductFamily, variants: Variant[], section: string)
   );
 }
 
+/** Names the section that `families` share after the definition's larger ones have moved out. */
+function getSharedSectionName(definition: SectionDefinition, families: ProductFamily[]): string {
+  if (families.length === definition.families.length) {
+    return definition.name;
+  }
+  const onlyFamily = families.length === 1 ? families[0] : undefined;
+  return onlyFamily?.title ?? `Other ${definition.name.toLowerCase()}`;
+}
+
 /**
  * Returns the rows of each section that `definition` fills. While its families exceed one section,
  * the largest moves to sections of its own, which are named after it.
@@ -108,9 +121,13 @@ export function expandSections(definition: SectionDefinition): SectionRow[][] {
   while (sharedEntries.flatMap(entry => entry.variants).length > MAX_SECTION_ITEMS) {
     sharedEntries.pop();
   }
+  const sharedName = getSharedSectionName(
+    definition,
+    sharedEntries.map(entry => entry.family),
+  );
   const sharedSection = entries
     .filter(entry => sharedEntries.includes(entry))
-    .flatMap(({ family, variants }) => createRows(family, variants, definition.name));
+    .flatMap(({ family, variants }) => createRows(family, variants, sharedName));
   const familySections = entries
     .filter(entry => !sharedEntries.includes(entry))
     .flatMap(({ family, variants }) =>

@@ -1,12 +1,14 @@
 import { BEARINGS_SECTIONS } from './categories/bearings';
+import { BOLTS_AND_SCREWS_SECTIONS } from './categories/boltsAndScrews';
 import { BRUSHES_AND_MATS_SECTIONS } from './categories/brushesAndMats';
 import { CLEANING_SECTIONS } from './categories/cleaning';
 import { CLOTH_AND_LINEN_SECTIONS } from './categories/clothAndLinen';
 import { CLOTHING_SECTIONS } from './categories/clothing';
 import { CUTTING_TOOLS_SECTIONS } from './categories/cuttingTools';
+import { DRY_PROVISIONS_SECTIONS } from './categories/dryProvisions';
 import { ELECTRICAL_SECTIONS } from './categories/electrical';
+import { FRESH_PROVISIONS_SECTIONS } from './categories/freshProvisions';
 import { GALLEY_SECTIONS } from './categories/galley';
-import { HAND_TOOLS_SECTIONS } from './categories/handTools';
 import { HARDWARE_SECTIONS } from './categories/hardware';
 import { HOSE_AND_COUPLINGS_SECTIONS } from './categories/hoseAndCouplings';
 import { LAVATORY_SECTIONS } from './categories/lavatory';
@@ -16,6 +18,7 @@ import { MEASURING_TOOLS_SECTIONS } from './categories/measuringTools';
 import { MEDICINE_SECTIONS } from './categories/medicine';
 import { METAL_STOCK_SECTIONS } from './categories/metalStock';
 import { NAUTICAL_EQUIPMENT_SECTIONS } from './categories/nauticalEquipment';
+import { NUTS_AND_WASHERS_SECTIONS } from './categories/nutsAndWashers';
 import { PACKING_AND_JOINTING_SECTIONS } from './categories/packingAndJointing';
 import { PAINTING_EQUIPMENT_SECTIONS } from './categories/paintingEquipment';
 import { PETROLEUM_PRODUCTS_SECTIONS } from './categories/petroleumProducts';
@@ -23,20 +26,20 @@ import { PIPE_FITTINGS_SECTIONS } from './categories/pipeFittings';
 import { PIPES_AND_TUBES_SECTIONS } from './categories/pipesAndTubes';
 import { POWER_TOOLS_SECTIONS } from './categories/powerTools';
 import { PROTECTIVE_GEAR_SECTIONS } from './categories/protectiveGear';
-import { PROVISIONS_SECTIONS } from './categories/provisions';
 import { RIGGING_AND_DECK_SECTIONS } from './categories/riggingAndDeck';
 import { ROPE_AND_HAWSERS_SECTIONS } from './categories/ropeAndHawsers';
 import { SAFETY_EQUIPMENT_SECTIONS } from './categories/safetyEquipment';
-import { SCREWS_AND_NUTS_SECTIONS } from './categories/screwsAndNuts';
 import { SLOP_CHEST_SECTIONS } from './categories/slopChest';
+import { SPANNERS_AND_DRIVERS_SECTIONS } from './categories/spannersAndDrivers';
 import { STATIONERY_SECTIONS } from './categories/stationery';
 import { VALVES_SECTIONS } from './categories/valves';
 import { WELDING_SECTIONS } from './categories/welding';
 import { WELFARE_SECTIONS } from './categories/welfare';
+import { WORKSHOP_TOOLS_SECTIONS } from './categories/workshopTools';
 import type { SectionDefinition } from './types';
 
 export const SECTIONS_BY_CATEGORY: ReadonlyMap<string, SectionDefinition[]> = new Map([
-  ['00', PROVISIONS_SECTIONS],
+  ['00', [...FRESH_PROVISIONS_SECTIONS, ...DRY_PROVISIONS_SECTIONS]],
   ['10', SLOP_CHEST_SECTIONS],
   ['11', WELFARE_SECTIONS],
   ['15', CLOTH_AND_LINEN_SECTIONS],
@@ -58,11 +61,11 @@ export const SECTIONS_BY_CATEGORY: ReadonlyMap<string, SectionDefinition[]> = ne
   ['53', LAVATORY_SECTIONS],
   ['55', CLEANING_SECTIONS],
   ['59', POWER_TOOLS_SECTIONS],
-  ['61', HAND_TOOLS_SECTIONS],
+  ['61', [...SPANNERS_AND_DRIVERS_SECTIONS, ...WORKSHOP_TOOLS_SECTIONS]],
   ['63', CUTTING_TOOLS_SECTIONS],
   ['65', MEASURING_TOOLS_SECTIONS],
   ['67', METAL_STOCK_SECTIONS],
-  ['69', SCREWS_AND_NUTS_SECTIONS],
+  ['69', [...BOLTS_AND_SCREWS_SECTIONS, ...NUTS_AND_WASHERS_SECTIONS]],
   ['71', PIPES_AND_TUBES_SECTIONS],
   ['73', PIPE_FITTINGS_SECTIONS],
   ['75', VALVES_SECTIONS],

@@ -31,6 +31,7 @@ export const BEARINGS_SECTIONS: SectionDefinition[] = [
         unit: 'PCS',
         description:
           'Single row, chrome steel, for electric motors, pumps and fans. The number is stamped on the face of the ring.',
+        images: ['closedBearing.svg'],
       },
       {
         title: 'Open stainless ball bearings',
@@ -54,6 +55,7 @@ export const BEARINGS_SECTIONS: SectionDefinition[] = [
         unit: 'PCS',
         description:
           'Single row deep groove bearing in hardened stainless steel, for galley and deck equipment.',
+        images: ['closedBearing.svg'],
       },
       {
         title: 'Angular contact ball bearings',

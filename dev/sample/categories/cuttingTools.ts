@@ -91,7 +91,7 @@ export const CUTTING_TOOLS_SECTIONS: SectionDefinition[] = [
         options: [TOOL_STEELS, ['right hand', 'left hand'], THREAD_PITCHES],
         unit: 'PCS',
         description: 'Cuts or restores an external metric thread. Use it in a die stock.',
-        images: ['metricThread.png'],
+        images: ['roundDie.svg', 'metricThread.png'],
       },
     ],
   },

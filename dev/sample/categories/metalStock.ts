@@ -28,7 +28,12 @@ export const METAL_STOCK_SECTIONS: SectionDefinition[] = [
             'brass',
             'copper',
           ],
-          ['1000 mm x 2000 mm', '1219 mm x 2438 mm', '1250 mm x 2500 mm', '1500 mm x 3000 mm'],
+          [
+            '1000 mm wide x 2000 mm',
+            '1219 mm wide x 2438 mm',
+            '1250 mm wide x 2500 mm',
+            '1500 mm wide x 3000 mm',
+          ],
           listSizes('# mm thick', '0.4 0.5 0.6 0.8 1 1.2 1.5 2 2.5 3 4'),
         ],
         unit: 'SHT',
@@ -40,7 +45,12 @@ export const METAL_STOCK_SECTIONS: SectionDefinition[] = [
         name: 'Hull plate',
         options: [
           ['grade A', 'grade D', 'grade AH36'],
-          ['1000 mm x 2000 mm', '1219 mm x 2438 mm', '1500 mm x 3000 mm', '2000 mm x 6000 mm'],
+          [
+            '1000 mm wide x 2000 mm',
+            '1219 mm wide x 2438 mm',
+            '1500 mm wide x 3000 mm',
+            '2000 mm wide x 6000 mm',
+          ],
           listSizes('# mm thick', '5 6 7 8 9 10 11 12 14 15 16 18 20 22 25'),
         ],
         unit: 'SHT',

@@ -47,6 +47,7 @@ export const PACKING_AND_JOINTING_SECTIONS: SectionDefinition[] = [
         unit: 'PCS',
         description:
           'Stainless winding with a steel centring ring, for steam, thermal oil and exhaust lines.',
+        images: ['spiralGasket.svg'],
       },
       {
         title: 'Sealing washers',

@@ -45,6 +45,7 @@ export const PIPE_FITTINGS_SECTIONS: SectionDefinition[] = [
         options: [THREADED_METALS, THREAD_FORMS, PIPE_THREADS],
         unit: 'PCS',
         description: 'Straight coupling that joins two male threads.',
+        images: ['threadedSocket.svg'],
       },
       {
         title: 'Threaded unions',
@@ -87,6 +88,7 @@ export const PIPE_FITTINGS_SECTIONS: SectionDefinition[] = [
         ],
         unit: 'PCS',
         description: 'Short pipe with a male taper thread at both ends.',
+        images: ['barrelNipple.svg'],
       },
     ],
   },
@@ -124,6 +126,7 @@ export const PIPE_FITTINGS_SECTIONS: SectionDefinition[] = [
         unit: 'PCS',
         description:
           'Butt weld reducer with one flat side, which avoids air pockets at a pump suction.',
+        images: ['eccentricReducer.svg'],
       },
       {
         title: 'Butt weld elbows 45°',
@@ -138,6 +141,7 @@ export const PIPE_FITTINGS_SECTIONS: SectionDefinition[] = [
         options: [WELDED_METALS, SCHEDULES, NOMINAL_BORES],
         unit: 'PCS',
         description: 'Dished end that closes a pipe permanently.',
+        images: ['weldCap.svg'],
       },
       {
         title: 'Reducing tees',
@@ -145,6 +149,7 @@ export const PIPE_FITTINGS_SECTIONS: SectionDefinition[] = [
         options: [WELDED_METALS, listSizes('Sch #', '40 80'), REDUCED_BORES],
         unit: 'PCS',
         description: 'Butt weld tee, sized by the run and then the branch.',
+        images: ['reducingTee.svg'],
       },
     ],
   },
@@ -158,7 +163,7 @@ export const PIPE_FITTINGS_SECTIONS: SectionDefinition[] = [
         unit: 'PCS',
         description:
           'Slides over the pipe and is fillet welded on both sides. Check the pitch circle and number of bolt holes before ordering.',
-        images: ['flangeDrilling.png'],
+        images: ['flatFlange.svg', 'flangeDrilling.png'],
       },
       {
         title: 'Raised face slip-on flanges',
@@ -175,7 +180,7 @@ export const PIPE_FITTINGS_SECTIONS: SectionDefinition[] = [
         options: [WELDED_METALS, ['flat face'], FLANGE_RATINGS, NOMINAL_BORES],
         unit: 'PCS',
         description: 'Blank flange that closes a pipe end or manifold.',
-        images: ['flangeDrilling.png'],
+        images: ['flatBlindFlange.svg', 'flangeDrilling.png'],
       },
       {
         title: 'Raised face blind flanges',
@@ -207,6 +212,7 @@ export const PIPE_FITTINGS_SECTIONS: SectionDefinition[] = [
         ],
         unit: 'PCS',
         description: 'Figure-of-eight plate that is swung between two flanges to isolate a line.',
+        images: ['spectacleBlind.svg'],
       },
       {
         title: 'Rubber expansion joints',

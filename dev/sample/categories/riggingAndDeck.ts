@@ -28,6 +28,7 @@ export const RIGGING_AND_DECK_SECTIONS: SectionDefinition[] = [
         unit: 'PCS',
         description:
           'Forged anchor shackle, marked with its working load limit. The wide bow takes several sling legs.',
+        images: ['bowShackleWithBolt.svg'],
       },
       {
         title: 'Dee shackles with screw pin',
@@ -45,6 +46,7 @@ export const RIGGING_AND_DECK_SECTIONS: SectionDefinition[] = [
         unit: 'PCS',
         description:
           'Forged chain shackle for a straight pull, marked with its working load limit.',
+        images: ['deeShackleWithBolt.svg'],
       },
       {
         title: 'Wire rope thimbles',

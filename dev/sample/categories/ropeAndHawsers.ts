@@ -41,7 +41,7 @@ export const ROPE_AND_HAWSERS_SECTIONS: SectionDefinition[] = [
     families: [
       {
         title: 'Mooring ropes',
-        name: 'Eight-strand plaited mooring rope',
+        name: 'Eight-strand mooring rope',
         options: [
           ['polypropylene', 'polyester', 'nylon', 'mixed polyolefin and polyester'],
           ['eye at one end', 'eyes at both ends'],
@@ -96,7 +96,7 @@ export const ROPE_AND_HAWSERS_SECTIONS: SectionDefinition[] = [
         unit: 'C/L',
         description:
           'Six strands, right-hand ordinary lay, grade 1770, with a test certificate. Measure the diameter over the crowns of opposite strands.',
-        images: ['wireRope.svg'],
+        images: ['wireRope6x19.svg'],
       },
       {
         title: 'Wire rope 6x36',
@@ -111,6 +111,7 @@ export const ROPE_AND_HAWSERS_SECTIONS: SectionDefinition[] = [
         unit: 'C/L',
         description:
           'Six strands, right-hand ordinary lay, grade 1770, with a test certificate. Measure the diameter over the crowns of opposite strands.',
+        images: ['wireRope6x36.svg'],
       },
       {
         title: 'Rotation-resistant wire rope',
@@ -130,12 +131,13 @@ export const ROPE_AND_HAWSERS_SECTIONS: SectionDefinition[] = [
         name: 'Wire rope sling',
         options: [
           ['galvanised', 'ungalvanised'],
-          ['soft eyes', 'thimble eyes'],
+          ['fibre core', 'steel core'],
           listSteps('# mm dia', 8, 26, 2),
           listSizes('# m long', '1 1.5 2 3 4 5 6 8 10'),
         ],
         unit: 'PCS',
-        description: 'Single leg with pressed ferrules, tagged with its working load limit.',
+        description:
+          'Single leg with soft eyes and pressed ferrules, tagged with its working load limit.',
         images: ['wireSling.svg'],
       },
     ],

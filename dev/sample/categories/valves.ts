@@ -109,6 +109,7 @@ export const VALVES_SECTIONS: SectionDefinition[] = [
         options: [VALVE_BODIES, VALVE_RATINGS, NOMINAL_BORES],
         unit: 'PCS',
         description: 'A removable stainless screen protects pumps and control valves.',
+        images: ['yStrainer.svg', 'flangeDrilling.png'],
       },
       {
         title: 'Wafer check valves',

@@ -1,7 +1,7 @@
 import { listSizes } from '../sizeLists';
 import type { SectionDefinition } from '../types';
 
-export const PROVISIONS_SECTIONS: SectionDefinition[] = [
+export const FRESH_PROVISIONS_SECTIONS: SectionDefinition[] = [
   {
     name: 'Fruit and vegetables',
     families: [
@@ -167,7 +167,10 @@ export const PROVISIONS_SECTIONS: SectionDefinition[] = [
       {
         title: 'Seafood',
         name: 'Seafood',
-        options: [['prawns', 'squid', 'mussels', 'crab', 'octopus', 'clams'], ['frozen']],
+        options: [
+          ['prawns', 'squid', 'mussels', 'crab', 'octopus', 'clams'],
+          ['frozen', 'chilled'],
+        ],
         unit: 'KG',
         description: 'Sold by net weight without glaze.',
       },
@@ -196,9 +199,9 @@ export const PROVISIONS_SECTIONS: SectionDefinition[] = [
       {
         title: 'Butter',
         name: 'Butter',
-        options: [['salted', 'unsalted'], listSizes('# g', '250 500')],
+        options: [['salted', 'unsalted']],
         unit: 'PKT',
-        description: 'Keep refrigerated or frozen.',
+        description: 'Block of 250 g. Keep refrigerated.',
       },
       {
         title: 'Eggs',
@@ -216,85 +219,6 @@ export const PROVISIONS_SECTIONS: SectionDefinition[] = [
         ],
         unit: 'LOV',
         description: 'Sliced loaf, 800 g.',
-      },
-    ],
-  },
-  {
-    name: 'Dry stores',
-    families: [
-      {
-        title: 'Rice',
-        name: 'Rice',
-        options: [
-          ['basmati', 'jasmine', 'long grain', 'short grain', 'brown'],
-          listSizes('# kg', '5 10 25'),
-        ],
-        unit: 'BAG',
-        description: 'Store dry and clear of the deck.',
-      },
-      {
-        title: 'Flour',
-        name: 'Flour',
-        options: [['plain', 'bread', 'wholemeal', 'atta'], listSizes('# kg', '1 10 25')],
-        unit: 'BAG',
-        description: 'Milled wheat. Store cool and dry.',
-      },
-      {
-        title: 'Pasta',
-        name: 'Pasta',
-        options: [
-          ['spaghetti', 'penne', 'macaroni', 'fusilli', 'lasagne'],
-          ['500 g', '3 kg'],
-        ],
-        unit: 'PKT',
-        description: 'Dried durum wheat.',
-      },
-      {
-        title: 'Sugar',
-        name: 'Sugar',
-        options: [['white', 'brown', 'icing'], listSizes('# kg', '1 5 25')],
-        unit: 'BAG',
-        description: 'Store dry.',
-      },
-      {
-        title: 'Ground spices',
-        name: 'Ground spice',
-        options: [
-          [
-            'black pepper',
-            'chilli',
-            'cinnamon',
-            'coriander',
-            'cumin',
-            'curry',
-            'paprika',
-            'turmeric',
-          ],
-          listSizes('# g', '100 500'),
-        ],
-        unit: 'PKT',
-        description: 'In a resealable pack.',
-      },
-      {
-        title: 'Cooking oil',
-        name: 'Cooking oil',
-        options: [['sunflower', 'olive', 'rapeseed', 'soya', 'sesame'], listSizes('# l', '1 5')],
-        unit: 'BTL',
-        description: 'Keep away from light and heat.',
-      },
-      {
-        title: 'Coffee',
-        name: 'Coffee',
-        options: [['beans', 'ground', 'instant'], listSizes('# g', '200 500')],
-        unit: 'PKT',
-        description: 'Medium roast.',
-      },
-      {
-        title: 'Tea bags',
-        name: 'Tea bags',
-        options: [['black', 'green', 'peppermint']],
-        unit: 'BOX',
-        description: 'Box of 100.',
       },
     ],
   },
