@@ -36,6 +36,8 @@ const NAMES = [
   'Letter tray',
   'Letter opener',
   'Leather apron',
+  'Boxing gloves',
+  "Welders' glove, five fingers",
   'Grease 40 kg',
   'Lubricant ZX-40',
 ];
@@ -62,6 +64,7 @@ describe('the first fuzzy match', () => {
     ['a plural', 'batteries', 'Battery, alkaline'],
     ['an irregular plural', 'knives', 'Galley knife'],
     ['a derived form', 'gauging', 'Oil gauge'],
+    ['the name of a trade', 'welding gloves', "Welders' glove, five fingers"],
     ['joined words', 'oring', 'O-ring kit'],
     ['a split word', 'water tight', 'Flashlight, watertight, rubber body'],
     ['a misspelling', 'baering', 'Ball bearing No.6205ZZ'],

@@ -46,7 +46,7 @@ export function listDerivedForms(word: string): string[] {
   const strippedWord = word.replace(/(?:ing|ed|er|or|ion|ive|ant|ance|al|en|e)?s?$/, '');
   const stem = strippedWord.length >= MIN_STEM_LENGTH ? strippedWord : word;
   if (stem.length < MIN_STEM_LENGTH) return [];
-  const forms = ['', 'e', 'ed', 'ing', 'er', 'or', 'ion', 'ive', 'ant', 'al', 'en'].map(
+  const forms = ['', 'e', 'ed', 'ing', 'er', 'ers', 'or', 'ion', 'ive', 'ant', 'al', 'en'].map(
     suffix => stem + suffix,
   );
   // `cutting` has the stem `cut`.

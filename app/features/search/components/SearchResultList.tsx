@@ -49,7 +49,7 @@ export const SearchResultList = memo(function SearchResultList({
   );
 
   const nextStep = (
-    <ListGroup>
+    <ListGroup title={!isEmpty && fuzzyResult?.items.length === 0 ? 'No close matches' : undefined}>
       {fuzzyResult ? (
         <CommandRow
           icon="playlist-plus"
