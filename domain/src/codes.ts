@@ -1,6 +1,6 @@
 export const CODE_LENGTH = 6;
 export const SECTION_ID_LENGTH = 4;
-export const CATEGORY_ID_LENGTH = 2;
+const CATEGORY_ID_LENGTH = 2;
 
 const CODE_LABEL = /^impa[ -]?(?:code)? ?(?:no|nr)?[ :#.-]*/i;
 /** Zero-width and direction marks, which come with text copied from mail and web pages. */

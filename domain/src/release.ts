@@ -32,11 +32,11 @@ const fileDigestSchema = z.object({
 });
 
 /** `url` is absolute, or relative to the URL of `GET /catalogue/latest`. */
-export const remoteFileSchema = fileDigestSchema.extend({ url: z.string().min(1) });
+const remoteFileSchema = fileDigestSchema.extend({ url: z.string().min(1) });
 export type RemoteFile = z.infer<typeof remoteFileSchema>;
 
 /** A zip of every image in one category. Each entry is named by its image key. */
-export const imageArchiveSchema = remoteFileSchema.extend({
+const imageArchiveSchema = remoteFileSchema.extend({
   categoryId: z.string().regex(/^\d\d$/),
   imageCount: z.int().positive(),
   extractedBytes: z.int().positive(),

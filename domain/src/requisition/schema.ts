@@ -71,7 +71,7 @@ export const lineContentSchema = z.object({
 });
 export type LineContent = z.infer<typeof lineContentSchema>;
 
-export const cartLineSchema = lineContentSchema.extend({
+const cartLineSchema = lineContentSchema.extend({
   id: z.uuid(),
   addedAt: z.iso.datetime(),
 });
