@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 /** Packages that publish only ES modules or untranspiled React Native source. */
 const TRANSFORMED_PACKAGES = [
   '@expo',
@@ -56,6 +58,8 @@ function createAppProject(platform, testMatch) {
 }
 
 module.exports = {
+  // On two cores, the default would run every suite in one process.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
   testTimeout: 120_000,
   projects: [
     createNodeProject('node', ['<rootDir>/{bench,dev,domain,packages}/**/*.test.ts']),
