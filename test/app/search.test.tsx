@@ -130,3 +130,12 @@ it('lists requested close matches before matches that are only in descriptions',
   await screen.findByRole('heading', { name: 'Close matches' });
   expect(listVisibleCodes().at(-1)).toBe('230510');
 });
+
+it('takes the excerpt from around the word that the name lacks', async () => {
+  const description = `A shackle. ${'Forged and tested. '.repeat(12)}Resists corrosion.`;
+  await launchWithCatalogue({ items: [{ ...SHACKLE, description }] });
+
+  await searchCatalogue('shackle corrosion');
+
+  expect(await screen.findByText('corrosion')).toBeOnTheScreen();
+});

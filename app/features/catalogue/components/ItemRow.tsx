@@ -3,7 +3,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 
 import type { ItemSummary } from '@forepeak/domain/catalogue/types';
-import { getExcerpt } from '@forepeak/domain/search/highlight';
+import { getExcerpt, splitHighlightedText } from '@forepeak/domain/search/highlight';
 
 import { AppText } from '@app/components/AppText/AppText';
 import { Badge } from '@app/components/Badge/Badge';
@@ -24,6 +24,11 @@ export interface ItemRowProps {
   terms?: string[];
   /** The description, if the item matched through it. The row shows an excerpt. */
   matchedDescription?: string;
+}
+
+/** The excerpt explains the match, so it shows the terms that `name` lacks. */
+function listUnmatchedTerms(name: string, terms: string[]): string[] {
+  return terms.filter(term => !splitHighlightedText(name, [term]).some(({ isMatch }) => isMatch));
 }
 
 export const ItemRow = memo(function ItemRow({
@@ -63,7 +68,7 @@ export const ItemRow = memo(function ItemRow({
         <HighlightedText
           variant="subhead"
           color="secondaryText"
-          text={getExcerpt(matchedDescription, terms)}
+          text={getExcerpt(matchedDescription, listUnmatchedTerms(name, terms))}
           terms={terms}
         />
       ) : null}
