@@ -10,10 +10,13 @@ const TRANSFORMED_PACKAGES = [
   '@shopify/flash-list',
   'expo',
   'immer',
+  'p-limit',
+  'p-map',
   'react-native',
   'react-redux',
   'standard-navigation',
   'uuid',
+  'yocto-queue',
   'content-disposition',
   'cookie',
 ];

@@ -5,10 +5,11 @@ import {
 } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { formatCount } from '@forepeak/domain/counts';
+
 import { Icon, type IconName } from '@app/components/Icon/Icon';
 import { selectLineCount } from '@app/features/cart/selectors';
 import { useAppSelector } from '@app/store/hooks';
-import { formatCount } from '@app/text/format';
 import { useThemeColors } from '@app/theme/colors';
 
 import { TabStack } from './TabStack';

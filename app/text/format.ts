@@ -4,17 +4,6 @@ export const BYTES_PER_MEGABYTE = 1_000_000;
 const BYTES_PER_KILOBYTE = 1_000;
 const BYTES_PER_GIGABYTE = 1_000_000_000;
 
-const INTEGER_FORMAT = new Intl.NumberFormat('en');
-
-export function formatInteger(value: number): string {
-  return INTEGER_FORMAT.format(value);
-}
-
-/** Formats "1 line" or "1,200 lines". `noun` must have a regular plural. */
-export function formatCount(count: number, noun: string): string {
-  return `${formatInteger(count)} ${noun}${count === 1 ? '' : 's'}`;
-}
-
 /** Uses decimal units, as phone storage settings and satellite tariffs do. */
 export function formatBytes(sizeBytes: number): string {
   if (sizeBytes >= BYTES_PER_GIGABYTE) return `${(sizeBytes / BYTES_PER_GIGABYTE).toFixed(1)} GB`;

@@ -1,6 +1,7 @@
+import { formatInteger } from '@forepeak/domain/counts';
 import { MAX_DATABASE_BYTES } from '@forepeak/domain/release';
 
-import { BYTES_PER_MEGABYTE, formatInteger } from '@app/text/format';
+import { BYTES_PER_MEGABYTE } from '@app/text/format';
 
 import type { TransferFailure } from './transferError';
 

@@ -54,10 +54,10 @@ export async function createResponse(
   serverUrl: string,
   faults: Faults,
 ): Promise<BackendResponse> {
-  const { loginPage, refuseWithStatus } = faults;
+  const { loginPage, errorStatus } = faults;
   if (loginPage) return createTextResponse(200, 'text/html', LOGIN_PAGE);
-  if (refuseWithStatus) {
-    return createTextResponse(refuseWithStatus, 'text/html', `<h1>Error ${refuseWithStatus}</h1>`);
+  if (errorStatus) {
+    return createTextResponse(errorStatus, 'text/html', `<h1>Error ${errorStatus}</h1>`);
   }
 
   const response = await forwardRequest(request, serverUrl, faults);

@@ -124,7 +124,7 @@ it('delivers every byte over a slow link', async () => {
 });
 
 it.each([
-  [{ refuseWithStatus: 503 }, { status: 503 }],
+  [{ errorStatus: 503 }, { status: 503 }],
   [{ loginPage: true }, { status: 200, body: expect.stringContaining('Sign in') }],
   [{ ignoreRange: true }, { status: 200, headers: { 'content-length': String(FILE_BYTES) } }],
 ])('answers a range request under %j', async (faults, expectedResponse) => {
@@ -167,7 +167,7 @@ describe('/dev/faults', () => {
     expect((await sendRequest('/dev/faults')).body).toBe('{"loginPage":true}');
   });
 
-  it.each(['{"unknown":true}', '{"failAfterBytes":-1}', 'text'])('refuses %s', async body => {
+  it.each(['{"unknown":true}', '{"failAfterBytes":-1}', 'text'])('rejects %s', async body => {
     expect((await putFaults(body)).status).toBe(400);
   });
 });

@@ -14,7 +14,7 @@ export const faultsSchema = z
     /** Sends this many body bytes of each response, and then nothing. */
     stallAfterBytes: z.int().nonnegative(),
     /** Responds with this status and an error page. */
-    refuseWithStatus: z.int().min(400).max(599),
+    errorStatus: z.int().min(400).max(599),
     /** Responds with status 200 and the sign-in page of a captive portal. */
     loginPage: z.boolean(),
     /** Responds to a Range request with status 200 and the whole file. */

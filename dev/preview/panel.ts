@@ -6,7 +6,7 @@ const FAULT_SWITCHES: { label: string; faults: Faults }[] = [
   { label: 'Fail after 200 KB', faults: { failAfterBytes: 200_000, bytesPerSecond: 300_000 } },
   { label: 'Slow link (50 KB/s)', faults: { bytesPerSecond: 50_000 } },
   { label: 'Stall after 200 KB', faults: { stallAfterBytes: 200_000 } },
-  { label: 'Refuse (503)', faults: { refuseWithStatus: 503 } },
+  { label: 'Refuse (503)', faults: { errorStatus: 503 } },
   { label: 'Login page', faults: { loginPage: true } },
   { label: 'Ignore Range', faults: { ignoreRange: true } },
   { label: 'Wrong checksum', faults: { wrongChecksum: true } },

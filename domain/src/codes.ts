@@ -2,7 +2,9 @@ export const CODE_LENGTH = 6;
 export const SECTION_ID_LENGTH = 4;
 const CATEGORY_ID_LENGTH = 2;
 
-const CODE_LABEL = /^impa[ -]?(?:code)? ?(?:no|nr)?[ :#.-]*/i;
+/** What people write before a code: `IMPA`, `impa code:`, `IMPA No.`. */
+export const CODE_LABEL = /\bimpa[ -]?(?:code)? ?(?:no|nr)?(?![a-z])[ :=#.-]*/i;
+const LEADING_CODE_LABEL = new RegExp(`^${CODE_LABEL.source}`, 'i');
 /** Zero-width and direction marks, which come with text copied from mail and web pages. */
 const INVISIBLE_CHARACTER = /[\u200b-\u200f\u202a-\u202e\u2060]/g;
 const CODE_DIGITS = /^(\d\d)[\s.-]?(\d\d)[\s.-]?(\d\d)$/;
@@ -15,7 +17,7 @@ export function normalizeCodeText(text: string): string {
     .replace(/[\u2010-\u2015\u2212]/g, '-')
     .replace(/\s+/g, ' ')
     .trim()
-    .replace(CODE_LABEL, '');
+    .replace(LEADING_CODE_LABEL, '');
 }
 
 /** Returns the six-digit code that `text` spells (`23 29 08`, `23.2908`, `IMPA 232908`), or null. */

@@ -23,7 +23,7 @@ describe('releaseSchema', () => {
     { sizeBytes: 0 },
     { sha256: 'abc' },
     { url: '' },
-  ])('refuses %j', fields => {
+  ])('rejects %j', fields => {
     expect(releaseSchema.safeParse({ ...RELEASE, ...fields }).success).toBe(false);
   });
 });

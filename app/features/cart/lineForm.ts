@@ -4,9 +4,8 @@ import {
   parseQuantity,
   type QuantityError,
 } from '@forepeak/domain/quantities';
+import { describeQuantityError } from '@forepeak/domain/quantityErrors';
 import type { LineContent } from '@forepeak/domain/requisition/schema';
-
-import { describeQuantityError } from '@app/text/quantityErrors';
 
 type EditableLine = Omit<LineContent, 'itemCode'>;
 

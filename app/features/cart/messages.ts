@@ -1,3 +1,4 @@
+import { describeQuantityError } from '@forepeak/domain/quantityErrors';
 import type { LineRuleError, LineWarning } from '@forepeak/domain/requisition/lines';
 import {
   DEPARTMENT_LABELS,
@@ -9,7 +10,6 @@ import {
 } from '@forepeak/domain/requisition/schema';
 
 import { formatDate, formatDateTime, joinDetails } from '@app/text/format';
-import { describeQuantityError } from '@app/text/quantityErrors';
 
 export function describeLineRuleError({ rule, lineContent }: LineRuleError): string {
   switch (rule) {

@@ -1,5 +1,6 @@
 import type { ImportDraft } from '@forepeak/domain/check/importDraft';
 import type { CheckedLine } from '@forepeak/domain/check/types';
+import { formatCount, formatInteger } from '@forepeak/domain/counts';
 import { type DecimalSeparator, formatQuantity, MAX_QUANTITY } from '@forepeak/domain/quantities';
 import type { LineRuleError } from '@forepeak/domain/requisition/lines';
 import {
@@ -9,7 +10,7 @@ import {
 } from '@forepeak/domain/requisition/schema';
 
 import { describeLineRuleError, describeOptionalFields } from '@app/features/cart/messages';
-import { formatCount, formatInteger, joinDetails } from '@app/text/format';
+import { joinDetails } from '@app/text/format';
 
 export function describeLineName({ description, item }: CheckedLine): string {
   return description || item?.name || 'No description';

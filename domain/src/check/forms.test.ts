@@ -94,7 +94,7 @@ describe('a CSV form', () => {
     ]);
   });
 
-  it('is refused if an unquoted comma moves the stock under the quantity', () => {
+  it('is rejected if an unquoted comma moves the stock under the quantity', () => {
     expect(() => readLines('IMPA,Description,ROB,Qty,Remark', '230410,Shackle, bow,1,8,')).toThrow(
       'Row 2 has 6 cells',
     );

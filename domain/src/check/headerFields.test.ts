@@ -37,7 +37,7 @@ it.each([
   ['Required by;31 Feb 2027', 'does not name one date'],
   ['IMO;1234568', 'not a valid IMO number'],
   ['Department;Radio', 'not one of deck'],
-])('warns instead of guessing at %j', (titleRow, expectedWarning) => {
+])('warns about the ambiguous value %j', (titleRow, expectedWarning) => {
   expect(readTitleRow(titleRow)).toMatchObject({
     warnings: [expect.stringContaining(expectedWarning)],
   });

@@ -1,9 +1,9 @@
+import { joinTexts } from '../joinTexts';
 import { addQuantities } from '../quantities';
 import type { RequisitionDraft } from '../requisition/requisition';
 import { type LineContent, MAX_LINE_COUNT, MAX_TEXT_LENGTHS } from '../requisition/schema';
 import { getQueryTerms } from '../search/highlight';
 import { formatRowLocation } from '../table/sheet';
-import { joinTexts } from './joinTexts';
 import type { CheckedLine, CheckReport } from './types';
 
 /** Show `excludedLines` and `warnings` to the user before saving `header` and `lines`. */

@@ -1,14 +1,9 @@
 import type { ItemSummary } from '../catalogue/types';
-import {
-  addQuantities,
-  MAX_DECIMAL_PLACES,
-  MAX_QUANTITY,
-  type QuantityError,
-  validateQuantity,
-} from '../quantities';
+import { addQuantities, MAX_QUANTITY, validateQuantity } from '../quantities';
+import { describeQuantityError } from '../quantityErrors';
 import { formatRowLocation } from '../table/sheet';
 import { areUnitsEqual } from '../units';
-import type { CheckedLine, LineOutcome, LineStatus, MatchedLine, NumberProblem } from './types';
+import type { CheckedLine, LineOutcome, LineStatus, MatchedLine } from './types';
 
 interface CodeTotal {
   firstLine: MatchedLine;
@@ -18,28 +13,22 @@ interface CodeTotal {
 const DATE_TEXT =
   /^(?:\d{4}-\d\d-\d\d|\d\d?[.-]\d\d?[.-]\d{4}|\d+\/\d\d?\/\d+|\d\d?-[a-z]{3}-\d+)$/i;
 
-const QUANTITY_REASONS: Record<
-  QuantityError | NumberProblem,
-  (text: string, unit: string) => string
-> = {
-  empty: () => 'The quantity is missing.',
-  notANumber: text => `The quantity "${text}" is not a number.`,
-  thousandsSeparator: text =>
-    `The quantity "${text}" could mean ${Number(text.replace(/\D/g, ''))} or ${parseFloat(text.replace(',', '.'))}.`,
-  conflictingUnit: (text, unit) => `The quantity says "${text}", but the unit says ${unit}.`,
-  severalNumbers: text => `More than one number could be the quantity: ${text}.`,
-  negative: () => 'The quantity must be more than 0.',
-  zero: () => 'The quantity must be more than 0.',
-  tooLarge: () => `The quantity must be at most ${MAX_QUANTITY}.`,
-  tooManyDecimals: () => `The quantity can have at most ${MAX_DECIMAL_PLACES} decimals.`,
-  notWholeNumber: (_, unit) => `A quantity in ${unit} must be a whole number.`,
-};
-
 /** Returns the empty string if the line's quantity is valid for `unit`. */
 function getQuantityReason(line: MatchedLine, unit: string): string {
-  const problem =
-    line.quantity === null ? line.quantityProblem : validateQuantity(line.quantity, unit);
-  return problem ? QUANTITY_REASONS[problem](line.quantityText, unit) : '';
+  const { quantity, quantityError, quantityText: text } = line;
+  const error = quantity === null ? quantityError : validateQuantity(quantity, unit);
+  switch (error) {
+    case null:
+      return '';
+    case 'thousandsSeparator':
+      return `The quantity "${text}" could mean ${Number(text.replace(/\D/g, ''))} or ${parseFloat(text.replace(',', '.'))}.`;
+    case 'conflictingUnit':
+      return `The quantity says "${text}", but the unit says ${unit}.`;
+    case 'severalNumbers':
+      return `More than one number could be the quantity: ${text}.`;
+    default:
+      return describeQuantityError(error, unit);
+  }
 }
 
 function rejectLine(status: LineStatus, reason: string): LineOutcome {

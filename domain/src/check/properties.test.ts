@@ -173,7 +173,7 @@ describe('any input gives a valid draft or a TableError', () => {
     );
   });
 
-  it('holds for a workbook with damaged XML', async () => {
+  it('holds for a workbook with corrupt XML', async () => {
     const file = await createWorkbookFile({
       Deck: [
         ['IMPA', 'Name', 'Unit', 'Qty'],

@@ -28,8 +28,8 @@ it.each([
   ['1,200', 'thousandsSeparator'],
   ['1.200', 'thousandsSeparator'],
   ['2 bags', 'conflictingUnit'],
-])('reports %j as %s', (text, quantityProblem) => {
-  expect(readQuantityCell({ text }, 'KG', null)).toMatchObject({ quantity: null, quantityProblem });
+])('reports %j as %s', (text, quantityError) => {
+  expect(readQuantityCell({ text }, 'KG', null)).toMatchObject({ quantity: null, quantityError });
 });
 
 it('takes the unit from the cell if the line has none', () => {
@@ -64,7 +64,7 @@ it('never misreads a column that is formatted in one locale', () => {
         cells.forEach((cell, index) => {
           const reading = readQuantityCell(cell, 'KG', separator);
           expect([quantities[index], 'thousandsSeparator']).toContain(
-            reading.quantity ?? reading.quantityProblem,
+            reading.quantity ?? reading.quantityError,
           );
         });
       },

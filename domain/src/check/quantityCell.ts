@@ -1,11 +1,11 @@
 import { type DecimalSeparator, normalizeDigits } from '../quantities';
 import type { Cell } from '../table/sheet';
 import { areUnitsEqual, isKnownUnit } from '../units';
-import type { NumberProblem } from './types';
+import type { NumberError } from './types';
 
 interface QuantityReading {
   quantity: number | null;
-  quantityProblem: NumberProblem | null;
+  quantityError: NumberError | null;
   unit: string;
 }
 
@@ -53,23 +53,24 @@ export function readQuantityCell(
   const { numberText, suffix } = splitCellText(cell.text);
   const cellUnit = suffix !== '' && isKnownUnit(suffix) ? suffix : '';
   const unit = lineUnit || cellUnit;
-  const reportProblem = (quantityProblem: NumberProblem): QuantityReading => ({
+  const createErrorReading = (quantityError: NumberError): QuantityReading => ({
     quantity: null,
-    quantityProblem,
+    quantityError,
     unit,
   });
 
-  if (cell.text === '') return reportProblem('empty');
-  if (suffix !== cellUnit) return reportProblem('notANumber');
-  if (cellUnit !== '' && !areUnitsEqual(cellUnit, unit)) return reportProblem('conflictingUnit');
-  if (cell.number !== undefined) return { quantity: cell.number, quantityProblem: null, unit };
+  if (cell.text === '') return createErrorReading('empty');
+  if (suffix !== cellUnit) return createErrorReading('notANumber');
+  if (cellUnit !== '' && !areUnitsEqual(cellUnit, unit))
+    return createErrorReading('conflictingUnit');
+  if (cell.number !== undefined) return { quantity: cell.number, quantityError: null, unit };
 
   if (UNDECIDED_NUMBER.test(numberText)) {
-    if (!decimalSeparator) return reportProblem('thousandsSeparator');
-    return { quantity: parseNumber(numberText, decimalSeparator), quantityProblem: null, unit };
+    if (!decimalSeparator) return createErrorReading('thousandsSeparator');
+    return { quantity: parseNumber(numberText, decimalSeparator), quantityError: null, unit };
   }
   const quantity = parseNumber(numberText, '.') ?? parseNumber(numberText, ',');
   return quantity === null
-    ? reportProblem('notANumber')
-    : { quantity, quantityProblem: null, unit };
+    ? createErrorReading('notANumber')
+    : { quantity, quantityError: null, unit };
 }

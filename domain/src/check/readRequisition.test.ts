@@ -32,7 +32,7 @@ describe('the requested quantity', () => {
     });
   });
 
-  it('is not guessed between two columns', () => {
+  it('is rejected if two columns could hold it', () => {
     expect(() => readRows('IMPA,Qty,Quantity', '230410,1,2')).toThrow(
       'more than one quantity column: "Qty", "Quantity"',
     );
@@ -98,7 +98,7 @@ describe('rows', () => {
     expect(readRows('Description,Qty', 'Shackle (IMPA 23 04 10),4').lines[0].code).toBe('230410');
   });
 
-  it('refuses a cell that is longer than Excel allows', () => {
+  it('rejects a cell that is longer than Excel allows', () => {
     expect(() => readRows(HEADER_ROW, `1,,${'a'.repeat(32_768)},PCS,1`)).toThrow(
       'Row 2 has a cell of more than 32,767',
     );
@@ -122,7 +122,7 @@ describe('rows', () => {
     ]);
   });
 
-  it.each([HEADER_ROW, ITEM_ROW])('refuses more than 10,000 rows that start with %j', firstRow => {
+  it.each([HEADER_ROW, ITEM_ROW])('rejects more than 10,000 rows that start with %j', firstRow => {
     expect(() => readRows(firstRow, `${ITEM_ROW}\n`.repeat(10_000))).toThrow(
       'more than 10,000 rows',
     );
@@ -163,7 +163,7 @@ describe('workbooks', () => {
     });
   });
 
-  it('refuses a second sheet of items that has no header row', async () => {
+  it('rejects a second sheet of items that has no header row', async () => {
     const file = await createWorkbookFile({ Deck: DECK_ROWS, More: [[230510, 'Hook', 'PCS', 2]] });
 
     await expect(readRequisitionFile(file)).rejects.toThrow('Sheet "More", row 1 holds an item');

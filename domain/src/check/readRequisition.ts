@@ -20,8 +20,8 @@ function assembleRequisition(blocks: ClassifiedRows[], sheetWarnings: string[]):
     ...new Set([...sheetWarnings, ...blocks.flatMap(block => block.warnings)]),
   ];
   if (lines.length === 0) {
-    const remedy = `Write one item a line, as in "190210 x 24", or use a table. ${HEADER_ROW_HINT}`;
-    throw new TableError(`No items were found. ${sourceWarnings.pop() ?? remedy}`);
+    const hint = `Write one item a line, as in "190210 x 24", or use a table. ${HEADER_ROW_HINT}`;
+    throw new TableError(`No items were found. ${sourceWarnings.pop() ?? hint}`);
   }
 
   const entries: HeaderEntry[] = [];

@@ -94,7 +94,7 @@ describe('checkRequisition', () => {
       '"19.02.2010" is a date. The spreadsheet may have turned the code into it.',
     ],
     [['230410 x 2 boxes'], "The catalogue's unit is PCS, not boxes."],
-    [['230410 x 1.5'], 'A quantity in PCS must be a whole number.'],
+    [['230410 x 1.5'], 'PCS needs a whole number.'],
     [['210330 x 1,200'], 'The quantity "1,200" could mean 1200 or 1.2.'],
     [
       ['230410 x 999999', '230410 x 1'],

@@ -1,7 +1,7 @@
 import type { CatalogueDb, Item, ItemSummary } from '../catalogue/types';
+import { joinTexts } from '../joinTexts';
 import { hasSharedWord } from '../search/sharedWord';
 import { areUnitsEqual } from '../units';
-import { joinTexts } from './joinTexts';
 import { assignOutcomes, hasCodeText } from './lineOutcomes';
 import type {
   CheckedLine,
@@ -122,7 +122,7 @@ function applyFix(line: MatchedLine, { item, quantity, unit, description }: Line
   if (unit !== undefined) fixedLine = replaceUnit(fixedLine, unit.trim());
   if (description !== undefined) fixedLine = { ...fixedLine, description: description.trim() };
   if (quantity === undefined) return fixedLine;
-  return { ...fixedLine, quantity, quantityText: String(quantity), quantityProblem: null };
+  return { ...fixedLine, quantity, quantityText: String(quantity), quantityError: null };
 }
 
 /** Returns the report with one line changed and every status brought up to date, without a query. */

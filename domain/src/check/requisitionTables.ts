@@ -44,14 +44,14 @@ function addUnnamedUnitColumn(table: Table): Table {
   return { ...table, columnIndexes: { ...table.columnIndexes, unit: [unitIndex] } };
 }
 
-/** Where each amount is followed by its own unit column, the line's unit is the quantity's. */
+/** Where each quantity is followed by its own unit column, the line's unit is the quantity's. */
 function chooseQuantityUnitColumn(table: Table): Table {
   const unitIndexes = table.columnIndexes.unit ?? [];
   const unitIndex = unitIndexes.find(index => table.columnIndexes.quantity?.includes(index - 1));
-  const followAmounts = unitIndexes.every(index =>
+  const followQuantities = unitIndexes.every(index =>
     isQuantityLabel(table.headings[index - 1] ?? ''),
   );
-  if (unitIndex === undefined || !followAmounts) return table;
+  if (unitIndex === undefined || !followQuantities) return table;
   return { ...table, columnIndexes: { ...table.columnIndexes, unit: [unitIndex] } };
 }
 

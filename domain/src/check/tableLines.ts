@@ -1,3 +1,5 @@
+import { CODE_LABEL } from '../codes';
+import { joinTexts } from '../joinTexts';
 import { type DecimalSeparator, MAX_QUANTITY } from '../quantities';
 import { readCodeCell } from '../table/codeCell';
 import { type Field, getHeadingUnit, getLabelKey } from '../table/headings';
@@ -6,7 +8,6 @@ import { getCell, hasColumn, ITEM_TEXT_FIELDS, type Table } from '../table/table
 import { assertAlignedRow, assertUnambiguousColumns, hasPageNumber } from '../table/tableChecks';
 import { isKnownUnit } from '../units';
 import { isFormLabel } from './headerFields';
-import { joinTexts } from './joinTexts';
 import { inferDecimalSeparator, readQuantityCell } from './quantityCell';
 import { describeExcludedRow, listTableWarnings } from './requisitionTables';
 import type { ClassifiedRows, SourceLine } from './types';
@@ -18,7 +19,7 @@ const TOTAL_LABEL = /^(?:sub|grand)?(?:totals?|sum)(?:items|lines|qty|quantity)?
 const TOTAL_WORD = /total\b|\b(?:carried|brought) (?:forward|fwd|over)\b|^[bc]\/f$/i;
 const SIGNATORY_LABEL =
   /^(?:master|captain|(?:chief|ch|c)(?:engineer|eng|officer|off|mate|cook)|superintendent|name)$/;
-const LABELLED_CODE = /\bimpa[ -]?(?:code|no)?[ :#.-]*\d\d[ .-]?\d\d[ .-]?\d\d\b/i;
+const LABELLED_CODE = new RegExp(String.raw`${CODE_LABEL.source}\d\d[ .-]?\d\d[ .-]?\d\d\b`, 'i');
 const MISTYPED_CODE = /^[a-z]{0,3}(?:\d[ .-]?){3}[\w.-]*$/i;
 /** What the formulas of a blank form show. */
 const BLANK_VALUE = /^(?:|0|-+|#[A-Z/]+[!?]?)$/;

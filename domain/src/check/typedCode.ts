@@ -1,4 +1,5 @@
-const CODE_LABEL = /\bimpa\b(?: ?(?:code|no)\b)?[ :#.-]*/i;
+import { CODE_LABEL } from '../codes';
+
 const NO_NUMBER_LABEL = String.raw`(?<!\b(?:p/?n|s/n|p\.?o|issa|(?:part|order|serial|drawing) ?(?:no|nr|number|#))[ .:#]{1,4})`;
 const NO_DATE_LABEL = String.raw`(?<!\b(?:et[abd]|on|by|before|until|dated?)[ :]{1,3})`;
 const CODE_START = String.raw`(?:(?<![\w./-])|(?<=^\d{1,3}x))(?=\d\d)${NO_NUMBER_LABEL}`;

@@ -45,7 +45,7 @@ it.each([
 it('does not choose between two numbers of a line', () => {
   const { lines } = readRequisitionText('230410\t2\t8\n230411\t3');
 
-  expect(lines[0]).toMatchObject({ quantity: null, quantityProblem: 'severalNumbers' });
+  expect(lines[0]).toMatchObject({ quantity: null, quantityError: 'severalNumbers' });
 });
 
 it('does not take a column of line numbers for quantities', () => {

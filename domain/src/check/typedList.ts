@@ -79,7 +79,7 @@ export function readTypedLines(sheet: Sheet): ClassifiedRows {
         description,
         quantityText,
         ...(quantityTexts.length > 1
-          ? { quantity: null, quantityProblem: 'severalNumbers', unit }
+          ? { quantity: null, quantityError: 'severalNumbers', unit }
           : readQuantityCell({ text: quantityText }, unit, decimalSeparator)),
         ...EMPTY_LINE_DETAILS,
         remark,

@@ -1,4 +1,4 @@
-import { joinTexts } from './joinTexts';
+import { joinTexts } from '../joinTexts';
 
 /** A number that is too short for a code, and the word after it. */
 const AMOUNT = String.raw`\d{1,5}(?:[.,]\d{1,3})?(?!\d)(?: ?[a-z]+\b\.?)?`;

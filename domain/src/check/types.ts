@@ -3,7 +3,7 @@ import type { RequisitionHeader } from '../requisition/schema';
 import type { Row, RowLocation } from '../table/sheet';
 
 /** Why a quantity's text gives no number. */
-export type NumberProblem =
+export type NumberError =
   'empty' | 'notANumber' | 'thousandsSeparator' | 'conflictingUnit' | 'severalNumbers';
 
 /** A line as a file or a pasted list has it. Absent text is the empty string. */
@@ -16,9 +16,9 @@ export interface SourceLine extends RowLocation {
   description: string;
   unit: string;
   quantityText: string;
-  /** Not yet validated. Null exactly if there is a `quantityProblem`. */
+  /** Not yet validated. Null exactly if there is a `quantityError`. */
   quantity: number | null;
-  quantityProblem: NumberProblem | null;
+  quantityError: NumberError | null;
   remark: string;
   remainingOnBoard: number | null;
   maker: string;

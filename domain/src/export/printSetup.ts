@@ -6,7 +6,7 @@ import { normalizeCellText } from './cellText';
 const A4_PAPER_SIZE = 9;
 /** In column width units. A wider sheet would print too small on an upright page. */
 const MAX_PORTRAIT_WIDTH = 125;
-/** Excel reports a workbook as damaged if a header or footer is longer, format codes included. */
+/** Excel reports a workbook as corrupt if a header or footer is longer, format codes included. */
 const MAX_FOOTER_LENGTH = 255;
 /** The size comes first, so that a digit at the start of the text is not read as part of it. */
 const FONT_CODES = '&9&"Arial,Regular"';

@@ -62,7 +62,7 @@ describe('addLines', () => {
       [createLine(ROPE, { remark: 'a'.repeat(200) })],
       createLine(ROPE, { remark: 'b' }),
     ],
-  ])('refuses a line that breaks the rule %s', (rule, lines, addedLine) => {
+  ])('rejects a line that breaks the rule %s', (rule, lines, addedLine) => {
     expect(() => addLines(lines, [addedLine])).toThrow(rule);
   });
 });
@@ -74,7 +74,7 @@ describe('updateLine', () => {
     expect(updateLine(lines, lines[0].id, { quantity: 7 })[1]).toBe(lines[1]);
   });
 
-  it('refuses a unit that the quantity does not fit', () => {
+  it('rejects a unit that the quantity does not fit', () => {
     const line = createLine(ONIONS, { quantity: 1.5 });
 
     expect(() => updateLine([line], line.id, { unitSnapshot: 'BAG' })).toThrow('notWholeNumber');

@@ -4,7 +4,7 @@ import type { Substitution } from '../catalogue/types';
 export interface Alternative {
   /** Exact index terms. An item must have all of them. */
   terms: string[];
-  /** 1 for the typed text, and less for a guess. */
+  /** 1 for the typed text, and less for an inferred term. */
   weight: number;
   /** Set if the user is told about this alternative. */
   substitution?: Substitution;

@@ -12,11 +12,11 @@ const WEIGHTS = {
   description: 0.35,
 };
 
-function createClause(term: string, weight: number, guesses: Alternative[] = []): Clause {
+function createClause(term: string, weight: number, inferredSizes: Alternative[] = []): Clause {
   const alternatives = [
     { terms: [term], weight: 1 },
     { terms: [DESCRIPTION_MARKER + term], weight: WEIGHTS.description },
-    ...guesses,
+    ...inferredSizes,
   ];
   return { alternatives, weight };
 }
@@ -25,17 +25,17 @@ function createNumberClause(size: Size, isDimension: boolean): Clause {
   const { number, label, unit } = size;
   const weight = isDimension ? CLAUSE_WEIGHTS.dimension : CLAUSE_WEIGHTS.size;
   const convertedTerms = convertSize(size).map(quantity => quantity.join(''));
-  const guesses = [
+  const inferredSizes = [
     ...createAlternatives(convertedTerms, WEIGHTS.converted),
     { terms: [number.text], weight: WEIGHTS.bareNumber },
   ];
   if (label) {
     return createClause(label.text + number.text, isDimension ? weight : CLAUSE_WEIGHTS.label, [
       { terms: [label.text, number.text], weight: WEIGHTS.separateLabel },
-      ...guesses,
+      ...inferredSizes,
     ]);
   }
-  if (unit) return createClause(formatUnitTerm(number.text, unit), weight, guesses);
+  if (unit) return createClause(formatUnitTerm(number.text, unit), weight, inferredSizes);
   return createClause(number.text, weight);
 }
 

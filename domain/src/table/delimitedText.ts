@@ -12,7 +12,7 @@ const DETECTION_CHARACTER_COUNT = 50_000;
 
 /**
  * Returns the delimiter that reveals the best header row, or else the most frequent one. Papa
- * Parse's own guess reads only ten rows, so title rows and decimal commas mislead it.
+ * Parse's own detection reads only ten rows, so title rows and decimal commas mislead it.
  */
 function detectDelimiter(
   text: string,
@@ -109,7 +109,7 @@ export function parseDelimitedText(
       ? normalizedText
       : quotePartlyQuotedCells(trimQuotedCells(normalizedText, delimiter), delimiter);
 
-  // A scan that keeps nothing refuses an oversized list before its rows take memory.
+  // A scan that keeps nothing rejects an oversized list before its rows take memory.
   if (countLines(standardText) > limits.rowCount) scanRows(standardText, format, limits);
 
   const rows: Row[] = [];

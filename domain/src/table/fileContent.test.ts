@@ -90,7 +90,7 @@ describe('a workbook', () => {
     expect(await readCellTexts(file)).toEqual(ROWS);
   });
 
-  it('is reported as damaged if it is cut short', async () => {
+  it('is reported as corrupt if it is cut short', async () => {
     const file = await createWorkbookFile({ Stores: ROWS });
 
     await expect(readCellTexts(file.slice(0, -200))).rejects.toThrow('The file is damaged');
@@ -101,7 +101,7 @@ describe('a workbook', () => {
     [{ uncompressedBytes: 1000 }, 'once uncompressed'],
     [{ rowCount: 1 }, 'more than 1 rows'],
     [{ workbookCellCount: 3 }, 'more than 3 filled cells'],
-  ])('is refused past the limit %j', async (limit, expectedMessage) => {
+  ])('is rejected past the limit %j', async (limit, expectedMessage) => {
     const file = await createWorkbookFile({ Stores: ROWS });
 
     await expect(readFileContent(file, { ...REQUISITION_LIMITS, ...limit })).rejects.toThrow(
@@ -109,7 +109,7 @@ describe('a workbook', () => {
     );
   });
 
-  it('is refused if it inflates past the limit despite a small declared size', async () => {
+  it('is rejected if it inflates past the limit despite a small declared size', async () => {
     const paddedFile = editWorkbookPart(
       await createWorkbookFile({ Stores: ROWS }),
       FIRST_SHEET_PATH,
@@ -134,7 +134,7 @@ describe('another file', () => {
     expect(await readFileContent(windowsText, REQUISITION_LIMITS, 'windows-1252')).toBe('“é€');
   });
 
-  it('is refused if the encoding is unknown', async () => {
+  it('is rejected if the encoding is unknown', async () => {
     await expect(readFileContent(createTextFile('a'), REQUISITION_LIMITS, 'ansi')).rejects.toThrow(
       '"ansi" is not an encoding',
     );
@@ -144,7 +144,7 @@ describe('another file', () => {
     ['Windows text', windowsText, 'CSV UTF-8'],
     ['UTF-16 text', Buffer.from('code', 'utf16le'), 'CSV UTF-8'],
     ['.xls', Uint8Array.of(0xd0, 0xcf, 0x11, 0xe0, 0xa1), 'old Excel file (.xls)'],
-  ])('is refused with how to save it if it is %s', async (_, file, expectedMessage) => {
+  ])('is rejected with how to save it if it is %s', async (_, file, expectedMessage) => {
     await expect(readFileContent(file, REQUISITION_LIMITS)).rejects.toThrow(expectedMessage);
   });
 });

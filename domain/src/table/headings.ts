@@ -67,15 +67,15 @@ const HEADING_RULES = Object.entries(HEADING_PATTERNS).flatMap(([field, patterns
   })),
 );
 
-const OTHER_AMOUNT_PATTERNS = [
+const OTHER_NUMBER_PATTERNS = [
   ON_BOARD,
   '(?:appr?|appd|approved|supplied|delivered|received|used|consumed)(?:by[a-z]+)?|consumption|min|max',
   '(?:last|previous)(?:order|ordered|supply|supplied|received|delivery)',
   '(?:for|(?:tobe)?filled(?:in)?by)?office(?:use)?(?:only)?',
   '(?:price|cost|rate|weight)(?:in)?(?:[a-z]{2,3})?',
 ];
-const OTHER_AMOUNT_LABEL = new RegExp(
-  `^${QUANTITY}?(?:${OTHER_AMOUNT_PATTERNS.join('|')})${QUANTITY}?$`,
+const OTHER_NUMBER_LABEL = new RegExp(
+  `^${QUANTITY}?(?:${OTHER_NUMBER_PATTERNS.join('|')})${QUANTITY}?$`,
 );
 const GENERIC_HEADING = new RegExp(`^(?:${QUANTITY}|${UNIT})$`);
 const MAX_HEADING_LENGTH = 80;
@@ -126,13 +126,13 @@ export function isGenericHeading(text: string): boolean {
   return GENERIC_HEADING.test(getLabelKey(text));
 }
 
-/** Returns whether `text` names an amount that is not requested: "On board", "Approved", "Price". */
-export function isOtherAmountLabel(text: string): boolean {
-  return OTHER_AMOUNT_LABEL.test(getLabelKey(text));
+/** Returns whether `text` names a number that is not requested: "On board", "Approved", "Price". */
+export function isOtherNumberLabel(text: string): boolean {
+  return OTHER_NUMBER_LABEL.test(getLabelKey(text));
 }
 
-/** Returns whether `text` says which amount a column holds, as "Required" and "Approved" do. */
+/** Returns whether `text` says which number a column holds, as "Required" and "Approved" do. */
 export function isQuantityLabel(text: string): boolean {
   const field = matchHeading(text)?.field;
-  return field === 'quantity' || field === 'remainingOnBoard' || isOtherAmountLabel(text);
+  return field === 'quantity' || field === 'remainingOnBoard' || isOtherNumberLabel(text);
 }

@@ -1,3 +1,4 @@
+import { formatInteger } from '../counts';
 import { formatRowLocation, type Sheet } from './sheet';
 import { TableError } from './tableError';
 
@@ -36,9 +37,9 @@ export const ITEM_LIST_LIMITS: TableLimits = {
 const LIMIT_DESCRIPTIONS: Record<keyof TableLimits, (limit: number) => string> = {
   fileBytes: limit => `is larger than ${limit / MEGABYTE} MB`,
   uncompressedBytes: limit => `is larger than ${limit / MEGABYTE} MB once uncompressed`,
-  rowCount: limit => `has more than ${limit.toLocaleString('en')} rows`,
-  cellCount: limit => `has more than ${limit.toLocaleString('en')} cells`,
-  workbookCellCount: limit => `has more than ${limit.toLocaleString('en')} filled cells`,
+  rowCount: limit => `has more than ${formatInteger(limit)} rows`,
+  cellCount: limit => `has more than ${formatInteger(limit)} cells`,
+  workbookCellCount: limit => `has more than ${formatInteger(limit)} filled cells`,
 };
 
 export function assertWithinLimit(
@@ -58,6 +59,6 @@ export function assertCellLengths({ name, rows }: Sheet): void {
   if (!row) return;
   const location = formatRowLocation({ sheetName: name, rowNumber: row.rowNumber });
   throw new TableError(
-    `${location} has a cell of more than ${MAX_CELL_LENGTH.toLocaleString('en')} characters, which is the limit. Shorten it.`,
+    `${location} has a cell of more than ${formatInteger(MAX_CELL_LENGTH)} characters, which is the limit. Shorten it.`,
   );
 }

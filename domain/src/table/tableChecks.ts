@@ -21,13 +21,13 @@ export function hasPageNumber(row: Row): boolean {
   return row.cells.some(cell => /^page:? \d+ ?(?:of|\/) ?\d+$/i.test(cell.text));
 }
 
-export function assertNoItemAboveHeader(sheet: Sheet, tables: Table[], remedy: string): void {
+export function assertNoItemAboveHeader(sheet: Sheet, tables: Table[], hint: string): void {
   const headerRowNumber = tables[0]?.headerRowNumber ?? Infinity;
   const itemRow = sheet.rows.find(row => row.rowNumber < headerRowNumber && hasCodeAndUnit(row));
   if (!itemRow) return;
   const location = formatRowLocation({ sheetName: sheet.name, rowNumber: itemRow.rowNumber });
   throw new TableError(
-    `${location} holds an item, but no row above it has known headings. ${remedy}`,
+    `${location} holds an item, but no row above it has known headings. ${hint}`,
   );
 }
 
@@ -49,7 +49,7 @@ function hasMisplacedText(table: Table, row: Row): boolean {
   return (unit !== '' && !isKnownUnit(unit)) || /[a-z]/i.test(stock);
 }
 
-/** Refuses a CSV row whose cells an unquoted separator has moved into the wrong columns. */
+/** Rejects a CSV row whose cells an unquoted separator has moved into the wrong columns. */
 export function assertAlignedRow(table: Table, row: Row): void {
   if (table.sheetName !== null || row.cells.length <= table.headings.length) return;
   // An empty surplus cell is either a trailing separator or an empty last cell that was moved.

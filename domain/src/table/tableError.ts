@@ -1,4 +1,4 @@
-/** A file or pasted text that cannot be read. The message is for users: it names cause and remedy. */
+/** A file or pasted text that cannot be read. The message is for users: it names the cause and the fix. */
 export class TableError extends Error {
   override readonly name = 'TableError';
 }

@@ -2,7 +2,7 @@ import {
   getLabelKey,
   isExactHeading,
   isGenericHeading,
-  isOtherAmountLabel,
+  isOtherNumberLabel,
   isQuantityLabel,
   matchHeading,
 } from './headings';
@@ -58,10 +58,10 @@ function joinColumnHeadings({ heading, groupHeading, subheading }: ColumnHeading
   if (subheading === '') return heading;
   const joinedHeading = `${groupHeading} ${subheading}`.trim();
   // "Qty" under "Approved" is not the requested quantity, and "Unit" under "Price" is no unit.
-  const isQualified = isGenericHeading(subheading) && isOtherAmountLabel(groupHeading);
+  const isQualified = isGenericHeading(subheading) && isOtherNumberLabel(groupHeading);
   if (isQualified || isExactHeading(joinedHeading)) return joinedHeading;
   if (matchHeading(subheading) || !matchHeading(heading)) return subheading;
-  return isQuantityLabel(heading) || isOtherAmountLabel(subheading) ? joinedHeading : heading;
+  return isQuantityLabel(heading) || isOtherNumberLabel(subheading) ? joinedHeading : heading;
 }
 
 /** Returns one heading for each column of a two-row header. */

@@ -112,14 +112,14 @@ describe('validation', () => {
       '230410,Dee shackle,PCS,',
       'Row 3: code 230410 is already listed with a different name (Row 2)',
     ],
-  ])('refuses the row %s', async (row, expectedMessage) => {
+  ])('rejects the row %s', async (row, expectedMessage) => {
     await expect(publishRows([SHACKLE, row])).rejects.toThrow(expectedMessage);
   });
 
   it.each([
     ['name', `150201,${'a'.repeat(501)},PCS,`, 'has 501 characters; the limit is 500'],
     ['unit', `150201,Pillow,${'a'.repeat(21)},`, 'has 21 characters; the limit is 20'],
-  ])('refuses a %s that a cart line cannot hold', async (_field, row, expectedMessage) => {
+  ])('rejects a %s that a cart line cannot hold', async (_field, row, expectedMessage) => {
     await expect(publishRows([SHACKLE, row])).rejects.toThrow(expectedMessage);
   });
 
@@ -142,13 +142,13 @@ describe('validation', () => {
     expect(await readPublishedItems()).toMatchObject([{ name: 'Bow shackle' }]);
   });
 
-  it('refuses a list of which every row is skipped', async () => {
+  it('rejects a list of which every row is skipped', async () => {
     await expect(publishRows(['1502XX,Pillow,PCS,'], { skipInvalid: true })).rejects.toThrow(
       'no valid items',
     );
   });
 
-  it('refuses a notice that a print footer cannot hold', async () => {
+  it('rejects a notice that a print footer cannot hold', async () => {
     await expect(publishRows([SHACKLE], { notice: 'a'.repeat(201) })).rejects.toThrow(
       'the limit is 200',
     );
@@ -162,7 +162,7 @@ describe('validation', () => {
 });
 
 describe('versions', () => {
-  it.each(['', ' ', 'a'.repeat(41), '1\n2'])('refuses the version %j', async version => {
+  it.each(['', ' ', 'a'.repeat(41), '1\n2'])('rejects the version %j', async version => {
     await expect(publishRows([SHACKLE], { version })).rejects.toThrow('1 to 40 characters');
   });
 
@@ -172,7 +172,7 @@ describe('versions', () => {
     expect(release.url).toMatch(/^forepeak---8th-ed\.-2-\w{16}\.sqlite$/);
   });
 
-  it('refuses different content under an earlier version', async () => {
+  it('rejects different content under an earlier version', async () => {
     await publishRows([SHACKLE]);
     await publishRows([HOOK], { version: '2' });
 
@@ -295,7 +295,7 @@ describe('images', () => {
       imagesDirectory,
     });
 
-    expect(images.problems).toMatchObject([
+    expect(images.errors).toMatchObject([
       {
         imageName,
         message: expect.stringContaining(expectedMessage),
@@ -315,12 +315,12 @@ describe('images', () => {
     expect(images).toMatchObject({ imageCount: 2, convertedCount: 1 });
   });
 
-  it('replaces a published image that is damaged', async () => {
+  it('replaces a published image that is corrupt', async () => {
     const imagesDirectory = writeImages({ 'a.svg': createDiagram(1) });
     await publishRows([`${SHACKLE}a.svg`], { imagesDirectory });
     const [{ imageKeys }] = await readPublishedItems();
     const imagePath = path.join(releasesDirectory, 'images', imageKeys[0]);
-    writeFileSync(imagePath, 'damaged');
+    writeFileSync(imagePath, 'corrupt');
 
     await publishRows([`${SHACKLE}a.svg`], { imagesDirectory });
 

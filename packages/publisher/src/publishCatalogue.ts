@@ -1,4 +1,5 @@
 import type { Item } from '@forepeak/domain/catalogue/types';
+import { formatCount } from '@forepeak/domain/counts';
 import { CATALOGUE_SCHEMA_VERSION, type Release } from '@forepeak/domain/release';
 import { type ItemListOptions, readItemList } from '@forepeak/domain/table/itemList';
 import { ITEM_LIST_LIMITS } from '@forepeak/domain/table/limits';
@@ -6,11 +7,10 @@ import { isKnownUnit } from '@forepeak/domain/units';
 
 import { countValues } from './collections';
 import { buildDatabase } from './database/buildDatabase';
-import { formatCount } from './formatCount';
 import { buildCatalogueContent } from './hierarchy/buildCatalogueContent';
 import { type ImageReport, prepareImages } from './images/prepareImages';
 import { compareItems, type ItemChanges, listAllItems } from './items/compareItems';
-import { formatRowProblem, type RowProblem } from './items/rowProblems';
+import { formatRowError, type RowError } from './items/rowErrors';
 import { validateRows } from './items/validateRows';
 import { PublishError } from './publishError';
 import { readInputFile } from './readInputFile';
@@ -50,7 +50,7 @@ export interface PublishResult {
   itemCount: number;
   /** Null if there is no previous release, or if its database cannot be read. */
   changes: ItemChanges | null;
-  skippedRows: RowProblem[];
+  skippedRows: RowError[];
   mergedDuplicateCount: number;
   itemCountsByUnknownUnit: Map<string, number>;
   /** Null without `imagesDirectory`. */
@@ -69,10 +69,10 @@ function parseNotice(text = ''): string | null {
   return notice || null;
 }
 
-function describeInvalidRows(invalidRows: RowProblem[]): string {
+function describeInvalidRows(invalidRows: RowError[]): string {
   return [
     `The item list has ${formatCount(invalidRows.length, 'invalid row')}:`,
-    ...invalidRows.map(formatRowProblem),
+    ...invalidRows.map(formatRowError),
     'Nothing was published. Correct the list, or pass --skip-invalid to publish the other rows.',
   ].join('\n');
 }
@@ -85,7 +85,7 @@ async function compareWithLatestRelease(
     const catalogue = await openLatestCatalogue(releasesDirectory);
     return compareItems(await listAllItems(catalogue).finally(() => catalogue.close()), items);
   } catch {
-    // Publishing is how a damaged or outdated release is replaced, so it must not depend on one.
+    // Publishing is how a corrupt or outdated release is replaced, so it must not depend on one.
     return null;
   }
 }

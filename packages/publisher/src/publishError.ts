@@ -1,4 +1,4 @@
-/** A refusal whose message tells the user what to correct. */
+/** An input error whose message tells the user what to correct. */
 export class PublishError extends Error {
   override name = 'PublishError';
 }

@@ -4,7 +4,7 @@ import { assertWithinLimit, type TableLimits } from '@forepeak/domain/table/limi
 
 import { PublishError } from './publishError';
 
-/** Refuses a file over `limits.fileBytes` before reading it into memory. */
+/** Rejects a file over `limits.fileBytes` before reading it into memory. */
 export async function readInputFile(filePath: string, limits: TableLimits): Promise<Buffer> {
   const fileStats = await stat(filePath);
   if (fileStats.isDirectory()) throw new PublishError(`${filePath} is a directory, not a file.`);

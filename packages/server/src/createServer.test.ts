@@ -74,7 +74,7 @@ describe('a release file', () => {
     });
   });
 
-  it('refuses a range past its end', async () => {
+  it('rejects a range past its end', async () => {
     const response = await server.inject({
       url: `/${ARCHIVE_PATH}`,
       headers: { range: 'bytes=10-' },

@@ -79,7 +79,7 @@ describe('a failure', () => {
   it.each([
     ['No connection', { failConnection: true }],
     ['No connection', { loginPage: true }],
-    ['Server refused', { refuseWithStatus: 503 }],
+    ['Server refused', { errorStatus: 503 }],
     ['Checksum mismatch', { wrongChecksum: true }],
   ])('shows "%s" for %j, and Retry completes', async (title, faults) => {
     const { backend } = await launchFirstRun(faults);

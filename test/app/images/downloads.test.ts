@@ -77,7 +77,7 @@ describe('a single image', () => {
   it.each<[string, Faults]>([
     ['a truncated response', { failAfterBytes: 500 }],
     ['a login page', { loginPage: true }],
-    ['an error page', { refuseWithStatus: 500 }],
+    ['an error page', { errorStatus: 500 }],
   ])('leaves no file after %s', async (_description, faults) => {
     const { backend, openDevice, diagramKeys } = await startBackend();
     const { loadImage, cache, services } = openDevice();

@@ -82,7 +82,7 @@ describe('item screen', () => {
 
   it('offers Retry in the viewer after the server refused an image', async () => {
     const { backend } = await launchWithImages();
-    backend.setFaults({ refuseWithStatus: 503 });
+    backend.setFaults({ errorStatus: 503 });
     await openItem(ROPE);
     await pressButton('Image 1 of 1, Image could not be downloaded');
     await screen.findByRole('button', { name: 'Retry' });

@@ -3,6 +3,7 @@ import { Keyboard } from 'react-native';
 
 import type { ItemSummary } from '@forepeak/domain/catalogue/types';
 import { parseQuantity } from '@forepeak/domain/quantities';
+import { describeQuantityError } from '@forepeak/domain/quantityErrors';
 import { createItemLine } from '@forepeak/domain/requisition/lines';
 import { type CartLine, MAX_TEXT_LENGTHS } from '@forepeak/domain/requisition/schema';
 
@@ -16,7 +17,6 @@ import { useDoubleTapGuard } from '@app/hooks/useDoubleTapGuard';
 import { useServices } from '@app/services/ServicesContext';
 import { useAppDispatch, useAppSelector } from '@app/store/hooks';
 import { joinDetails } from '@app/text/format';
-import { describeQuantityError } from '@app/text/quantityErrors';
 
 import { useLineDeletion } from '../hooks/useLineDeletion';
 import { useQuantityFormatter } from '../hooks/useQuantityFormatter';

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { formatCount } from '@forepeak/domain/counts';
 import {
   type Department,
   DEPARTMENT_LABELS,
@@ -12,7 +13,7 @@ import { Badge } from '@app/components/Badge/Badge';
 import { IconButton } from '@app/components/IconButton/IconButton';
 import { IconTile, type IconTileProps } from '@app/components/IconTile/IconTile';
 import { RowFrame } from '@app/components/RowFrame/RowFrame';
-import { formatCount, formatDateTime, joinDetails, joinLabelParts } from '@app/text/format';
+import { formatDateTime, joinDetails, joinLabelParts } from '@app/text/format';
 
 import { getRequisitionName } from '../messages';
 

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { formatCount } from '@forepeak/domain/counts';
+
 import { type MenuOption, useActionSheets } from '@app/components/ActionSheet/useActionSheets';
 import type { IconTileProps } from '@app/components/IconTile/IconTile';
 import type { TabNavigation } from '@app/navigation/types';
 import { useAppDispatch, useAppSelector } from '@app/store/hooks';
-import { formatCount } from '@app/text/format';
 
 import { selectLineCount } from '../selectors';
 import { clearCart, setLineOrder } from '../slice';

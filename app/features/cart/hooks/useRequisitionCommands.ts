@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { formatCount } from '@forepeak/domain/counts';
 import { getLineWarning, listItemCodes } from '@forepeak/domain/requisition/lines';
 import { createRepeatOrder } from '@forepeak/domain/requisition/requisition';
 import type { Requisition } from '@forepeak/domain/requisition/schema';
@@ -10,7 +11,6 @@ import { useSnackbar } from '@app/components/Snackbar/Snackbar';
 import { useCatalogueDb } from '@app/features/catalogue/CatalogueDbContext';
 import { loadItemLookup } from '@app/features/catalogue/queries';
 import { useAppDispatch } from '@app/store/hooks';
-import { formatCount } from '@app/text/format';
 
 import { getRequisitionName } from '../messages';
 import { deleteRequisition, openRequisition, startRequisition } from '../requisitionThunks';

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { shallowEqual } from 'react-redux';
 
+import { formatCount } from '@forepeak/domain/counts';
 import { getLineWarning } from '@forepeak/domain/requisition/lines';
 import { filterLines } from '@forepeak/domain/requisition/requisition';
 
@@ -17,7 +18,6 @@ import { ExportButton } from '@app/features/export/components/ExportButton';
 import { createOpenTabAction } from '@app/navigation/tabRoutes';
 import type { TabScreenProps } from '@app/navigation/types';
 import { useAppSelector } from '@app/store/hooks';
-import { formatCount } from '@app/text/format';
 
 import { CartLineRow } from '../components/CartLineRow';
 import { HeaderSummary } from '../components/HeaderSummary';

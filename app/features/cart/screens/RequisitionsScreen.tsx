@@ -1,5 +1,7 @@
 import { type ReactNode, useCallback } from 'react';
 
+import { formatCount } from '@forepeak/domain/counts';
+
 import { Banner } from '@app/components/Banner/Banner';
 import { Button } from '@app/components/Button/Button';
 import { GroupedList } from '@app/components/GroupedList/GroupedList';
@@ -7,7 +9,6 @@ import { LoadingState } from '@app/components/LoadingState/LoadingState';
 import { Screen } from '@app/components/Screen/Screen';
 import { useAsyncResult } from '@app/hooks/useAsyncResult';
 import { useAppDispatch, useAppSelector } from '@app/store/hooks';
-import { formatCount } from '@app/text/format';
 
 import { RequisitionRow } from '../components/RequisitionRow';
 import { useRequisitionCommands } from '../hooks/useRequisitionCommands';

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { formatCount } from '@forepeak/domain/counts';
+
 import { GroupedList } from '@app/components/GroupedList/GroupedList';
 import { ListRow } from '@app/components/ListRow/ListRow';
 import { PageNote } from '@app/components/PageNote/PageNote';
@@ -9,7 +11,7 @@ import { selectInstalledRelease } from '@app/features/download/slice';
 import { createOpenTabAction } from '@app/navigation/tabRoutes';
 import type { TabScreenProps } from '@app/navigation/types';
 import { useAppSelector } from '@app/store/hooks';
-import { formatCount, formatDate, joinDetails } from '@app/text/format';
+import { formatDate, joinDetails } from '@app/text/format';
 
 import { CategoryTile } from '../components/CategoryTile';
 import { QueryFallback } from '../components/QueryFallback';

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 
+import { formatCount } from '@forepeak/domain/counts';
+
 import { GroupedList } from '@app/components/GroupedList/GroupedList';
 import { ListRow } from '@app/components/ListRow/ListRow';
 import { Screen } from '@app/components/Screen/Screen';
 import type { TabScreenProps } from '@app/navigation/types';
-import { formatCount, joinDetails } from '@app/text/format';
+import { joinDetails } from '@app/text/format';
 
 import { LevelHeading } from '../components/LevelHeading';
 import { QueryFallback } from '../components/QueryFallback';

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { formatCount, formatInteger } from '@forepeak/domain/counts';
+
 import { Icon } from '@app/components/Icon/Icon';
 import { ListRow } from '@app/components/ListRow/ListRow';
 import { CategoryTile } from '@app/features/catalogue/components/CategoryTile';
-import { formatCount, formatInteger, joinDetails } from '@app/text/format';
+import { joinDetails } from '@app/text/format';
 import { useThemeColors } from '@app/theme/colors';
 
 import type { CategoryPlan } from '../offline/downloadPlan';

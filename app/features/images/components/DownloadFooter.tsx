@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { formatCount } from '@forepeak/domain/counts';
+
 import { AppText } from '@app/components/AppText/AppText';
 import { Button } from '@app/components/Button/Button';
 import { selectInstalledRelease } from '@app/features/download/slice';
 import { useIsConnected } from '@app/hooks/useIsConnected';
 import { useAppDispatch, useAppSelector } from '@app/store/hooks';
-import { formatCount, joinDetails } from '@app/text/format';
+import { joinDetails } from '@app/text/format';
 
 import { useArchiveListFetch } from '../hooks/useArchiveListFetch';
 import { useImageServices } from '../ImagesContext';

@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 
+import { inflectNoun } from '@forepeak/domain/counts';
+
 import { Icon } from '@app/components/Icon/Icon';
 import { ListGroup } from '@app/components/ListGroup/ListGroup';
 import { Touchable } from '@app/components/Touchable/Touchable';
@@ -58,7 +60,7 @@ export function ItemImages({ title, imageKeys }: ItemImagesProps): ReactNode {
   if (imageCount === 0) return null;
 
   return (
-    <ListGroup title={imageCount === 1 ? 'Image' : 'Images'}>
+    <ListGroup title={inflectNoun(imageCount, 'Image')}>
       <View style={styles.grid}>
         {imageKeys.map((imageKey, index) => (
           <View

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 
+import { formatCount, formatInteger } from '@forepeak/domain/counts';
+
 import { Banner } from '@app/components/Banner/Banner';
 import { ListGroup } from '@app/components/ListGroup/ListGroup';
 import { ListRow } from '@app/components/ListRow/ListRow';
 import { FailureBanner } from '@app/features/download/components/FailureBanner';
 import { useAppDispatch, useAppSelector } from '@app/store/hooks';
-import { formatCount, formatInteger } from '@app/text/format';
 import { TransferProgress } from '@app/transfer/TransferProgress';
 
 import { useImageServices } from '../ImagesContext';

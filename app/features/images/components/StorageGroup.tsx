@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { formatCount } from '@forepeak/domain/counts';
+
 import { useActionSheets } from '@app/components/ActionSheet/useActionSheets';
 import { IconTile } from '@app/components/IconTile/IconTile';
 import { ListGroup } from '@app/components/ListGroup/ListGroup';
@@ -8,7 +10,7 @@ import { ActionRow } from '@app/features/download/components/ActionRow';
 import { FailureBanner } from '@app/features/download/components/FailureBanner';
 import { useReportedTask } from '@app/features/download/hooks/useReportedTask';
 import { useAppDispatch } from '@app/store/hooks';
-import { formatBytes, formatCount, joinDetails } from '@app/text/format';
+import { formatBytes, joinDetails } from '@app/text/format';
 
 import type { OfflineImages } from '../hooks/useOfflineImages';
 import { useImageServices } from '../ImagesContext';

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { formatInteger } from '@forepeak/domain/counts';
+
 import { AppText } from '@app/components/AppText/AppText';
 import { Touchable } from '@app/components/Touchable/Touchable';
-import { formatInteger } from '@app/text/format';
 import { type ColorName, useThemeColors } from '@app/theme/colors';
 import { CONTENT_COLUMN, CORNER_RADIUS, MIN_TOUCH_SIZE } from '@app/theme/metrics';
 

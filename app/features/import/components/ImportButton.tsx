@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 
 import type { ImportDraft } from '@forepeak/domain/check/importDraft';
+import { formatCount } from '@forepeak/domain/counts';
 
 import { useActionSheets } from '@app/components/ActionSheet/useActionSheets';
 import { Button } from '@app/components/Button/Button';
@@ -13,7 +14,6 @@ import { selectItemCodes, selectTargetName } from '@app/features/cart/selectors'
 import { useExclusiveTask } from '@app/hooks/useExclusiveTask';
 import { createOpenTabAction } from '@app/navigation/tabRoutes';
 import { useAppDispatch, useAppSelector } from '@app/store/hooks';
-import { formatCount } from '@app/text/format';
 
 import { describeCartRefusal, describeImport } from '../messages';
 import { selectDraft } from '../selectors';

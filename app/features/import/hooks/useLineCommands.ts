@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 
 import type { LineFix } from '@forepeak/domain/check/report';
 import type { CheckedLine } from '@forepeak/domain/check/types';
+import { formatCount } from '@forepeak/domain/counts';
 
 import { useSnackbar } from '@app/components/Snackbar/Snackbar';
 import { useDoubleTapGuard } from '@app/hooks/useDoubleTapGuard';
 import type { RootNavigation } from '@app/navigation/types';
 import { useServices } from '@app/services/ServicesContext';
 import { useAppDispatch } from '@app/store/hooks';
-import { formatCount } from '@app/text/format';
 
 import { describeLineQuantity } from '../messages';
 import { keepLinesWithoutCode, omitReportLine, restoreReportLines } from '../slice';

@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { useNavigation } from '@react-navigation/native';
 
+import { formatCount } from '@forepeak/domain/counts';
 import { MAX_MATCH_COUNT } from '@forepeak/domain/search/limits';
 
 import { EmptyState } from '@app/components/EmptyState/EmptyState';
@@ -10,7 +11,6 @@ import { CommandRow } from '@app/components/ListRow/CommandRow';
 import { PageNote } from '@app/components/PageNote/PageNote';
 import { ItemRow } from '@app/features/catalogue/components/ItemRow';
 import type { TabNavigation } from '@app/navigation/types';
-import { formatCount } from '@app/text/format';
 
 import type { SearchResults } from '../queries';
 import { createResultGroups, hasOnlyDescriptionMatches } from '../resultGroups';

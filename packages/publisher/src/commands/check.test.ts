@@ -107,7 +107,7 @@ describe('within the heap limit', () => {
     ['such a workbook with a false size', createWorkbookWithFalseSize, '20 MB once uncompressed'],
     ['millions of rows', () => `IMPA,Qty\n${'1\n'.repeat(4_900_000)}`, 'more than 10,000 rows'],
     ['millions of empty lines', () => '\n'.repeat(9_900_000), 'No items were found'],
-  ])('refuses %s', async (_, createContent, expectedMessage) => {
+  ])('rejects %s', async (_, createContent, expectedMessage) => {
     expect(await runCheck(await createContent())).toMatchObject({
       status: 2,
       stderr: expect.stringContaining(expectedMessage),

@@ -1,13 +1,14 @@
 import { Command } from 'commander';
 
+import type { CatalogueDb, ItemSummary } from '@forepeak/domain/catalogue/types';
 import { readRequisitionFile } from '@forepeak/domain/check/readRequisition';
-import { checkRequisition } from '@forepeak/domain/check/report';
+import { checkRequisition, suggestItems } from '@forepeak/domain/check/report';
+import type { CheckedLine } from '@forepeak/domain/check/types';
 import { REQUISITION_LIMITS } from '@forepeak/domain/table/limits';
 
 import { readInputFile } from '../readInputFile';
 import { openLatestCatalogue } from '../releases/latestCatalogue';
 import { formatJsonReport, formatTextReport, listDiagnostics } from './checkOutput';
-import { findSuggestions } from './suggestions';
 
 interface CheckCommandOptions {
   releasesDirectory: string;
@@ -17,24 +18,38 @@ interface CheckCommandOptions {
 
 const NEEDS_ATTENTION_EXIT_CODE = 1;
 
+/** Returns the close matches of each description that has no item. */
+async function findSuggestions(
+  lines: CheckedLine[],
+  catalogue: CatalogueDb,
+): Promise<Map<string, ItemSummary[]>> {
+  const suggestions = new Map<string, ItemSummary[]>();
+  for (const line of lines) {
+    if (line.item || suggestions.has(line.description)) continue;
+    suggestions.set(line.description, await suggestItems(line, catalogue));
+  }
+  return suggestions;
+}
+
 async function runCheck(filePath: string, options: CheckCommandOptions): Promise<void> {
   const bytes = await readInputFile(filePath, REQUISITION_LIMITS);
   const source = await readRequisitionFile(bytes, { encoding: options.encoding });
   const catalogue = await openLatestCatalogue(options.releasesDirectory);
-  const report = await checkRequisition(source, catalogue).finally(() => catalogue.close());
-
-  for (const diagnostic of listDiagnostics(report, options.json ?? false)) {
-    console.error(diagnostic);
-  }
-  if (options.json) {
-    console.log(formatJsonReport(report));
-  } else {
-    const descriptions = report.lines.filter(line => !line.item).map(line => line.description);
+  try {
+    const report = await checkRequisition(source, catalogue);
+    for (const diagnostic of listDiagnostics(report, options.json ?? false)) {
+      console.error(diagnostic);
+    }
     console.log(
-      formatTextReport(report, await findSuggestions(options.releasesDirectory, descriptions)),
+      options.json
+        ? formatJsonReport(report)
+        : formatTextReport(report, await findSuggestions(report.lines, catalogue)),
     );
+    if (report.lines.some(line => line.status !== 'ok'))
+      process.exitCode = NEEDS_ATTENTION_EXIT_CODE;
+  } finally {
+    await catalogue.close();
   }
-  if (report.lines.some(line => line.status !== 'ok')) process.exitCode = NEEDS_ATTENTION_EXIT_CODE;
 }
 
 export function createCheckCommand(): Command {

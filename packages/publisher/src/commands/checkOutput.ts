@@ -37,12 +37,12 @@ function describeLine(line: CheckedLine, suggestions: ItemSummary[] = []): strin
   const code = line.hasRestoredZeros
     ? `${line.codeText} (read as ${line.code})`
     : getShownCode(line);
-  const amount = `${line.quantity ?? '?'} ${line.unit}`.trim();
+  const quantityText = `${line.quantity ?? '?'} ${line.unit}`.trim();
   const details = line.item
     ? [`Catalogue: ${line.item.name} (${line.item.unit})`]
     : suggestions.map(item => `Close match: ${item.code} ${item.name} (${item.unit})`);
   return [
-    `  ${formatRowLocation(line)}: ${[code, line.description, amount].filter(Boolean).join(' | ')}`,
+    `  ${formatRowLocation(line)}: ${[code, line.description, quantityText].filter(Boolean).join(' | ')}`,
     ...[line.reason, ...details].filter(Boolean).map(detail => `      ${detail}`),
   ];
 }
@@ -60,7 +60,7 @@ export function formatTextReport(
       outputLines.push(...describeLine(line, suggestionsByDescription.get(line.description)));
     outputLines.push('');
   }
-  const problemCount = report.lines.filter(line => line.status !== 'ok').length;
-  outputLines.push(`Lines that need attention: ${problemCount} of ${report.lines.length}.`);
+  const flaggedLineCount = report.lines.filter(line => line.status !== 'ok').length;
+  outputLines.push(`Lines that need attention: ${flaggedLineCount} of ${report.lines.length}.`);
   return outputLines.map(replaceControlCharacters).join('\n');
 }

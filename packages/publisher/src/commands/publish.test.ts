@@ -77,7 +77,7 @@ it('reads the columns that --column names', async () => {
   expect(stdout).toContain('Published version 1 with 1 item.');
 });
 
-it.each(['price=Pris', 'code', 'code='])('refuses --column %s', async option => {
+it.each(['price=Pris', 'code', 'code='])('rejects --column %s', async option => {
   await expect(runPublish('', '1', '--column', option)).rejects.toThrow('Expected FIELD=HEADER');
 });
 

@@ -1,9 +1,9 @@
 import type { Item } from '@forepeak/domain/catalogue/types';
+import { formatCount } from '@forepeak/domain/counts';
 
-import { formatCount } from '../formatCount';
 import type { ImageReport } from '../images/prepareImages';
 import type { ChangedItem } from '../items/compareItems';
-import { formatRowProblem, formatRowRanges } from '../items/rowProblems';
+import { formatRowError, formatRowRanges } from '../items/rowErrors';
 import type { PublishResult } from '../publishCatalogue';
 import { getReleaseFilePath } from '../releases/latestCatalogue';
 
@@ -69,11 +69,11 @@ function addHeading(heading: string, lines: string[]): string[] {
 export function listWarningLines(result: PublishResult): string[] {
   const { skippedRows, mergedDuplicateCount, ignoredImageItemCount, itemCountsByUnknownUnit } =
     result;
-  const imageProblems = result.images?.problems ?? [];
+  const imageErrors = result.images?.errors ?? [];
   return [
     ...addHeading(
-      `Left out ${formatCount(imageProblems.length, 'image')}:`,
-      imageProblems.map(
+      `Left out ${formatCount(imageErrors.length, 'image')}:`,
+      imageErrors.map(
         ({ imageName, message, rows }) => `  ${formatRowRanges(rows)}: ${imageName}: ${message}`,
       ),
     ),
@@ -85,7 +85,7 @@ export function listWarningLines(result: PublishResult): string[] {
       : []),
     ...addHeading(
       `Skipped ${formatCount(skippedRows.length, 'invalid row')}:`,
-      skippedRows.map(formatRowProblem),
+      skippedRows.map(formatRowError),
     ),
     ...(mergedDuplicateCount > 0
       ? [`Merged ${formatCount(mergedDuplicateCount, 'identical duplicate row')}.`]

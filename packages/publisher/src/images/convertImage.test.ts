@@ -54,7 +54,7 @@ describe('a raster image', () => {
     expect(await convertImage(source)).toEqual({ bytes: source, extension: 'png' });
   });
 
-  it('is refused if it is truncated', async () => {
+  it('is rejected if it is truncated', async () => {
     const source = await createRaster(600, 600).jpeg().toBuffer();
 
     await expect(convertImage(source.subarray(0, source.length / 2))).rejects.toThrow(
@@ -90,18 +90,18 @@ describe('an SVG', () => {
     ['<circle fill="&#117;rl(other.svg#a)"/>', 'an external reference'],
     ['<circle style="fill: \\75rl(other.svg#a)"/>', 'an external reference'],
     ['<style><![CDATA[@import "a.css";]]></style>', 'an external reference'],
-  ])('is refused with %s', async (content, expectedMessage) => {
+  ])('is rejected with %s', async (content, expectedMessage) => {
     await expect(convertImage(createSvg(content))).rejects.toThrow(expectedMessage);
   });
 
   it.each([
     ['<?xml-stylesheet href="a.css"?>', 'an external reference'],
     ['<!DOCTYPE svg [<!ENTITY a "b">]>', 'an entity declaration'],
-  ])('is refused with the prolog %s', async (prolog, expectedMessage) => {
+  ])('is rejected with the prolog %s', async (prolog, expectedMessage) => {
     await expect(convertImage(createSvg('', prolog))).rejects.toThrow(expectedMessage);
   });
 
-  it('is refused if it is compressed', async () => {
+  it('is rejected if it is compressed', async () => {
     await expect(convertImage(gzipSync(createSvg('')))).rejects.toThrow('not plain UTF-8 text');
   });
 });

@@ -32,7 +32,7 @@ function isPublishableUnchanged({ width, height, exif, iptc, xmp, comments }: Me
   return Math.max(width, height) <= MAX_EDGE_PIXELS && !(exif || iptc || xmp || comments);
 }
 
-/** The format comes from the content, not the file name. Rejects with the reason for a refusal. */
+/** The format comes from the content, not the file name. Rejects with the reason if it is unsupported. */
 export async function convertImage(source: Buffer): Promise<ConvertedImage> {
   const image = loadSharp()(source);
   const metadata = await image.metadata();

@@ -2,11 +2,12 @@ import { readFile, stat } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
 
+import pMap from 'p-map';
+
 import type { RowLocation } from '@forepeak/domain/table/sheet';
 
 import { groupBy } from '../collections';
 import type { OutputFile } from '../releases/files';
-import { runConcurrently } from '../runConcurrently';
 import { loadConversionCache, type PublishedImage } from './conversionCache';
 import { createImageFinder } from './imageDirectory';
 
@@ -16,7 +17,7 @@ interface ImageRow extends RowLocation {
   imageNames: string[];
 }
 
-export interface ImageProblem {
+export interface ImageError {
   imageName: string;
   message: string;
   rows: RowLocation[];
@@ -28,12 +29,12 @@ export interface ImageReport {
   convertedCount: number;
   sourceBytes: number;
   outputBytes: number;
-  problems: ImageProblem[];
+  errors: ImageError[];
 }
 
 interface PreparedImages {
   imagesByKey: Map<string, Uint8Array>;
-  /** Leaves out the images that have a problem. */
+  /** Leaves out the images that have an error. */
   getImageKeys(row: ImageRow): string[];
   cacheFile: OutputFile;
   report: ImageReport;
@@ -65,7 +66,7 @@ async function convertFiles(files: string[], options: ImageOptions): Promise<Con
   const errorsByFile = new Map<string, string>();
   let sourceBytes = 0;
 
-  await runConcurrently(files, availableParallelism(), async file => {
+  async function convertFile(file: string): Promise<void> {
     try {
       const source = await readSourceImage(path.join(options.imagesDirectory, file));
       imagesByFile.set(file, await cache.getOrConvertImage(source));
@@ -75,8 +76,9 @@ async function convertFiles(files: string[], options: ImageOptions): Promise<Con
     }
     const completedCount = imagesByFile.size + errorsByFile.size;
     options.onProgress({ completedCount, totalCount: files.length });
-  });
+  }
 
+  await pMap(files, convertFile, { concurrency: availableParallelism() });
   return { imagesByFile, errorsByFile, sourceBytes, cacheFile: cache.createCacheFile() };
 }
 
@@ -98,15 +100,15 @@ export async function prepareImages(
   );
 
   const imageKeysByName = new Map<string, string>();
-  const problems: ImageProblem[] = [];
+  const errors: ImageError[] = [];
   for (const [imageName, nameReferences] of referencesByName) {
     const files = findFiles(imageName);
     const [file = ''] = files;
     const image = imagesByFile.get(file);
-    const problem = { imageName, rows: nameReferences.map(reference => reference.row) };
-    if (files.length > 1) problems.push({ ...problem, message: `matches ${files.join(' and ')}` });
+    const location = { imageName, rows: nameReferences.map(reference => reference.row) };
+    if (files.length > 1) errors.push({ ...location, message: `matches ${files.join(' and ')}` });
     else if (image) imageKeysByName.set(imageName, image.imageKey);
-    else problems.push({ ...problem, message: errorsByFile.get(file) ?? 'not found' });
+    else errors.push({ ...location, message: errorsByFile.get(file) ?? 'not found' });
   }
 
   const images = [...imagesByFile.values()];
@@ -122,7 +124,7 @@ export async function prepareImages(
       convertedCount: images.filter(image => !image.isReused).length,
       sourceBytes,
       outputBytes: [...imagesByKey.values()].reduce((sum, bytes) => sum + bytes.length, 0),
-      problems,
+      errors,
     },
   };
 }

@@ -3,7 +3,7 @@ import type { ItemListRow } from '@forepeak/domain/table/itemList';
 import { formatRowLocation } from '@forepeak/domain/table/sheet';
 import { areUnitsEqual } from '@forepeak/domain/units';
 
-import type { RowProblem } from './rowProblems';
+import type { RowError } from './rowErrors';
 
 export interface ValidRow extends ItemListRow {
   code: string;
@@ -12,7 +12,7 @@ export interface ValidRow extends ItemListRow {
 interface ValidationResult {
   /** The first valid row of each code, in file order. */
   validRows: ValidRow[];
-  invalidRows: RowProblem[];
+  invalidRows: RowError[];
   mergedDuplicateCount: number;
 }
 
@@ -48,7 +48,7 @@ function describeInvalidCode({ codeText }: ItemListRow): string {
   return codeText === '' ? 'the code is empty' : `code "${codeText}" is not a six-digit IMPA code`;
 }
 
-function findFieldProblem(row: ValidRow): string | undefined {
+function findFieldError(row: ValidRow): string | undefined {
   const emptyFields = REQUIRED_FIELDS.filter(field => row[field] === '');
   if (emptyFields.length > 0) return `item ${row.code} has no ${emptyFields.join(' and no ')}`;
 
@@ -75,7 +75,7 @@ function findConflict(row: ValidRow, firstRow: ValidRow): string | undefined {
 
 export function validateRows(rows: ItemListRow[]): ValidationResult {
   const rowsByCode = new Map<string, ValidRow>();
-  const invalidRows: RowProblem[] = [];
+  const invalidRows: RowError[] = [];
   let mergedDuplicateCount = 0;
 
   for (const row of rows.map(removeLineBreaks)) {
@@ -85,7 +85,7 @@ export function validateRows(rows: ItemListRow[]): ValidationResult {
     }
 
     const firstRow = rowsByCode.get(row.code);
-    const message = findFieldProblem(row) ?? (firstRow && findConflict(row, firstRow));
+    const message = findFieldError(row) ?? (firstRow && findConflict(row, firstRow));
     if (message) invalidRows.push({ row, message });
     else if (firstRow) mergedDuplicateCount += 1;
     else rowsByCode.set(row.code, row);

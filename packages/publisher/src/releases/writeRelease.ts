@@ -1,6 +1,7 @@
+import pMap from 'p-map';
+
 import { LATEST_MANIFEST_FILE_NAME, type Release } from '@forepeak/domain/release';
 
-import { runConcurrently } from '../runConcurrently';
 import { encodeJson, type OutputFile, writeOutputFile } from './files';
 import { getVersionRecordPath } from './versions';
 
@@ -12,7 +13,9 @@ export async function writeRelease(
   release: Release,
   files: OutputFile[],
 ): Promise<void> {
-  await runConcurrently(files, WRITE_CONCURRENCY, file => writeOutputFile(releasesDirectory, file));
+  await pMap(files, file => writeOutputFile(releasesDirectory, file), {
+    concurrency: WRITE_CONCURRENCY,
+  });
 
   for (const relativePath of [getVersionRecordPath(release.version), LATEST_MANIFEST_FILE_NAME]) {
     await writeOutputFile(releasesDirectory, { relativePath, bytes: encodeJson(release) });

@@ -1,13 +1,14 @@
+import { inflectNoun } from '@forepeak/domain/counts';
 import { formatRowLocation, type RowLocation } from '@forepeak/domain/table/sheet';
 
 import { groupBy, splitIntoRuns } from '../collections';
 
-export interface RowProblem {
+export interface RowError {
   row: RowLocation;
   message: string;
 }
 
-export function formatRowProblem({ row, message }: RowProblem): string {
+export function formatRowError({ row, message }: RowError): string {
   return `  ${formatRowLocation(row)}: ${message}`;
 }
 
@@ -16,7 +17,7 @@ function formatSheetRows(sheetName: string | null, rowNumbers: number[]): string
     run.length === 1 ? run[0] : `${run[0]}-${run.at(-1)}`,
   );
   const label = sheetName === null ? 'Row' : `Sheet "${sheetName}", row`;
-  return `${label}${rowNumbers.length > 1 ? 's' : ''} ${ranges.join(', ')}`;
+  return `${inflectNoun(rowNumbers.length, label)} ${ranges.join(', ')}`;
 }
 
 /** Formats `rows`, which are in file order, as "Rows 2-40, 57". */

@@ -1,4 +1,4 @@
-import { formatRowRanges } from './rowProblems';
+import { formatRowRanges } from './rowErrors';
 
 function createRows(sheetName, rowNumbers) {
   return rowNumbers.map(rowNumber => ({ sheetName, rowNumber }));
