@@ -35,6 +35,7 @@ function assembleRequisition(blocks: ClassifiedRows[], sheetWarnings: string[]):
         sheetName,
         rowNumber: row.rowNumber,
         text: formatRowText(row),
+        line: null,
       });
     }
   }

@@ -91,6 +91,7 @@ function readLine(table: Table, row: Row, separators: ColumnSeparators): SourceL
   return {
     sheetName: table.sheetName,
     rowNumber: row.rowNumber,
+    originalCells: row.cells.map(cell => cell.text),
     codeText,
     ...readCodeCell(codeText),
     description,

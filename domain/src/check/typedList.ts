@@ -55,11 +55,12 @@ function assertOneNumberColumn(lines: TypedLine[]): void {
 
 /** Reads a list that has no header row, with one item in each row. */
 export function readTypedLines(sheet: Sheet): ClassifiedRows {
-  const typedLines: (TypedLine & { rowNumber: number })[] = [];
+  const typedLines: (TypedLine & { rowNumber: number; text: string })[] = [];
   const otherRows: Row[] = [];
   for (const row of sheet.rows.filter(({ isExcluded }) => !isExcluded)) {
     const typedLine = splitRow(row);
-    if (typedLine) typedLines.push({ ...typedLine, rowNumber: row.rowNumber });
+    const text = listFilledTexts(row).join(' ');
+    if (typedLine) typedLines.push({ ...typedLine, rowNumber: row.rowNumber, text });
     else otherRows.push(row);
   }
   if (hasLineNumbers(typedLines)) typedLines.forEach(line => line.quantityTexts.shift());
@@ -69,11 +70,12 @@ export function readTypedLines(sheet: Sheet): ClassifiedRows {
     typedLines.flatMap(line => line.quantityTexts.map(text => ({ text }))),
   );
   const lines = typedLines.map(
-    ({ rowNumber, codeText, description, quantityTexts, unit, remark }): SourceLine => {
+    ({ rowNumber, text, codeText, description, quantityTexts, unit, remark }): SourceLine => {
       const quantityText = quantityTexts.join(' / ');
       return {
         sheetName: sheet.name,
         rowNumber,
+        originalCells: [text],
         codeText,
         ...readCodeCell(codeText),
         description,

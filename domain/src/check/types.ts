@@ -8,6 +8,8 @@ export type NumberError =
 
 /** A line as a file or a pasted list has it. Absent text is the empty string. */
 export interface SourceLine extends RowLocation {
+  /** A table row's cell texts, or a typed line's text as one cell. */
+  originalCells: string[];
   codeText: string;
   /** Null if `codeText` spells no code. */
   code: string | null;
@@ -36,6 +38,8 @@ export interface ClassifiedRows {
 /** A row that was not read as a line, such as a section title, a total or a signature. */
 export interface SkippedRow extends RowLocation {
   text: string;
+  /** The row read as a line, if it may be an item and can be put back. */
+  line: SourceLine | null;
 }
 
 export interface SourceRequisition {
