@@ -9,6 +9,7 @@ const TRANSFORMED_PACKAGES = [
   '@reduxjs',
   '@shopify/flash-list',
   'expo',
+  'fossil-delta',
   'immer',
   'p-limit',
   'p-map',

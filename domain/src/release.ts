@@ -10,12 +10,22 @@ export const LATEST_MANIFEST_FILE_NAME = 'latest.json';
 export const RELEASE_FILES_DIRECTORY_NAME = 'catalogue';
 export const IMAGES_DIRECTORY_NAME = 'images';
 
-/** The name of a database or an archive in a releases directory. */
+/** The name of a database, an archive or a patch in a releases directory. */
 export const RELEASE_FILE_NAME_PATTERN = /^[a-z][\w.-]*\.(?:sqlite|zip)$/;
 
 /** The two entries of a catalogue archive. */
 export const ARCHIVE_DATABASE_NAME = 'catalogue.sqlite';
 export const ARCHIVE_MANIFEST_NAME = 'manifest.json';
+
+/**
+ * An archive with images is a catalogue archive that also has an entry `images/<imageKey>` for each
+ * image. The publisher's has every image, and a phone's has those that the phone stores. Entry order
+ * and directory entries have no meaning. The manifest lists no images, because each key is a checksum.
+ */
+export const ARCHIVE_IMAGES_DIRECTORY_NAME = 'images';
+
+/** The one entry of a patch archive. `applyPatch` takes its content. */
+export const ARCHIVE_PATCH_NAME = 'catalogue.delta';
 
 export const MAX_DATABASE_BYTES = 500_000_000;
 export const MAX_VERSION_LENGTH = 40;
@@ -43,6 +53,10 @@ const imageArchiveSchema = remoteFileSchema.extend({
 });
 export type ImageArchive = z.infer<typeof imageArchiveSchema>;
 
+/** A zip that turns the database with `baseSha256` into the release's. `sha256` is that of the zip. */
+const patchArchiveSchema = remoteFileSchema.extend({ baseSha256: fileDigestSchema.shape.sha256 });
+export type PatchArchive = z.infer<typeof patchArchiveSchema>;
+
 /** `sizeBytes` and `sha256` describe the uncompressed database. */
 export const archiveManifestSchema = fileDigestSchema.extend({
   version: z.string().min(1).max(MAX_VERSION_LENGTH),
@@ -56,6 +70,7 @@ export const releaseSchema = archiveManifestSchema.partial({ schemaVersion: true
   url: remoteFileSchema.shape.url,
   archive: remoteFileSchema.optional(),
   imageArchives: z.array(imageArchiveSchema).optional(),
+  patches: z.array(patchArchiveSchema).optional(),
 });
 export type Release = z.infer<typeof releaseSchema>;
 
