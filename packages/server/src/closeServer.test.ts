@@ -26,10 +26,10 @@ it('lets a running download finish', async () => {
   await serverClosed;
 });
 
-it('cuts a download that outlasts the grace period', async () => {
+it('aborts a download that exceeds the grace period', async () => {
   const { server, response } = await startDownload();
 
-  await closeServer(server, 10);
+  await closeServer(server, 0);
 
   await expect(response.text()).rejects.toMatchObject({ name: 'TypeError' });
 });

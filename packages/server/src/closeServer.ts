@@ -2,7 +2,7 @@ import type { FastifyInstance } from 'fastify';
 
 /**
  * Stops accepting requests and waits for running responses. Those that are still running after
- * `gracePeriodMs` are cut, because a ship's download can take hours and the app resumes it.
+ * `gracePeriodMs` are aborted, because a ship's download can take hours and the app resumes it.
  */
 export async function closeServer(server: FastifyInstance, gracePeriodMs: number): Promise<void> {
   const timer = setTimeout(() => server.server.closeAllConnections(), gracePeriodMs);

@@ -1,4 +1,5 @@
-import { mkdirSync, symlinkSync, writeFileSync } from 'node:fs';
+import { once } from 'node:events';
+import { mkdirSync, symlinkSync, truncateSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { addCleanupTask, createTemporaryDirectory } from '@test/support/cleanup';
@@ -81,6 +82,37 @@ describe('a release file', () => {
     });
 
     expect(response.statusCode).toBe(416);
+  });
+});
+
+describe('a download that the client does not read', () => {
+  /** More than the kernel's socket buffers hold. */
+  const FILE_BYTES = 100_000_000;
+
+  async function startDownload() {
+    truncateSync(path.join(releasesDirectory, ARCHIVE_PATH), FILE_BYTES);
+    const serverUrl = await server.listen({ host: '127.0.0.1', port: 0 });
+    addCleanupTask(() => server.server.closeAllConnections());
+    const [[socket], response] = await Promise.all([
+      once(server.server, 'connection'),
+      fetch(`${serverUrl}/${ARCHIVE_PATH}`),
+    ]);
+    return { socket, response };
+  }
+
+  it('has an inactivity timeout of five minutes', async () => {
+    const { socket } = await startDownload();
+
+    expect(socket.timeout).toBe(300_000);
+  });
+
+  it('is aborted at that timeout', async () => {
+    const { socket, response } = await startDownload();
+
+    // A fake clock does not reach the timers of Node's sockets.
+    socket.emit('timeout');
+
+    await expect(response.arrayBuffer()).rejects.toMatchObject({ name: 'TypeError' });
   });
 });
 

@@ -18,6 +18,13 @@ interface ServerOptions {
   logStream?: { write(line: string): void };
 }
 
+/**
+ * A connection that transfers nothing for this long is closed; its total duration has no limit. This
+ * is much longer than the app's own timeout, because the kernel accepts data in batches, so minutes
+ * can pass between two writes to a slow link.
+ */
+const STALL_TIMEOUT_MS = 5 * 60_000;
+
 /** Keeps an SVG diagram inert if it is opened in a browser. */
 const SECURITY_HEADERS = {
   'content-security-policy': "default-src 'none'; img-src data:; style-src 'unsafe-inline'",
@@ -43,6 +50,7 @@ async function isRegularFile(filePath: string): Promise<boolean> {
 /** Creates the backend. It reads `releasesDirectory` on every request and keeps no state. */
 export function createServer({ releasesDirectory, logStream }: ServerOptions): FastifyInstance {
   const server = Fastify({
+    connectionTimeout: STALL_TIMEOUT_MS,
     logger: logStream && {
       stream: logStream,
       // The default serializer logs the client's address and port.
