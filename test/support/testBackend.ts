@@ -40,7 +40,14 @@ export async function startTestBackend(
     ...options
   }: ReleaseOptions): Promise<Release> {
     await writeFile(itemsFile, Papa.unparse(items, { columns: COLUMNS }));
-    return (await publishCatalogue({ itemsFile, version, releasesDirectory, ...options })).release;
+    const { release } = await publishCatalogue({
+      itemsFile,
+      version,
+      releasesDirectory,
+      allowRemovals: true,
+      ...options,
+    });
+    return release;
   }
 
   const firstRelease = await publishRelease(firstReleaseOptions);

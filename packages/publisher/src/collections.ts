@@ -33,7 +33,7 @@ export function countValues<Value>(
   return counts;
 }
 
-/** Splits `values` between each pair of neighbours for which `isSameRun` returns false. */
+/** Splits `values` between each adjacent pair for which `isSameRun` returns false. */
 export function splitIntoRuns<Value>(
   values: Value[],
   isSameRun: (previous: Value, next: Value) => boolean,

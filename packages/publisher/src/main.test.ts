@@ -33,7 +33,7 @@ it('resolves relative paths from the directory where npm was called', async () =
   expect(await readLatestRelease(path.join(directory, 'releases'))).toMatchObject({ version: '1' });
 });
 
-it('reports bad input without a stack trace', () => {
+it('reports invalid input without a stack trace', () => {
   expect(runCatalogue(createTemporaryDirectory(), PUBLISH_ARGUMENTS)).toMatchObject({
     status: 2,
     stdout: '',

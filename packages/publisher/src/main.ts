@@ -20,7 +20,7 @@ function createProgram(): Command {
   return program;
 }
 
-/** Bad input and failed system calls need only their message. Any other error is a bug. */
+/** Invalid input and failed system calls need only their message. Any other error is a bug. */
 function isExpectedError(error: unknown): error is Error {
   const isSystemError = error instanceof Error && 'syscall' in error;
   return isSystemError || error instanceof PublishError || error instanceof TableError;

@@ -1,6 +1,7 @@
 import { spawnSync } from 'node:child_process';
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { buffer } from 'node:stream/consumers';
 
 import { unzipSync } from 'fflate';
 
@@ -8,7 +9,7 @@ import { createWorkbookFile, FIRST_SHEET_PATH } from '@test/factories/spreadshee
 import { createTemporaryDirectory } from '@test/support/cleanup';
 
 import { publishCatalogue } from '../publishCatalogue';
-import { buildZip } from '../releases/buildZip';
+import { streamZip } from '../releases/streamZip';
 
 const MAIN_PATH = path.join(__dirname, '..', 'main.ts');
 const HEAP_LIMIT_OPTION = '--max-old-space-size=96';
@@ -89,9 +90,8 @@ describe('within the heap limit', () => {
   /** Returns a workbook of about 150 kB whose sheet inflates to 134 MB. */
   async function createCompressedWorkbook() {
     const parts = unzipSync(await createWorkbookFile({ Stores: [['IMPA']] }));
-    return buildZip(
-      Object.entries({ ...parts, [FIRST_SHEET_PATH]: Buffer.alloc(INFLATED_BYTES, ' ') }),
-    );
+    parts[FIRST_SHEET_PATH] = Buffer.alloc(INFLATED_BYTES, ' ');
+    return buffer(streamZip(Object.entries(parts).map(([name, content]) => ({ name, content }))));
   }
 
   async function createWorkbookWithFalseSize() {

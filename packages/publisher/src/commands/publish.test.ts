@@ -1,11 +1,17 @@
-import { writeFileSync } from 'node:fs';
+import { existsSync, readdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { createTemporaryDirectory } from '@test/support/cleanup';
+import { createDiagram } from '@test/support/testPublisher';
 
 import { createPublishCommand } from './publish';
 
+const FIRST_LIST = 'code,name,unit\n230410,Shackle,PCS\n230510,Hook,PCS';
+const SECOND_LIST = 'code,name,unit\n000140,Leeks,KG\n230410,Shackle,SET';
+
 let directory;
+/** The output of the last run. */
+let output;
 
 beforeEach(() => {
   directory = createTemporaryDirectory();
@@ -14,7 +20,7 @@ beforeEach(() => {
 afterEach(() => jest.restoreAllMocks());
 
 async function runPublish(content, version, ...options) {
-  const output = { stdout: '', stderr: '' };
+  output = { stdout: '', stderr: '' };
   jest.spyOn(console, 'log').mockImplementation(text => (output.stdout += `${text}\n`));
   jest.spyOn(console, 'error').mockImplementation(text => (output.stderr += `${text}\n`));
   const itemsFile = path.join(directory, 'items.csv');
@@ -29,19 +35,74 @@ async function runPublish(content, version, ...options) {
   return output;
 }
 
-it('prints the changes since the previous release', async () => {
-  await runPublish('code,name,unit\n230410,Shackle,PCS\n230510,Hook,PCS', '1');
+it('prints the changes, and then the summary', async () => {
+  await runPublish(FIRST_LIST, '1', '--notice', 'Licensed');
 
-  const { stdout } = await runPublish('code,name,unit\n000140,Leeks,KG\n230410,Shackle,SET', '2');
+  const { stdout } = await runPublish(SECOND_LIST, '2', '--allow-removals');
 
-  expect(stdout).toContain(
-    [
-      'Since version 1: 1 added, 1 changed, 1 removed.',
+  expect(stdout.trimEnd().split('\n')).toEqual([
+    '  added    000140  Leeks',
+    '  changed  230410  Shackle (unit PCS -> SET)',
+    '  removed  230510  Hook',
+    'Published version 2 with 2 items.',
+    'Since version 1: 1 added, 1 changed, 1 removed.',
+    'Notice:   Licensed',
+    expect.stringMatching(/^Download: \d+ kB \(\d+ kB installed\)$/),
+    'Update:   1 kB from version 1',
+    expect.stringMatching(/^Archive: {2}.*forepeak-2-\w{16}\.zip$/),
+  ]);
+});
+
+it('names the archive with images in the summary', async () => {
+  writeFileSync(path.join(directory, 'bow.svg'), createDiagram(1));
+  const content = 'code,name,unit,image\n230410,Shackle,PCS,bow.svg';
+
+  const { stdout } = await runPublish(content, '1', '--images-directory', directory);
+
+  expect(existsSync(/^Archive with images: (.+)$/m.exec(stdout)[1])).toBe(true);
+});
+
+it('counts the warnings in the summary', async () => {
+  const content = `${FIRST_LIST}\n1502XX,Pillow,PCS\n230411,Oakum,FATHOM`;
+
+  const { stdout } = await runPublish(content, '1', '--skip-invalid');
+
+  expect(stdout).toContain('Warnings: 1 skipped row, 1 unknown unit\n');
+});
+
+it('removes the notice with --no-notice', async () => {
+  await runPublish(FIRST_LIST, '1', '--notice', 'Licensed');
+
+  const { stdout } = await runPublish(FIRST_LIST, '2', '--no-notice');
+
+  expect(stdout).not.toContain('Notice:');
+});
+
+describe('--dry-run', () => {
+  it('writes nothing', async () => {
+    await runPublish(FIRST_LIST, '1', '--dry-run');
+
+    expect(readdirSync(directory)).toEqual(['items.csv']);
+  });
+
+  it('prints the changes, and then the summary', async () => {
+    await runPublish(FIRST_LIST, '1');
+
+    const { stdout } = await runPublish(`${FIRST_LIST}\n000140,Leeks,KG`, '2', '--dry-run');
+
+    expect(stdout.trimEnd().split('\n')).toEqual([
       '  added    000140  Leeks',
-      '  changed  230410  Shackle (unit PCS -> SET)',
-      '  removed  230510  Hook',
-    ].join('\n'),
-  );
+      'Dry run of version 2 with 3 items. Nothing was written.',
+      'Since version 1: 1 added, 0 changed, 0 removed.',
+    ]);
+  });
+
+  it('lists excessive removals before it fails', async () => {
+    await runPublish(FIRST_LIST, '1');
+
+    await expect(runPublish(SECOND_LIST, '2', '--dry-run')).rejects.toThrow('1 of 2 items');
+    expect(output.stdout).toContain('  removed  230510  Hook');
+  });
 });
 
 it.each([
@@ -63,7 +124,7 @@ it.each([
   expect(stderr).toContain(expectedText);
 });
 
-it('says when the list names images but no directory is given', async () => {
+it('warns if the list names images but no directory is given', async () => {
   const { stderr } = await runPublish('code,name,unit,image\n230410,Shackle,PCS,bow.png', '1');
 
   expect(stderr).toContain('The list names images for 1 item. Pass --images-directory');
@@ -82,8 +143,8 @@ it.each(['price=Pris', 'code', 'code='])('rejects --column %s', async option => 
 });
 
 it('reads the encoding that --encoding names', async () => {
-  await runPublish('code,name,unit\n230410,Shackle,PCS', '1');
-  const content = Buffer.from('code,name,unit\n000140,Purée,KG', 'latin1');
+  await runPublish(FIRST_LIST, '1');
+  const content = Buffer.from(`${FIRST_LIST}\n000140,Purée,KG`, 'latin1');
 
   const { stdout } = await runPublish(content, '2', '--encoding', 'windows-1252');
 

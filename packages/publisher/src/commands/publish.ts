@@ -2,8 +2,12 @@ import { Command, InvalidArgumentError } from 'commander';
 
 import { ITEM_FIELDS } from '@forepeak/domain/table/itemList';
 
-import { publishCatalogue, type PublishOptions, type PublishProgress } from '../publishCatalogue';
-import { listSummaryLines, listWarningLines } from './publishReport';
+import { MAX_REMOVED_PERCENT } from '../items/removals';
+import { assertRemovalsAllowed, planRelease, type ReleaseReport } from '../planRelease';
+import { publishCatalogue } from '../publishCatalogue';
+import type { PublishOptions, PublishProgress } from '../publishOptions';
+import { listChangeLines, listWarningLines } from './publishReport';
+import { listDryRunSummaryLines, listSummaryLines } from './publishSummary';
 
 const IMAGE_PROGRESS_STEP_COUNT = 10;
 
@@ -15,8 +19,11 @@ const STAGE_MESSAGES = {
 
 type Columns = PublishOptions['columns'];
 
-interface PublishCommandOptions extends Omit<PublishOptions, 'itemsFile' | 'columns'> {
+interface PublishCommandOptions extends Omit<PublishOptions, 'itemsFile' | 'columns' | 'notice'> {
   column?: Columns;
+  /** Commander gives false for `--no-notice`. */
+  notice?: string | false;
+  dryRun?: boolean;
 }
 
 function parseColumnOption(text: string, columns: Columns = {}): Columns {
@@ -42,18 +49,31 @@ function printProgress(progress: PublishProgress): void {
   }
 }
 
+/** The summary is last, so that a long list does not scroll it out of view. */
+function printReport(report: ReleaseReport, summaryLines: string[]): void {
+  const warningLines = listWarningLines(report);
+  if (warningLines.length > 0) console.error(warningLines.join('\n'));
+  console.log([...listChangeLines(report), ...summaryLines].join('\n'));
+}
+
 async function runPublish(itemsFile: string, commandOptions: PublishCommandOptions): Promise<void> {
-  const { column: columns, ...options } = commandOptions;
-  const result = await publishCatalogue({
-    ...options,
+  const { column: columns, notice, dryRun, ...otherOptions } = commandOptions;
+  const options: PublishOptions = {
+    ...otherOptions,
     itemsFile,
     columns,
+    notice: notice === false ? null : notice,
     onProgress: printProgress,
-  });
+  };
 
-  const warningLines = listWarningLines(result);
-  if (warningLines.length > 0) console.error(warningLines.join('\n'));
-  console.log(listSummaryLines(result, options.releasesDirectory).join('\n'));
+  if (dryRun) {
+    const { report } = await planRelease(options);
+    printReport(report, listDryRunSummaryLines(report));
+    assertRemovalsAllowed(report, options);
+  } else {
+    const result = await publishCatalogue(options);
+    printReport(result, listSummaryLines(result, options.releasesDirectory));
+  }
 }
 
 export function createPublishCommand(): Command {
@@ -63,9 +83,18 @@ export function createPublishCommand(): Command {
     .requiredOption('--version <version>', 'the version that the app shows, such as 2027.1')
     .requiredOption('--releases-directory <directory>', 'the directory that the backend serves')
     .option('--images-directory <directory>', 'the directory of the files in the image column')
-    .option('--notice <text>', 'a notice for Home and the footer of exported requisitions')
+    .option(
+      '--notice <text>',
+      'a notice for Home and exports; by default, that of the previous release',
+    )
+    .option('--no-notice', 'remove the notice of the previous release')
     .option('--column <field=header>', 'the header of a column; repeatable', parseColumnOption)
     .option('--encoding <name>', 'the encoding of a text file that is not UTF-8')
     .option('--skip-invalid', 'publish the valid rows, keeping the first of each code')
+    .option(
+      '--allow-removals',
+      `publish even if over ${MAX_REMOVED_PERCENT}% of the items or images are removed`,
+    )
+    .option('--dry-run', 'run every check and list the changes, but write nothing')
     .action(runPublish);
 }

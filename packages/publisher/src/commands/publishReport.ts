@@ -1,17 +1,9 @@
 import type { Item } from '@forepeak/domain/catalogue/types';
 import { formatCount } from '@forepeak/domain/counts';
 
-import type { ImageReport } from '../images/prepareImages';
 import type { ChangedItem } from '../items/compareItems';
 import { formatRowError, formatRowRanges } from '../items/rowErrors';
-import type { PublishResult } from '../publishCatalogue';
-import { getReleaseFilePath } from '../releases/latestCatalogue';
-
-function formatSize(sizeBytes: number): string {
-  return sizeBytes < 1_000_000
-    ? `${Math.ceil(sizeBytes / 1000)} kB`
-    : `${(sizeBytes / 1_000_000).toFixed(1)} MB`;
-}
+import type { ReleaseReport } from '../planRelease';
 
 function formatItem({ code, name }: Item): string {
   return `${code}  ${name}`;
@@ -27,37 +19,13 @@ function formatChangedItem({ previousItem, item, fields }: ChangedItem): string 
   return `${formatItem(item)} (${fields.map(field => fieldChanges[field]).join('; ')})`;
 }
 
-function listChangeLines({ previousRelease, changes }: PublishResult): string[] {
-  if (!previousRelease) return ['This is the first release in the directory.'];
-  if (!changes) return [`Version ${previousRelease.version} cannot be read for comparison.`];
-
-  const { added, changed, removed } = changes;
+/** Describes each item that differs from the previous release, for standard output. */
+export function listChangeLines({ changes }: ReleaseReport): string[] {
+  if (!changes) return [];
   return [
-    `Since version ${previousRelease.version}: ` +
-      `${added.length} added, ${changed.length} changed, ${removed.length} removed.`,
-    ...added.map(item => `  added    ${formatItem(item)}`),
-    ...changed.map(changedItem => `  changed  ${formatChangedItem(changedItem)}`),
-    ...removed.map(item => `  removed  ${formatItem(item)}`),
-  ];
-}
-
-function formatImageTotals(report: ImageReport): string {
-  return (
-    `${formatCount(report.imageCount, 'file')}, ${formatSize(report.outputBytes)} ` +
-    `from ${formatSize(report.sourceBytes)} (${report.convertedCount} converted in this run)`
-  );
-}
-
-/** Describes the release and its changes, for standard output. */
-export function listSummaryLines(result: PublishResult, releasesDirectory: string): string[] {
-  const { release, itemCount, images } = result;
-  const archive = release.archive ?? release;
-  return [
-    `Published version ${release.version} with ${formatCount(itemCount, 'item')}.`,
-    `Download: ${formatSize(archive.sizeBytes)} (${formatSize(release.sizeBytes)} installed)`,
-    `Archive:  ${getReleaseFilePath(releasesDirectory, archive.url)}`,
-    ...(images ? [`Images:   ${formatImageTotals(images)}`] : []),
-    ...listChangeLines(result),
+    ...changes.added.map(item => `  added    ${formatItem(item)}`),
+    ...changes.changed.map(changedItem => `  changed  ${formatChangedItem(changedItem)}`),
+    ...changes.removed.map(item => `  removed  ${formatItem(item)}`),
   ];
 }
 
@@ -65,11 +33,11 @@ function addHeading(heading: string, lines: string[]): string[] {
   return lines.length > 0 ? [heading, ...lines] : [];
 }
 
-/** Describes what was left out of the release or needs a look, for standard error. */
-export function listWarningLines(result: PublishResult): string[] {
+/** Describes what was omitted from the release or needs review, for standard error. */
+export function listWarningLines(report: ReleaseReport): string[] {
   const { skippedRows, mergedDuplicateCount, ignoredImageItemCount, itemCountsByUnknownUnit } =
-    result;
-  const imageErrors = result.images?.errors ?? [];
+    report;
+  const imageErrors = report.images?.errors ?? [];
   return [
     ...addHeading(
       `Left out ${formatCount(imageErrors.length, 'image')}:`,

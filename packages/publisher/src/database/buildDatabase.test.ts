@@ -38,3 +38,11 @@ it('stores a repeated description once', async () => {
 
   expect(rows).toHaveLength(new Set(ITEMS.map(item => item.description)).size);
 });
+
+it('identifies a description by the first code that has it', async () => {
+  const rows = await openDatabaseFile().queryRows(
+    'SELECT description_id AS id, min(code) AS firstCode FROM items GROUP BY description_id',
+  );
+
+  expect(rows.map(row => row.id)).toEqual(rows.map(row => row.firstCode));
+});

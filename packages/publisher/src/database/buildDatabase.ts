@@ -2,12 +2,10 @@ import Database from 'better-sqlite3';
 
 import { CATALOGUE_APPLICATION_ID, CATALOGUE_SCHEMA_SQL } from '@forepeak/domain/catalogue/schema';
 import type { CatalogueContent, Item } from '@forepeak/domain/catalogue/types';
+import { PAGE_SIZE_BYTES } from '@forepeak/domain/patch/cellPointers';
 import { CATALOGUE_SCHEMA_VERSION } from '@forepeak/domain/release';
 
 import { writeSearchIndex } from './searchIndex';
-
-/** Larger pages than the default compress better. */
-const PAGE_SIZE_BYTES = 8192;
 
 function writeHierarchy(database: Database.Database, content: CatalogueContent): void {
   const insertCategory = database.prepare('INSERT INTO categories VALUES (?, ?, ?, ?, ?)');
@@ -24,6 +22,10 @@ function writeHierarchy(database: Database.Database, content: CatalogueContent):
   }
 }
 
+/**
+ * A description's id is the first code that has it. A sequence number would change in every later
+ * row when one description is added, which makes a patch large.
+ */
 function writeItems(database: Database.Database, items: Item[]): void {
   const insertDescription = database.prepare('INSERT INTO descriptions VALUES (?, ?)');
   const insertItem = database.prepare('INSERT INTO items VALUES (?, ?, ?, ?, ?)');
@@ -31,7 +33,7 @@ function writeItems(database: Database.Database, items: Item[]): void {
   for (const { code, name, unit, imageKeys, description } of items) {
     let descriptionId = descriptionIds.get(description);
     if (descriptionId === undefined) {
-      descriptionId = descriptionIds.size;
+      descriptionId = Number(code);
       descriptionIds.set(description, descriptionId);
       insertDescription.run(descriptionId, description);
     }

@@ -110,7 +110,7 @@ describe('derived subsections', () => {
     expect(subsections).toMatchObject([{ name: 'Thimble, open', itemCount: 5 }]);
   });
 
-  it('put unrelated neighbours in one list', () => {
+  it('group adjacent unrelated items', () => {
     expect(getSubsections(['FID', 'MALLET', 'TWINE'])).toMatchObject([
       { name: 'Fid, mallet and twine' },
     ]);
@@ -170,7 +170,7 @@ describe('a derived name', () => {
     expect(getSectionNames(itemNames)).toEqual([expectedName]);
   });
 
-  it('tells sections of one product apart by their sizes', () => {
+  it('distinguishes sections of one product by their sizes', () => {
     const names = getSectionNames(
       listSizes('TWIST DRILL', [1, 2, 3]),
       listSizes('TWIST DRILL', [4, 5, 6]),
@@ -179,7 +179,7 @@ describe('a derived name', () => {
     expect(names).toEqual(['Twist drill, 1 mm to 3 mm', 'Twist drill, 4 mm to 6 mm']);
   });
 
-  it('numbers sections that nothing else tells apart', () => {
+  it('numbers sections whose names are otherwise equal', () => {
     expect(getSectionNames(['ENSIGN'], ['ENSIGN'])).toEqual(['Ensign, part 1', 'Ensign, part 2']);
   });
 });
@@ -253,7 +253,7 @@ describe('for any items', () => {
     );
   });
 
-  it('the order of the rows does not matter', () => {
+  it('the result is independent of the row order', () => {
     fc.assert(
       fc.property(itemLists, sourceItems => {
         expect(buildCatalogueContent([...sourceItems].reverse(), null)).toEqual(

@@ -63,8 +63,18 @@ function nameGroups(itemGroups: ParsedItem[][], level: Level): NamedGroup[] {
   }));
 }
 
-/** `categoryItems` are in code order. */
+function hasEveryLevelName({ code, category, section, subsection }: SourceItem): boolean {
+  const categoryName = category || STANDARD_CATEGORY_NAMES.get(getCategoryId(code));
+  return Boolean(categoryName && section && subsection);
+}
+
+/** `categoryItems` are in code order. Parsing is slow, and is skipped if no name has to be derived. */
 function parseItems(categoryItems: SourceItem[]): ParsedItem[] {
+  if (categoryItems.every(hasEveryLevelName)) {
+    const parsedName = parseName([]);
+    return categoryItems.map(source => ({ source, parsedName }));
+  }
+
   const tokenizeName = createNameTokenizer();
   const sections = groupBy(categoryItems, item => getSectionId(item.code));
   const names = [...sections.values()].flatMap(items =>

@@ -34,7 +34,7 @@ function addSignNoun(tokens: Token[]): Token[] {
   return tokens.some(token => SIGN_SIZE.test(token.key)) ? [SIGN, COMMA, ...textTokens] : tokens;
 }
 
-/** Adds the noun that the trade leaves out of some names. `sectionNames` belong to one section. */
+/** Adds the noun that the trade omits from some names. `sectionNames` belong to one section. */
 export function addImpliedNouns(sectionNames: Token[][]): Token[][] {
   const hasSigns = sectionNames.filter(isSign).length >= sectionNames.length * MIN_SIGN_FRACTION;
   return sectionNames.map(hasSigns ? addSignNoun : addBarNoun);

@@ -11,7 +11,7 @@ interface Sibling {
   itemNames: ParsedName[];
 }
 
-/** Returns, for each of several siblings with one name, text that tells it apart, or ''. */
+/** Returns, for each of several siblings with one name, text that distinguishes it, or ''. */
 type QualifierFinder = (siblings: Sibling[]) => string[];
 
 function isDescriptive(token: Token): boolean {
@@ -57,7 +57,7 @@ const QUALIFIER_FINDERS: QualifierFinder[] = [
   listPartNumbers,
 ];
 
-/** "Globe and angle valve" and "Angle and globe valves" do not tell two groups apart. */
+/** "Globe and angle valve" and "Angle and globe valves" do not distinguish two groups. */
 function getComparisonKey(name: string): string {
   return name
     .replace(/s\b/g, '')

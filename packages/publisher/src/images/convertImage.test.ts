@@ -34,13 +34,13 @@ describe('a raster image', () => {
     });
   });
 
-  it('is turned upright', async () => {
+  it('is rotated by its EXIF orientation', async () => {
     const source = createRaster(300, 200).withMetadata({ orientation: 6 }).jpeg();
 
     expect(await getConvertedMetadata(source)).toMatchObject({ width: 200, height: 300 });
   });
 
-  it('loses its metadata', async () => {
+  it('is stripped of its metadata', async () => {
     const source = createRaster(30, 20)
       .withExif({ IFD0: { Copyright: 'Supplier' } })
       .jpeg();
@@ -106,7 +106,7 @@ describe('an SVG', () => {
   });
 });
 
-it('rejects an SVG that the app cannot size', async () => {
+it('rejects an SVG without an intrinsic size', async () => {
   const svg =
     '<svg xmlns="http://www.w3.org/2000/svg" width="100%"><rect width="9" height="9"/></svg>';
 

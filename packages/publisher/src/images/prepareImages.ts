@@ -7,11 +7,16 @@ import pMap from 'p-map';
 import type { RowLocation } from '@forepeak/domain/table/sheet';
 
 import { groupBy } from '../collections';
+import { PublishError } from '../publishError';
 import type { OutputFile } from '../releases/files';
 import { loadConversionCache, type PublishedImage } from './conversionCache';
 import { createImageFinder } from './imageDirectory';
 
 const MAX_SOURCE_MEGABYTES = 100;
+
+/** One zip holds the database and every image, and a zip has at most 65,535 entries and 4 GiB. */
+const MAX_IMAGE_COUNT = 65_000;
+const MAX_OUTPUT_MEGABYTES = 3_000;
 
 interface ImageRow extends RowLocation {
   imageNames: string[];
@@ -32,9 +37,9 @@ export interface ImageReport {
   errors: ImageError[];
 }
 
-interface PreparedImages {
+export interface PreparedImages {
   imagesByKey: Map<string, Uint8Array>;
-  /** Leaves out the images that have an error. */
+  /** Omits the images that have an error. */
   getImageKeys(row: ImageRow): string[];
   cacheFile: OutputFile;
   report: ImageReport;
@@ -82,6 +87,16 @@ async function convertFiles(files: string[], options: ImageOptions): Promise<Con
   return { imagesByFile, errorsByFile, sourceBytes, cacheFile: cache.createCacheFile() };
 }
 
+export function assertImagesFitInArchive(imageCount: number, outputBytes: number): void {
+  const outputMegabytes = Math.ceil(outputBytes / 1_000_000);
+  if (imageCount > MAX_IMAGE_COUNT || outputMegabytes > MAX_OUTPUT_MEGABYTES) {
+    throw new PublishError(
+      `The release has ${imageCount} images of ${outputMegabytes} MB in total; ` +
+        `the limits are ${MAX_IMAGE_COUNT} images and ${MAX_OUTPUT_MEGABYTES} MB.`,
+    );
+  }
+}
+
 /** Finds and converts the images that `rows` name. It writes nothing. */
 export async function prepareImages(
   rows: ImageRow[],
@@ -113,6 +128,8 @@ export async function prepareImages(
 
   const images = [...imagesByFile.values()];
   const imagesByKey = new Map(images.map(image => [image.imageKey, image.bytes]));
+  const outputBytes = [...imagesByKey.values()].reduce((sum, bytes) => sum + bytes.length, 0);
+  assertImagesFitInArchive(imagesByKey.size, outputBytes);
   return {
     imagesByKey,
     getImageKeys: row => [
@@ -123,7 +140,7 @@ export async function prepareImages(
       imageCount: imagesByKey.size,
       convertedCount: images.filter(image => !image.isReused).length,
       sourceBytes,
-      outputBytes: [...imagesByKey.values()].reduce((sum, bytes) => sum + bytes.length, 0),
+      outputBytes,
       errors,
     },
   };

@@ -31,11 +31,16 @@ type TextField = keyof typeof MAX_FIELD_LENGTHS;
 const TEXT_FIELDS = Object.keys(MAX_FIELD_LENGTHS) as TextField[];
 const REQUIRED_FIELDS: TextField[] = ['name', 'unit'];
 
-/** Only a description is shown on several lines. */
+/** Any white space other than a single space. */
+const IRREGULAR_WHITE_SPACE = /[^\S ]| {2}/;
+
+/** Only a description is shown on several lines. Copies `row` only if it has something to replace. */
 function removeLineBreaks(row: ItemListRow): ItemListRow {
-  const updatedRow = { ...row };
+  let updatedRow = row;
   for (const field of TEXT_FIELDS) {
-    if (field !== 'description') updatedRow[field] = row[field].replace(/\s+/g, ' ');
+    if (field !== 'description' && IRREGULAR_WHITE_SPACE.test(row[field])) {
+      updatedRow = { ...updatedRow, [field]: row[field].replace(/\s+/g, ' ') };
+    }
   }
   return updatedRow;
 }

@@ -1,10 +1,12 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import type { z } from 'zod';
 
 import { PublishError } from '../publishError';
+
+const TEMPORARY_FILE_NAME_PATTERN = /^\.[0-9a-f-]{36}\.tmp$/;
 
 /** A file to write. `relativePath` is relative to the releases directory. */
 export interface OutputFile {
@@ -20,13 +22,26 @@ export function encodeJson(value: unknown): Buffer {
   return Buffer.from(`${JSON.stringify(value)}\n`);
 }
 
-export async function readOptionalFile(filePath: string): Promise<Buffer | null> {
+/** Returns null if `operation` fails because its file or directory does not exist. */
+export async function ignoreMissingPath<Result>(
+  operation: Promise<Result>,
+): Promise<Result | null> {
   try {
-    return await readFile(filePath);
+    return await operation;
   } catch (error) {
     if ((error as NodeJS.ErrnoException).code === 'ENOENT') return null;
     throw error;
   }
+}
+
+export function readOptionalFile(filePath: string): Promise<Buffer | null> {
+  return ignoreMissingPath(readFile(filePath));
+}
+
+/** Returns the paths in `directory` whose names match `namePattern`. The directory need not exist. */
+export async function listFiles(directory: string, namePattern: RegExp): Promise<string[]> {
+  const names = (await ignoreMissingPath(readdir(directory))) ?? [];
+  return names.filter(name => namePattern.test(name)).map(name => path.join(directory, name));
 }
 
 export async function readOptionalJson<Value>(
@@ -43,6 +58,26 @@ export async function readOptionalJson<Value>(
   }
 }
 
+/** Passes a new path in `directory` to `operation`, and removes any file that it leaves there. */
+export async function runWithTemporaryPath<Result>(
+  directory: string,
+  operation: (temporaryPath: string) => Promise<Result>,
+): Promise<Result> {
+  const temporaryPath = path.join(directory, `.${randomUUID()}.tmp`);
+  await mkdir(directory, { recursive: true });
+  try {
+    return await operation(temporaryPath);
+  } finally {
+    await rm(temporaryPath, { force: true });
+  }
+}
+
+/** Removes the temporary files of a killed publisher. The caller holds the lock. */
+export async function removeStaleTemporaryFiles(directory: string): Promise<void> {
+  for (const filePath of await listFiles(directory, TEMPORARY_FILE_NAME_PATTERN))
+    await rm(filePath);
+}
+
 /**
  * Writes a file unless it already has this content. A reader sees the old file or the whole new
  * one, also after a crash.
@@ -51,13 +86,8 @@ export async function writeOutputFile(releasesDirectory: string, file: OutputFil
   const filePath = path.join(releasesDirectory, file.relativePath);
   if ((await readOptionalFile(filePath))?.equals(file.bytes)) return;
 
-  const temporaryPath = path.join(path.dirname(filePath), `.${randomUUID()}.tmp`);
-  await mkdir(path.dirname(filePath), { recursive: true });
-  try {
+  await runWithTemporaryPath(path.dirname(filePath), async temporaryPath => {
     await writeFile(temporaryPath, file.bytes, { flush: true });
     await rename(temporaryPath, filePath);
-  } catch (error) {
-    await rm(temporaryPath, { force: true });
-    throw error;
-  }
+  });
 }

@@ -12,7 +12,7 @@ import {
 
 import { openNodeSqlConnection } from '../database/nodeSqlConnection';
 import { PublishError } from '../publishError';
-import { readOptionalJson } from './files';
+import { computeSha256, readOptionalFile, readOptionalJson } from './files';
 
 /** Returns the path of the database or archive that a release refers to by `url`. */
 export function getReleaseFilePath(releasesDirectory: string, url: string): string {
@@ -20,8 +20,19 @@ export function getReleaseFilePath(releasesDirectory: string, url: string): stri
 }
 
 /** Returns null if nothing has been published to `releasesDirectory`. */
-export function readLatestRelease(releasesDirectory: string): Promise<Release | null> {
+export async function readLatestRelease(releasesDirectory: string): Promise<Release | null> {
+  // An unset shell variable gives an empty path, which would mean the current directory.
+  if (releasesDirectory.trim() === '') throw new PublishError('--releases-directory is empty.');
   return readOptionalJson(path.join(releasesDirectory, LATEST_MANIFEST_FILE_NAME), releaseSchema);
+}
+
+/** Returns null if the database of `release` is missing or corrupt. */
+export async function readReleaseDatabase(
+  releasesDirectory: string,
+  release: Release,
+): Promise<Buffer | null> {
+  const database = await readOptionalFile(getReleaseFilePath(releasesDirectory, release.url));
+  return database && computeSha256(database) === release.sha256 ? database : null;
 }
 
 /** Opens the database of the latest release. The caller closes it. */

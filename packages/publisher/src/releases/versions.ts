@@ -3,7 +3,11 @@ import path from 'node:path';
 import { MAX_VERSION_LENGTH, type Release, releaseSchema } from '@forepeak/domain/release';
 
 import { PublishError } from '../publishError';
-import { computeSha256, readOptionalJson } from './files';
+import { computeSha256, listFiles, readOptionalJson } from './files';
+
+export const VERSIONS_DIRECTORY_NAME = 'versions';
+
+const VERSION_RECORD_NAME_PATTERN = /^v.*-[0-9a-f]{8}\.json$/;
 
 export function assertValidVersion(version: string): void {
   if (version === '' || version.length > MAX_VERSION_LENGTH || /\p{Cc}/u.test(version)) {
@@ -20,7 +24,20 @@ export function getVersionSlug(version: string): string {
 
 /** Returns the path, in a releases directory, of the manifest copy that is kept for `version`. */
 export function getVersionRecordPath(version: string): string {
-  return `versions/v${getVersionSlug(version)}-${computeSha256(version).slice(0, 8)}.json`;
+  return `${VERSIONS_DIRECTORY_NAME}/v${getVersionSlug(version)}-${computeSha256(version).slice(0, 8)}.json`;
+}
+
+/** Returns the manifest of every published version, the most recent first. */
+export async function listReleases(releasesDirectory: string): Promise<Release[]> {
+  const versionsDirectory = path.join(releasesDirectory, VERSIONS_DIRECTORY_NAME);
+  const releases: Release[] = [];
+  for (const recordPath of await listFiles(versionsDirectory, VERSION_RECORD_NAME_PATTERN)) {
+    const release = await readOptionalJson(recordPath, releaseSchema);
+    if (release) releases.push(release);
+  }
+  return releases.sort(
+    (first, second) => Date.parse(second.publishedAt) - Date.parse(first.publishedAt),
+  );
 }
 
 /** Image keys are content hashes stored in the database, so `databaseSha256` covers images too. */

@@ -1,0 +1,29 @@
+import type { CatalogueDb } from '@forepeak/domain/catalogue/types';
+
+/**
+ * The options that a release takes from the previous one when they are omitted. Null means that the
+ * release has none. On the command line, each has the forms `--NAME VALUE` and `--no-NAME`.
+ */
+export interface CarriedOptions {
+  notice: string | null;
+}
+
+const FIRST_RELEASE_OPTIONS: CarriedOptions = { notice: null };
+
+export async function readCarriedOptions(catalogue: CatalogueDb): Promise<CarriedOptions> {
+  const { notice } = await catalogue.getInfo();
+  return { notice };
+}
+
+export function resolveCarriedOptions(
+  givenOptions: Partial<CarriedOptions>,
+  previousOptions = FIRST_RELEASE_OPTIONS,
+): CarriedOptions {
+  const { notice = previousOptions.notice } = givenOptions;
+  return { notice };
+}
+
+export function listOmittedOptions(givenOptions: Partial<CarriedOptions>): string[] {
+  const names = Object.keys(FIRST_RELEASE_OPTIONS) as (keyof CarriedOptions)[];
+  return names.filter(name => givenOptions[name] === undefined);
+}
