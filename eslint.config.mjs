@@ -41,6 +41,46 @@ const MISSING_PROPERTIES = [
   { property: 'formatToParts' },
 ];
 
+/** A directory imports only those before it in its list, so that directories form no cycle. */
+const DATA_ORDER = [
+  'persistence',
+  'downloads',
+  'preferences',
+  'catalogue',
+  'images',
+  'requisitions',
+];
+const FEATURE_ORDER = [
+  'storage',
+  'download',
+  'images',
+  'export',
+  'cart',
+  'catalogue',
+  'search',
+  'import',
+  'settings',
+];
+
+/** A directory that `orderedNames` lacks cannot be imported by those that it has. */
+function createOrderZones(directory, orderedNames) {
+  return orderedNames.map((name, index) => ({
+    target: `${directory}/${name}`,
+    from: directory,
+    except: orderedNames.slice(0, index + 1),
+  }));
+}
+
+const SHARED_DIRECTORIES = ['components', 'hooks', 'log', 'services', 'text', 'theme', 'transfer'];
+
+/** Ways to handle an error without looking at it. */
+const DISCARDED_ERRORS = [
+  'CatchClause[param=null]',
+  'CallExpression[callee.property.name="catch"] > :function[params.length=0]',
+  'CallExpression[callee.property.name="then"] > :function[params.length=0]:nth-child(2)',
+  'MemberExpression[property.name="allSettled"]',
+].map(selector => ({ selector, message: 'Rethrow the error, or use logError or catchAndLog.' }));
+
 const IMPORT_ZONES = [
   {
     target: ['./app', './domain', './packages', './index.js'],
@@ -50,7 +90,13 @@ const IMPORT_ZONES = [
   { target: './packages', from: './app' },
   { target: './app', from: './packages' },
   { target: ['./app/!(platform)/**', './app/*.tsx', './dev/**'], from: './app/platform' },
-  { target: './app/components', from: ['./app/features', './app/store'] },
+  {
+    target: SHARED_DIRECTORIES.map(name => `./app/${name}`),
+    from: ['./app/data', './app/features', './app/store'],
+  },
+  { target: './app/data', from: ['./app/components', './app/features', './app/navigation'] },
+  ...createOrderZones('./app/data', DATA_ORDER),
+  ...createOrderZones('./app/features', FEATURE_ORDER),
 ];
 
 export default defineConfig(
@@ -119,6 +165,11 @@ export default defineConfig(
       'no-restricted-globals': ['error', ...MISSING_GLOBALS],
       'no-restricted-properties': ['error', ...MISSING_PROPERTIES],
     },
+  },
+  {
+    files: ['app/**'],
+    ignores: TEST_FILES,
+    rules: { 'no-restricted-syntax': ['error', ...DISCARDED_ERRORS] },
   },
   {
     files: ['app/features/**'],

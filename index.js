@@ -5,6 +5,9 @@ import { registerRootComponent } from 'expo';
 
 import { App } from '@app/App';
 import { createServices } from '@app/platform/services';
+import { logUncaughtErrors } from '@app/platform/uncaughtErrors';
+
+logUncaughtErrors();
 
 // The root component must be registered synchronously, so it suspends until the services exist.
 const servicesPromise = createServices();

@@ -2,9 +2,7 @@ import type { ReactNode } from 'react';
 
 import { ErrorBoundary } from '@app/components/ErrorBoundary/ErrorBoundary';
 import { UiProvider } from '@app/components/UiProvider/UiProvider';
-import { CatalogueProvider } from '@app/features/download/CatalogueProvider';
 import { DownloadWakeLock } from '@app/features/download/components/DownloadWakeLock';
-import { ImagesProvider } from '@app/features/images/ImagesProvider';
 import { WriteFailureProvider } from '@app/features/storage/WriteFailureProvider';
 import { RootNavigator } from '@app/navigation/RootNavigator';
 import { ServicesContext } from '@app/services/ServicesContext';
@@ -17,15 +15,11 @@ export function App({ services }: { services: Services }): ReactNode {
       <UiProvider>
         <StoreProvider>
           <WriteFailureProvider>
-            <CatalogueProvider>
-              <ImagesProvider>
-                <DownloadWakeLock />
-                {/* Below the providers, so that the cart and any download outlive an error. */}
-                <ErrorBoundary>
-                  <RootNavigator />
-                </ErrorBoundary>
-              </ImagesProvider>
-            </CatalogueProvider>
+            <DownloadWakeLock />
+            {/* Below the providers, so that the cart and any download outlive an error. */}
+            <ErrorBoundary>
+              <RootNavigator />
+            </ErrorBoundary>
           </WriteFailureProvider>
         </StoreProvider>
       </UiProvider>

@@ -1,5 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 
+import { logError } from '@app/log/errorLog';
+
 export interface AsyncResult<Data> {
   /** Keeps the previous result while a new one loads. Undefined before the first, or on failure. */
   data: Data | undefined;
@@ -16,7 +18,10 @@ export function useAsyncResult<Data>(loadData: () => Promise<Data>): AsyncResult
     let isCurrent = true;
     loadData().then(
       data => isCurrent && setResult({ data, hasFailed: false }),
-      () => isCurrent && setResult({ hasFailed: true }),
+      (error: unknown) => {
+        logError('loadData', error);
+        if (isCurrent) setResult({ hasFailed: true });
+      },
     );
     return () => {
       isCurrent = false;

@@ -1,12 +1,12 @@
-import { type ReactNode, useContext } from 'react';
+import type { ReactNode } from 'react';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { HAS_NATIVE_HEADER } from '@app/components/Screen/ScreenHeader';
+import { selectCatalogueStatus } from '@app/data/catalogue/slice';
 import { AddQuantityScreen } from '@app/features/cart/screens/AddQuantityScreen';
 import { HeaderEditorScreen } from '@app/features/cart/screens/HeaderEditorScreen';
 import { LineEditorScreen } from '@app/features/cart/screens/LineEditorScreen';
-import { CatalogueDbContext } from '@app/features/catalogue/CatalogueDbContext';
 import { DownloadScreen } from '@app/features/download/screens/DownloadScreen';
 import { ImageViewerScreen } from '@app/features/images/screens/ImageViewerScreen';
 import { ImportFileScreen } from '@app/features/import/screens/ImportFileScreen';
@@ -15,6 +15,7 @@ import { ImportLineScreen } from '@app/features/import/screens/ImportLineScreen'
 import { ImportReportScreen } from '@app/features/import/screens/ImportReportScreen';
 import { PasteListScreen } from '@app/features/import/screens/PasteListScreen';
 import { VesselEditorScreen } from '@app/features/settings/screens/VesselEditorScreen';
+import { useAppSelector } from '@app/store/hooks';
 import { useLibraryThemes } from '@app/theme/libraryThemes';
 
 import { TabNavigator } from './TabNavigator';
@@ -25,12 +26,13 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 /** Without a catalogue, the download screen is the only route. */
 export function RootNavigator(): ReactNode {
   const theme = useLibraryThemes().navigation;
-  const hasCatalogue = useContext(CatalogueDbContext) !== null;
+  const catalogueStatus = useAppSelector(selectCatalogueStatus);
+  if (catalogueStatus === 'loading') return null;
 
   return (
     <NavigationContainer theme={theme}>
       <Stack.Navigator screenOptions={{ headerShown: HAS_NATIVE_HEADER }}>
-        {hasCatalogue ? (
+        {catalogueStatus === 'open' ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false }} />
             {/* The back button's menu on iOS would skip the question about unsaved changes. */}

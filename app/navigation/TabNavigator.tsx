@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { formatCount } from '@forepeak/domain/counts';
 
 import { Icon, type IconName } from '@app/components/Icon/Icon';
-import { selectLineCount } from '@app/features/cart/selectors';
+import { selectLineCount } from '@app/data/requisitions/selectors';
 import { useAppSelector } from '@app/store/hooks';
 import { useThemeColors } from '@app/theme/colors';
 

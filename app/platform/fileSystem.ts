@@ -2,6 +2,7 @@ import { Platform } from 'react-native';
 import { fromByteArray, toByteArray } from 'base64-js';
 import BlobUtil, { type ReactNativeBlobUtilStat } from 'react-native-blob-util';
 
+import { catchAndLog } from '@app/log/errorLog';
 import type { DirectoryEntry, FileSystem } from '@app/services/types';
 
 import { convertPathToUri } from './paths';
@@ -72,7 +73,8 @@ async function createDataDirectory(): Promise<string> {
   const dataDirectory = `${isIos ? fs.dirs.LibraryDir : fs.dirs.DocumentDir}/data`;
   await createDirectory(dataDirectory);
   // On Android, the manifest turns backups off. A failure here must not prevent the launch.
-  if (isIos) await BlobUtil.ios.excludeFromBackupKey(dataDirectory).catch(console.warn);
+  if (isIos)
+    await catchAndLog('excludeFromBackup', BlobUtil.ios.excludeFromBackupKey(dataDirectory));
   return dataDirectory;
 }
 

@@ -1,3 +1,4 @@
+import { AppState } from 'react-native';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 
 import type { Services } from '@app/services/types';
@@ -19,6 +20,7 @@ export async function createServices(): Promise<Services> {
   const fileSystem = await createFileSystem();
   return {
     config: readAppConfig(),
+    appState: AppState,
     clipboard,
     connectivity: createConnectivity(),
     DatePicker,

@@ -126,6 +126,11 @@ export interface Connectivity {
   subscribe(listener: (isConnected: boolean) => void): () => void;
 }
 
+export interface AppStateSource {
+  /** `status` is `active` while the app is in the foreground. */
+  addEventListener(type: 'change', listener: (status: string) => void): { remove(): void };
+}
+
 export interface DatePickerProps {
   value: Date;
   onSelect: (date: Date) => void;
@@ -142,6 +147,7 @@ export interface AppConfig {
 /** Everything that `App` needs from the device. */
 export interface Services {
   config: AppConfig;
+  appState: AppStateSource;
   clipboard: Clipboard;
   connectivity: Connectivity;
   /** Shown while mounted: an inline calendar on iOS, a dialog on Android. */

@@ -1,25 +1,48 @@
-import { type ReactNode, useCallback } from 'react';
+import { type ReactNode, useCallback, useEffect } from 'react';
 import { Provider } from 'react-redux';
 
 import { FailureView } from '@app/components/ErrorBoundary/FailureView';
+import { closeCatalogue, loadCatalogue } from '@app/data/catalogue/thunks';
+import { ImagesContext } from '@app/data/images/ImagesContext';
 import { useAsyncResult } from '@app/hooks/useAsyncResult';
 import { useServices } from '@app/services/ServicesContext';
 
-import { createStore } from './createStore';
+import { type AppData, createStore } from './createStore';
+
+/** Opens the catalogue and resumes any download. Returns the function that stops both. */
+function startBackgroundWork({ store, imageServices: { cache, services } }: AppData): () => void {
+  void store.dispatch(loadCatalogue());
+  // Timers stop in the background, where the system may end the app.
+  const subscription = services.appState.addEventListener('change', () => void cache.flushIndex());
+  return () => {
+    subscription.remove();
+    void cache.flushIndex();
+    void store.dispatch(closeCatalogue());
+  };
+}
 
 /** Renders its children once the user's data is loaded. */
 export function StoreProvider({ children }: { children: ReactNode }): ReactNode {
   const services = useServices();
-  const store = useAsyncResult(useCallback(() => createStore(services), [services]));
+  const { data, hasFailed, reloadData } = useAsyncResult(
+    useCallback(() => createStore(services), [services]),
+  );
+  useEffect(() => data && startBackgroundWork(data), [data]);
 
-  if (store.hasFailed) {
+  if (hasFailed) {
     return (
       <FailureView
         title="Your saved data could not be read"
         message="Nothing has been changed or deleted. If this happens again, restart the device."
-        onRetry={store.reloadData}
+        onRetry={reloadData}
       />
     );
   }
-  return store.data && <Provider store={store.data}>{children}</Provider>;
+  return (
+    data && (
+      <Provider store={data.store}>
+        <ImagesContext value={data.imageServices}>{children}</ImagesContext>
+      </Provider>
+    )
+  );
 }

@@ -1,7 +1,8 @@
-import { selectCart } from '@app/features/cart/selectors';
-import { selectSavedItems } from '@app/features/search/slice';
-import { selectSettings } from '@app/features/settings/slice';
+import { selectSavedItems } from '@app/data/preferences/savedItems';
+import { selectSettings } from '@app/data/preferences/settings';
+import { selectCart } from '@app/data/requisitions/selectors';
 import { createMemoryStorage } from '@test/fakes/memoryStorage';
+import { createTestDevice } from '@test/support/testDevice';
 
 import { createStore } from './createStore';
 
@@ -60,7 +61,12 @@ function createVersion1Storage() {
 }
 
 it('opens everything stored in format version 1', async () => {
-  const state = (await createStore({ keyValueStorage: createVersion1Storage() })).getState();
+  const state = (
+    await createStore({
+      ...createTestDevice('').services,
+      keyValueStorage: createVersion1Storage(),
+    })
+  ).store.getState();
 
   expect(selectSettings(state)).toEqual(VERSION_1_VALUES.settings);
   expect(selectSavedItems(state)).toEqual(VERSION_1_VALUES.savedItems);
@@ -72,7 +78,7 @@ it('reads no requisition but the active one', async () => {
   await keyValueStorage.setItem('requisition/other', '{}');
   const getItem = jest.spyOn(keyValueStorage, 'getItem');
 
-  await createStore({ keyValueStorage });
+  await createStore({ ...createTestDevice('').services, keyValueStorage });
 
   expect(getItem.mock.calls.flat().filter(key => key.startsWith('requisition/'))).toEqual([
     `requisition/${REQUISITION_ID}`,

@@ -1,35 +1,57 @@
 import { configureStore, createListenerMiddleware, type Store } from '@reduxjs/toolkit';
 
-import { persistedCart } from '@app/features/cart/persistedCart';
-import { persistedImages } from '@app/features/images/slice';
-import { persistedSavedItems } from '@app/features/search/slice';
-import { persistedSettings } from '@app/features/settings/slice';
-import { setHasFailedWrites } from '@app/features/storage/slice';
+import { persistedCatalogueMeta } from '@app/data/catalogue/pendingRelease';
+import { createImageServices, type ImageServices } from '@app/data/images/imageServices';
+import { persistedImages } from '@app/data/images/slice';
+import { watchInstalledCatalogue } from '@app/data/images/thunks';
+import { createPersistence } from '@app/data/persistence/persistence';
+import { setHasFailedWrites } from '@app/data/persistence/slice';
+import { persistedSavedItems } from '@app/data/preferences/savedItems';
+import { persistedSettings } from '@app/data/preferences/settings';
+import { persistedCart } from '@app/data/requisitions/persistedCart';
+import { persistedRequisitionIndex } from '@app/data/requisitions/requisitionIndex';
+import { logError, openErrorLog } from '@app/log/errorLog';
 import type { Services } from '@app/services/types';
+import { createTaskRunner } from '@app/transfer/taskRunner';
 
-import { createPersistence } from './persistence';
 import { rootReducer } from './rootReducer';
 import type { AppDispatch, RootState, ThunkDependencies } from './types';
 
-export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+export interface AppData {
+  store: Store<RootState> & { dispatch: AppDispatch };
+  imageServices: ImageServices;
+}
 
-/** In load order: a new cart takes its vessel from the settings. */
-const PERSISTED_STATES = [persistedSettings, persistedSavedItems, persistedImages, persistedCart];
+/** In load and write order: a new cart needs the settings, and the index precedes its sources. */
+const PERSISTED_STATES = [
+  persistedSettings,
+  persistedSavedItems,
+  persistedCatalogueMeta,
+  persistedImages,
+  persistedRequisitionIndex,
+  persistedCart,
+];
 
 /**
  * Creates the store and loads the user's data into it. It rejects if the storage cannot be read,
  * because a store that started empty would overwrite that data.
  */
-export async function createStore(services: Services): Promise<AppStore> {
-  const persistence = createPersistence(services.keyValueStorage, hasFailedWrites =>
-    store.dispatch(setHasFailedWrites(hasFailedWrites)),
-  );
-  const dependencies: ThunkDependencies = { services, persistence };
+export async function createStore(services: Services): Promise<AppData> {
+  openErrorLog(services.fileSystem);
+  const imageServices = createImageServices(services);
+  const dependencies: ThunkDependencies = {
+    services,
+    imageServices,
+    persistence: createPersistence(services.keyValueStorage, hasFailedWrites =>
+      store.dispatch(setHasFailedWrites(hasFailedWrites)),
+    ),
+    taskRunners: { catalogue: createTaskRunner(), images: createTaskRunner() },
+  };
   const listener = createListenerMiddleware<RootState, AppDispatch, ThunkDependencies>({
     extra: dependencies,
+    onError: error => logError('storeListener', error),
   });
-
-  const store: AppStore = configureStore({
+  const store: AppData['store'] = configureStore({
     reducer: rootReducer,
     devTools: false,
     middleware: getDefaultMiddleware =>
@@ -45,5 +67,6 @@ export async function createStore(services: Services): Promise<AppStore> {
     await store.dispatch(loadState);
     startSaving(listener.startListening);
   }
-  return store;
+  watchInstalledCatalogue(listener.startListening);
+  return { store, imageServices };
 }

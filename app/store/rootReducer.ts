@@ -1,19 +1,21 @@
 import { combineSlices } from '@reduxjs/toolkit';
 
-import { cartSlice } from '@app/features/cart/slice';
-import { downloadSlice } from '@app/features/download/slice';
-import { imagesSlice } from '@app/features/images/slice';
+import { catalogueSlice } from '@app/data/catalogue/slice';
+import { downloadsSlice } from '@app/data/downloads/slice';
+import { imagesSlice } from '@app/data/images/slice';
+import { persistenceSlice } from '@app/data/persistence/slice';
+import { savedItemsSlice } from '@app/data/preferences/savedItems';
+import { settingsSlice } from '@app/data/preferences/settings';
+import { requisitionsSlice } from '@app/data/requisitions/slice';
 import { importSlice } from '@app/features/import/slice';
-import { searchSlice } from '@app/features/search/slice';
-import { settingsSlice } from '@app/features/settings/slice';
-import { storageSlice } from '@app/features/storage/slice';
 
 export const rootReducer = combineSlices(
-  cartSlice,
-  downloadSlice,
+  catalogueSlice,
+  downloadsSlice,
   imagesSlice,
   importSlice,
-  searchSlice,
+  persistenceSlice,
+  requisitionsSlice,
+  savedItemsSlice,
   settingsSlice,
-  storageSlice,
 );

@@ -5,14 +5,20 @@ import type {
   UnknownAction,
 } from '@reduxjs/toolkit';
 
+import type { DownloadName } from '@app/data/downloads/slice';
+import type { ImageServices } from '@app/data/images/imageServices';
+import type { Persistence } from '@app/data/persistence/persistence';
 import type { Services } from '@app/services/types';
+import type { TaskRunner } from '@app/transfer/taskRunner';
 
-import type { Persistence } from './persistence';
 import type { rootReducer } from './rootReducer';
 
 export interface ThunkDependencies {
   services: Services;
   persistence: Persistence;
+  imageServices: ImageServices;
+  /** Each runs the downloads and every other change to the same files. */
+  taskRunners: Record<DownloadName, TaskRunner>;
 }
 
 export type RootState = ReturnType<typeof rootReducer>;

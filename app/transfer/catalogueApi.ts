@@ -62,8 +62,8 @@ function parseRelease(text: string): Release {
   let manifest: unknown;
   try {
     manifest = JSON.parse(text);
-  } catch {
-    throw new TransferError('noConnection', 'the release manifest is truncated or is not JSON');
+  } catch (error) {
+    throw new TransferError('noConnection', `the release manifest is not JSON: ${String(error)}`);
   }
   assertSupportedSchema(manifest);
   const { data: release, error } = releaseSchema.safeParse(manifest);

@@ -43,10 +43,10 @@ export function describeFailure(failure: TransferFailure): FailureText {
         title: 'Not enough space',
         message: `Free ${formatWholeMegabytes(shortfallBytes)} to continue`,
       };
-    case 'storageFailure':
+    case 'cacheFull':
       return {
-        title: 'Storage error',
-        message: 'A file could not be read or saved. If it happens again, restart the device.',
+        title: 'The images do not fit',
+        message: 'They exceed the space that Forepeak keeps for images. Choose fewer categories.',
       };
     case 'unsupportedSchema':
       return {
@@ -58,7 +58,7 @@ export function describeFailure(failure: TransferFailure): FailureText {
         title: 'Not a catalogue file',
         message: 'Choose the Forepeak catalogue .zip from your office. Do not unzip it first.',
       };
-    case 'damagedArchive':
+    case 'corruptArchive':
       return {
         title: 'The file is damaged',
         message: 'It did not pass the checksum test. Copy the file to this device again.',
@@ -67,6 +67,11 @@ export function describeFailure(failure: TransferFailure): FailureText {
       return {
         title: 'The file is too large',
         message: `A catalogue is at most ${formatWholeMegabytes(MAX_DATABASE_BYTES)}. Check that you chose the right file.`,
+      };
+    case 'unknown':
+      return {
+        title: 'Something went wrong',
+        message: 'Try again. If it happens again, send the error log to your office.',
       };
   }
 }

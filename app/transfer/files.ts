@@ -1,5 +1,6 @@
 import type { RemoteFile } from '@forepeak/domain/release';
 
+import { catchAndLog } from '@app/log/errorLog';
 import type { FileSystem } from '@app/services/types';
 
 import { TransferError } from './transferError';
@@ -51,7 +52,7 @@ export async function verifyFile(
 
 /** Removes a path that is no longer needed. It never rejects, so it cannot replace a result. */
 export async function discardPath(fileSystem: FileSystem, path: string): Promise<void> {
-  await Promise.allSettled([fileSystem.removePath(path)]);
+  await catchAndLog('removePath', fileSystem.removePath(path));
 }
 
 export async function removeEntriesExcept(

@@ -1,5 +1,7 @@
 import type { RemoteFile } from '@forepeak/domain/release';
 
+import { catchAndLog } from '@app/log/errorLog';
+
 import { createCatalogueApi, type TransferServices } from './catalogueApi';
 import { assertFreeSpace, removeEntriesExcept, verifyFile } from './files';
 import { createPartialFile, type PartialFile } from './partialFile';
@@ -7,7 +9,7 @@ import { getFailure, TransferError } from './transferError';
 
 export interface DownloadOptions {
   signal: AbortSignal;
-  /** Called only while bytes arrive. `bytesDone` includes the bytes of earlier attempts. */
+  /** Called while bytes arrive, and after the last. `bytesDone` includes the bytes of earlier attempts. */
   onProgress(bytesDone: number): void;
   /** Called when every byte is on disk, before the checksum is computed. */
   onVerify?(): void;
@@ -52,7 +54,10 @@ export function createResumableDownloads(
     // Acceptance is recorded at once, to survive a kill, and again afterwards in case that failed.
     function onAccept(bodyStartByte: number): void {
       acceptedStartByte = bodyStartByte;
-      acceptance = Promise.allSettled([partialFile.acceptSegment(destinationPath, bodyStartByte)]);
+      acceptance = catchAndLog(
+        'acceptSegment',
+        partialFile.acceptSegment(destinationPath, bodyStartByte),
+      );
     }
     try {
       await api.downloadRange({ file, startByte, destinationPath, signal, onAccept, onProgress });
@@ -83,6 +88,8 @@ export function createResumableDownloads(
       if (startByte < file.sizeBytes) await downloadRemainder(file, startByte, options);
 
       options.signal.throwIfAborted();
+      // The platforms throttle progress events, and may drop the last one.
+      options.onProgress(file.sizeBytes);
       options.onVerify?.();
       const filePath = await partialFile.joinChunks();
       await verifyFile(fileSystem, filePath, file);
@@ -92,7 +99,7 @@ export function createResumableDownloads(
       if (reason === 'checksumMismatch') await removeDownload(file);
       options.signal.throwIfAborted();
       // Both platforms report a full disk as an interrupted or short transfer.
-      if (reason === 'noConnection' || reason === 'storageFailure') {
+      if (reason === 'noConnection' || reason === 'unknown') {
         await assertFreeSpace(fileSystem, file.sizeBytes - (await partialFile.getSize()));
       }
       throw error;

@@ -3,10 +3,10 @@ import { type FailureReason, TransferError } from './transferError';
 
 const HOUR_MS = 3_600_000;
 
-/** Every attempt fails with `reason`. `getBytesDone` receives the number of attempts so far. */
+/** Every attempt fails with `reason`. `getProgress` receives the number of attempts so far. */
 function startFailingJob(
   reason: FailureReason,
-  getBytesDone: (attemptCount: number) => number = () => 0,
+  getProgress: (attemptCount: number) => number = () => 0,
   receivedBytes = 0,
 ) {
   const controller = new AbortController();
@@ -24,7 +24,7 @@ function startFailingJob(
         triggerListeners.add(listener);
         return () => triggerListeners.delete(listener);
       },
-      getBytesDone: () => getBytesDone(attemptSeconds.length),
+      getProgress: () => getProgress(attemptSeconds.length),
       onFailure,
     },
   ).catch(error => error);

@@ -1,3 +1,5 @@
+import { logError } from '@app/log/errorLog';
+
 import { getFailure, isNetworkFailure, TransferError, type TransferFailure } from './transferError';
 
 /** Eight minutes in all: a satellite link drops for over a minute while the Wi-Fi stays up. */
@@ -14,8 +16,8 @@ const NO_TRIGGER: RetryTrigger = () => () => undefined;
 interface RetryOptions {
   signal: AbortSignal;
   retryTrigger: RetryTrigger;
-  /** A new maximum restarts the backoff, so a link that delivers anything is never given up. */
-  getBytesDone(): number;
+  /** A new maximum restarts the backoff, so retries continue while any data arrives. */
+  getProgress(): number;
   /** Called before each wait. If `isRetryScheduled` is false, no timer ends the wait. */
   onFailure(failure: TransferFailure, isRetryScheduled: boolean): void | Promise<void>;
 }
@@ -54,7 +56,7 @@ export async function runWithRetry<Result>(
 ): Promise<Result> {
   let retryCount = 0;
   let wastedBytes = 0;
-  let maxBytesDone = options.getBytesDone();
+  let maxProgress = options.getProgress();
 
   while (true) {
     try {
@@ -63,9 +65,10 @@ export async function runWithRetry<Result>(
       options.signal.throwIfAborted();
       const failure = getFailure(error);
       if (!isNetworkFailure(failure)) throw error;
+      logError('request', error);
 
-      if (options.getBytesDone() > maxBytesDone) {
-        maxBytesDone = options.getBytesDone();
+      if (options.getProgress() > maxProgress) {
+        maxProgress = options.getProgress();
         retryCount = 0;
       } else if (error instanceof TransferError) {
         wastedBytes += error.receivedBytes;

@@ -1,6 +1,4 @@
-import { AppState } from 'react-native';
-
-import type { Connectivity } from '@app/services/types';
+import type { Services } from '@app/services/types';
 
 import type { RetryTrigger } from './retry';
 
@@ -9,15 +7,15 @@ import type { RetryTrigger } from './retry';
  * background timers are suspended and iOS ends connections, and the user may have left the app to
  * sign in to the Wi-Fi.
  */
-export function createRetryTrigger(connectivity: Connectivity): RetryTrigger {
+export function createRetryTrigger({ appState, connectivity }: Services): RetryTrigger {
   return onTrigger => {
     let wasConnected = true;
     const unsubscribe = connectivity.subscribe(isConnected => {
       if (isConnected && !wasConnected) onTrigger();
       wasConnected = isConnected;
     });
-    const appStateSubscription = AppState.addEventListener('change', appState => {
-      if (appState === 'active') onTrigger();
+    const appStateSubscription = appState.addEventListener('change', status => {
+      if (status === 'active') onTrigger();
     });
     return () => {
       unsubscribe();

@@ -1,18 +1,24 @@
 import { z } from 'zod';
 
+import { LoggableError } from '@app/log/describeError';
+
 export const transferFailureSchema = z.object({
-  reason: z.enum([
-    'noConnection',
-    'stalled',
-    'serverRefused',
-    'checksumMismatch',
-    'insufficientSpace',
-    'storageFailure',
-    'unsupportedSchema',
-    'invalidArchive',
-    'damagedArchive',
-    'oversizedArchive',
-  ]),
+  /** A stored reason that this version lacks is read as `unknown`. */
+  reason: z
+    .enum([
+      'noConnection',
+      'stalled',
+      'serverRefused',
+      'checksumMismatch',
+      'insufficientSpace',
+      'cacheFull',
+      'unsupportedSchema',
+      'invalidArchive',
+      'corruptArchive',
+      'oversizedArchive',
+      'unknown',
+    ])
+    .catch('unknown'),
   /** For `insufficientSpace`: the bytes that the user must free. */
   shortfallBytes: z.number().optional(),
   /** For `serverRefused`: the HTTP status, if it was an error status. */
@@ -23,7 +29,7 @@ export const transferFailureSchema = z.object({
 export type TransferFailure = z.infer<typeof transferFailureSchema>;
 export type FailureReason = TransferFailure['reason'];
 
-export class TransferError extends Error {
+export class TransferError extends LoggableError {
   readonly failure: TransferFailure;
   /** The body bytes that the failed request had received. */
   receivedBytes = 0;
@@ -35,9 +41,8 @@ export class TransferError extends Error {
   }
 }
 
-/** `CatalogueApi` gives every network error a reason, so any other error is the device's. */
 export function getFailure(error: unknown): TransferFailure {
-  return error instanceof TransferError ? error.failure : { reason: 'storageFailure' };
+  return error instanceof TransferError ? error.failure : { reason: 'unknown' };
 }
 
 /** Returns whether the failure can end without any action by the user. */

@@ -1,3 +1,4 @@
+import { AppState } from 'react-native';
 import type { Sqlite3Static } from '@sqlite.org/sqlite-wasm';
 import { del, get, keys, set } from 'idb-keyval';
 
@@ -25,6 +26,7 @@ export async function createBrowserServices(): Promise<{
 
   const services: Services = {
     config: { catalogueUrl, appVersion: packageJson.version, decimalSeparator: '.' },
+    appState: AppState,
     clipboard: {
       readText: () => navigator.clipboard.readText(),
       writeText: text => void navigator.clipboard.writeText(text),

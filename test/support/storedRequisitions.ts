@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import type { Requisition } from '@forepeak/domain/requisition/schema';
 
-import { ACTIVE_ID_ENTRY, getRequisitionEntry } from '@app/features/cart/requisitionStorage';
-import { serializeValue } from '@app/store/storedEntry';
+import { serializeValue } from '@app/data/persistence/storedEntry';
+import { ACTIVE_IDS_ENTRY, getRequisitionEntry } from '@app/data/requisitions/requisitionStorage';
 
 import { killApp, launchApp, launchWithCatalogue } from './app';
 import { openTab } from './interactions';
@@ -24,7 +24,7 @@ export function storeRequisitions(
     const entry = getRequisitionEntry(requisition.id);
     storedValues.set(entry.key, serializeValue(entry, requisition));
   }
-  storedValues.set(ACTIVE_ID_ENTRY.key, serializeValue(ACTIVE_ID_ENTRY, cart.id));
+  storedValues.set(ACTIVE_IDS_ENTRY.key, serializeValue(ACTIVE_IDS_ENTRY, [cart.id]));
 }
 
 /** Launches the app offline with the test catalogue and these requisitions, on the Cart tab. */

@@ -3,7 +3,7 @@ import { copyFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 
 import { createElement } from 'react';
-import { View } from 'react-native';
+import { AppState, View } from 'react-native';
 
 import { openNodeSqlConnection } from '@forepeak/publisher/database/nodeSqlConnection';
 
@@ -60,6 +60,7 @@ export function createTestDevice(catalogueUrl: string): TestDevice {
     setIsConnected,
     services: {
       config: { catalogueUrl, appVersion: '1.2.3', decimalSeparator: '.' },
+      appState: AppState,
       clipboard: {
         readText: async () => device.clipboardText,
         writeText: text => void (device.clipboardText = text),

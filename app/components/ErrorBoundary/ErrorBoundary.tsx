@@ -1,5 +1,7 @@
 import { Component, type ReactNode } from 'react';
 
+import { logError } from '@app/log/errorLog';
+
 import { FailureView } from './FailureView';
 
 interface ErrorBoundaryState {
@@ -12,6 +14,10 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, ErrorBound
 
   static getDerivedStateFromError(): ErrorBoundaryState {
     return { hasError: true };
+  }
+
+  override componentDidCatch(error: unknown): void {
+    logError('render', error);
   }
 
   override render(): ReactNode {

@@ -6,7 +6,7 @@ import { Button } from '@app/components/Button/Button';
 import { FieldError } from '@app/components/FieldError/FieldError';
 import { Screen } from '@app/components/Screen/Screen';
 import { ScreenScrollView } from '@app/components/Screen/ScreenScrollView';
-import { useExclusiveTask } from '@app/hooks/useExclusiveTask';
+import { useTapGuard } from '@app/hooks/useTapGuard';
 
 import { useDiscardGuard } from './useDiscardGuard';
 
@@ -35,22 +35,19 @@ export function ModalForm<Values extends FieldValues>({
   const navigation = useNavigation();
   const { isDirty, errors } = useFormState({ control: form.control });
   const releaseGuard = useDiscardGuard(isDirty);
-  const { runTask } = useExclusiveTask();
+  const { guardTap } = useTapGuard();
 
   function closeForm(): void {
     releaseGuard();
     navigation.goBack();
   }
 
-  // A modal that is closing can still receive a second tap, hence the `isFocused` checks.
   async function saveValues(values: Values): Promise<void> {
-    if (!navigation.isFocused()) return;
     const isSaved = isDirty || isNew ? await onSave(values) : true;
     if (isSaved) closeForm();
   }
 
   function deleteRecord(): void {
-    if (!navigation.isFocused()) return;
     deleteAction?.onDelete();
     closeForm();
   }
@@ -58,7 +55,7 @@ export function ModalForm<Values extends FieldValues>({
   const footer = (
     <>
       <FieldError message={errors.root?.message} />
-      <Button label="Save" onPress={() => runTask(form.handleSubmit(saveValues))} />
+      <Button label="Save" onPress={() => guardTap(form.handleSubmit(saveValues))} />
     </>
   );
 
@@ -68,7 +65,11 @@ export function ModalForm<Values extends FieldValues>({
       title={title}
       actions={
         deleteAction && [
-          { label: deleteAction.label, icon: 'delete-outline', onPress: deleteRecord },
+          {
+            label: deleteAction.label,
+            icon: 'delete-outline',
+            onPress: () => guardTap(deleteRecord),
+          },
         ]
       }
       footer={footer}

@@ -1,15 +1,13 @@
 import { describeQuantityError } from '@forepeak/domain/quantityErrors';
 import type { LineRuleError, LineWarning } from '@forepeak/domain/requisition/lines';
 import {
-  DEPARTMENT_LABELS,
   type LineContent,
   MAX_LINE_COUNT,
   PRIORITY_LABELS,
-  type Requisition,
   type RequisitionHeader,
 } from '@forepeak/domain/requisition/schema';
 
-import { formatDate, formatDateTime, joinDetails } from '@app/text/format';
+import { formatDate, joinDetails } from '@app/text/format';
 
 export function describeLineRuleError({ rule, lineContent }: LineRuleError): string {
   switch (rule) {
@@ -28,21 +26,6 @@ export function describeLineWarning(warning: LineWarning): string {
   return warning.kind === 'missingItem'
     ? 'Not in current catalogue'
     : `Unit changed to ${warning.catalogueItem.unit}`;
-}
-
-/** Returns a name such as "014/2027 (Engine)". */
-export function getRequisitionName({ reference, department }: RequisitionHeader): string {
-  return `${reference || 'Untitled'} (${DEPARTMENT_LABELS[department]})`;
-}
-
-export function describeExportStatus({
-  header,
-  exportedAt,
-  isChangedSinceExport,
-}: Requisition): string | null {
-  if (exportedAt === null) return header.vesselName === '' ? 'The vessel name is not set' : null;
-  const time = formatDateTime(exportedAt);
-  return isChangedSinceExport ? `Changed since the export of ${time}` : `Exported ${time}`;
 }
 
 export function describeOptionalFields(header: Partial<RequisitionHeader>): string {

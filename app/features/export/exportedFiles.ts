@@ -5,6 +5,7 @@ import {
 } from '@forepeak/domain/export/fileName';
 
 import type { FileSystem, Services } from '@app/services/types';
+import { assertFreeSpace } from '@app/transfer/files';
 
 export interface ExportedFile {
   fileName: string;
@@ -40,6 +41,7 @@ export async function saveExportedFile(
   exportedAt: Date,
 ): Promise<string> {
   const temporaryPath = `${fileSystem.cacheDirectory}/export.partial`;
+  await assertFreeSpace(fileSystem, bytes.length);
   await fileSystem.writeBytes(temporaryPath, bytes);
 
   const entries = await fileSystem.listDirectory(fileSystem.documentDirectory);

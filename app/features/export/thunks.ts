@@ -1,9 +1,9 @@
 import type { CatalogueDb } from '@forepeak/domain/catalogue/types';
 import { buildWorkbook } from '@forepeak/domain/export/workbook';
 
-import { recordExport } from '@app/features/cart/requisitionThunks';
-import { selectCart, selectSortedLines } from '@app/features/cart/selectors';
-import { updateSettings } from '@app/features/settings/slice';
+import { updateSettings } from '@app/data/preferences/settings';
+import { recordExport } from '@app/data/requisitions/requisitionThunks';
+import { selectCart, selectSortedLines } from '@app/data/requisitions/selectors';
 import type { AppThunk } from '@app/store/types';
 
 import { saveExportedFile } from './exportedFiles';

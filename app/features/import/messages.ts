@@ -81,7 +81,7 @@ export function describeImport(
   return sentences.filter(Boolean).join(' ');
 }
 
-export function describeCartRefusal(error: LineRuleError): string {
+export function describeCartError(error: LineRuleError): string {
   // The cart's message for this rule is about the line on screen, so it names no code.
   const reason =
     error.rule === 'tooLarge'

@@ -6,7 +6,7 @@ import type { AppThunk } from '@app/store/types';
 import { selectReportLine } from './selectors';
 import { fixReportLine } from './slice';
 
-/** Returns the fixed line, which may still have another problem. */
+/** Returns the fixed line, which may still have another finding. */
 export function applyLineFix(lineId: number, fix: LineFix): AppThunk<CheckedLine> {
   return (dispatch, getState) => {
     // A line without a unit is shown in its item's unit. Stating that unit makes the choice of an

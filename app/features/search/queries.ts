@@ -6,7 +6,7 @@ import type {
 } from '@forepeak/domain/catalogue/types';
 import { getQueryTerms } from '@forepeak/domain/search/highlight';
 
-import type { SavedItems } from './slice';
+import type { SavedItems } from '@app/data/preferences/savedItems';
 
 export const SEARCH_DELAY_MS = 250;
 

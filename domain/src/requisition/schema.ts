@@ -1,10 +1,11 @@
 import { z } from 'zod';
 
-import { MAX_QUANTITY } from '../quantities';
-
 export const MAX_LINE_COUNT = 999;
 
-/** Limits of typed text, in UTF-16 code units as `TextInput.maxLength` counts them. */
+/**
+ * Limits of typed text, in UTF-16 code units as `TextInput.maxLength` counts them. The schemas below
+ * state no limit, so that lowering one never makes a stored requisition unreadable.
+ */
 export const MAX_TEXT_LENGTHS = {
   vesselName: 60,
   reference: 30,
@@ -41,16 +42,16 @@ export const PRIORITY_LABELS: Record<Priority, string> = {
 
 /** An optional text field is the empty string when it is not filled. */
 export const requisitionHeaderSchema = z.object({
-  vesselName: z.string().max(MAX_TEXT_LENGTHS.vesselName),
-  reference: z.string().max(MAX_TEXT_LENGTHS.reference),
+  vesselName: z.string(),
+  reference: z.string(),
   department: z.enum(DEPARTMENTS),
-  note: z.string().max(MAX_TEXT_LENGTHS.note),
+  note: z.string(),
   imoNumber: z.string().regex(/^(?:\d{7})?$/),
-  deliveryPort: z.string().max(MAX_TEXT_LENGTHS.deliveryPort),
+  deliveryPort: z.string(),
   requiredByDate: z.iso.date().nullable(),
   priority: z.enum(PRIORITIES).nullable(),
-  requestedBy: z.string().max(MAX_TEXT_LENGTHS.requestedBy),
-  approvedBy: z.string().max(MAX_TEXT_LENGTHS.approvedBy),
+  requestedBy: z.string(),
+  approvedBy: z.string(),
 });
 export type RequisitionHeader = z.infer<typeof requisitionHeaderSchema>;
 
@@ -61,13 +62,13 @@ export const lineContentSchema = z.object({
     .string()
     .regex(/^\d{6}$/)
     .nullable(),
-  nameSnapshot: z.string().min(1).max(MAX_TEXT_LENGTHS.description),
-  unitSnapshot: z.string().min(1).max(MAX_TEXT_LENGTHS.unit),
-  quantity: z.number().positive().max(MAX_QUANTITY),
-  remark: z.string().max(MAX_TEXT_LENGTHS.remark),
-  remainingOnBoard: z.number().nonnegative().max(MAX_QUANTITY).nullable(),
-  maker: z.string().max(MAX_TEXT_LENGTHS.maker),
-  partNumber: z.string().max(MAX_TEXT_LENGTHS.partNumber),
+  nameSnapshot: z.string().min(1),
+  unitSnapshot: z.string().min(1),
+  quantity: z.number().positive(),
+  remark: z.string(),
+  remainingOnBoard: z.number().nonnegative().nullable(),
+  maker: z.string(),
+  partNumber: z.string(),
 });
 export type LineContent = z.infer<typeof lineContentSchema>;
 
@@ -81,7 +82,7 @@ export const requisitionSchema = z.object({
   id: z.uuid(),
   header: requisitionHeaderSchema,
   /** In the order added. */
-  lines: z.array(cartLineSchema).max(MAX_LINE_COUNT),
+  lines: z.array(cartLineSchema),
   lineOrder: z.enum(['added', 'code']),
   updatedAt: z.iso.datetime(),
   exportedAt: z.iso.datetime().nullable(),

@@ -51,6 +51,7 @@ describe('a download', () => {
   it('costs one request for the release and one for the archive, even after a double tap', async () => {
     const { backend } = await launchFirstRun();
     const button = screen.getByRole('button', { name: 'Download' });
+    backend.requests.length = 0;
 
     await act(async () => {
       await fireEvent.press(button);
@@ -151,6 +152,7 @@ describe('resume', () => {
   it('continues by itself after a cut, without asking for the release again', async () => {
     const { backend } = await launchFirstRun();
     backend.setFaults({ failAfterBytes: getArchiveBytes(backend.firstRelease, 0.6) });
+    backend.requests.length = 0;
 
     await pressButton('Download');
 

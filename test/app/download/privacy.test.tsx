@@ -40,7 +40,9 @@ it('contacts only the backend during a full session, and sends only the app vers
 
   expect(downloadToFile.mock.calls.map(([{ url }]) => url.replace(backend.url, ''))).toEqual([
     '/catalogue/latest?appVersion=1.2.3',
+    '/catalogue/latest?appVersion=1.2.3',
     `/catalogue/${backend.firstRelease.archive!.url}`,
+    '/catalogue/latest?appVersion=1.2.3',
     '/catalogue/latest?appVersion=1.2.3',
     `/catalogue/${update.archive!.url}`,
     expect.stringMatching(/^\/images\/[0-9a-f]+\.svg$/),

@@ -2,9 +2,9 @@ import fs from 'node:fs';
 
 import { screen } from '@testing-library/react-native';
 
-import { getCatalogueDirectory, getDatabasePath } from '@app/features/download/catalogueFiles';
-import { INSTALLED_RELEASE_ENTRY } from '@app/features/download/catalogueMeta';
-import { serializeValue } from '@app/store/storedEntry';
+import { getCatalogueDirectory, getDatabasePath } from '@app/data/catalogue/catalogueFiles';
+import { INSTALLED_RELEASE_ENTRY } from '@app/data/catalogue/catalogueMeta';
+import { serializeValue } from '@app/data/persistence/storedEntry';
 import { SHACKLE } from '@test/factories/items';
 import { killApp, launchApp, launchWithCatalogue, setIsConnected } from '@test/support/app';
 import { openTab, pressButton } from '@test/support/interactions';

@@ -7,8 +7,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import type { Release } from '@forepeak/domain/release';
 import { getReleaseFilePath } from '@forepeak/publisher/releases/latestCatalogue';
 
-import { getCatalogueDirectory } from '@app/features/download/catalogueFiles';
-import { getTransferredFile } from '@app/features/download/catalogueMeta';
+import { getCatalogueDirectory } from '@app/data/catalogue/catalogueFiles';
+import { getTransferredFile } from '@app/data/catalogue/catalogueMeta';
 import type { DevBackend, LoggedRequest } from '@dev/backend/devBackend';
 import type { Faults } from '@dev/backend/faults';
 import { launchApp, launchWithCatalogue, setIsConnected } from '@test/support/app';

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { launchApp, launchWithCatalogue } from '@test/support/app';
 import { pressButton } from '@test/support/interactions';
@@ -20,5 +20,5 @@ it('keeps the screen on until a download is cancelled', async () => {
 it('lets the screen lock once the catalogue is installed', async () => {
   await launchWithCatalogue();
 
-  expect(screen.queryByTestId('wakeLock')).not.toBeOnTheScreen();
+  await waitFor(() => expect(screen.queryByTestId('wakeLock')).not.toBeOnTheScreen());
 });

@@ -2,12 +2,10 @@ import { readdirSync, rmSync, writeFileSync } from 'node:fs';
 
 import { openLatestCatalogue } from '@forepeak/publisher/releases/latestCatalogue';
 
-import { createImageServices } from '@app/features/images/imageServices';
-import { loadCategoryImages } from '@app/features/images/offline/categoryImages';
-import {
-  CacheFullError,
-  downloadCategories,
-} from '@app/features/images/offline/downloadCategories';
+import { loadCategoryImages } from '@app/data/images/categoryImages';
+import { downloadCategories } from '@app/data/images/downloadCategories';
+import { planCategory } from '@app/data/images/downloadPlan';
+import { createImageServices } from '@app/data/images/imageServices';
 import type { Services } from '@app/services/types';
 import type { Faults } from '@dev/backend/faults';
 import { interceptIoCalls } from '@test/support/appProcess';
@@ -40,13 +38,16 @@ async function startBackend() {
   }: DeviceOptions = {}) {
     const imageServices = createImageServices(services, capacityBytes);
     addCleanupTask(() => imageServices.cache.flushIndex());
-    const source = { archives: hasArchiveList ? archives : [], isInstalledCatalogue: true };
 
     async function downloadCategory(categoryId: string, signal = new AbortController().signal) {
-      const categories = await loadCategoryImages(imageServices, database, source);
+      const categories = await loadCategoryImages(
+        imageServices,
+        database,
+        hasArchiveList ? archives : [],
+      );
       const onProgress = () => undefined;
       await downloadCategories(imageServices, {
-        categories,
+        plans: categories.map(category => planCategory(category, imageServices.cache)),
         selectedIds: [categoryId],
         signal,
         onProgress,
@@ -151,7 +152,9 @@ describe('a category', () => {
     const { openDevice } = await startBackend();
     const { downloadCategory } = openDevice({ hasArchiveList: false, capacityBytes: 20_000 });
 
-    await expect(downloadCategory(RIGGING_ID)).rejects.toBeInstanceOf(CacheFullError);
+    await expect(downloadCategory(RIGGING_ID)).rejects.toMatchObject({
+      failure: { reason: 'cacheFull' },
+    });
   });
 
   it('stops on abort without waiting for stalled requests', async () => {

@@ -223,13 +223,13 @@ describe('a catalogue installed from a file', () => {
     expect(getArchiveRequests(backend)).toHaveLength(3);
   });
 
-  it('estimates the size and takes single images if the backend serves another release', async () => {
+  it('states no size and takes single images if the backend serves another release', async () => {
     const backend = await startTestBackend(await createIllustratedRelease());
     await installFromFile(backend);
     const release = await createIllustratedRelease('added.svg');
     await backend.publishRelease({ ...release, version: '2027.2' });
     await openOfflineImages();
-    await expectText(/^6 images · about \d+ KB$/);
+    await expectText('6 images · size not known');
 
     await pressButton('Download all');
 

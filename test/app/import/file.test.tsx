@@ -59,13 +59,13 @@ it('refuses an oversized file of unreported size without reading it', async () =
   expect(readBytes).not.toHaveBeenCalled();
 });
 
-it('says what to do when the file cannot be copied', async () => {
+it('names no cause when copying the file fails', async () => {
   const device = await launchOnCart();
   overridePickedDocument(device, { copyToCache: () => Promise.reject(new Error('ENOSPC')) });
 
   await pickFile(device, VALID_FILE);
 
-  expect(await screen.findByRole('alert')).toHaveTextContent(/Save the file on this phone/);
+  expect(await screen.findByRole('alert')).toHaveTextContent(/send the error log/);
 });
 
 it.each([

@@ -5,7 +5,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { CartLine, Requisition } from '@forepeak/domain/requisition/schema';
 
-import { selectCart } from '@app/features/cart/selectors';
+import { selectCart } from '@app/data/requisitions/selectors';
 import { createStore } from '@app/store/createStore';
 import { createTestRequisition } from '@test/factories/requisitions';
 import { createTemporaryDirectory } from '@test/support/cleanup';
@@ -65,7 +65,7 @@ export function listGroupCounts(): string[] {
 
 /** Returns the cart that the app would load at its next launch. */
 export async function loadStoredCart(device: TestDevice): Promise<Requisition> {
-  return selectCart((await createStore(device.services)).getState());
+  return selectCart((await createStore(device.services)).store.getState());
 }
 
 /** iOS draws the back button natively. This event is how it asks the navigator to go back. */

@@ -13,16 +13,16 @@ import { Button } from '@app/components/Button/Button';
 import { ButtonRow } from '@app/components/ButtonRow/ButtonRow';
 import { QuantityStepper } from '@app/components/QuantityStepper/QuantityStepper';
 import { type SnackbarMessage, useSnackbar } from '@app/components/Snackbar/Snackbar';
-import { useDoubleTapGuard } from '@app/hooks/useDoubleTapGuard';
+import { addCartLines, type LineThunk, updateCartLine } from '@app/data/requisitions/lineThunks';
+import { selectLineByCode, selectTargetName } from '@app/data/requisitions/selectors';
+import { useQuantityFormatter } from '@app/hooks/useQuantityFormatter';
+import { useTapGuard } from '@app/hooks/useTapGuard';
 import { useServices } from '@app/services/ServicesContext';
 import { useAppDispatch, useAppSelector } from '@app/store/hooks';
 import { joinDetails } from '@app/text/format';
 
 import { useLineDeletion } from '../hooks/useLineDeletion';
-import { useQuantityFormatter } from '../hooks/useQuantityFormatter';
-import { addCartLines, type LineThunk, updateCartLine } from '../lineThunks';
 import { describeLineRuleError } from '../messages';
-import { selectLineByCode, selectTargetName } from '../selectors';
 
 interface AddToCartFormProps {
   item: Omit<ItemSummary, 'imageKeys'>;
@@ -39,9 +39,9 @@ export function AddToCartForm({
   const dispatch = useAppDispatch();
   const { config, haptics } = useServices();
   const showSnackbar = useSnackbar();
-  const formatAmount = useQuantityFormatter();
+  const formatWithUnit = useQuantityFormatter();
   const { confirmAndDeleteLine } = useLineDeletion();
-  const detectDoubleTap = useDoubleTapGuard();
+  const { guardTap } = useTapGuard();
   const cartLine = useAppSelector(state => selectLineByCode(state, item.code));
   const targetName = useAppSelector(selectTargetName);
   const [quantityText, setQuantityText] = useState('1');
@@ -51,7 +51,7 @@ export function AddToCartForm({
   const { quantity, error } = parseQuantity(quantityText, item.unit, config.decimalSeparator);
   const isRemoval = cartLine !== undefined && error === 'zero';
   const status = joinDetails([
-    cartLine && `In cart: ${formatAmount(cartLine.quantity, cartLine.unitSnapshot)}`,
+    cartLine && `In cart: ${formatWithUnit(cartLine.quantity, cartLine.unitSnapshot)}`,
     targetName && `Requisition ${targetName}`,
   ]);
 
@@ -61,21 +61,22 @@ export function AddToCartForm({
   }
 
   function applyChange(change: LineThunk, confirmation: SnackbarMessage): void {
-    if (detectDoubleTap(quantityText)) return;
-    const ruleError = dispatch(change);
-    setRuleMessage(ruleError && describeLineRuleError(ruleError));
-    if (ruleError) return;
+    guardTap(() => {
+      const ruleError = dispatch(change);
+      setRuleMessage(ruleError && describeLineRuleError(ruleError));
+      if (ruleError) return;
 
-    Keyboard.dismiss();
-    haptics.playTick();
-    showSnackbar(confirmation);
-    onDone?.();
+      Keyboard.dismiss();
+      haptics.playTick();
+      showSnackbar(confirmation);
+      onDone?.();
+    }, quantityText);
   }
 
   function addItem(): void {
     if (quantity === null) return;
     applyChange(addCartLines([{ ...createItemLine(item, quantity), remark: remark.trim() }]), {
-      text: `Added ${formatAmount(quantity, item.unit)} to ${targetName ?? 'the cart'}`,
+      text: `Added ${formatWithUnit(quantity, item.unit)} to ${targetName ?? 'the cart'}`,
     });
   }
 
@@ -87,7 +88,7 @@ export function AddToCartForm({
     // The quantity was typed beside the catalogue's current unit, so the snapshots follow it.
     const changes = { quantity, nameSnapshot: item.name, unitSnapshot: item.unit };
     applyChange(updateCartLine(line.id, changes), {
-      text: `Changed from ${formatAmount(line.quantity, line.unitSnapshot)} to ${formatAmount(quantity, item.unit)}`,
+      text: `Changed from ${formatWithUnit(line.quantity, line.unitSnapshot)} to ${formatWithUnit(quantity, item.unit)}`,
       action: { label: 'Undo', onPress: () => dispatch(updateCartLine(line.id, line)) },
     });
   }

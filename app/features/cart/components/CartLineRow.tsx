@@ -8,14 +8,14 @@ import { AppText } from '@app/components/AppText/AppText';
 import { Badge } from '@app/components/Badge/Badge';
 import { RowFrame } from '@app/components/RowFrame/RowFrame';
 import { SwipeToDelete } from '@app/components/SwipeToDelete/SwipeToDelete';
+import { selectLineById } from '@app/data/requisitions/selectors';
+import { useQuantityFormatter } from '@app/hooks/useQuantityFormatter';
 import type { TabNavigation } from '@app/navigation/types';
 import { useAppSelector } from '@app/store/hooks';
 import { joinLabelParts } from '@app/text/format';
 
 import { useLineDeletion } from '../hooks/useLineDeletion';
-import { useQuantityFormatter } from '../hooks/useQuantityFormatter';
 import { describeLineDetails, describeLineWarning } from '../messages';
-import { selectLineById } from '../selectors';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete line' }];
 
@@ -30,7 +30,7 @@ export const CartLineRow = memo(function CartLineRow({
   itemLookup,
 }: CartLineRowProps): ReactNode {
   const navigation = useNavigation<TabNavigation>();
-  const formatAmount = useQuantityFormatter();
+  const formatWithUnit = useQuantityFormatter();
   const { deleteLine } = useLineDeletion();
   const line = useAppSelector(state => selectLineById(state, lineId));
   if (!line) return null;
@@ -38,8 +38,8 @@ export const CartLineRow = memo(function CartLineRow({
   const warning = getLineWarning(line, itemLookup);
   const warningText = warning && describeLineWarning(warning);
   const codeText = line.itemCode ?? 'No IMPA code';
-  const quantityText = formatAmount(line.quantity, line.unitSnapshot);
-  const detailsText = describeLineDetails(line, stock => formatAmount(stock, line.unitSnapshot));
+  const quantityText = formatWithUnit(line.quantity, line.unitSnapshot);
+  const detailsText = describeLineDetails(line, stock => formatWithUnit(stock, line.unitSnapshot));
 
   return (
     <SwipeToDelete rowKey={lineId} onDelete={() => deleteLine(line)}>

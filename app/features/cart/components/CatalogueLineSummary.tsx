@@ -8,7 +8,7 @@ import { getLineWarning } from '@forepeak/domain/requisition/lines';
 import { Banner } from '@app/components/Banner/Banner';
 import { ListGroup } from '@app/components/ListGroup/ListGroup';
 import { ListRow } from '@app/components/ListRow/ListRow';
-import { useItemLookup } from '@app/features/catalogue/hooks/useItemLookup';
+import { useItemLookup } from '@app/data/catalogue/hooks';
 import type { RootNavigation } from '@app/navigation/types';
 import { joinDetails } from '@app/text/format';
 

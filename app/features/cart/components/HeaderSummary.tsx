@@ -5,11 +5,11 @@ import { DEPARTMENT_LABELS } from '@forepeak/domain/requisition/schema';
 
 import { ListGroup } from '@app/components/ListGroup/ListGroup';
 import { ListRow } from '@app/components/ListRow/ListRow';
+import { selectHeader } from '@app/data/requisitions/selectors';
 import type { TabNavigation } from '@app/navigation/types';
 import { useAppSelector } from '@app/store/hooks';
 
 import { describeOptionalFields } from '../messages';
-import { selectHeader } from '../selectors';
 
 export function HeaderSummary(): ReactNode {
   const navigation = useNavigation<TabNavigation>();

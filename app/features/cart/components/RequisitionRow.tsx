@@ -2,11 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatCount } from '@forepeak/domain/counts';
-import {
-  type Department,
-  DEPARTMENT_LABELS,
-  type Requisition,
-} from '@forepeak/domain/requisition/schema';
+import { type Department, DEPARTMENT_LABELS } from '@forepeak/domain/requisition/schema';
+import type { RequisitionSummary } from '@forepeak/domain/requisition/summary';
 
 import { AppText } from '@app/components/AppText/AppText';
 import { Badge } from '@app/components/Badge/Badge';
@@ -14,8 +11,7 @@ import { IconButton } from '@app/components/IconButton/IconButton';
 import { IconTile, type IconTileProps } from '@app/components/IconTile/IconTile';
 import { RowFrame } from '@app/components/RowFrame/RowFrame';
 import { formatDateTime, joinDetails, joinLabelParts } from '@app/text/format';
-
-import { getRequisitionName } from '../messages';
+import { getRequisitionName } from '@app/text/requisitionName';
 
 const DEPARTMENT_TILES: Record<Department, IconTileProps> = {
   deck: { icon: 'anchor', color: 'navy' },
@@ -26,7 +22,7 @@ const DEPARTMENT_TILES: Record<Department, IconTileProps> = {
 };
 
 interface RequisitionRowProps {
-  requisition: Requisition;
+  requisition: RequisitionSummary;
   onOpen: () => void;
   onShowMenu: () => void;
 }
@@ -36,12 +32,12 @@ export function RequisitionRow({
   onOpen,
   onShowMenu,
 }: RequisitionRowProps): ReactNode {
-  const { header, lines, updatedAt, exportedAt, isChangedSinceExport } = requisition;
+  const { header, lineCount, updatedAt, exportedAt, isChangedSinceExport } = requisition;
   const title = header.reference || 'Untitled';
   const summary = joinDetails([
     header.vesselName,
     DEPARTMENT_LABELS[header.department],
-    formatCount(lines.length, 'line'),
+    formatCount(lineCount, 'line'),
   ]);
   const times = [
     `Changed ${formatDateTime(updatedAt)}`,

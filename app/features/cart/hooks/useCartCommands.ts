@@ -4,11 +4,10 @@ import { formatCount } from '@forepeak/domain/counts';
 
 import { type MenuOption, useActionSheets } from '@app/components/ActionSheet/useActionSheets';
 import type { IconTileProps } from '@app/components/IconTile/IconTile';
+import { selectLineCount } from '@app/data/requisitions/selectors';
+import { clearCart, setLineOrder } from '@app/data/requisitions/slice';
 import type { TabNavigation } from '@app/navigation/types';
 import { useAppDispatch, useAppSelector } from '@app/store/hooks';
-
-import { selectLineCount } from '../selectors';
-import { clearCart, setLineOrder } from '../slice';
 
 interface CartCommands {
   /** Listed below the lines, and in the menu for a long cart. */

@@ -2,9 +2,13 @@ import type { CartLine } from '@forepeak/domain/requisition/schema';
 
 import { useActionSheets } from '@app/components/ActionSheet/useActionSheets';
 import { useSnackbar } from '@app/components/Snackbar/Snackbar';
+import {
+  deleteCartLine,
+  type DeletedLine,
+  restoreCartLine,
+} from '@app/data/requisitions/lineThunks';
 import { useAppDispatch } from '@app/store/hooks';
 
-import { deleteCartLine } from '../lineThunks';
 import { describeLineRuleError } from '../messages';
 
 interface LineDeletion {
@@ -19,17 +23,17 @@ export function useLineDeletion(): LineDeletion {
   const showSnackbar = useSnackbar();
   const { requestConfirmation } = useActionSheets();
 
+  function undoDeletion(deletedLine: DeletedLine): void {
+    const error = dispatch(restoreCartLine(deletedLine));
+    if (error) showSnackbar({ text: describeLineRuleError(error) });
+  }
+
   function deleteLine(line: CartLine): void {
-    const restoreDeletedLine = dispatch(deleteCartLine(line.id));
-
-    function undoDeletion(): void {
-      const error = dispatch(restoreDeletedLine);
-      if (error) showSnackbar({ text: describeLineRuleError(error) });
-    }
-
+    const deletedLine = dispatch(deleteCartLine(line.id));
+    if (!deletedLine) return;
     showSnackbar({
       text: `Deleted: ${line.nameSnapshot}`,
-      action: { label: 'Undo', onPress: undoDeletion },
+      action: { label: 'Undo', onPress: () => undoDeletion(deletedLine) },
     });
   }
 

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 
+import { selectCart, selectLineCount } from '@app/data/requisitions/selectors';
 import { useAppSelector } from '@app/store/hooks';
-
-import { selectCart, selectLineCount } from '../selectors';
 
 /** The filter text is cleared when the cart empties or another requisition replaces it. */
 export function useLineFilter(): [string, (text: string) => void] {

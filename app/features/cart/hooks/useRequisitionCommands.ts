@@ -1,30 +1,31 @@
-import { useNavigation } from '@react-navigation/native';
-
 import { formatCount } from '@forepeak/domain/counts';
-import { getLineWarning, listItemCodes } from '@forepeak/domain/requisition/lines';
-import { createRepeatOrder } from '@forepeak/domain/requisition/requisition';
-import type { Requisition } from '@forepeak/domain/requisition/schema';
+import type { RequisitionSummary } from '@forepeak/domain/requisition/summary';
 
 import { useActionSheets } from '@app/components/ActionSheet/useActionSheets';
 import { useCloseScreen } from '@app/components/Screen/useCloseScreen';
 import { useSnackbar } from '@app/components/Snackbar/Snackbar';
-import { useCatalogueDb } from '@app/features/catalogue/CatalogueDbContext';
-import { loadItemLookup } from '@app/features/catalogue/queries';
+import { useCatalogueDb } from '@app/data/catalogue/hooks';
+import {
+  deleteRequisition,
+  openRequisition,
+  repeatRequisition,
+  startRequisition,
+} from '@app/data/requisitions/requisitionThunks';
+import { useTapGuard } from '@app/hooks/useTapGuard';
+import { logError } from '@app/log/errorLog';
 import { useAppDispatch } from '@app/store/hooks';
-
-import { getRequisitionName } from '../messages';
-import { deleteRequisition, openRequisition, startRequisition } from '../requisitionThunks';
+import { getRequisitionName } from '@app/text/requisitionName';
 
 interface RequisitionCommands {
   startEmptyRequisition: () => void;
-  switchToRequisition: (requisition: Requisition) => Promise<void>;
-  showRequisitionMenu: (requisition: Requisition) => void;
+  switchToRequisition: (requisition: RequisitionSummary) => void;
+  showRequisitionMenu: (requisition: RequisitionSummary) => void;
 }
 
 /** The actions of the Requisitions screen. Those that change the cart go back to it. */
 export function useRequisitionCommands(): RequisitionCommands {
   const dispatch = useAppDispatch();
-  const navigation = useNavigation();
+  const { guardTap } = useTapGuard();
   const catalogueDb = useCatalogueDb();
   const closeScreen = useCloseScreen();
   const showSnackbar = useSnackbar();
@@ -36,36 +37,33 @@ export function useRequisitionCommands(): RequisitionCommands {
   }
 
   function startEmptyRequisition(): void {
-    if (!navigation.isFocused()) return;
     dispatch(startRequisition({ header: {}, lines: [] }));
     returnToCart('New requisition started');
   }
 
-  async function switchToRequisition({ id, header }: Requisition): Promise<void> {
+  async function switchToRequisition({ id, header }: RequisitionSummary): Promise<void> {
     if (await dispatch(openRequisition(id))) returnToCart(`Opened ${getRequisitionName(header)}`);
     else showSnackbar({ text: 'This requisition could not be read. Try again.' });
   }
 
-  async function repeatOrder(requisition: Requisition): Promise<void> {
+  async function repeatOrder({ id }: RequisitionSummary): Promise<void> {
     try {
-      const itemLookup = await loadItemLookup(catalogueDb, listItemCodes(requisition.lines));
-      const draft = createRepeatOrder(requisition, itemLookup);
-      const warningCount = draft.lines.filter(line => getLineWarning(line, itemLookup)).length;
-      dispatch(startRequisition(draft));
+      const warningCount = await dispatch(repeatRequisition(id, catalogueDb));
       returnToCart(
         warningCount === 0
           ? 'Copied to a new requisition'
           : `Copied. The catalogue has changed for ${formatCount(warningCount, 'line')}.`,
       );
-    } catch {
+    } catch (error) {
+      logError('repeatRequisition', error);
       showSnackbar({ text: 'The requisition could not be copied. Try again.' });
     }
   }
 
-  async function confirmAndDelete({ id, header, lines }: Requisition): Promise<void> {
+  async function confirmAndDelete({ id, header, lineCount }: RequisitionSummary): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: `Delete ${getRequisitionName(header)}?`,
-      message: `It has ${formatCount(lines.length, 'line')}. This cannot be undone. Exported files are kept.`,
+      message: `It has ${formatCount(lineCount, 'line')}. This cannot be undone. Exported files are kept.`,
       confirmLabel: 'Delete requisition',
     });
     if (!isConfirmed) return;
@@ -73,7 +71,7 @@ export function useRequisitionCommands(): RequisitionCommands {
     showSnackbar({ text: 'Requisition deleted' });
   }
 
-  function showRequisitionMenu(requisition: Requisition): void {
+  function showRequisitionMenu(requisition: RequisitionSummary): void {
     showMenu({
       title: getRequisitionName(requisition.header),
       options: [
@@ -83,5 +81,9 @@ export function useRequisitionCommands(): RequisitionCommands {
     });
   }
 
-  return { startEmptyRequisition, switchToRequisition, showRequisitionMenu };
+  return {
+    startEmptyRequisition: () => guardTap(startEmptyRequisition),
+    switchToRequisition: requisition => guardTap(() => switchToRequisition(requisition)),
+    showRequisitionMenu,
+  };
 }

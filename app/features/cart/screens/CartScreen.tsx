@@ -13,24 +13,24 @@ import { ListGroup } from '@app/components/ListGroup/ListGroup';
 import { ListRow } from '@app/components/ListRow/ListRow';
 import { Screen } from '@app/components/Screen/Screen';
 import { SearchField } from '@app/components/SearchField/SearchField';
-import { useItemLookup } from '@app/features/catalogue/hooks/useItemLookup';
-import { ExportButton } from '@app/features/export/components/ExportButton';
-import { createOpenTabAction } from '@app/navigation/tabRoutes';
-import type { TabScreenProps } from '@app/navigation/types';
-import { useAppSelector } from '@app/store/hooks';
-
-import { CartLineRow } from '../components/CartLineRow';
-import { HeaderSummary } from '../components/HeaderSummary';
-import { UnreadableCartBanner } from '../components/UnreadableCartBanner';
-import { useCartCommands } from '../hooks/useCartCommands';
-import { useLineFilter } from '../hooks/useLineFilter';
+import { useItemLookup } from '@app/data/catalogue/hooks';
 import {
   selectItemCodes,
   selectLineCount,
   selectLineOrder,
   selectLines,
   selectSortedLines,
-} from '../selectors';
+} from '@app/data/requisitions/selectors';
+import { ExportButton } from '@app/features/export/components/ExportButton';
+import { createOpenTabAction } from '@app/navigation/tabRoutes';
+import type { TabScreenProps } from '@app/navigation/types';
+import { useAppSelector } from '@app/store/hooks';
+
+import { CartLineRow } from '../components/CartLineRow';
+import { CartNoticeBanner } from '../components/CartNoticeBanner';
+import { HeaderSummary } from '../components/HeaderSummary';
+import { useCartCommands } from '../hooks/useCartCommands';
+import { useLineFilter } from '../hooks/useLineFilter';
 
 const MIN_FILTERABLE_LINE_COUNT = 8;
 const LINE_ORDER_LABELS = { added: 'Sort: as added', code: 'Sort: by code' };
@@ -70,7 +70,7 @@ export function CartScreen({ navigation }: TabScreenProps<'Cart'>): ReactNode {
 
   const header = (
     <>
-      <UnreadableCartBanner />
+      <CartNoticeBanner />
       {(lineCount >= MIN_FILTERABLE_LINE_COUNT || isFiltering) && (
         <SearchField label="Filter lines" value={filterText} onChangeText={setFilterText} />
       )}

@@ -18,10 +18,10 @@ import { ListRow } from '@app/components/ListRow/ListRow';
 import { ModalForm } from '@app/components/ModalForm/ModalForm';
 import { PickerRow } from '@app/components/PickerRow/PickerRow';
 import { FormTextField } from '@app/components/TextFieldRow/FormTextField';
+import { selectHeader } from '@app/data/requisitions/selectors';
+import { changeCart } from '@app/data/requisitions/slice';
 import { useAppDispatch, useAppSelector } from '@app/store/hooks';
 
-import { selectHeader } from '../selectors';
-import { changeCart } from '../slice';
 import { IMO_NUMBER_FIELD, VESSEL_NAME_FIELD } from '../vesselFields';
 
 const NO_PRIORITY = 'none';

@@ -6,6 +6,8 @@ import type { LineContent } from '@forepeak/domain/requisition/schema';
 
 import { ModalForm } from '@app/components/ModalForm/ModalForm';
 import { useSnackbar } from '@app/components/Snackbar/Snackbar';
+import { addCartLines, updateCartLine } from '@app/data/requisitions/lineThunks';
+import { selectLineById, selectTargetName } from '@app/data/requisitions/selectors';
 import type { RootScreenProps } from '@app/navigation/types';
 import { useServices } from '@app/services/ServicesContext';
 import { useAppDispatch, useAppSelector } from '@app/store/hooks';
@@ -14,9 +16,7 @@ import { CatalogueLineSummary } from '../components/CatalogueLineSummary';
 import { NonCatalogueFields, OptionalLineFields, QuantityField } from '../components/LineFields';
 import { useLineDeletion } from '../hooks/useLineDeletion';
 import { formatLineValues, type LineFormValues, parseLineValues } from '../lineForm';
-import { addCartLines, updateCartLine } from '../lineThunks';
 import { describeLineRuleError } from '../messages';
-import { selectLineById, selectTargetName } from '../selectors';
 
 function createNonCatalogueLine(description: string): LineContent {
   return {

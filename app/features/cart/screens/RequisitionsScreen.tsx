@@ -7,31 +7,29 @@ import { Button } from '@app/components/Button/Button';
 import { GroupedList } from '@app/components/GroupedList/GroupedList';
 import { LoadingState } from '@app/components/LoadingState/LoadingState';
 import { Screen } from '@app/components/Screen/Screen';
+import { completeIndex } from '@app/data/requisitions/requisitionIndex';
+import { selectCartSummary, selectOtherSummaries } from '@app/data/requisitions/selectors';
 import { useAsyncResult } from '@app/hooks/useAsyncResult';
 import { useAppDispatch, useAppSelector } from '@app/store/hooks';
 
 import { RequisitionRow } from '../components/RequisitionRow';
 import { useRequisitionCommands } from '../hooks/useRequisitionCommands';
-import { loadOtherRequisitions } from '../requisitionThunks';
-import { selectCart, selectOtherRequisitionIds } from '../selectors';
 
 export function RequisitionsScreen(): ReactNode {
   const dispatch = useAppDispatch();
   const { startEmptyRequisition, switchToRequisition, showRequisitionMenu } =
     useRequisitionCommands();
-  const cart = useAppSelector(selectCart);
-  const otherIds = useAppSelector(selectOtherRequisitionIds);
-  const others = useAsyncResult(
-    useCallback(() => dispatch(loadOtherRequisitions(otherIds)), [dispatch, otherIds]),
-  );
-  const { requisitions = [], unreadableCount = 0 } = others.data ?? {};
+  const cart = useAppSelector(selectCartSummary);
+  const otherSummaries = useAppSelector(selectOtherSummaries);
+  const indexing = useAsyncResult(useCallback(() => dispatch(completeIndex()), [dispatch]));
+  const unreadableCount = indexing.data ?? 0;
 
   const unreadableBanner = (
     <Banner
       tone="warning"
       title={`${formatCount(unreadableCount, 'requisition')} could not be read`}
       message="Nothing has been deleted, and the others are not affected."
-      action={{ label: 'Try again', onPress: others.reloadData }}
+      action={{ label: 'Try again', onPress: indexing.reloadData }}
     />
   );
 
@@ -53,7 +51,7 @@ export function RequisitionsScreen(): ReactNode {
           {
             key: 'others',
             title: 'Other requisitions',
-            rows: requisitions.filter(({ id }) => otherIds.includes(id)),
+            rows: otherSummaries,
             footer: 'Tap one to open it.',
           },
         ]}
@@ -65,7 +63,7 @@ export function RequisitionsScreen(): ReactNode {
             onShowMenu={() => showRequisitionMenu(requisition)}
           />
         )}
-        footer={others.data ? null : <LoadingState />}
+        footer={indexing.data === undefined ? <LoadingState /> : null}
       />
     </Screen>
   );

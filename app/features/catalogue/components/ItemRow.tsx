@@ -10,10 +10,10 @@ import { Badge } from '@app/components/Badge/Badge';
 import { HighlightedText } from '@app/components/HighlightedText/HighlightedText';
 import { IconButton } from '@app/components/IconButton/IconButton';
 import { RowFrame } from '@app/components/RowFrame/RowFrame';
-import { useQuantityFormatter } from '@app/features/cart/hooks/useQuantityFormatter';
-import { selectLineByCode } from '@app/features/cart/selectors';
+import { selectLineByCode } from '@app/data/requisitions/selectors';
 import { RowThumbnail } from '@app/features/images/components/RowThumbnail';
 import { useCachedImageKey } from '@app/features/images/hooks/useCachedImageKey';
+import { useQuantityFormatter } from '@app/hooks/useQuantityFormatter';
 import type { TabNavigation } from '@app/navigation/types';
 import { useAppSelector } from '@app/store/hooks';
 import { joinDetails, joinLabelParts } from '@app/text/format';
@@ -38,11 +38,11 @@ export const ItemRow = memo(function ItemRow({
 }: ItemRowProps): ReactNode {
   const { code, name, unit } = item;
   const navigation = useNavigation<TabNavigation>();
-  const formatAmount = useQuantityFormatter();
+  const formatWithUnit = useQuantityFormatter();
   const cachedImageKey = useCachedImageKey(item.imageKeys);
   const cartLine = useAppSelector(state => selectLineByCode(state, code));
   const cartLabel =
-    cartLine && `In cart: ${formatAmount(cartLine.quantity, cartLine.unitSnapshot)}`;
+    cartLine && `In cart: ${formatWithUnit(cartLine.quantity, cartLine.unitSnapshot)}`;
 
   function openItem(): void {
     Keyboard.dismiss();

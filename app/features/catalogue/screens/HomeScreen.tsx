@@ -2,21 +2,20 @@ import type { ReactNode } from 'react';
 
 import { formatCount } from '@forepeak/domain/counts';
 
+import { CategoryTile } from '@app/components/CategoryTile/CategoryTile';
 import { GroupedList } from '@app/components/GroupedList/GroupedList';
 import { ListRow } from '@app/components/ListRow/ListRow';
 import { PageNote } from '@app/components/PageNote/PageNote';
+import { QueryFallback } from '@app/components/QueryFallback/QueryFallback';
 import { Screen } from '@app/components/Screen/Screen';
 import { SearchFieldButton } from '@app/components/SearchField/SearchField';
-import { selectInstalledRelease } from '@app/features/download/slice';
+import { useCatalogueQuery } from '@app/data/catalogue/hooks';
+import { loadHome } from '@app/data/catalogue/queries';
+import { selectInstalledRelease } from '@app/data/catalogue/slice';
 import { createOpenTabAction } from '@app/navigation/tabRoutes';
 import type { TabScreenProps } from '@app/navigation/types';
 import { useAppSelector } from '@app/store/hooks';
 import { formatDate, joinDetails } from '@app/text/format';
-
-import { CategoryTile } from '../components/CategoryTile';
-import { QueryFallback } from '../components/QueryFallback';
-import { useCatalogueQuery } from '../hooks/useCatalogueQuery';
-import { loadHome } from '../queries';
 
 export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactNode {
   const release = useAppSelector(selectInstalledRelease);

@@ -1,20 +1,24 @@
 import { type ReactNode, useEffect } from 'react';
 
 import { GroupedList } from '@app/components/GroupedList/GroupedList';
+import { QueryFallback } from '@app/components/QueryFallback/QueryFallback';
 import { Screen } from '@app/components/Screen/Screen';
 import type { HeaderAction } from '@app/components/Screen/ScreenHeader';
+import { useCatalogueQuery } from '@app/data/catalogue/hooks';
+import { loadItemWithSiblings } from '@app/data/catalogue/queries';
+import {
+  recordViewedItem,
+  selectIsFavourite,
+  toggleFavourite,
+} from '@app/data/preferences/savedItems';
 import { AddToCartForm } from '@app/features/cart/components/AddToCartForm';
 import { ItemImages } from '@app/features/images/components/ItemImages';
-import { recordViewedItem, selectIsFavourite, toggleFavourite } from '@app/features/search/slice';
 import type { TabScreenProps } from '@app/navigation/types';
 import { useAppDispatch, useAppSelector } from '@app/store/hooks';
 
 import { ItemFacts } from '../components/ItemFacts';
 import { getItemKey, renderItemRow } from '../components/ItemRow';
 import { LevelHeading } from '../components/LevelHeading';
-import { QueryFallback } from '../components/QueryFallback';
-import { useCatalogueQuery } from '../hooks/useCatalogueQuery';
-import { loadItemWithSiblings } from '../queries';
 
 /** Opening another size changes this route's `code`, so that Back still returns to the list. */
 export function ItemDetailScreen({ route }: TabScreenProps<'ItemDetail'>): ReactNode {

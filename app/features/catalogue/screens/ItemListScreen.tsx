@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 
 import { GroupedList } from '@app/components/GroupedList/GroupedList';
+import { QueryFallback } from '@app/components/QueryFallback/QueryFallback';
 import { Screen } from '@app/components/Screen/Screen';
+import { useCatalogueQuery } from '@app/data/catalogue/hooks';
+import { loadSubsectionContents } from '@app/data/catalogue/queries';
 import type { TabScreenProps } from '@app/navigation/types';
 
 import { getItemKey, renderItemRow } from '../components/ItemRow';
 import { LevelHeading } from '../components/LevelHeading';
-import { QueryFallback } from '../components/QueryFallback';
-import { useCatalogueQuery } from '../hooks/useCatalogueQuery';
-import { loadSubsectionContents } from '../queries';
 import { listSubsectionDetails } from '../subsectionDetails';
 
 export function ItemListScreen({ route }: TabScreenProps<'ItemList'>): ReactNode {

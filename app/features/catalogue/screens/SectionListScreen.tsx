@@ -4,14 +4,14 @@ import { formatCount } from '@forepeak/domain/counts';
 
 import { GroupedList } from '@app/components/GroupedList/GroupedList';
 import { ListRow } from '@app/components/ListRow/ListRow';
+import { QueryFallback } from '@app/components/QueryFallback/QueryFallback';
 import { Screen } from '@app/components/Screen/Screen';
+import { useCatalogueQuery } from '@app/data/catalogue/hooks';
+import { loadCategoryContents } from '@app/data/catalogue/queries';
 import type { TabScreenProps } from '@app/navigation/types';
 import { joinDetails } from '@app/text/format';
 
 import { LevelHeading } from '../components/LevelHeading';
-import { QueryFallback } from '../components/QueryFallback';
-import { useCatalogueQuery } from '../hooks/useCatalogueQuery';
-import { loadCategoryContents } from '../queries';
 
 export function SectionListScreen({ navigation, route }: TabScreenProps<'SectionList'>): ReactNode {
   const query = useCatalogueQuery(loadCategoryContents, route.params.id);

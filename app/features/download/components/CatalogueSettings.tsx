@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { IconTile } from '@app/components/IconTile/IconTile';
 import { ListGroup } from '@app/components/ListGroup/ListGroup';
 import { ListRow } from '@app/components/ListRow/ListRow';
+import { selectInstalledRelease } from '@app/data/catalogue/slice';
 import { useAppSelector } from '@app/store/hooks';
 import { formatBytes, formatDate } from '@app/text/format';
 
-import { selectInstalledRelease } from '../slice';
 import { InstallFromFileGroup } from './InstallFromFileGroup';
 import { UpdateGroup } from './UpdateGroup';
 

@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
 
+import { ActionRow } from '@app/components/ActionRow/ActionRow';
 import { useActionSheets } from '@app/components/ActionSheet/useActionSheets';
+import { FailureBanner } from '@app/components/FailureBanner/FailureBanner';
 import { ListGroup } from '@app/components/ListGroup/ListGroup';
-
-import { useCatalogueController } from '../CatalogueControllerContext';
-import { useReportedTask } from '../hooks/useReportedTask';
-import { ActionRow } from './ActionRow';
-import { FailureBanner } from './FailureBanner';
+import { deleteCatalogue } from '@app/data/catalogue/thunks';
+import { useReportedTask } from '@app/hooks/useReportedTask';
+import { useAppDispatch } from '@app/store/hooks';
 
 export function DeleteCatalogueGroup(): ReactNode {
-  const { deleteCatalogue } = useCatalogueController();
+  const dispatch = useAppDispatch();
   const { requestConfirmation } = useActionSheets();
-  const { failure, startTask } = useReportedTask();
+  const { failure, startTask } = useReportedTask('deleteCatalogue');
 
   async function confirmAndDeleteCatalogue(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -20,7 +20,7 @@ export function DeleteCatalogueGroup(): ReactNode {
         'You cannot use Forepeak until a catalogue is installed again, from the internet or from a file. Your cart is kept.',
       confirmLabel: 'Delete catalogue',
     });
-    if (isConfirmed) await deleteCatalogue();
+    if (isConfirmed) await dispatch(deleteCatalogue());
   }
 
   return (

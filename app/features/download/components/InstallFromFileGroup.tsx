@@ -2,19 +2,20 @@ import type { ReactNode } from 'react';
 
 import { type ArchiveManifest, isNewerRelease } from '@forepeak/domain/release';
 
+import { ActionRow } from '@app/components/ActionRow/ActionRow';
 import { useActionSheets } from '@app/components/ActionSheet/useActionSheets';
+import { FailureBanner } from '@app/components/FailureBanner/FailureBanner';
 import { ListGroup } from '@app/components/ListGroup/ListGroup';
 import { useSnackbar } from '@app/components/Snackbar/Snackbar';
+import type { InstalledRelease } from '@app/data/catalogue/catalogueMeta';
+import { selectInstalledRelease, selectIsInstallingFile } from '@app/data/catalogue/slice';
+import { installFile } from '@app/data/catalogue/thunks';
+import { selectCatalogueDownload } from '@app/data/downloads/slice';
+import { useReportedTask } from '@app/hooks/useReportedTask';
 import { useServices } from '@app/services/ServicesContext';
-import { useAppSelector } from '@app/store/hooks';
+import { useAppDispatch, useAppSelector } from '@app/store/hooks';
 import { formatDate } from '@app/text/format';
-
-import { useCatalogueController } from '../CatalogueControllerContext';
-import { type InstalledRelease, isDownloadRunning } from '../catalogueMeta';
-import { useReportedTask } from '../hooks/useReportedTask';
-import { selectCatalogueMeta, selectInstalledRelease, selectIsInstallingFile } from '../slice';
-import { ActionRow } from './ActionRow';
-import { FailureBanner } from './FailureBanner';
+import { isDownloadRunning } from '@app/transfer/downloadStatus';
 
 function describeRelease({ version, publishedAt }: InstalledRelease): string {
   return `version ${version} of ${formatDate(publishedAt)}`;
@@ -22,13 +23,13 @@ function describeRelease({ version, publishedAt }: InstalledRelease): string {
 
 export function InstallFromFileGroup(): ReactNode {
   const { documentPicker } = useServices();
-  const { installFile } = useCatalogueController();
+  const dispatch = useAppDispatch();
   const { requestConfirmation } = useActionSheets();
   const showSnackbar = useSnackbar();
-  const { failure, startTask } = useReportedTask();
+  const { failure, startTask } = useReportedTask('installFile');
   const installedRelease = useAppSelector(selectInstalledRelease);
   const isInstallingFile = useAppSelector(selectIsInstallingFile);
-  const isDownloading = useAppSelector(state => isDownloadRunning(selectCatalogueMeta(state)));
+  const isDownloading = useAppSelector(state => isDownloadRunning(selectCatalogueDownload(state)));
 
   async function confirmInstall(manifest: ArchiveManifest): Promise<boolean> {
     if (!installedRelease || !isNewerRelease(installedRelease, manifest)) return true;
@@ -41,7 +42,8 @@ export function InstallFromFileGroup(): ReactNode {
 
   async function pickAndInstallFile(): Promise<void> {
     const pickedDocument = await documentPicker.pickDocument();
-    const manifest = pickedDocument && (await installFile(pickedDocument, confirmInstall));
+    const manifest =
+      pickedDocument && (await dispatch(installFile(pickedDocument, confirmInstall)));
     if (manifest) showSnackbar({ text: `Catalogue ${manifest.version} installed` });
   }
 

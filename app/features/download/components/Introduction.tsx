@@ -2,23 +2,25 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@app/components/AppText/AppText';
+import { selectIsDownloadUnfinished } from '@app/data/catalogue/pendingRelease';
+import { type CatalogueStatus, selectCatalogueStatus } from '@app/data/catalogue/slice';
+import { selectCatalogueDownload } from '@app/data/downloads/slice';
 import { useAppSelector } from '@app/store/hooks';
 import { CONTENT_COLUMN, CORNER_RADIUS, GROUP_SPACING } from '@app/theme/metrics';
 
-import { isDownloadUnfinished } from '../catalogueMeta';
-import { selectCatalogueMeta, selectCatalogueProblem } from '../slice';
 import { ShipIllustration } from './ShipIllustration';
 
 /** In a shorter window, a failure and the progress would begin below the visible area. */
 const MIN_UNSCALED_HEIGHT = 740;
 
-const TEXTS = {
-  welcome: {
-    title: 'Take the catalogue to sea',
-    message:
-      'Download it once. After that you need no internet to find stores by IMPA code or name, build a requisition and export it to Excel.',
-  },
-  damaged: {
+const WELCOME_TEXT = {
+  title: 'Take the catalogue to sea',
+  message:
+    'Download it once. After that you need no internet to find stores by IMPA code or name, build a requisition and export it to Excel.',
+};
+
+const STATUS_TEXTS: Partial<Record<CatalogueStatus, typeof WELCOME_TEXT>> = {
+  corrupt: {
     title: 'The catalogue is missing or damaged',
     message: 'Install it again to continue. Your cart and requisitions are safe.',
   },
@@ -35,12 +37,11 @@ const TEXTS = {
 
 /** Welcomes a new user, or says why a returning one needs a catalogue again. */
 export function Introduction(): ReactNode {
-  const { title, message } = TEXTS[useAppSelector(selectCatalogueProblem) ?? 'welcome'];
+  const { title, message } = STATUS_TEXTS[useAppSelector(selectCatalogueStatus)] ?? WELCOME_TEXT;
   const { height, fontScale } = useWindowDimensions();
-  const hasStarted = useAppSelector(state => {
-    const meta = selectCatalogueMeta(state);
-    return meta.lastError !== null || isDownloadUnfinished(meta);
-  });
+  const hasStarted = useAppSelector(
+    state => selectCatalogueDownload(state).lastError !== null || selectIsDownloadUnfinished(state),
+  );
   if (hasStarted && height / fontScale < MIN_UNSCALED_HEIGHT) return null;
 
   return (

@@ -1,49 +1,54 @@
+import { useCallback } from 'react';
 import { type ReactNode, useEffect, useState } from 'react';
 
 import { IconTile } from '@app/components/IconTile/IconTile';
 import { ListGroup } from '@app/components/ListGroup/ListGroup';
 import { ListRow } from '@app/components/ListRow/ListRow';
+import { getTransferredFile } from '@app/data/catalogue/catalogueMeta';
+import { selectPendingRelease } from '@app/data/catalogue/slice';
+import { checkLatestRelease } from '@app/data/catalogue/thunks';
+import { selectCatalogueDownload } from '@app/data/downloads/slice';
 import { useAsyncResult } from '@app/hooks/useAsyncResult';
+import { catchAndLog } from '@app/log/errorLog';
 import { useServices } from '@app/services/ServicesContext';
-import { useAppSelector } from '@app/store/hooks';
+import { useAppDispatch, useAppSelector } from '@app/store/hooks';
 import { formatBytes, formatDate, joinDetails } from '@app/text/format';
 import { createRetryTrigger } from '@app/transfer/retryTrigger';
-
-import { useCatalogueController } from '../CatalogueControllerContext';
-import { getTransferredFile } from '../catalogueMeta';
-import { selectCatalogueMeta } from '../slice';
 
 const UNKNOWN_SIZE = 'Not known yet';
 
 /** Asks for the release once, and again after a failure when the connection may have returned. */
 function useHasReleaseCheckFailed(): boolean {
-  const { connectivity } = useServices();
-  const { hasFailed, reloadData } = useAsyncResult(useCatalogueController().checkLatestRelease);
+  const services = useServices();
+  const dispatch = useAppDispatch();
+  const { hasFailed, reloadData } = useAsyncResult(
+    useCallback(() => dispatch(checkLatestRelease()), [dispatch]),
+  );
   useEffect(
-    () => (hasFailed ? createRetryTrigger(connectivity)(reloadData) : undefined),
-    [connectivity, hasFailed, reloadData],
+    () => (hasFailed ? createRetryTrigger(services)(reloadData) : undefined),
+    [services, hasFailed, reloadData],
   );
   return hasFailed;
 }
 
 /** Measures again at each step of the download, and when the user returns from freeing space. */
-function useFreeBytes(): number | null {
-  const { connectivity, fileSystem } = useServices();
-  const downloadState = useAppSelector(state => selectCatalogueMeta(state).state);
-  const [freeBytes, setFreeBytes] = useState<number | null>(null);
+function useFreeBytes(): number | undefined {
+  const services = useServices();
+  const downloadState = useAppSelector(state => selectCatalogueDownload(state).state);
+  const [freeBytes, setFreeBytes] = useState<number>();
   useEffect(() => {
     function measureFreeBytes(): void {
-      fileSystem.getFreeBytes().then(setFreeBytes, () => setFreeBytes(null));
+      void catchAndLog('getFreeBytes', services.fileSystem.getFreeBytes()).then(setFreeBytes);
     }
     measureFreeBytes();
-    return createRetryTrigger(connectivity)(measureFreeBytes);
-  }, [connectivity, fileSystem, downloadState]);
+    return createRetryTrigger(services)(measureFreeBytes);
+  }, [services, downloadState]);
   return freeBytes;
 }
 
 /** What the first download costs, before the user starts it. */
 export function SizesGroup(): ReactNode {
-  const release = useAppSelector(state => selectCatalogueMeta(state).release);
+  const release = useAppSelector(selectPendingRelease);
   const hasCheckFailed = useHasReleaseCheckFailed();
   const freeBytes = useFreeBytes();
 
@@ -69,7 +74,7 @@ export function SizesGroup(): ReactNode {
       <ListRow
         leading={<IconTile icon="cellphone" color="teal" />}
         title="Free storage"
-        detail={freeBytes === null ? UNKNOWN_SIZE : formatBytes(freeBytes)}
+        detail={freeBytes === undefined ? UNKNOWN_SIZE : formatBytes(freeBytes)}
       />
     </ListGroup>
   );

@@ -1,47 +1,58 @@
 import { type ReactNode, useState } from 'react';
 
-import { ListGroup } from '@app/components/ListGroup/ListGroup';
-import { useAppSelector } from '@app/store/hooks';
-import { formatBytes, formatDate, joinDetails } from '@app/text/format';
+import { isNewerRelease, type Release } from '@forepeak/domain/release';
 
-import { useCatalogueController } from '../CatalogueControllerContext';
+import { ActionRow } from '@app/components/ActionRow/ActionRow';
+import { FailureBanner } from '@app/components/FailureBanner/FailureBanner';
+import { ListGroup } from '@app/components/ListGroup/ListGroup';
+import { getTransferredFile } from '@app/data/catalogue/catalogueMeta';
+import { selectHasAllBytes } from '@app/data/catalogue/pendingRelease';
 import {
-  getTransferredFile,
-  hasAllBytes,
-  isDownloadActive,
-  isDownloadRunning,
-} from '../catalogueMeta';
-import { getStartLabel } from '../downloadText';
-import { useReportedTask } from '../hooks/useReportedTask';
-import { selectCatalogueMeta, selectIsInstallingFile } from '../slice';
-import { ActionRow } from './ActionRow';
-import { DownloadStatus } from './DownloadStatus';
-import { FailureBanner } from './FailureBanner';
+  selectInstalledRelease,
+  selectIsInstallingFile,
+  selectPendingRelease,
+} from '@app/data/catalogue/slice';
+import { checkLatestRelease, startCatalogueDownload } from '@app/data/catalogue/thunks';
+import { selectCatalogueDownload } from '@app/data/downloads/slice';
+import { useReportedTask } from '@app/hooks/useReportedTask';
+import { useAppDispatch, useAppSelector } from '@app/store/hooks';
+import { formatBytes, formatDate, joinDetails } from '@app/text/format';
+import { isDownloadActive, isDownloadRunning } from '@app/transfer/downloadStatus';
+
+import { selectStartLabel } from '../downloadText';
+import { CatalogueProgress } from './CatalogueProgress';
 
 export function UpdateGroup(): ReactNode {
-  const { checkLatestRelease, startDownload } = useCatalogueController();
+  const dispatch = useAppDispatch();
   const {
     isRunning: isChecking,
     failure: checkFailure,
     clearFailure,
     startTask,
-  } = useReportedTask();
-  const meta = useAppSelector(selectCatalogueMeta);
+  } = useReportedTask('checkForUpdate');
+  const status = useAppSelector(selectCatalogueDownload);
+  const installedRelease = useAppSelector(selectInstalledRelease);
+  const release = useAppSelector(selectPendingRelease);
+  const hasAllBytes = useAppSelector(selectHasAllBytes);
   const isInstallingFile = useAppSelector(selectIsInstallingFile);
-  const { release } = meta;
-  // An answer from before this screen was opened may be weeks old.
-  const [initialMeta] = useState(meta);
-  const [hasChecked, setHasChecked] = useState(false);
-  const isUpToDate = meta.state === 'ready' && (hasChecked || meta !== initialMeta);
+  const startLabel = useAppSelector(state => selectStartLabel(state, 'Download update'));
+
+  // An answer from before this screen was opened may be weeks old, so it is not in the store.
+  const [latestRelease, setLatestRelease] = useState<Release | null>(null);
+  const isUpToDate =
+    latestRelease &&
+    installedRelease &&
+    !release &&
+    !isNewerRelease(latestRelease, installedRelease);
 
   async function checkForUpdate(): Promise<void> {
-    await checkLatestRelease();
-    setHasChecked(true);
+    setLatestRelease(null);
+    setLatestRelease(await dispatch(checkLatestRelease()));
   }
 
   function downloadUpdate(): void {
     clearFailure();
-    startDownload();
+    dispatch(startCatalogueDownload());
   }
 
   return (
@@ -57,31 +68,29 @@ export function UpdateGroup(): ReactNode {
         <ActionRow
           tile={{ icon: 'refresh', color: 'green' }}
           title="Check for update"
-          subtitle={
-            isUpToDate && !isChecking && !checkFailure ? 'The catalogue is up to date' : undefined
-          }
+          subtitle={isUpToDate ? 'The catalogue is up to date' : undefined}
           isBusy={isChecking}
-          isDisabled={isDownloadActive(meta) || isInstallingFile}
+          isDisabled={isDownloadActive(status) || isInstallingFile}
           onPress={() => startTask(checkForUpdate)}
         />
         {release && (
           <ActionRow
             tile={{ icon: 'download', color: 'blue' }}
-            title={getStartLabel(meta, 'Download update')}
+            title={startLabel}
             subtitle={joinDetails([
               `Version ${release.version}`,
               formatDate(release.publishedAt),
-              hasAllBytes(meta)
+              hasAllBytes
                 ? 'Nothing to download'
                 : formatBytes(getTransferredFile(release).sizeBytes),
             ])}
-            isDisabled={isDownloadRunning(meta) || isInstallingFile}
+            isDisabled={isDownloadRunning(status) || isInstallingFile}
             onPress={downloadUpdate}
           />
         )}
       </ListGroup>
       <FailureBanner failure={checkFailure} />
-      <DownloadStatus />
+      <CatalogueProgress />
     </>
   );
 }

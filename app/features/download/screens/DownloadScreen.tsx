@@ -3,35 +3,39 @@ import type { ReactNode } from 'react';
 import { Button } from '@app/components/Button/Button';
 import { Screen } from '@app/components/Screen/Screen';
 import { ScreenScrollView } from '@app/components/Screen/ScreenScrollView';
-import { useAppSelector } from '@app/store/hooks';
+import { selectCatalogueStatus, selectIsInstallingFile } from '@app/data/catalogue/slice';
+import { loadCatalogue, startCatalogueDownload } from '@app/data/catalogue/thunks';
+import { selectCatalogueDownload } from '@app/data/downloads/slice';
+import { useAppDispatch, useAppSelector } from '@app/store/hooks';
+import { isDownloadRunning } from '@app/transfer/downloadStatus';
 
-import { useCatalogueController } from '../CatalogueControllerContext';
-import { isDownloadRunning } from '../catalogueMeta';
-import { DownloadStatus } from '../components/DownloadStatus';
+import { CatalogueProgress } from '../components/CatalogueProgress';
 import { InstallFromFileGroup } from '../components/InstallFromFileGroup';
 import { Introduction } from '../components/Introduction';
 import { SizesGroup } from '../components/SizesGroup';
-import { getStartLabel } from '../downloadText';
-import { selectCatalogueMeta, selectCatalogueProblem, selectIsInstallingFile } from '../slice';
+import { selectStartLabel } from '../downloadText';
 
 /** Cancel is not here, so that the second tap of a double tap cannot land on it. */
 function DownloadButtons(): ReactNode {
-  const { loadCatalogue, startDownload } = useCatalogueController();
-  const meta = useAppSelector(selectCatalogueMeta);
+  const dispatch = useAppDispatch();
+  const status = useAppSelector(selectCatalogueDownload);
+  const startLabel = useAppSelector(state => selectStartLabel(state, 'Download'));
   const isInstallingFile = useAppSelector(selectIsInstallingFile);
-  const isUnreadable = useAppSelector(selectCatalogueProblem) === 'unreadable';
-  const isBusy = isDownloadRunning(meta) || isInstallingFile;
+  const isUnreadable = useAppSelector(selectCatalogueStatus) === 'unreadable';
+  const isBusy = isDownloadRunning(status) || isInstallingFile;
 
   return (
     <>
-      {isUnreadable && <Button label="Try again" isDisabled={isBusy} onPress={loadCatalogue} />}
+      {isUnreadable && (
+        <Button label="Try again" isDisabled={isBusy} onPress={() => dispatch(loadCatalogue())} />
+      )}
       <Button
-        label={getStartLabel(meta, 'Download')}
-        icon={meta.state === 'failed' ? 'refresh' : 'download'}
+        label={startLabel}
+        icon={status.state === 'failed' ? 'refresh' : 'download'}
         variant={isUnreadable ? 'tonal' : 'filled'}
-        isLoading={isDownloadRunning(meta)}
+        isLoading={isDownloadRunning(status)}
         isDisabled={isBusy}
-        onPress={startDownload}
+        onPress={() => dispatch(startCatalogueDownload())}
       />
     </>
   );
@@ -42,7 +46,7 @@ export function DownloadScreen(): ReactNode {
     <Screen title="Forepeak" footer={<DownloadButtons />}>
       <ScreenScrollView>
         <Introduction />
-        <DownloadStatus />
+        <CatalogueProgress />
         <SizesGroup />
         <InstallFromFileGroup />
       </ScreenScrollView>

@@ -11,6 +11,7 @@ import { LoadingState } from '@app/components/LoadingState/LoadingState';
 import { Screen } from '@app/components/Screen/Screen';
 import { useSnackbar } from '@app/components/Snackbar/Snackbar';
 import { useAsyncResult } from '@app/hooks/useAsyncResult';
+import { logError } from '@app/log/errorLog';
 import { useServices } from '@app/services/ServicesContext';
 import { formatBytes, formatDateTime, joinDetails } from '@app/text/format';
 
@@ -29,9 +30,10 @@ export function ExportedFilesScreen(): ReactNode {
   const files = useAsyncResult(useCallback(() => listExportedFiles(fileSystem), [fileSystem]));
 
   function shareFile(fileName: string): void {
-    shareExportedFile(services, fileName).catch(() =>
-      showSnackbar({ text: 'The file could not be shared. Try again.' }),
-    );
+    shareExportedFile(services, fileName).catch((error: unknown) => {
+      logError('shareExportedFile', error);
+      showSnackbar({ text: 'The file could not be shared. Try again.' });
+    });
   }
 
   async function confirmAndDeleteFile(fileName: string): Promise<void> {
@@ -41,9 +43,10 @@ export function ExportedFilesScreen(): ReactNode {
       confirmLabel: 'Delete file',
     });
     if (!isConfirmed) return;
-    await deleteExportedFile(fileSystem, fileName).catch(() =>
-      showSnackbar({ text: 'The file could not be deleted. Try again.' }),
-    );
+    await deleteExportedFile(fileSystem, fileName).catch((error: unknown) => {
+      logError('deleteExportedFile', error);
+      showSnackbar({ text: 'The file could not be deleted. Try again.' });
+    });
     files.reloadData();
   }
 

@@ -2,9 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Image, type ImageProps } from 'expo-image';
 
+import { useImageServices } from '@app/data/images/ImagesContext';
 import { useServices } from '@app/services/ServicesContext';
-
-import { useImageServices } from '../ImagesContext';
 
 interface CachedImageProps extends Pick<ImageProps, 'allowDownscaling' | 'onLoad' | 'onError'> {
   imageKey: string;

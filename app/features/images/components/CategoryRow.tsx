@@ -3,14 +3,14 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { formatCount, formatInteger } from '@forepeak/domain/counts';
 
+import { CategoryTile } from '@app/components/CategoryTile/CategoryTile';
 import { Icon } from '@app/components/Icon/Icon';
 import { ListRow } from '@app/components/ListRow/ListRow';
-import { CategoryTile } from '@app/features/catalogue/components/CategoryTile';
+import type { CategoryPlan } from '@app/data/images/downloadPlan';
 import { joinDetails } from '@app/text/format';
 import { useThemeColors } from '@app/theme/colors';
 
-import type { CategoryPlan } from '../offline/downloadPlan';
-import { formatPlannedBytes } from '../offline/downloadText';
+import { formatPlannedBytes } from '../downloadText';
 
 function describePlan(plan: CategoryPlan): string {
   const totalCount = plan.category.imageKeys.length;

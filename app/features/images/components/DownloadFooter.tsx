@@ -1,21 +1,24 @@
 import type { ReactNode } from 'react';
+import { useCallback } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { formatCount } from '@forepeak/domain/counts';
 
 import { AppText } from '@app/components/AppText/AppText';
 import { Button } from '@app/components/Button/Button';
-import { selectInstalledRelease } from '@app/features/download/slice';
+import { selectInstalledRelease } from '@app/data/catalogue/slice';
+import { selectImageDownload } from '@app/data/downloads/slice';
+import { type CategoryPlan, sumDownloadSizes } from '@app/data/images/downloadPlan';
+import { useImageServices } from '@app/data/images/ImagesContext';
+import { selectImageArchives } from '@app/data/images/selectors';
+import type { ImageJob } from '@app/data/images/slice';
+import { fetchImageArchives, startImageJob } from '@app/data/images/thunks';
+import { useAsyncResult } from '@app/hooks/useAsyncResult';
 import { useIsConnected } from '@app/hooks/useIsConnected';
 import { useAppDispatch, useAppSelector } from '@app/store/hooks';
 import { joinDetails } from '@app/text/format';
 
-import { useArchiveListFetch } from '../hooks/useArchiveListFetch';
-import { useImageServices } from '../ImagesContext';
-import { type CategoryPlan, sumDownloadSizes } from '../offline/downloadPlan';
-import { describeOverflow, formatPlannedBytes } from '../offline/downloadText';
-import { selectArchiveSource } from '../selectors';
-import { type ImageJob, selectJobFailure, setJob } from '../slice';
+import { describeOverflow, formatPlannedBytes } from '../downloadText';
 
 interface DownloadFooterProps {
   plans: CategoryPlan[];
@@ -35,11 +38,14 @@ export function DownloadFooter({
 }: DownloadFooterProps): ReactNode {
   const { cache } = useImageServices();
   const dispatch = useAppDispatch();
-  const isOffline = useIsConnected() === false;
+  const isConnected = useIsConnected();
+  const isOffline = isConnected === false;
   const catalogueSha256 = useAppSelector(selectInstalledRelease)?.sha256 ?? '';
-  const hasArchiveList = useAppSelector(selectArchiveSource) !== null;
-  const hasJobFailed = useAppSelector(selectJobFailure) !== null;
-  const archiveListFetch = useArchiveListFetch();
+  const hasArchiveList = useAppSelector(selectImageArchives) !== null;
+  const hasJobFailed = useAppSelector(state => selectImageDownload(state).state === 'failed');
+  const archiveListFetch = useAsyncResult(
+    useCallback(async () => isConnected && dispatch(fetchImageArchives()), [dispatch, isConnected]),
+  );
 
   const isAllSelected = selectedIds.length === 0;
   const pendingPlans = plans.filter(
@@ -62,8 +68,8 @@ export function DownloadFooter({
 
   function startJob(): void {
     const totalSize = sumDownloadSizes(pendingPlans);
-    const job = resumableJob ?? { catalogueSha256, categoryIds, totalSize };
-    dispatch(setJob({ ...job, isPaused: false }));
+    const job = resumableJob ?? { catalogueSha256, categoryIds, totalSize, isPaused: false };
+    void dispatch(startImageJob(job));
     onStart();
   }
 
@@ -83,7 +89,7 @@ export function DownloadFooter({
           ])}
       </AppText>
       {!hasArchiveList && archiveListFetch.hasFailed ? (
-        <Button label="Try again" onPress={archiveListFetch.retryFetch} />
+        <Button label="Try again" onPress={archiveListFetch.reloadData} />
       ) : (
         <Button
           icon="download"

@@ -2,35 +2,29 @@ import type { ReactNode } from 'react';
 
 import { formatCount } from '@forepeak/domain/counts';
 
+import { ActionRow } from '@app/components/ActionRow/ActionRow';
 import { useActionSheets } from '@app/components/ActionSheet/useActionSheets';
+import { FailureBanner } from '@app/components/FailureBanner/FailureBanner';
 import { IconTile } from '@app/components/IconTile/IconTile';
 import { ListGroup } from '@app/components/ListGroup/ListGroup';
 import { ListRow } from '@app/components/ListRow/ListRow';
-import { ActionRow } from '@app/features/download/components/ActionRow';
-import { FailureBanner } from '@app/features/download/components/FailureBanner';
-import { useReportedTask } from '@app/features/download/hooks/useReportedTask';
+import { useImageServices } from '@app/data/images/ImagesContext';
+import type { ImageInventory } from '@app/data/images/slice';
+import { clearImages } from '@app/data/images/thunks';
+import { useReportedTask } from '@app/hooks/useReportedTask';
 import { useAppDispatch } from '@app/store/hooks';
 import { formatBytes, joinDetails } from '@app/text/format';
 
-import type { OfflineImages } from '../hooks/useOfflineImages';
-import { useImageServices } from '../ImagesContext';
-import { clearImages } from '../imageServices';
-import { formatCapacity } from '../offline/downloadText';
-import { setJob } from '../slice';
-
-interface StorageGroupProps {
-  images: OfflineImages;
-  onClear: () => void;
-}
+import { formatCapacity } from '../downloadText';
 
 /** The size of the cache, and Clear. */
-export function StorageGroup({ images, onClear }: StorageGroupProps): ReactNode {
-  const imageServices = useImageServices();
+export function StorageGroup({ inventory }: { inventory: ImageInventory }): ReactNode {
+  const { cache } = useImageServices();
   const dispatch = useAppDispatch();
   const { requestConfirmation } = useActionSheets();
-  const { isRunning, failure, startTask } = useReportedTask();
-  const capacityText = formatCapacity(imageServices.cache);
-  const storedText = formatBytes(images.storedBytes);
+  const { isRunning, failure, startTask } = useReportedTask('clearImages');
+  const capacityText = formatCapacity(cache);
+  const storedText = formatBytes(inventory.storedBytes);
 
   async function confirmClear(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -38,9 +32,7 @@ export function StorageGroup({ images, onClear }: StorageGroupProps): ReactNode 
       message: `This frees ${storedText}. You will need a connection to see the images again.`,
       confirmLabel: 'Clear images',
     });
-    if (!isConfirmed) return;
-    dispatch(setJob(null));
-    startTask(() => clearImages(imageServices).finally(onClear));
+    if (isConfirmed) startTask(() => dispatch(clearImages()));
   }
 
   return (
@@ -52,11 +44,11 @@ export function StorageGroup({ images, onClear }: StorageGroupProps): ReactNode 
           leading={<IconTile icon="image-multiple" color="teal" />}
           title="Saved on this device"
           subtitle={joinDetails([
-            formatCount(images.cachedImageCount, 'image'),
+            formatCount(inventory.cachedImageCount, 'image'),
             `${storedText} of ${capacityText}`,
           ])}
         />
-        {images.storedBytes > 0 && (
+        {inventory.storedBytes > 0 && (
           <ActionRow
             isDestructive
             tile={{ icon: 'delete', color: 'red' }}

@@ -1,9 +1,9 @@
 import { useCallback } from 'react';
 
+import { useImageServices } from '@app/data/images/ImagesContext';
 import { type AsyncResult, useAsyncResult } from '@app/hooks/useAsyncResult';
 import { useServices } from '@app/services/ServicesContext';
 
-import { useImageServices } from '../ImagesContext';
 import type { Diagram } from './parseDiagram';
 
 export function isDiagramKey(imageKey: string): boolean {

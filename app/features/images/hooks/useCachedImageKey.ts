@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
 
-import { useImageServices } from '../ImagesContext';
+import { useImageServices } from '@app/data/images/ImagesContext';
 
 /** Returns the first of `imageKeys` that is cached. It sends no request and counts as no use. */
 export function useCachedImageKey(imageKeys: readonly string[]): string | null {

@@ -1,12 +1,14 @@
 import { useEffect, useState } from 'react';
 
+import { useImageServices } from '@app/data/images/ImagesContext';
+import { catchAndLog } from '@app/log/errorLog';
+
 import type { Diagram } from '../diagrams/parseDiagram';
 import { isDiagramKey, useDiagram } from '../diagrams/useDiagram';
-import { useImageServices } from '../ImagesContext';
 import { useCachedImageKey } from './useCachedImageKey';
-import { type DownloadStatus, useImageDownload } from './useImageDownload';
+import { type ImageRequestStatus, useImageDownload } from './useImageDownload';
 
-export type ImageStatus = DownloadStatus | 'unreadable' | 'ready';
+export type ImageStatus = ImageRequestStatus | 'unreadable' | 'ready';
 
 export interface CatalogueImage {
   imageKey: string;
@@ -33,7 +35,7 @@ export function useCatalogueImage(imageKey: string): CatalogueImage {
 
   useEffect(() => {
     // If the check fails too, the status stays `unreadable`.
-    if (isUnreadable) cache.removeCorruptImage(imageKey).catch(() => undefined);
+    if (isUnreadable) void catchAndLog('removeCorruptImage', cache.removeCorruptImage(imageKey));
   }, [cache, imageKey, isUnreadable]);
 
   const cachedStatus = isUnreadable ? 'unreadable' : 'ready';

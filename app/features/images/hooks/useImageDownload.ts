@@ -1,16 +1,16 @@
 import { useEffect, useState } from 'react';
 import { useIsFocused } from '@react-navigation/native';
 
+import { useImageServices } from '@app/data/images/ImagesContext';
 import { useIsConnected } from '@app/hooks/useIsConnected';
+import { logError } from '@app/log/errorLog';
 import { runWithRetry } from '@app/transfer/retry';
 import { createRetryTrigger } from '@app/transfer/retryTrigger';
 
-import { useImageServices } from '../ImagesContext';
-
-export type DownloadStatus = 'loading' | 'offline' | 'failed';
+export type ImageRequestStatus = 'loading' | 'offline' | 'failed';
 
 interface ImageDownload {
-  status: DownloadStatus;
+  status: ImageRequestStatus;
   retryDownload: () => void;
 }
 
@@ -22,7 +22,7 @@ export function useImageDownload(imageKey: string | null): ImageDownload {
   const { services, cache, loadImage } = useImageServices();
   const isConnected = useIsConnected();
   const isFocused = useIsFocused();
-  const [status, setStatus] = useState<DownloadStatus>('loading');
+  const [status, setStatus] = useState<ImageRequestStatus>('loading');
   const [retryCount, setRetryCount] = useState(0);
 
   useEffect(() => {
@@ -30,7 +30,7 @@ export function useImageDownload(imageKey: string | null): ImageDownload {
     const controller = new AbortController();
     const { signal } = controller;
 
-    function reportStatus(newStatus: DownloadStatus): void {
+    function reportStatus(newStatus: ImageRequestStatus): void {
       if (!signal.aborted) setStatus(newStatus);
     }
 
@@ -41,13 +41,17 @@ export function useImageDownload(imageKey: string | null): ImageDownload {
       if (!isConnected || signal.aborted) return;
       await runWithRetry(() => loadImage(missingKey), {
         signal,
-        retryTrigger: createRetryTrigger(services.connectivity),
-        getBytesDone: () => 0,
+        retryTrigger: createRetryTrigger(services),
+        getProgress: () => 0,
         onFailure: () => reportStatus('offline'),
       });
     }
 
-    downloadImage(imageKey).catch(() => reportStatus('failed'));
+    downloadImage(imageKey).catch((error: unknown) => {
+      if (signal.aborted) return;
+      logError('downloadImage', error);
+      setStatus('failed');
+    });
     return () => controller.abort();
   }, [services, cache, loadImage, imageKey, isConnected, isFocused, retryCount]);
 

@@ -1,20 +1,26 @@
+import { useCallback } from 'react';
 import { type ReactNode, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
 
 import { Banner } from '@app/components/Banner/Banner';
 import { EmptyState } from '@app/components/EmptyState/EmptyState';
 import { GroupedList } from '@app/components/GroupedList/GroupedList';
+import { QueryFallback } from '@app/components/QueryFallback/QueryFallback';
 import { Screen } from '@app/components/Screen/Screen';
-import { QueryFallback } from '@app/features/catalogue/components/QueryFallback';
-import { useAppSelector } from '@app/store/hooks';
+import { selectImageDownload } from '@app/data/downloads/slice';
+import type { CategoryPlan } from '@app/data/images/downloadPlan';
+import { selectImageJob } from '@app/data/images/selectors';
+import type { ImageJob } from '@app/data/images/slice';
+import { selectImageInventory } from '@app/data/images/slice';
+import { refreshImageInventory } from '@app/data/images/thunks';
+import { useAsyncResult } from '@app/hooks/useAsyncResult';
+import { useAppDispatch, useAppSelector } from '@app/store/hooks';
+import { isDownloadRunning } from '@app/transfer/downloadStatus';
 
 import { CategoryRow } from '../components/CategoryRow';
 import { DownloadFooter } from '../components/DownloadFooter';
 import { JobStatus } from '../components/JobStatus';
 import { StorageGroup } from '../components/StorageGroup';
-import { useOfflineImages } from '../hooks/useOfflineImages';
-import type { CategoryPlan } from '../offline/downloadPlan';
-import { selectImageJob } from '../selectors';
-import { type ImageJob, selectJobFailure, selectJobProgress } from '../slice';
 
 function getPlanKey(plan: CategoryPlan): string {
   return plan.category.id;
@@ -39,18 +45,23 @@ function Overview({ job, plans }: { job: ImageJob | null; plans: CategoryPlan[] 
       />
     );
   }
-  return job && <JobStatus job={job} plans={plans} />;
+  return job && <JobStatus job={job} />;
 }
 
 export function OfflineImagesScreen(): ReactNode {
-  const query = useOfflineImages();
+  const dispatch = useAppDispatch();
+  // Opening items on another tab adds images to the cache.
+  const isFocused = useIsFocused();
+  const query = useAsyncResult(
+    useCallback(async () => isFocused && dispatch(refreshImageInventory()), [dispatch, isFocused]),
+  );
+  const inventory = useAppSelector(selectImageInventory);
   const storedJob = useAppSelector(selectImageJob);
-  const hasFailure = useAppSelector(selectJobFailure) !== null;
-  const progressCategoryId = useAppSelector(state => selectJobProgress(state)?.categoryId);
+  const isTransferring = useAppSelector(state => isDownloadRunning(selectImageDownload(state)));
   /** Null until the user changes the selection of the stored job. */
   const [editedIds, setEditedIds] = useState<string[] | null>(null);
 
-  const plans = query.data?.plans ?? [];
+  const plans = inventory?.plans ?? [];
   const incompletePlans = plans.filter(plan => plan.imageCount > 0);
   const incompleteIds = incompletePlans.map(getPlanKey);
   // Opening items can complete the categories of a paused job.
@@ -58,7 +69,6 @@ export function OfflineImagesScreen(): ReactNode {
   const selectedIds = incompleteIds.filter(id => (editedIds ?? job?.categoryIds)?.includes(id));
   const isJobRunning = job !== null && !job.isPaused;
   const canDeselect = !isJobRunning && selectedIds.length > 0;
-  const isTransferring = isJobRunning && !hasFailure;
 
   function renderCategoryRow(plan: CategoryPlan): ReactNode {
     const categoryId = plan.category.id;
@@ -69,16 +79,16 @@ export function OfflineImagesScreen(): ReactNode {
         plan={plan}
         isSelected={isSelected}
         isJobRunning={isJobRunning}
-        isDownloading={isTransferring && categoryId === progressCategoryId}
+        isDownloading={isTransferring && categoryId === selectedIds[0]}
         onToggle={() => setEditedIds(isSelected ? otherIds : [...otherIds, categoryId])}
       />
     );
   }
 
-  const header = query.data ? (
+  const header = inventory ? (
     <>
       <Overview job={job} plans={plans} />
-      <StorageGroup images={query.data} onClear={query.reloadData} />
+      <StorageGroup inventory={inventory} />
     </>
   ) : (
     <QueryFallback query={query} />

@@ -8,14 +8,14 @@ import { useActionSheets } from '@app/components/ActionSheet/useActionSheets';
 import { Button } from '@app/components/Button/Button';
 import { FieldError } from '@app/components/FieldError/FieldError';
 import { useSnackbar } from '@app/components/Snackbar/Snackbar';
-import { addCartLines } from '@app/features/cart/lineThunks';
-import { startRequisition } from '@app/features/cart/requisitionThunks';
-import { selectItemCodes, selectTargetName } from '@app/features/cart/selectors';
-import { useExclusiveTask } from '@app/hooks/useExclusiveTask';
+import { addCartLines } from '@app/data/requisitions/lineThunks';
+import { startRequisition } from '@app/data/requisitions/requisitionThunks';
+import { selectItemCodes, selectTargetName } from '@app/data/requisitions/selectors';
+import { useTapGuard } from '@app/hooks/useTapGuard';
 import { createOpenTabAction } from '@app/navigation/tabRoutes';
 import { useAppDispatch, useAppSelector } from '@app/store/hooks';
 
-import { describeCartRefusal, describeImport } from '../messages';
+import { describeCartError, describeImport } from '../messages';
 import { selectDraft } from '../selectors';
 
 type Destination = 'newRequisition' | 'cart';
@@ -26,8 +26,8 @@ export function ImportButton({ onImported }: { onImported: () => void }): ReactN
   const navigation = useNavigation();
   const showSnackbar = useSnackbar();
   const { showMenu } = useActionSheets();
-  const { runTask } = useExclusiveTask();
-  const [refusal, setRefusal] = useState<{ draft: ImportDraft; message: string }>();
+  const { guardTap } = useTapGuard();
+  const [cartError, setCartError] = useState<{ draft: ImportDraft; message: string }>();
   const draft = useAppSelector(selectDraft);
   const cartCodes = useAppSelector(selectItemCodes);
   const cartName = useAppSelector(selectTargetName);
@@ -61,15 +61,13 @@ export function ImportButton({ onImported }: { onImported: () => void }): ReactN
   function addToCart(): void {
     const error = dispatch(addCartLines(draft.lines));
     if (error) {
-      setRefusal({ draft, message: describeCartRefusal(error) });
+      setCartError({ draft, message: describeCartError(error) });
       return;
     }
     openCart(`Added ${lineCountText} to ${cartName ?? 'the cart'}.`);
   }
 
   async function importDraft(): Promise<void> {
-    // A screen that is closing can still receive a tap.
-    if (!navigation.isFocused()) return;
     const destination = await requestDestination();
     if (destination === 'newRequisition') saveRequisition();
     if (destination === 'cart') addToCart();
@@ -77,11 +75,11 @@ export function ImportButton({ onImported }: { onImported: () => void }): ReactN
 
   return (
     <>
-      <FieldError message={refusal?.draft === draft ? refusal.message : null} />
+      <FieldError message={cartError?.draft === draft ? cartError.message : null} />
       <Button
         label={draft.lines.length > 0 ? `Import ${lineCountText}` : 'No line is ready'}
         isDisabled={draft.lines.length === 0}
-        onPress={() => void runTask(importDraft)}
+        onPress={() => guardTap(importDraft)}
       />
     </>
   );

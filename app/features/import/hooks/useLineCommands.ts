@@ -5,7 +5,7 @@ import type { CheckedLine } from '@forepeak/domain/check/types';
 import { formatCount } from '@forepeak/domain/counts';
 
 import { useSnackbar } from '@app/components/Snackbar/Snackbar';
-import { useDoubleTapGuard } from '@app/hooks/useDoubleTapGuard';
+import { useTapGuard } from '@app/hooks/useTapGuard';
 import type { RootNavigation } from '@app/navigation/types';
 import { useServices } from '@app/services/ServicesContext';
 import { useAppDispatch } from '@app/store/hooks';
@@ -16,7 +16,7 @@ import { applyLineFix } from '../thunks';
 
 export interface LineCommands {
   openLine: (line: CheckedLine) => void;
-  /** Returns to the report if the line is now importable, and otherwise shows its next problem. */
+  /** Returns to the report if the line is now importable, and otherwise shows its next finding. */
   saveFix: (line: CheckedLine, fix: LineFix) => void;
   /** `saveFix` for a row that is tapped. Another row takes its position, so a second tap is ignored. */
   chooseFix: (line: CheckedLine, fix: LineFix) => void;
@@ -33,9 +33,8 @@ export function useLineCommands(onClose?: () => void): LineCommands {
   const dispatch = useAppDispatch();
   const navigation = useNavigation<RootNavigation>();
   const showSnackbar = useSnackbar();
-  const detectDoubleTap = useDoubleTapGuard();
+  const { guardTap } = useTapGuard();
   const { decimalSeparator } = useServices().config;
-  const detectRepeatedTap = (): boolean => detectDoubleTap('row') || !navigation.isFocused();
 
   function openLine(line: CheckedLine): void {
     showSnackbar(null);
@@ -50,7 +49,6 @@ export function useLineCommands(onClose?: () => void): LineCommands {
   }
 
   function saveFix(line: CheckedLine, fix: LineFix): void {
-    if (!navigation.isFocused()) return;
     const fixedLine = dispatch(applyLineFix(line.id, fix));
     if (!fixedLine.isImportable) {
       openLine(line);
@@ -61,25 +59,26 @@ export function useLineCommands(onClose?: () => void): LineCommands {
     returnToReport(`Row ${line.rowNumber}: ${quantityText} ${itemText}`, [line]);
   }
 
-  function chooseFix(line: CheckedLine, fix: LineFix): void {
-    if (!detectRepeatedTap()) saveFix(line, fix);
-  }
-
   function keepWithoutCode(lines: CheckedLine[]): void {
-    if (detectRepeatedTap()) return;
     dispatch(keepLinesWithoutCode(lines));
     returnToReport(`${formatCount(lines.length, 'line')} kept without a code`, lines);
   }
 
   function omitLine(line: CheckedLine): void {
-    if (detectRepeatedTap()) return;
     dispatch(omitReportLine(line));
     returnToReport(`Row ${line.rowNumber} left out`, [line]);
   }
 
   function restoreLine(earlierLine: CheckedLine): void {
-    if (!detectRepeatedTap()) dispatch(restoreReportLines([earlierLine]));
+    dispatch(restoreReportLines([earlierLine]));
   }
 
-  return { openLine, saveFix, chooseFix, keepWithoutCode, omitLine, restoreLine };
+  return {
+    openLine,
+    saveFix: (line, fix) => guardTap(() => saveFix(line, fix)),
+    chooseFix: (line, fix) => guardTap(() => saveFix(line, fix), 'row'),
+    keepWithoutCode: lines => guardTap(() => keepWithoutCode(lines), 'row'),
+    omitLine: line => guardTap(() => omitLine(line), 'row'),
+    restoreLine: line => guardTap(() => restoreLine(line), 'row'),
+  };
 }

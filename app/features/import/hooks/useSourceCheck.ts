@@ -5,10 +5,13 @@ import { checkRequisition } from '@forepeak/domain/check/report';
 import type { SourceRequisition } from '@forepeak/domain/check/types';
 import { TableError } from '@forepeak/domain/table/tableError';
 
-import { useCatalogueDb } from '@app/features/catalogue/CatalogueDbContext';
-import { useExclusiveTask } from '@app/hooks/useExclusiveTask';
+import { useCatalogueDb } from '@app/data/catalogue/hooks';
+import { useTapGuard } from '@app/hooks/useTapGuard';
+import { logError } from '@app/log/errorLog';
 import type { RootNavigation } from '@app/navigation/types';
 import { useAppDispatch } from '@app/store/hooks';
+import { describeFailure } from '@app/transfer/failureMessages';
+import { getFailure } from '@app/transfer/transferError';
 
 import { startReview } from '../slice';
 
@@ -25,12 +28,11 @@ interface SourceCheck {
   checkSource: (readSource: SourceReader) => void;
 }
 
-/** `fallbackMessage` is shown for a failure that the source's content did not cause. */
-export function useSourceCheck(fallbackMessage: string): SourceCheck {
+export function useSourceCheck(): SourceCheck {
   const dispatch = useAppDispatch();
   const navigation = useNavigation<RootNavigation>();
   const catalogueDb = useCatalogueDb();
-  const { isRunning, runTask } = useExclusiveTask();
+  const { isRunning, guardTap } = useTapGuard();
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
   async function openReport(readSource: SourceReader): Promise<void> {
@@ -44,13 +46,16 @@ export function useSourceCheck(fallbackMessage: string): SourceCheck {
       dispatch(startReview({ fileName: result.fileName, report }));
       navigation.navigate('ImportReport');
     } catch (error) {
-      setErrorMessage(error instanceof TableError ? error.message : fallbackMessage);
+      logError('checkSource', error);
+      setErrorMessage(
+        error instanceof TableError ? error.message : describeFailure(getFailure(error)).message,
+      );
     }
   }
 
   return {
     isChecking: isRunning,
     errorMessage,
-    checkSource: readSource => void runTask(() => openReport(readSource)),
+    checkSource: readSource => guardTap(() => openReport(readSource)),
   };
 }

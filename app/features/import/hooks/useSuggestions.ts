@@ -1,7 +1,7 @@
 import type { CatalogueDb, ItemSummary } from '@forepeak/domain/catalogue/types';
 import { suggestItems } from '@forepeak/domain/check/report';
 
-import { useCatalogueQuery } from '@app/features/catalogue/hooks/useCatalogueQuery';
+import { useCatalogueQuery } from '@app/data/catalogue/hooks';
 import { useDebouncedValue } from '@app/hooks/useDebouncedValue';
 
 /** A recycled row that only scrolls past runs no search. */

@@ -15,9 +15,7 @@ import { readPickedDocument } from '../readSource';
 
 export function ImportFileScreen(): ReactNode {
   const { documentPicker, fileSystem } = useServices();
-  const { isChecking, errorMessage, checkSource } = useSourceCheck(
-    'The phone could not open it. Save the file on this phone, check the free storage, and choose it again.',
-  );
+  const { isChecking, errorMessage, checkSource } = useSourceCheck();
 
   async function pickAndReadFile(): ReturnType<SourceReader> {
     const pickedDocument = await documentPicker.pickDocument();

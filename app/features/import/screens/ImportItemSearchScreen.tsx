@@ -5,10 +5,10 @@ import { MAX_MATCH_COUNT, MAX_QUERY_LENGTH } from '@forepeak/domain/search/limit
 import { EmptyState } from '@app/components/EmptyState/EmptyState';
 import { GroupedList } from '@app/components/GroupedList/GroupedList';
 import { PageNote } from '@app/components/PageNote/PageNote';
+import { QueryFallback } from '@app/components/QueryFallback/QueryFallback';
 import { Screen } from '@app/components/Screen/Screen';
 import { SearchField } from '@app/components/SearchField/SearchField';
-import { QueryFallback } from '@app/features/catalogue/components/QueryFallback';
-import { useCatalogueQuery } from '@app/features/catalogue/hooks/useCatalogueQuery';
+import { useCatalogueQuery } from '@app/data/catalogue/hooks';
 import { loadSearchResults, SEARCH_DELAY_MS } from '@app/features/search/queries';
 import { createResultGroups } from '@app/features/search/resultGroups';
 import { useDebouncedValue } from '@app/hooks/useDebouncedValue';

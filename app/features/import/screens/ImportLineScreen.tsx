@@ -16,7 +16,7 @@ import { Screen } from '@app/components/Screen/Screen';
 import { ScreenScrollView } from '@app/components/Screen/ScreenScrollView';
 import { useCloseScreen } from '@app/components/Screen/useCloseScreen';
 import { NonCatalogueFields, QuantityField } from '@app/features/cart/components/LineFields';
-import { useQuantityFormatter } from '@app/features/cart/hooks/useQuantityFormatter';
+import { useQuantityFormatter } from '@app/hooks/useQuantityFormatter';
 import type { RootScreenProps } from '@app/navigation/types';
 import { useServices } from '@app/services/ServicesContext';
 import { useAppDispatch, useAppSelector } from '@app/store/hooks';
@@ -30,12 +30,12 @@ import { getLineTone } from '../reportGroups';
 import { selectIsLineChanged, selectOriginalLine, selectReportLine } from '../selectors';
 import { applyLineFix } from '../thunks';
 
-/** Offers the fixes for a line's current problem. It stays open until the line is importable. */
+/** Offers the fixes for a line's current finding. It stays open until the line is importable. */
 export function ImportLineScreen({ navigation, route }: RootScreenProps<'ImportLine'>): ReactNode {
   const { lineId } = route.params;
   const dispatch = useAppDispatch();
   const closeScreen = useCloseScreen();
-  const formatAmount = useQuantityFormatter();
+  const formatWithUnit = useQuantityFormatter();
   const { decimalSeparator } = useServices().config;
   const line = useAppSelector(state => selectReportLine(state, lineId));
   const originalLine = useAppSelector(state => selectOriginalLine(state, lineId));
@@ -85,7 +85,7 @@ export function ImportLineScreen({ navigation, route }: RootScreenProps<'ImportL
       title={`Row ${line.rowNumber}`}
       footer={status !== 'unknownCode' && <Button label="Save" onPress={handleSubmit(saveForm)} />}
     >
-      {/* A new problem starts at the top, where its reason is. */}
+      {/* A new finding starts at the top, where its reason is. */}
       <ScreenScrollView key={line.reason}>
         {line.reason !== '' && <Banner tone={getLineTone(line)} title={line.reason} />}
         <OriginalLineGroup line={originalLine} />
@@ -111,8 +111,8 @@ export function ImportLineScreen({ navigation, route }: RootScreenProps<'ImportL
           {canReuseNumber && (
             <CommandRow
               icon="swap-horizontal"
-              title={`Order ${formatAmount(quantity, item.unit)}`}
-              subtitle={`Instead of ${formatAmount(quantity, line.unit)}`}
+              title={`Order ${formatWithUnit(quantity, item.unit)}`}
+              subtitle={`Instead of ${formatWithUnit(quantity, line.unit)}`}
               onPress={() => chooseFix(line, { unit: item.unit })}
             />
           )}

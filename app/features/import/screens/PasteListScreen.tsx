@@ -11,7 +11,8 @@ import { RowFrame } from '@app/components/RowFrame/RowFrame';
 import { Screen } from '@app/components/Screen/Screen';
 import { ScreenScrollView } from '@app/components/Screen/ScreenScrollView';
 import { useSnackbar } from '@app/components/Snackbar/Snackbar';
-import { useDoubleTapGuard } from '@app/hooks/useDoubleTapGuard';
+import { useTapGuard } from '@app/hooks/useTapGuard';
+import { catchAndLog } from '@app/log/errorLog';
 import { useServices } from '@app/services/ServicesContext';
 
 import { useSourceCheck } from '../hooks/useSourceCheck';
@@ -22,12 +23,10 @@ const EXAMPLE_LIST = '190210 x 24\n21.03.30 rope 50 mtr\nbow shackle 16 mm 4 pcs
 export function PasteListScreen(): ReactNode {
   const { clipboard } = useServices();
   const showSnackbar = useSnackbar();
-  const detectDoubleTap = useDoubleTapGuard();
+  const { guardTap } = useTapGuard();
   const [text, setText] = useState('');
   const [pastedText, setPastedText] = useState('');
-  const { isChecking, errorMessage, checkSource } = useSourceCheck(
-    'The catalogue could not be read. Try again, or restart Forepeak.',
-  );
+  const { isChecking, errorMessage, checkSource } = useSourceCheck();
   const isEmpty = text.trim() === '';
 
   // Text that is still on the clipboard is not lost. Nor is a list that the report has imported,
@@ -35,8 +34,7 @@ export function PasteListScreen(): ReactNode {
   useDiscardGuard(useIsFocused() && !isEmpty && text !== pastedText);
 
   async function appendClipboardText(): Promise<void> {
-    if (detectDoubleTap('paste')) return;
-    const clipboardText = await clipboard.readText().catch(() => '');
+    const clipboardText = (await catchAndLog('readClipboard', clipboard.readText())) ?? '';
     if (clipboardText.trim() === '') {
       showSnackbar({ text: 'Nothing to paste. Copy the list first, and allow Forepeak to paste.' });
       return;
@@ -72,7 +70,11 @@ export function PasteListScreen(): ReactNode {
         <ListGroup
           title="Your list"
           hasLargeTitle
-          action={{ label: 'Paste', isEmphasized: true, onPress: appendClipboardText }}
+          action={{
+            label: 'Paste',
+            isEmphasized: true,
+            onPress: () => guardTap(appendClipboardText, 'paste'),
+          }}
           footer="One item a line, with its code or name and the quantity. Cells copied from Excel work too: include the row of headings."
         >
           <RowFrame>

@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 
 import { EmptyState } from '@app/components/EmptyState/EmptyState';
 import { GroupedList } from '@app/components/GroupedList/GroupedList';
+import { QueryFallback } from '@app/components/QueryFallback/QueryFallback';
+import { useCatalogueQuery } from '@app/data/catalogue/hooks';
+import { clearRecentItems, selectSavedItems } from '@app/data/preferences/savedItems';
 import { getItemKey, renderItemRow } from '@app/features/catalogue/components/ItemRow';
-import { QueryFallback } from '@app/features/catalogue/components/QueryFallback';
-import { useCatalogueQuery } from '@app/features/catalogue/hooks/useCatalogueQuery';
 import { useAppDispatch, useAppSelector } from '@app/store/hooks';
 
 import { loadSavedItems } from '../queries';
-import { clearRecentItems, selectSavedItems } from '../slice';
 
 /** What Search shows while its field is empty. */
 export function SavedItemList(): ReactNode {

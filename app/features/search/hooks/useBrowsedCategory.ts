@@ -4,8 +4,8 @@ import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import type { Category } from '@forepeak/domain/catalogue/types';
 import { getCategoryId } from '@forepeak/domain/codes';
 
-import { useCatalogueQuery } from '@app/features/catalogue/hooks/useCatalogueQuery';
-import { loadCategory } from '@app/features/catalogue/queries';
+import { useCatalogueQuery } from '@app/data/catalogue/hooks';
+import { loadCategory } from '@app/data/catalogue/queries';
 import { getBrowsedId } from '@app/navigation/tabRoutes';
 
 /** Returns the category that the Catalogue tab was in when this screen last gained focus. */

@@ -4,10 +4,10 @@ import { MAX_QUERY_LENGTH } from '@forepeak/domain/search/limits';
 
 import type { TextInputHandle } from '@app/components/AppTextInput/AppTextInput';
 import { FilterChip } from '@app/components/FilterChip/FilterChip';
+import { QueryFallback } from '@app/components/QueryFallback/QueryFallback';
 import { Screen } from '@app/components/Screen/Screen';
 import { SearchField } from '@app/components/SearchField/SearchField';
-import { QueryFallback } from '@app/features/catalogue/components/QueryFallback';
-import { useCatalogueQuery } from '@app/features/catalogue/hooks/useCatalogueQuery';
+import { useCatalogueQuery } from '@app/data/catalogue/hooks';
 import { useDebouncedValue } from '@app/hooks/useDebouncedValue';
 import type { TabScreenProps } from '@app/navigation/types';
 

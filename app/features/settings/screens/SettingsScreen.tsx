@@ -1,22 +1,24 @@
 import type { ReactNode } from 'react';
 
+import { ActionRow } from '@app/components/ActionRow/ActionRow';
 import { IconTile } from '@app/components/IconTile/IconTile';
 import { ListGroup } from '@app/components/ListGroup/ListGroup';
 import { ListRow } from '@app/components/ListRow/ListRow';
 import { Screen } from '@app/components/Screen/Screen';
 import { ScreenScrollView } from '@app/components/Screen/ScreenScrollView';
+import { selectSettings } from '@app/data/preferences/settings';
 import { CatalogueSettings } from '@app/features/download/components/CatalogueSettings';
 import { DeleteCatalogueGroup } from '@app/features/download/components/DeleteCatalogueGroup';
+import { useErrorLogSharing } from '@app/hooks/useErrorLogSharing';
 import type { TabScreenProps } from '@app/navigation/types';
 import { useServices } from '@app/services/ServicesContext';
 import { useAppSelector } from '@app/store/hooks';
 import { joinDetails } from '@app/text/format';
 
-import { selectSettings } from '../slice';
-
 export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>): ReactNode {
   const { appVersion } = useServices().config;
   const { defaultVesselName, defaultImoNumber } = useAppSelector(selectSettings);
+  const shareErrorLog = useErrorLogSharing();
   const vesselText = joinDetails([
     defaultVesselName,
     defaultImoNumber && `IMO ${defaultImoNumber}`,
@@ -50,6 +52,12 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>): Reac
             leading={<IconTile icon="information" color="gray" />}
             title="App version"
             detail={appVersion}
+          />
+          <ActionRow
+            tile={{ icon: 'text-box-outline', color: 'brown' }}
+            title="Share error log"
+            subtitle="It holds no requisition text"
+            onPress={shareErrorLog}
           />
         </ListGroup>
         <DeleteCatalogueGroup />

@@ -6,11 +6,10 @@ import { parseImoNumber } from '@forepeak/domain/requisition/imoNumber';
 import { ListGroup } from '@app/components/ListGroup/ListGroup';
 import { ModalForm } from '@app/components/ModalForm/ModalForm';
 import { FormTextField } from '@app/components/TextFieldRow/FormTextField';
-import { fillDefaultVessel } from '@app/features/cart/requisitionThunks';
+import { selectSettings, type Settings, updateSettings } from '@app/data/preferences/settings';
+import { fillDefaultVessel } from '@app/data/requisitions/requisitionThunks';
 import { IMO_NUMBER_FIELD, VESSEL_NAME_FIELD } from '@app/features/cart/vesselFields';
 import { useAppDispatch, useAppSelector } from '@app/store/hooks';
-
-import { selectSettings, type Settings, updateSettings } from '../slice';
 
 export function VesselEditorScreen(): ReactNode {
   const dispatch = useAppDispatch();

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { Banner } from '@app/components/Banner/Banner';
+import { selectHasFailedWrites } from '@app/data/persistence/slice';
+import { flushWrites } from '@app/data/persistence/thunks';
 import { useAppDispatch, useAppSelector } from '@app/store/hooks';
-
-import { selectHasFailedWrites } from '../slice';
-import { flushWrites } from '../thunks';
 
 export function WriteFailureBanner(): ReactNode {
   const dispatch = useAppDispatch();
@@ -15,7 +14,7 @@ export function WriteFailureBanner(): ReactNode {
     <Banner
       tone="danger"
       title="Your latest changes are not saved"
-      message="Free some storage on this device, and do not close Forepeak until they are."
+      message="Forepeak keeps trying. Do not close it until they are saved."
       action={{ label: 'Save again', onPress: () => dispatch(flushWrites()) }}
     />
   );

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@app/components/AppText/AppText';
+import { ProgressBar } from '@app/components/ProgressBar/ProgressBar';
+import { RowFrame } from '@app/components/RowFrame/RowFrame';
+
+interface ProgressRowProps {
+  /** The current step, such as "Downloading". It also labels the bar. */
+  label: string;
+  fraction: number;
+  detail: string;
+}
+
+/** A row for a `ListGroup`, with a progress bar, the percentage and `detail`. */
+export function ProgressRow({ label, fraction, detail }: ProgressRowProps): ReactNode {
+  const percent = Math.min(100, Math.floor(100 * fraction));
+  return (
+    <RowFrame>
+      <View style={styles.content}>
+        <View style={styles.heading}>
+          <AppText variant="strong">{label}</AppText>
+          <AppText variant="strong" style={styles.figures}>{`${percent}%`}</AppText>
+        </View>
+        <ProgressBar label={label} percent={percent} />
+        <AppText variant="subhead" color="secondaryText" style={styles.figures}>
+          {detail}
+        </AppText>
+      </View>
+    </RowFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: 8, paddingVertical: 4 },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: 8 },
+  figures: { fontVariant: ['tabular-nums'] },
+});
