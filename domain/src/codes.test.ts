@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { formatCode, getCategoryId, getSectionId, parseCode } from './codes';
+import { formatCode, getCategoryId, getSectionId, parseCode, parseCodePrefix } from './codes';
 
 describe('parseCode', () => {
   it.each([
@@ -33,6 +33,27 @@ describe('parseCode', () => {
         expect(Number(parseCode(formatCode(codeNumber)) ?? NaN)).toBe(codeNumber);
       }),
     );
+  });
+});
+
+describe('parseCodePrefix', () => {
+  it.each([
+    ['230101,', '230101'],
+    ['#230101', '230101'],
+    ['Code: 230101', '230101'],
+    ['(230101)', '230101'],
+    ['23/01/01', '230101'],
+    ['IMPA 23.0101', '230101'],
+    ['23 29', '2329'],
+    ['23.01', '2301'],
+    ['23 29 0', '23290'],
+    ['2', '2'],
+  ])('reads %j as %s', (query, expectedPrefix) => {
+    expect(parseCodePrefix(query)).toBe(expectedPrefix);
+  });
+
+  it.each(['', 'code', '#120', '2301011', '11/16', '12.5', '10 mm', '1/2'])('rejects %j', query => {
+    expect(parseCodePrefix(query)).toBeNull();
   });
 });
 

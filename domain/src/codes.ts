@@ -8,6 +8,9 @@ const LEADING_CODE_LABEL = new RegExp(`^${CODE_LABEL.source}`, 'i');
 /** Zero-width and direction marks, which come with text copied from mail and web pages. */
 const INVISIBLE_CHARACTER = /[\u200b-\u200f\u202a-\u202e\u2060]/g;
 const CODE_DIGITS = /^(\d\d)[\s.-]?(\d\d)[\s.-]?(\d\d)$/;
+/** Digits, which may be in pairs, with the label and punctuation that are copied with them. */
+const CODE_QUERY =
+  /^(?:code)?[ :#(]*(\d{1,6}|\d\d[ .-]\d\d|\d\d[ .-]?\d\d[ .-]?\d\d|\d\d([ ./-])\d\d\2\d\d?)[ ),.:;-]*$/i;
 
 /** Removes a leading "IMPA" label and normalises full-width digits, dashes and white space. */
 export function normalizeCodeText(text: string): string {
@@ -24,6 +27,17 @@ export function normalizeCodeText(text: string): string {
 export function parseCode(text: string): string | null {
   const match = CODE_DIGITS.exec(normalizeCodeText(text));
   return match ? match.slice(1).join('') : null;
+}
+
+/**
+ * Returns the one to six digits that a search query spells, or null. It accepts more than
+ * `parseCode`, because in a table `23/01/01` may be a date and `23.01` a price.
+ */
+export function parseCodePrefix(query: string): string | null {
+  const text = normalizeCodeText(query);
+  const digits = CODE_QUERY.exec(text)?.[1]?.replace(/\D/g, '');
+  // With punctuation, a few digits are a size: `#120`, `10.`.
+  return digits && (digits === text || digits.length >= SECTION_ID_LENGTH) ? digits : null;
 }
 
 /** Converts a code's numeric form, such as a rowid, to text with its leading zeros. */

@@ -33,21 +33,11 @@ export async function loadSearchResults(
   const { query, categoryId, includesFuzzyMatches } = request;
   if (query === '') return null;
 
-  const { matches, isTruncated } = await catalogueDb.findMatches(query, { categoryId });
-  const descriptionCodes = matches
-    .filter(match => match.kind === 'description')
-    .map(match => match.code);
-  const [describedItems, fuzzyResult] = await Promise.all([
-    catalogueDb.getItems(descriptionCodes),
-    includesFuzzyMatches || matches.length === 0
-      ? catalogueDb.findFuzzyMatches(query, {
-          categoryId,
-          excludedCodes: matches.map(match => match.code),
-        })
-      : null,
-  ]);
-
-  const descriptions = new Map(describedItems.map(item => [item.code, item.description]));
+  const { matches, isTruncated, descriptions, closeMatches } = await catalogueDb.searchItems(
+    query,
+    { categoryId },
+  );
+  const fuzzyResult = includesFuzzyMatches || matches.length === 0 ? closeMatches : null;
   return { request, matches, isTruncated, terms: getQueryTerms(query), descriptions, fuzzyResult };
 }
 

@@ -1,7 +1,9 @@
 import { SECTION_ID_LENGTH } from '../codes';
 import { CATALOGUE_SCHEMA_VERSION } from '../release';
 import { findFuzzyMatches } from '../search/findFuzzyMatches';
-import { findMatches } from '../search/findMatches';
+import { findMatches, readMatchCriteria } from '../search/findMatches';
+import type { SearchContext } from '../search/searchContext';
+import { searchItems } from '../search/searchItems';
 import {
   CODE_RANGE_SQL,
   formatCodeSql,
@@ -14,6 +16,7 @@ import type { SqlConnection } from './sqlConnection';
 import type { CatalogueDb, CatalogueInfo, ItemDetail } from './types';
 
 const CODE_PATTERN = /^\d{6}$/;
+const MAX_GROUP_IMAGE_COUNT = 8;
 
 const CATEGORY_JSON = `json_object(
   'id', categories.id, 'name', categories.name, 'sortOrder', sort_order,
@@ -42,11 +45,31 @@ const INFO_SQL = 'SELECT item_count AS itemCount, notice FROM info';
 const CATEGORIES_SQL = `
   SELECT json_group_array(${CATEGORY_JSON} ORDER BY sort_order, id) AS json FROM categories`;
 
+const FAMILY_CODES_SQL = `
+  SELECT json_group_array(first_code) AS json
+  FROM (SELECT first_code FROM subsections ORDER BY first_code)`;
+
+/** Returns the SQL that adds `imageKeys` to `groupJson`. The arguments are SQL expressions. */
+function formatIllustratedSql(groupJson: string, firstCode: string, lastCode: string): string {
+  return `json_set(${groupJson}, '$.imageKeys', json((
+    SELECT json_group_array(image_key) FROM (
+      SELECT DISTINCT image_keys ->> 0 AS image_key FROM items
+      WHERE code BETWEEN ${firstCode} AND ${lastCode} AND image_keys <> '[]'
+      LIMIT ${MAX_GROUP_IMAGE_COUNT}
+    )
+  )))`;
+}
+
 const SECTIONS_SQL = `
-  SELECT json_group_array(${SECTION_JSON} ORDER BY id) AS json FROM sections WHERE category_id = ?`;
+  SELECT json_group_array(
+    ${formatIllustratedSql(SECTION_JSON, 'id * 100', 'id * 100 + 99')} ORDER BY id
+  ) AS json
+  FROM sections WHERE category_id = ?`;
 
 const SUBSECTIONS_SQL = `
-  SELECT json_group_array(${SUBSECTION_JSON} ORDER BY first_code) AS json
+  SELECT json_group_array(
+    ${formatIllustratedSql(SUBSECTION_JSON, 'first_code', 'last_code')} ORDER BY first_code
+  ) AS json
   FROM subsections WHERE first_code ${CODE_RANGE_SQL}`;
 
 const SUBSECTION_ITEMS_SQL = `
@@ -96,8 +119,11 @@ async function readVerifiedInfo(connection: SqlConnection): Promise<CatalogueInf
  */
 export async function openCatalogueDb(connection: SqlConnection): Promise<CatalogueDb> {
   let info: CatalogueInfo;
+  let context: SearchContext;
   try {
     info = await readVerifiedInfo(connection);
+    const familyCodes = await queryJsonValues<number>(connection, FAMILY_CODES_SQL);
+    context = { connection, itemCount: info.itemCount, familyCodes };
   } catch (error) {
     await connection.close();
     throw error;
@@ -122,9 +148,10 @@ export async function openCatalogueDb(connection: SqlConnection): Promise<Catalo
     },
     listImageKeys: categoryId =>
       queryJsonValues(connection, IMAGE_KEYS_SQL, getCodeRange(categoryId)),
-    findMatches: (query, options) => findMatches(connection, query, options),
-    findFuzzyMatches: (query, options) =>
-      findFuzzyMatches(connection, info.itemCount, query, options),
+    searchItems: (query, options) => searchItems(context, query, options),
+    findMatches: async (query, options) =>
+      findMatches(connection, await readMatchCriteria(connection, query), options),
+    findFuzzyMatches: (query, options) => findFuzzyMatches(context, query, options),
     close: () => connection.close(),
   };
 }

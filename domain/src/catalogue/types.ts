@@ -26,6 +26,9 @@ export interface Subsection {
   itemCount: number;
 }
 
+/** A section or subsection with the first few distinct images of its items. */
+export type Illustrated<Group> = Group & { imageKeys: string[] };
+
 /** The fields of an item that a list row needs. */
 export interface ItemSummary {
   code: string;
@@ -86,26 +89,58 @@ export interface FuzzyMatchResult {
   searchedTerms: string[];
 }
 
+export interface SearchMatch extends Match {
+  /** The id of the item's subsection. */
+  familyId: string;
+}
+
+export interface BestMatch extends ItemSummary {
+  familyId: string;
+  /** True if the item lacks a typed token, so its row must be labelled. Only the first can be. */
+  isCloseMatch: boolean;
+}
+
+export interface CategoryCount {
+  categoryId: string;
+  matchCount: number;
+}
+
+export interface SearchResult extends MatchResult {
+  matches: SearchMatch[];
+  /**
+   * The most relevant item of up to five families. Empty for an exact code, if nothing matches,
+   * or if `matches` starts with the same items.
+   */
+  bestMatches: BestMatch[];
+  /** The relevant items that are not matches. */
+  closeMatches: FuzzyMatchResult;
+  /** Counts all matches, whatever the limit and `categoryId`. The highest count is first. */
+  categoryCounts: CategoryCount[];
+  /** The descriptions of the description matches, by code. */
+  descriptions: Map<string, string>;
+}
+
 export interface SearchOptions {
   categoryId?: string;
 }
 
 export interface FuzzySearchOptions extends SearchOptions {
-  excludedCodes?: string[];
   limit?: number;
 }
 
 export interface CatalogueDb {
   getInfo(): Promise<CatalogueInfo>;
   listCategories(): Promise<Category[]>;
-  listSections(categoryId: string): Promise<Section[]>;
-  listSubsections(sectionId: string): Promise<Subsection[]>;
+  listSections(categoryId: string): Promise<Illustrated<Section>[]>;
+  listSubsections(sectionId: string): Promise<Illustrated<Subsection>[]>;
   listItems(subsectionId: string): Promise<ItemSummary[]>;
   getItemDetail(code: string): Promise<ItemDetail | null>;
   /** Returns the items that exist, in the order of `codes`. */
   getItems(codes: string[]): Promise<Item[]>;
   /** Returns the distinct image keys of a category's items. */
   listImageKeys(categoryId: string): Promise<string[]>;
+  /** Returns everything that the search screen shows for `query`. */
+  searchItems(query: string, options?: SearchOptions): Promise<SearchResult>;
   findMatches(query: string, options?: SearchOptions): Promise<MatchResult>;
   findFuzzyMatches(query: string, options?: FuzzySearchOptions): Promise<FuzzyMatchResult>;
   close(): Promise<void>;

@@ -1,10 +1,7 @@
-import { parseCode } from '../codes';
+import { createTextFilter } from '../search/textFilter';
 import { areUnitsEqual } from '../units';
 import type { ItemLookup } from './lines';
 import type { CartLine, LineContent, Requisition, RequisitionHeader } from './schema';
-
-const WORD_OR_NUMBER = /\p{L}+|\d+(?:[./]\d+)*/gu;
-const PLURAL_ENDING = /(?<=...)e?s$/;
 
 export const EMPTY_HEADER: RequisitionHeader = {
   vesselName: '',
@@ -91,18 +88,13 @@ export function applyDefaultVessel(
   return isOtherVessel || isUnchanged ? header : { ...header, vesselName, imoNumber };
 }
 
-/** Returns the lines whose code or text contains every word of `filterText`. */
+/** Returns the lines whose code or text matches `filterText`. */
 export function filterLines(lines: CartLine[], filterText: string): CartLine[] {
-  const words = (filterText.toLowerCase().match(WORD_OR_NUMBER) ?? []).map(word =>
-    word.replace(PLURAL_ENDING, ''),
+  const isMatch = createTextFilter(filterText);
+  return lines.filter(line =>
+    isMatch(
+      line.itemCode,
+      [line.nameSnapshot, line.remark, line.maker, line.partNumber].join('; '),
+    ),
   );
-  if (words.length === 0) return lines;
-
-  const code = parseCode(filterText);
-  return lines.filter(line => {
-    const text = [line.itemCode, line.nameSnapshot, line.remark, line.maker, line.partNumber]
-      .join(' ')
-      .toLowerCase();
-    return (code !== null && line.itemCode === code) || words.every(word => text.includes(word));
-  });
 }

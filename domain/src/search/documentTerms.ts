@@ -1,6 +1,12 @@
 import { normalizeText } from './normalizeText';
-import { scanTokens, type Token } from './scanTokens';
-import { formatDimensionTerm, formatUnitTerm, parseSizes, type Size } from './sizes';
+import { DIMENSION_SIGN, scanTokens, type Token } from './scanTokens';
+import {
+  formatDimensionTerm,
+  formatUnitTerm,
+  isInchFraction,
+  parseSizes,
+  type Size,
+} from './sizes';
 import { getQueryUnit } from './sizeUnits';
 import { isStopWord } from './words';
 
@@ -12,6 +18,8 @@ interface TermOccurrence {
 }
 
 const MIXED_NUMBER_NUMERATOR = /-(\d+)\//;
+/** Excludes `DIAM10X70MM`. */
+const MIN_JOINED_THREAD_WORD_LENGTH = 5;
 
 function createOccurrence(term: string, firstToken: Token, lastToken = firstToken): TermOccurrence {
   return { term, start: firstToken.start, end: lastToken.end };
@@ -51,6 +59,10 @@ function listSizeOccurrences(size: Size): TermOccurrence[] {
       occurrences.push(createOccurrence(formatUnitTerm(numberText, suffixUnit), number, suffix));
     }
   }
+  // Names of fittings omit the inch mark after a fraction.
+  if (!unit && isInchFraction(number.text)) {
+    occurrences.push(createOccurrence(formatUnitTerm(number.text, 'inch'), number));
+  }
   if (previousDimension) {
     const term = formatDimensionTerm(previousDimension.number, number);
     occurrences.push(createOccurrence(term, previousDimension.number, number));
@@ -61,14 +73,27 @@ function listSizeOccurrences(size: Size): TermOccurrence[] {
   return occurrences;
 }
 
+/** Lists that were joined from short lines lose the space before a thread: `STEELM10X70MM`. */
+function listJoinedThreadOccurrences(word: Token, nextTokens: Token[]): TermOccurrence[] {
+  const [number, sign] = nextTokens;
+  if (number?.kind !== 'number' || number.separator || sign?.text !== DIMENSION_SIGN) return [];
+  return [
+    createOccurrence(word.text.slice(0, -1), word),
+    createOccurrence(`m${number.text}`, number),
+  ];
+}
+
 /** Returns every word, number and compound in the output of `normalizeText`. */
 export function listTermOccurrences(normalizedText: string): TermOccurrence[] {
   const tokens = scanTokens(normalizedText);
   const occurrences = parseSizes(tokens).flatMap(listSizeOccurrences);
-  for (const token of tokens) {
+  tokens.forEach((token, index) => {
     if (token.kind !== 'inchMark') occurrences.push(createOccurrence(token.text, token));
     for (const variant of token.variants) occurrences.push(createOccurrence(variant, token));
-  }
+    if (token.text.length >= MIN_JOINED_THREAD_WORD_LENGTH && token.text.endsWith('m')) {
+      occurrences.push(...listJoinedThreadOccurrences(token, tokens.slice(index + 1, index + 3)));
+    }
+  });
   return occurrences;
 }
 

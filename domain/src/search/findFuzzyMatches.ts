@@ -1,32 +1,37 @@
-import { ITEM_SUMMARY_FIELDS, queryJsonValues } from '../catalogue/queries';
-import type { SqlConnection } from '../catalogue/sqlConnection';
 import type {
   FuzzyMatchResult,
   FuzzySearchOptions,
   ItemSummary,
   Substitution,
 } from '../catalogue/types';
-import { parseCode } from '../codes';
+import { CODE_LENGTH, parseCodePrefix } from '../codes';
+import { readCandidates } from './candidates';
 import { type Clause, listClauseTerms } from './clauses';
+import { CLOTHING_SIZES, createClothingClauses } from './clothingSizes';
 import { getDocumentTerms } from './documentTerms';
 import { DESCRIPTION_MARKER } from './indexFormat';
+import { MAX_QUERY_LENGTH } from './limits';
+import { normalizeText } from './normalizeText';
 import { resolveClauses } from './postings';
 import { parseQuery, scanQuery } from './queryTerms';
-import { rerankItems } from './rerankItems';
+import { type RankedItem, rerankItems } from './rerankItems';
 import { scoreClauses } from './scoreClauses';
+import type { SearchContext } from './searchContext';
 import { createSizeClauses } from './sizeClauses';
 import { listSizeValues } from './sizeValues';
 import { readSpellings } from './spelling';
+import { getRatingUnit } from './tradeSizes';
 import { createWordClauses } from './wordClauses';
 
+interface Ranking {
+  clauses: Clause[];
+  /** Most relevant first. */
+  rankedItems: RankedItem[];
+}
+
 const DEFAULT_LIMIT = 50;
-const CANDIDATE_COUNT = 150;
 /** Substitutions are reported only if they found one of this many first items. */
 const EXPLAINED_ITEM_COUNT = 5;
-
-const ITEM_SUMMARIES_SQL = `
-  SELECT json_group_array(json_object(${ITEM_SUMMARY_FIELDS}) ORDER BY code) AS json
-  FROM json_each(?) CROSS JOIN items ON code = value`;
 
 /** Returns, for each typed word or phrase, the substitution through which the best item matched. */
 function listSubstitutions(clauses: Clause[], items: ItemSummary[]): Substitution[] {
@@ -47,42 +52,56 @@ function getSearchedTerms(clauses: Clause[]): Set<string> {
   return new Set(listClauseTerms(clauses).map(term => term.replace(DESCRIPTION_MARKER, '')));
 }
 
-/** Ranks items by how much of `query` they match. `itemCount` is the size of the catalogue. */
-export async function findFuzzyMatches(
-  connection: SqlConnection,
-  itemCount: number,
+/** Ranks items by how much of `query` they match. `categoryId` may be empty. */
+export async function rankItems(
+  context: SearchContext,
   query: string,
-  { categoryId = '', excludedCodes = [], limit = DEFAULT_LIMIT }: FuzzySearchOptions = {},
-): Promise<FuzzyMatchResult> {
+  categoryId: string,
+): Promise<Ranking> {
+  const { connection, itemCount } = context;
   // The digit pairs of a spelled code are not sizes.
-  const { words, sizes } = parseQuery(scanQuery(parseCode(query) ?? query));
-  const typedWords = words.map(word => word.text);
+  const codePrefix = parseCodePrefix(query);
+  const text =
+    codePrefix?.length === CODE_LENGTH
+      ? codePrefix
+      : normalizeText(query).trim().slice(0, MAX_QUERY_LENGTH);
+  const { words, sizes } = parseQuery(scanQuery(text.replace(CLOTHING_SIZES, ',')));
+  const typedWords = words
+    .filter(word => !sizes.some(size => size.suffix === word && getRatingUnit(size)))
+    .map(word => word.text);
   const spellings = await readSpellings(connection, typedWords);
   const clauses = await resolveClauses(
     connection,
-    [...createWordClauses(typedWords, spellings), ...createSizeClauses(sizes)],
+    [
+      ...createWordClauses(typedWords, spellings),
+      ...createSizeClauses(sizes, typedWords),
+      ...createClothingClauses(text),
+    ],
     itemCount,
     categoryId,
   );
+  const candidates = await readCandidates(context, scoreClauses(clauses, itemCount));
+  const typedSizes = sizes.map(size => listSizeValues(size, typedWords));
+  return { clauses, rankedItems: rerankItems(candidates, clauses, typedSizes) };
+}
 
-  // The excluded items are scored too, so that a close match must be close to them.
-  const candidateCount = Math.max(CANDIDATE_COUNT, limit) + excludedCodes.length;
-  const scores = scoreClauses(clauses, itemCount, candidateCount);
-  for (const code of excludedCodes) scores.delete(Number(code));
-  const candidates = await queryJsonValues<ItemSummary>(connection, ITEM_SUMMARIES_SQL, [
-    JSON.stringify([...scores.keys()]),
-  ]);
-
-  const searchedTerms = getSearchedTerms(clauses);
-  const items = rerankItems(
-    candidates.map(item => ({ item, score: scores.get(Number(item.code)) ?? 0 })),
-    searchedTerms,
-    sizes.map(listSizeValues),
-  ).slice(0, limit);
+export function createFuzzyResult(
+  { clauses, rankedItems }: Ranking,
+  limit = DEFAULT_LIMIT,
+): FuzzyMatchResult {
+  const items = rankedItems.slice(0, limit).map(({ item }) => item);
   return {
     items,
     substitutions: listSubstitutions(clauses, items),
     // Highlighting matches prefixes, so one character would mark unrelated words.
-    searchedTerms: [...searchedTerms].filter(term => term.length > 1),
+    searchedTerms: [...getSearchedTerms(clauses)].filter(term => term.length > 1),
   };
+}
+
+export async function findFuzzyMatches(
+  context: SearchContext,
+  query: string,
+  { categoryId = '', limit }: FuzzySearchOptions = {},
+): Promise<FuzzyMatchResult> {
+  return createFuzzyResult(await rankItems(context, query, categoryId), limit);
 }

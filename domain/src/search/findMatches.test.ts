@@ -6,7 +6,7 @@ import type { CatalogueDb, SearchOptions } from '../catalogue/types';
 import { formatCode } from '../codes';
 import { getDocumentTerms } from './documentTerms';
 import { MAX_MATCH_COUNT } from './limits';
-import { getQueryReadings } from './queryTerms';
+import { getQueryReadings, matchesTerm } from './queryTerms';
 
 describe('findMatches', () => {
   const items = [
@@ -141,7 +141,7 @@ describe('on a generated catalogue', () => {
     return (readings: string[][]) => {
       const isMatch = (terms: string[]) =>
         readings.some(prefixes =>
-          prefixes.every(prefix => terms.some(term => term.startsWith(prefix))),
+          prefixes.every(prefix => terms.some(term => matchesTerm(term, prefix))),
         );
       const codes = [
         ...documents.filter(({ nameTerms }) => isMatch(nameTerms)),
@@ -179,7 +179,7 @@ describe('on a generated catalogue', () => {
     );
   });
 
-  it('answers any text without an error', async () => {
+  it('resolves for any query text', async () => {
     const syntax = fc.constantFrom(...`"'*:^_-+(){}/., 10xd½`, ' OR ', ' NOT ', 'constructor');
     const anyText = fc.oneof(
       fc.string({ unit: 'binary' }),
@@ -188,8 +188,7 @@ describe('on a generated catalogue', () => {
 
     await fc.assert(
       fc.asyncProperty(anyText, async query => {
-        await expect(catalogue.findMatches(query)).resolves.toHaveProperty('matches');
-        await expect(catalogue.findFuzzyMatches(query)).resolves.toHaveProperty('items');
+        await expect(catalogue.searchItems(query)).resolves.toHaveProperty('matches');
       }),
     );
   });

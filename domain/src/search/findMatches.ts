@@ -1,14 +1,18 @@
 import { CODE_RANGE_SQL, formatCodeSql, getCodeRange } from '../catalogue/queries';
 import type { SqlConnection, SqlValue } from '../catalogue/sqlConnection';
 import type { Match, MatchKind, MatchResult, SearchOptions } from '../catalogue/types';
-import { CODE_LENGTH, normalizeCodeText, parseCode } from '../codes';
-import { DESCRIPTION_MARKER, MAX_RARE_POSTING_COUNT, PREFIX_MARKER } from './indexFormat';
+import { CODE_LENGTH, normalizeCodeText, parseCodePrefix } from '../codes';
 import { MAX_MATCH_COUNT } from './limits';
-import { getQueryReadings } from './queryTerms';
+import { type MatchExpressions, readMatchExpressions } from './matchExpressions';
+
+/** An item matches if it satisfies either criterion. */
+export interface MatchCriteria {
+  codePrefix: string | null;
+  expressions: MatchExpressions | null;
+}
 
 /** The additional row shows whether the result is truncated. */
 const ROW_LIMIT = MAX_MATCH_COUNT + 1;
-const CODE_PREFIX = /^\d{1,6}$/;
 
 /** One JSON array for each field costs half as much as one row or JSON object for each item. */
 type MatchColumns = [codes: string[], names: string[], units: string[], imageKeyLists: string[][]];
@@ -29,20 +33,6 @@ const TEXT_MATCHES_SQL = `${SELECT_MATCH_COLUMNS}
     WHERE rowid ${CODE_RANGE_SQL} AND rowid NOT IN (SELECT CAST(value AS INTEGER) FROM json_each(?))
     ORDER BY rowid LIMIT CAST(? AS INTEGER)
   ) CROSS JOIN items USING (code)`;
-
-/**
- * Gives an FTS5 expression for each prefix. FTS5's own prefix query reads every posting before it
- * returns a row, so a common prefix has an expression of exact terms, which lets LIMIT stop early.
- */
-const PREFIX_EXPRESSIONS_SQL = `
-  SELECT value AS prefix, coalesce(
-    (SELECT '"' || term || '"' FROM terms WHERE term = value || '${PREFIX_MARKER}'),
-    (SELECT '"' || group_concat(term, '" OR "') || '"' FROM terms
-      WHERE term >= value AND term < value || char(0x10ffff)
-      HAVING sum(item_count) > ${MAX_RARE_POSTING_COUNT}),
-    '"' || value || '"*'
-  ) AS expression
-  FROM json_each(?)`;
 
 async function queryMatches(
   connection: SqlConnection,
@@ -73,61 +63,34 @@ async function findCodeMatches(
   return queryMatches(connection, kind, CODE_MATCHES_SQL, getCodeRange(longerPrefix));
 }
 
-async function findTextMatches(
+export async function readMatchCriteria(
   connection: SqlConnection,
   query: string,
-  categoryId: string,
-): Promise<Match[]> {
-  const readings = getQueryReadings(query);
-  if (readings.length === 0) return [];
-
-  const prefixes = [...new Set(readings.flat())].flatMap(term => [term, DESCRIPTION_MARKER + term]);
-  const rows = await connection.queryRows<{ prefix: string; expression: string }>(
-    PREFIX_EXPRESSIONS_SQL,
-    [JSON.stringify(prefixes)],
-  );
-  const expressions = new Map(rows.map(row => [row.prefix, row.expression]));
-
-  function queryFurtherMatches(kind: MatchKind, previousMatches: Match[]): Promise<Match[]> {
-    const formatTerm = (term: string): string =>
-      kind === 'name'
-        ? `(${expressions.get(term)})`
-        : `(${expressions.get(term)} OR ${expressions.get(DESCRIPTION_MARKER + term)})`;
-    return queryMatches(connection, kind, TEXT_MATCHES_SQL, [
-      readings.map(terms => terms.map(formatTerm).join(' AND ')).join(' OR '),
-      ...getCodeRange(categoryId),
-      JSON.stringify(previousMatches.map(match => match.code)),
-      ROW_LIMIT - previousMatches.length,
-    ]);
-  }
-
-  const nameMatches = await queryFurtherMatches('name', []);
-  if (nameMatches.length === ROW_LIMIT) return nameMatches;
-  return nameMatches.concat(await queryFurtherMatches('description', nameMatches));
-}
-
-async function listRankedMatches(
-  connection: SqlConnection,
-  query: string,
-  categoryId: string,
-): Promise<Match[]> {
-  const codeText = normalizeCodeText(query);
-  if (CODE_PREFIX.test(codeText)) return findCodeMatches(connection, codeText, categoryId);
-
-  const textMatches = await findTextMatches(connection, query, categoryId);
-  const code = parseCode(query);
-  if (code === null) return textMatches;
-  const codeMatches = await findCodeMatches(connection, code, categoryId);
-  return [...codeMatches, ...textMatches.filter(match => match.code !== code)];
+): Promise<MatchCriteria> {
+  const codePrefix = parseCodePrefix(query);
+  // Digits with punctuation (`22-32`, `#4005`) may be a size or a model too.
+  const isOnlyCode = normalizeCodeText(query) === codePrefix;
+  const expressions = isOnlyCode ? null : await readMatchExpressions(connection, query);
+  return { codePrefix, expressions };
 }
 
 /** Ranks exact code, code prefix, name and description matches in that order, each by code. */
 export async function findMatches(
   connection: SqlConnection,
-  query: string,
+  { codePrefix, expressions }: MatchCriteria,
   { categoryId = '' }: SearchOptions = {},
 ): Promise<MatchResult> {
-  const matches = await listRankedMatches(connection, query, categoryId);
+  let matches = codePrefix ? await findCodeMatches(connection, codePrefix, categoryId) : [];
+  for (const kind of ['name', 'description'] as const) {
+    if (!expressions || matches.length === ROW_LIMIT) break;
+    const furtherMatches = await queryMatches(connection, kind, TEXT_MATCHES_SQL, [
+      expressions[kind],
+      ...getCodeRange(categoryId),
+      JSON.stringify(matches.map(match => match.code)),
+      ROW_LIMIT - matches.length,
+    ]);
+    matches = matches.concat(furtherMatches);
+  }
   return {
     matches: matches.slice(0, MAX_MATCH_COUNT),
     isTruncated: matches.length > MAX_MATCH_COUNT,

@@ -1,6 +1,6 @@
 import { listTermOccurrences } from './documentTerms';
 import { normalizeText } from './normalizeText';
-import { getQueryReadings } from './queryTerms';
+import { getQueryReadings, matchesTerm } from './queryTerms';
 
 export interface TextSegment {
   text: string;
@@ -41,7 +41,7 @@ function findMatchRanges(text: string, terms: string[]): MatchRange[] {
   const sourceOffsets = getSourceOffsets(text);
   const ranges: MatchRange[] = [];
   for (const occurrence of listTermOccurrences(normalizeText(text))) {
-    const term = terms.find(candidate => occurrence.term.startsWith(candidate));
+    const term = terms.find(candidate => matchesTerm(occurrence.term, candidate));
     if (term === undefined) continue;
     const start = sourceOffsets[occurrence.start] ?? text.length;
     ranges.push({ term, start, end: sourceOffsets[occurrence.end] ?? text.length });

@@ -18,6 +18,8 @@ const REPLACEMENTS: Record<string, string> = {
   '−': '-',
   '™': ' ',
   º: '°',
+  '⁰': '°',
+  ᵒ: '°',
   '\u00ad': '',
   [FRACTION_SLASH]: '/',
   æ: 'ae',

@@ -20,6 +20,16 @@ const POSTINGS_SQL = `
     (SELECT json_group_array(rowid) FROM item_search(value) WHERE rowid ${CODE_RANGE_SQL}) AS codes
   FROM json_each(?)`;
 
+/** Returns the number of items that have each of `terms` that the table `terms` lists. */
+export async function readItemCounts(
+  connection: SqlConnection,
+  terms: string[],
+): Promise<Map<string, number>> {
+  return new Map(
+    await queryJsonValues<[string, number]>(connection, ITEM_COUNTS_SQL, [JSON.stringify(terms)]),
+  );
+}
+
 function formatExpression({ terms }: Alternative): string {
   return `"${terms.join('" AND "')}"`;
 }
@@ -41,11 +51,7 @@ async function pruneClauses(
   clauses: Clause[],
   itemCount: number,
 ): Promise<Clause[]> {
-  const itemCountsByTerm = new Map(
-    await queryJsonValues<[string, number]>(connection, ITEM_COUNTS_SQL, [
-      JSON.stringify(listClauseTerms(clauses)),
-    ]),
-  );
+  const itemCountsByTerm = await readItemCounts(connection, listClauseTerms(clauses));
   const maxDescriptionItemCount = Math.max(
     MAX_RARE_POSTING_COUNT,
     itemCount * MAX_DESCRIPTION_SHARE,
@@ -54,7 +60,8 @@ async function pruneClauses(
     term.startsWith(DESCRIPTION_MARKER)
       ? (itemCountsByTerm.get(term) ?? 0) <= maxDescriptionItemCount
       : itemCountsByTerm.has(term) || !isNameWord(term);
-  return clauses.map(({ alternatives, weight }) => ({
+  return clauses.map(({ kind, alternatives, weight }) => ({
+    kind,
     alternatives: removeDuplicates(alternatives.filter(({ terms }) => terms.every(isUsefulTerm))),
     weight,
   }));
@@ -77,7 +84,8 @@ export async function resolveClauses(
     rows.map(row => [row.expression, JSON.parse(row.codes) as number[]]),
   );
 
-  return prunedClauses.map(({ alternatives, weight }) => ({
+  return prunedClauses.map(({ kind, alternatives, weight }) => ({
+    kind,
     alternatives: alternatives
       .map(alternative => ({
         ...alternative,

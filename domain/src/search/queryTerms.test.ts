@@ -2,12 +2,12 @@ import fc from 'fast-check';
 
 import { getDocumentTerms } from './documentTerms';
 import { MAX_QUERY_LENGTH } from './limits';
-import { getQueryReadings } from './queryTerms';
+import { getQueryReadings, matchesTerm } from './queryTerms';
 
 function isMatch(query: string, text: string) {
   const documentTerms = getDocumentTerms(text);
   return getQueryReadings(query).some(terms =>
-    terms.every(term => documentTerms.some(documentTerm => documentTerm.startsWith(term))),
+    terms.every(term => documentTerms.some(documentTerm => matchesTerm(documentTerm, term))),
   );
 }
 

@@ -3,6 +3,7 @@ import { normalizeText } from './normalizeText';
 import { DIMENSION_SIGN, scanTokens, type Token } from './scanTokens';
 import { formatDimensionTerm, formatUnitTerm, parseSizes, type Size } from './sizes';
 import { getQueryUnit, listUnitCompletions } from './sizeUnits';
+import { getRatingUnit } from './tradeSizes';
 
 interface ParsedQuery {
   /** The words that are not part of a size. */
@@ -10,14 +11,28 @@ interface ParsedQuery {
   sizes: Size[];
 }
 
+/** Ends a query term that must equal an item's term. Any other query term is a prefix. */
+export const WHOLE_TERM_MARKER = ' ';
+
+export function matchesTerm(documentTerm: string, queryTerm: string): boolean {
+  return (documentTerm + WHOLE_TERM_MARKER).startsWith(queryTerm);
+}
+
 export function scanQuery(query: string): Token[] {
   return scanTokens(normalizeText(query).trim().slice(0, MAX_QUERY_LENGTH));
 }
 
+function getAttachedSuffix(size: Size | undefined): Token | undefined {
+  return size?.suffix?.separator === '' ? size.suffix : undefined;
+}
+
 export function parseQuery(tokens: Token[]): ParsedQuery {
-  // Letters before a space may be an unfinished word, so only attached letters are a label.
-  const sizes = parseSizes(tokens).map(size =>
-    size.number.separator.includes(' ') ? { ...size, label: undefined } : size,
+  // Letters before a space may be an unfinished word, and the `k` of `5k-50` belongs to the 5.
+  const sizes = parseSizes(tokens).map((size, index, allSizes) =>
+    size.number.separator.includes(' ') ||
+    (size.label && size.label === getAttachedSuffix(allSizes[index - 1]))
+      ? { ...size, label: undefined }
+      : size,
   );
   const firstSizeStart = sizes[0]?.number.start ?? Infinity;
   const words = tokens.filter(
@@ -29,13 +44,17 @@ export function parseQuery(tokens: Token[]): ParsedQuery {
   return { words, sizes };
 }
 
-function getSizeTerms({ number, label, suffix, unit, previousDimension }: Size): string[] {
+function getSizeTerms(size: Size): string[] {
+  const { number, label, suffix, unit, previousDimension } = size;
   const terms: string[] = [];
   const queryUnit = unit && suffix && getQueryUnit(suffix.text);
   if (label) terms.push(label.text + number.text);
   if (previousDimension) terms.push(formatDimensionTerm(previousDimension.number, number));
   if (queryUnit) terms.push(formatUnitTerm(number.text, queryUnit));
-  return terms.length > 0 ? terms : [number.text];
+  if (terms.length > 0) return terms;
+  // A rating's number is complete: `10k` does not start `100mm`.
+  const isRating = getAttachedSuffix(size) && getRatingUnit(size);
+  return [isRating ? number.text + WHOLE_TERM_MARKER : number.text];
 }
 
 function getTokenTerms(tokens: Token[]): string[] {

@@ -1,84 +1,124 @@
-import type { ItemSummary } from '../catalogue/types';
-import { normalizeText } from './normalizeText';
-import { getSizeUnit } from './sizeUnits';
+import { getCategoryId } from '../codes';
+import type { Candidate } from './candidates';
+import { isEquivalent } from './clauses';
+import { getNameFactor, getQueryWords } from './nameFactor';
+import type { ResolvedClause } from './postings';
 import { getSizeSimilarity } from './sizeValues';
-import { isStopWord } from './words';
+import { includesCode } from './sortedCodes';
 
-interface Candidate {
-  item: ItemSummary;
-  score: number;
-}
-
-/** Items whose names differ only in their numbers. */
-interface Family {
-  nameWords: string[];
-  members: Candidate[];
+export interface RankedItem extends Pick<Candidate, 'item' | 'familyId' | 'score'> {
+  /** True if the name has every typed size, or if no size was typed. */
+  hasTypedSizes: boolean;
+  /** For each typed word that names the product, whether the name has it or an equivalent. */
+  wordMatches: boolean[];
 }
 
 /** Each penalty and bonus is a fraction of the score. */
-const MAX_UNMATCHED_PENALTY = 0.3;
-/** This many unmatched words cost half of the maximum penalty. */
-const HALF_PENALTY_WORD_COUNT = 4;
-const FIRST_WORD_PENALTY = 0.04;
-const ACCESSORY_PENALTY = 0.1;
-const REPEAT_PENALTY = 0.06;
-/** A user who typed no size still has to choose one, so the other sizes stay near the top. */
-const MAX_REPEAT_PENALTIES = { withSize: 0.4, withoutSize: 0.1 };
+const MAX_PRODUCT_LINE_BONUS = 0.3;
+/** A category with this many good candidates earns half of the maximum bonus. */
+const HALF_BONUS_ITEM_COUNT = 30;
+const MIN_GOOD_SCORE_RATIO = 0.8;
 /** Favours the nearest size when the catalogue lacks the typed one. */
 const MAX_SIZE_BONUS = 0.2;
+const REPEAT_PENALTY = 0.06;
+const MAX_REPEAT_PENALTY = 0.4;
 
-function groupIntoFamilies(candidates: Candidate[]): Family[] {
-  const families = new Map<string, Family>();
-  for (const candidate of candidates) {
-    const nameWords = normalizeText(candidate.item.name).match(/\b[a-z]{2,}/g) ?? [];
-    const familyKey = nameWords.join(' ');
-    const family = families.get(familyKey);
-    if (family) family.members.push(candidate);
-    else families.set(familyKey, { nameWords, members: [candidate] });
+function groupBy<Value>(values: Value[], getKey: (value: Value) => string): [Value, ...Value[]][] {
+  const groups = new Map<string, [Value, ...Value[]]>();
+  for (const value of values) {
+    const key = getKey(value);
+    const group = groups.get(key);
+    if (group) group.push(value);
+    else groups.set(key, [value]);
   }
-  return [...families.values()];
+  return [...groups.values()];
 }
 
-function getNameFactor(nameWords: string[], searchedTerms: Set<string>): number {
-  const unmatchedCount = nameWords.filter(
-    word => !searchedTerms.has(word) && !isStopWord(word) && !getSizeUnit(word),
-  ).length;
-  const firstMatchIndex = nameWords.findIndex(word => searchedTerms.has(word));
-  // `BULB FOR FLASHLIGHT` is not a flashlight.
-  const isAccessory = nameWords.includes('for') && firstMatchIndex > nameWords.indexOf('for');
-  return (
-    (1 - (MAX_UNMATCHED_PENALTY * unmatchedCount) / (unmatchedCount + HALF_PENALTY_WORD_COUNT)) *
-    (firstMatchIndex === 0 ? 1 : 1 - FIRST_WORD_PENALTY) *
-    (isAccessory ? 1 - ACCESSORY_PENALTY : 1)
-  );
-}
-
-function compareScores(first: Candidate, second: Candidate): number {
+function compareScores(first: RankedItem, second: RankedItem): number {
   return second.score - first.score;
 }
 
-/** Keeps the many sizes of one product from hiding every other product. */
-function penalizeRepeats(members: Candidate[], maxPenalty: number): Candidate[] {
-  return members.sort(compareScores).map(({ item, score }, index) => ({
-    item,
-    score: score * (1 - Math.min(maxPenalty, index * REPEAT_PENALTY)),
-  }));
+/** Names that differ only in their numbers have the same key. */
+function getNameKey({ item }: Candidate): string {
+  return item.name.match(/\b[a-z]{2,}/gi)?.join() ?? item.name;
 }
 
-/** Orders `candidates` by their scores, adjusted for what only the whole name shows. */
+/** The category with the most good candidates holds the main line: steel pipes, not a smoker's. */
+function getProductLineFactors(candidates: Candidate[]): Map<string, number> {
+  const minScore = (candidates[0]?.score ?? 0) * MIN_GOOD_SCORE_RATIO;
+  const goodRuns = groupBy(candidates, ({ familyId }) => familyId)
+    .map(([bestCandidate]) => bestCandidate)
+    .filter(({ score }) => score >= minScore);
+  return new Map(
+    groupBy(goodRuns, ({ familyId }) => getCategoryId(familyId)).map(runs => {
+      const itemCount = runs.reduce((sum, run) => sum + run.runLength, 0);
+      const bonus = (MAX_PRODUCT_LINE_BONUS * itemCount) / (itemCount + HALF_BONUS_ITEM_COUNT);
+      return [getCategoryId(runs[0].familyId), 1 + bonus];
+    }),
+  );
+}
+
+function satisfiesClause({ item }: Candidate, clause: ResolvedClause): boolean {
+  const code = Number(item.code);
+  return clause.alternatives.some(
+    alternative =>
+      isEquivalent(alternative) &&
+      includesCode(alternative.codes, code) &&
+      (alternative.namePattern?.test(item.name) ?? true),
+  );
+}
+
+/** Keeps the many sizes of one product from hiding every other product. */
+function penalizeRepeats(sizes: RankedItem[]): RankedItem[] {
+  sizes.sort(compareScores).forEach((size, index) => {
+    size.score *= 1 - Math.min(MAX_REPEAT_PENALTY, index * REPEAT_PENALTY);
+  });
+  return sizes;
+}
+
+/** Among items that have the same typed words, gives the best scores to those of the typed size. */
+function promoteTypedSizes(rankedItems: RankedItem[]): RankedItem[] {
+  return groupBy(rankedItems, ({ wordMatches }) => wordMatches.join()).flatMap(group => {
+    const scores = group.sort(compareScores).map(({ score }) => score);
+    return [
+      ...group.filter(({ hasTypedSizes }) => hasTypedSizes),
+      ...group.filter(({ hasTypedSizes }) => !hasTypedSizes),
+    ].map((rankedItem, index) => ({ ...rankedItem, score: scores[index] ?? 0 }));
+  });
+}
+
+/** Orders `candidates` by their scores, adjusted for what the index does not show. */
 export function rerankItems(
   candidates: Candidate[],
-  searchedTerms: Set<string>,
+  clauses: ResolvedClause[],
   typedSizes: number[][],
-): ItemSummary[] {
-  const maxRepeatPenalty = MAX_REPEAT_PENALTIES[typedSizes.length > 0 ? 'withSize' : 'withoutSize'];
-  const adjustedCandidates = groupIntoFamilies(candidates).flatMap(({ nameWords, members }) => {
-    const nameFactor = getNameFactor(nameWords, searchedTerms);
-    const adjustedMembers = members.map(({ item, score }) => {
-      const sizeFactor = 1 + MAX_SIZE_BONUS * getSizeSimilarity(item.name, typedSizes);
-      return { item, score: score * nameFactor * sizeFactor };
+): RankedItem[] {
+  const queryWords = getQueryWords(clauses);
+  const sizeClauses = clauses.filter(clause => clause.kind === 'size');
+  const productClauses = clauses.filter(clause => clause.kind === 'product');
+  const productLineFactors = getProductLineFactors(candidates);
+
+  const rankedItems = groupBy(candidates, getNameKey).flatMap(product => {
+    const [{ item, familyId, familyName }] = product;
+    const productFactor =
+      getNameFactor(item.name, familyName, queryWords) *
+      (productLineFactors.get(getCategoryId(familyId)) ?? 1);
+    const wordMatches = productClauses.map(clause => satisfiesClause(product[0], clause));
+    const sizes = product.map(candidate => {
+      const hasTypedSizes = sizeClauses.every(clause => satisfiesClause(candidate, clause));
+      const similarity = hasTypedSizes ? 1 : getSizeSimilarity(candidate.item.name, typedSizes);
+      const score = candidate.score * productFactor * (1 + MAX_SIZE_BONUS * similarity);
+      return {
+        item: candidate.item,
+        familyId: candidate.familyId,
+        score,
+        hasTypedSizes,
+        wordMatches,
+      };
     });
-    return penalizeRepeats(adjustedMembers, maxRepeatPenalty);
+    return penalizeRepeats(sizes);
   });
-  return adjustedCandidates.sort(compareScores).map(({ item }) => item);
+  return (sizeClauses.length > 0 ? promoteTypedSizes(rankedItems) : rankedItems).sort(
+    compareScores,
+  );
 }

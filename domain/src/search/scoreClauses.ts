@@ -1,13 +1,13 @@
 import { CODE_LENGTH } from '../codes';
+import { isEquivalent } from './clauses';
 import type { ResolvedClause } from './postings';
 
-interface ScoredCodes {
+/** Numeric codes that have the same score. */
+export interface ScoredCodes {
   codes: number[];
   score: number;
 }
 
-/** Weaker alternatives do not count towards how common a clause is. */
-const MIN_EQUIVALENT_WEIGHT = 0.7;
 /** Added to each frequency, so that one rare extra word does not outweigh the product's name. */
 const FREQUENCY_SMOOTHING = 0.001;
 /** An item below this fraction of the best score is not a close match. */
@@ -21,82 +21,51 @@ const SCORE_SCALE = 32;
  * document frequency, so that a rare misspelling does not outrank the usual spelling.
  */
 function scoreAlternatives(clause: ResolvedClause, itemCount: number): ScoredCodes[] {
-  const clauseItemCount = Math.max(
-    ...clause.alternatives.map(({ weight, codes }) =>
-      weight >= MIN_EQUIVALENT_WEIGHT ? codes.length : 0,
-    ),
-  );
+  const equivalentCounts = clause.alternatives
+    .filter(isEquivalent)
+    .map(({ codes }) => codes.length);
   return clause.alternatives
     .map(({ weight, codes }) => {
-      const frequency = Math.max(clauseItemCount, codes.length) / itemCount;
+      const frequency = Math.max(codes.length, ...equivalentCounts) / itemCount;
       const inverseFrequency = Math.log(1 + 1 / (frequency + FREQUENCY_SMOOTHING));
       return { codes, score: Math.ceil(clause.weight * weight * inverseFrequency * SCORE_SCALE) };
     })
     .sort((first, second) => second.score - first.score);
 }
 
-function getMaxScore(alternatives: ScoredCodes[]): number {
-  return alternatives[0]?.score ?? 0;
-}
-
 /**
- * Returns the numeric codes that can be close matches, each at the index of its total score. This
- * visits tens of thousands of codes without a JIT, hence the typed arrays, the indexed loops and
- * the bucket sort.
+ * Sums each item's best alternative in each clause, and groups the items by that sum, highest
+ * first. The loops visit tens of thousands of codes without a JIT, hence the typed arrays.
  */
-function groupCodesByTotal(clauses: ScoredCodes[][]): (number[] | undefined)[] {
+export function scoreClauses(clauses: ResolvedClause[], itemCount: number): ScoredCodes[] {
   const totals = new Uint16Array(CODE_COUNT);
-  const lastClauseNumbers = new Uint8Array(CODE_COUNT);
+  /** For each code, the 1-based number of the last clause that scored it. */
+  const clauseNumbers = new Uint8Array(CODE_COUNT);
   const scoredCodes: number[] = [];
   let maxTotal = 0;
-  let remainingScore = clauses.reduce((sum, clause) => sum + getMaxScore(clause), 0);
-  for (const [clauseIndex, alternatives] of clauses.entries()) {
+  for (const [clauseIndex, clause] of clauses.entries()) {
     const clauseNumber = clauseIndex + 1;
-    const canAddCodes = remainingScore >= maxTotal * MIN_SCORE_RATIO;
-    for (const { codes, score } of alternatives) {
+    for (const { codes, score } of scoreAlternatives(clause, itemCount)) {
       for (let index = 0; index < codes.length; index++) {
         const code = codes[index] as number;
-        const lastClauseNumber = lastClauseNumbers[code];
-        if (lastClauseNumber === clauseNumber) continue;
-        if (lastClauseNumber === 0) {
-          if (!canAddCodes) continue;
-          scoredCodes.push(code);
-        }
+        if (clauseNumbers[code] === clauseNumber) continue;
+        clauseNumbers[code] = clauseNumber;
         const total = (totals[code] as number) + score;
         totals[code] = total;
-        lastClauseNumbers[code] = clauseNumber;
+        if (total === score) scoredCodes.push(code);
         if (total > maxTotal) maxTotal = total;
       }
     }
-    remainingScore -= getMaxScore(alternatives);
   }
-
-  const minTotal = maxTotal * MIN_SCORE_RATIO;
-  const codesByTotal: (number[] | undefined)[] = new Array(maxTotal + 1);
-  for (let index = 0; index < scoredCodes.length; index++) {
-    const code = scoredCodes[index] as number;
-    const total = totals[code] as number;
-    if (total >= minTotal) (codesByTotal[total] ??= []).push(code);
-  }
-  return codesByTotal;
+  return groupByTotal(scoredCodes, totals, maxTotal * MIN_SCORE_RATIO);
 }
 
-/** Sums each item's best alternative in each clause. Returns the best `limit` by numeric code. */
-export function scoreClauses(
-  clauses: ResolvedClause[],
-  itemCount: number,
-  limit: number,
-): Map<number, number> {
-  // The most common clauses come last, where they only add to the codes that are already scored.
-  const codesByTotal = groupCodesByTotal(
-    clauses
-      .map(clause => scoreAlternatives(clause, itemCount))
-      .sort((first, second) => getMaxScore(second) - getMaxScore(first)),
-  );
-  const totalsByCode = new Map<number, number>();
-  for (let total = codesByTotal.length - 1; total > 0 && totalsByCode.size < limit; total--) {
-    const codes = codesByTotal[total]?.slice(0, limit - totalsByCode.size);
-    codes?.forEach(code => totalsByCode.set(code, total));
+function groupByTotal(codes: number[], totals: Uint16Array, minTotal: number): ScoredCodes[] {
+  const groups: Record<number, ScoredCodes> = {};
+  for (let index = 0; index < codes.length; index++) {
+    const code = codes[index] as number;
+    const score = totals[code] as number;
+    if (score >= minTotal) (groups[score] ??= { score, codes: [] }).codes.push(code);
   }
-  return totalsByCode;
+  return Object.values(groups).sort((first, second) => second.score - first.score);
 }

@@ -1,6 +1,7 @@
 import { queryJsonValues } from '../catalogue/queries';
 import type { SqlConnection } from '../catalogue/sqlConnection';
 import { getLetterMask } from './indexFormat';
+import { readItemCounts } from './postings';
 import { listInflections } from './words';
 
 /** A word of the catalogue's names, and the number of items that have it. */
@@ -35,33 +36,22 @@ function formatHasAtMostTwoBits(bits: string): string {
   return `${remainingBits} & (${remainingBits} - 1) = 0`;
 }
 
-/** A word that is not rare is spelled correctly, so only the words that start like it are read. */
+/** Two edits remove at most two letters, add at most two, and change the length by at most two. */
+const IS_WITHIN_TWO_EDITS_SQL = `
+  ${formatHasAtMostTwoBits('mask & ~letter_mask')}
+  AND ${formatHasAtMostTwoBits('letter_mask & ~mask')}
+  AND abs(length(term) - length(word)) <= 2`;
+
+const IS_COMPLETION_SQL = 'mask & ~letter_mask = 0 AND instr(term, word) = 1';
+
+/** Takes an array of `[word, mask, prefix]`. In ASCII, `{` follows `z`. */
 const SIMILAR_WORDS_SQL = `
-  WITH typed_words AS MATERIALIZED (
-    SELECT value ->> 'word' AS word, value ->> 'mask' AS mask, iif(
-      EXISTS (
-        SELECT * FROM json_each(lookups.value, '$.forms') AS forms
-        CROSS JOIN terms ON term = forms.value WHERE item_count > ${MAX_RARE_ITEM_COUNT}
-      ),
-      json_array(substr(value ->> 'word', 1, 2)),
-      value -> 'prefixes'
-    ) AS prefixes
-    FROM json_each(?) AS lookups
+  WITH lookups (word, mask, prefix) AS MATERIALIZED (
+    SELECT value ->> 0, value ->> 1, value ->> 2 FROM json_each(?)
   )
-  SELECT json_group_array(json_array(word, json((
-    SELECT json_group_array(
-      json_object('word', term, 'itemCount', item_count) ORDER BY item_count DESC, term
-    )
-    FROM json_each(prefixes) CROSS JOIN terms ON term >= value AND term < value || '{'
-    WHERE (
-      ${formatHasAtMostTwoBits('mask & ~letter_mask')}
-      AND (
-        (${formatHasAtMostTwoBits('letter_mask & ~mask')} AND abs(length(term) - length(word)) <= 2)
-        OR instr(term, word) = 1
-      )
-    )
-  )))) AS json
-  FROM typed_words`;
+  SELECT json_group_array(json_array(word, term, item_count) ORDER BY item_count DESC, term) AS json
+  FROM lookups CROSS JOIN terms ON term >= prefix AND term < prefix || '{'
+  WHERE (${IS_WITHIN_TWO_EDITS_SQL}) OR (${IS_COMPLETION_SQL})`;
 
 /** The second letter covers an extra or transposed first letter. */
 function listInitials(word: string): string[] {
@@ -78,20 +68,26 @@ export async function readSimilarWords(
   words: string[],
   joinedWords: string[],
 ): Promise<Map<string, CountedWord[]>> {
-  const prefixesByWord = new Map<string, string[]>();
-  for (const word of joinedWords) prefixesByWord.set(word, [word.slice(0, 3)]);
-  for (const word of words) prefixesByWord.set(word, listInitials(word));
-  const lookups = [...prefixesByWord]
-    .map(([word, prefixes]) => ({
-      word,
-      prefixes,
-      forms: listInflections(word),
-      mask: getLetterMask(word),
-    }))
-    .filter(({ mask }) => mask !== null);
-  return new Map(
-    await queryJsonValues<[string, CountedWord[]]>(connection, SIMILAR_WORDS_SQL, [
-      JSON.stringify(lookups),
-    ]),
+  const itemCounts = await readItemCounts(connection, words.flatMap(listInflections));
+
+  function listPrefixes(word: string): string[] {
+    if (!words.includes(word)) return [word.slice(0, 3)];
+    const isSpelledCorrectly = listInflections(word).some(
+      form => (itemCounts.get(form) ?? 0) > MAX_RARE_ITEM_COUNT,
+    );
+    return isSpelledCorrectly ? [word.slice(0, 2)] : listInitials(word);
+  }
+
+  const checkedWords = [...new Set([...words, ...joinedWords])].filter(getLetterMask);
+  const lookups = checkedWords.flatMap(word =>
+    listPrefixes(word).map(prefix => [word, getLetterMask(word), prefix]),
   );
+  const rows = await queryJsonValues<[string, string, number]>(connection, SIMILAR_WORDS_SQL, [
+    JSON.stringify(lookups),
+  ]);
+  const similarWords = new Map(checkedWords.map(word => [word, [] as CountedWord[]]));
+  for (const [checkedWord, word, itemCount] of rows) {
+    similarWords.get(checkedWord)?.push({ word, itemCount });
+  }
+  return similarWords;
 }

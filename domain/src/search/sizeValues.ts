@@ -1,4 +1,5 @@
-import type { Size } from './sizes';
+import { isInchFraction, type Size } from './sizes';
+import { getFootLengthCm, isFibreRope, isPiping } from './tradeSizes';
 
 /** A number and the index spelling of its unit. */
 type Quantity = [value: number, unit: string];
@@ -28,7 +29,6 @@ const NOMINAL_BORES = new Map([
 const NOMINAL_BORE_LABELS = ['dn', 'nb'];
 
 const FRACTION = /^(?:(\d+)-)?(\d+)\/(\d+)$/;
-const INCH_FRACTION = /\/(?:2|4|8|16|32|64)$/;
 /** A fraction, or else a number or a range. */
 const NAME_SIZE = /(?:\d+-)?\d\d?\/\d\d?(?!\d)|\d+(?:\.\d+)?(?:-\d+(?:\.\d+)?)?/g;
 
@@ -40,10 +40,10 @@ function parseNumber(numberText: string): number {
     : Number(numberText);
 }
 
-/** Returns `size` in the other units that a name may use: `12"` is 300 mm, 304.8 mm and 305 mm. */
-export function convertSize(size: Size): Quantity[] {
+/** `12"` is 300 mm, 304.8 mm and 305 mm. */
+function convertUnits(size: Size): Quantity[] {
   const { number, label } = size;
-  const unit = size.unit ?? (INCH_FRACTION.test(number.text) ? 'inch' : undefined);
+  const unit = size.unit ?? (isInchFraction(number.text) ? 'inch' : undefined);
   const value = parseNumber(number.text);
   if (label && NOMINAL_BORE_LABELS.includes(label.text)) return [[value, 'mm']];
 
@@ -58,11 +58,30 @@ export function convertSize(size: Size): Quantity[] {
   return nominalBore ? [...quantities, [nominalBore, 'mm']] : quantities;
 }
 
-/** Returns the numbers that a name may have for `size`. Most names are in millimetres. */
-export function listSizeValues(size: Size): number[] {
-  const millimetres = convertSize(size).find(([, unit]) => unit === 'mm');
+/** Returns `size` in the other units that a name may use for the product in `typedWords`. */
+export function convertSize(size: Size, typedWords: string[]): Quantity[] {
+  const footLengthCm = getFootLengthCm(size, typedWords);
+  if (footLengthCm) return [[footLengthCm, 'cm']];
+  if (isFibreRope(typedWords)) return [];
+  const quantities = convertUnits(size);
+  if (!isPiping(typedWords)) return quantities;
+
   const value = parseNumber(size.number.text);
-  return millimetres ? [value, millimetres[0]] : [value];
+  if (size.unit === 'amp') return [[value, 'mm']];
+  const boresMm =
+    size.unit === 'mm' || size.label?.text === 'a'
+      ? [value]
+      : quantities.filter(([, unit]) => unit === 'mm').map(([boreMm]) => boreMm);
+  return [...quantities, ...boresMm.map((boreMm): Quantity => [boreMm, 'amp'])];
+}
+
+/** Returns the numbers that a name may have for `size`. Most names are in millimetres. */
+export function listSizeValues(size: Size, typedWords: string[]): number[] {
+  const metricSize = convertSize(size, typedWords).find(
+    ([, unit]) => unit === 'mm' || (unit === 'cm' && !size.unit),
+  );
+  const value = parseNumber(size.number.text);
+  return metricSize ? [value, metricSize[0]] : [value];
 }
 
 /** Returns 1 if `typedValue` is `nameSize` or inside that range, and otherwise their ratio. */

@@ -78,6 +78,11 @@ export function parseSizes(tokens: Token[]): Size[] {
   return sizes;
 }
 
+/** Returns whether `numberText` ends in a fraction that is usual for inches. */
+export function isInchFraction(numberText: string): boolean {
+  return /(?:^|-)\d?[13579]\/(?:2|4|8|16|32|64)$/.test(numberText);
+}
+
 /** `4.0` is `4`, and `0.60` is `0.6`. Three decimals stay, because `1.000` may be a thousand. */
 function trimDecimalZeros(numberText: string): string {
   return /^\d+\.\d?0$/.test(numberText) ? String(Number(numberText)) : numberText;

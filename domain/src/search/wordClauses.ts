@@ -137,11 +137,12 @@ export function createWordClauses(words: string[], spellings: QuerySpellings): C
   const phrases = [...listJoinedPhrases(words, spellings), ...listSynonymPhrases(words, spellings)];
   return [...new Set(words)]
     .filter(word => !isStopWord(word))
-    .map(word => ({
-      alternatives: [
+    .map(word => {
+      const alternatives = [
         ...listWordAlternatives(word, spellings.spellingsByWord.get(word)),
         ...phrases.flatMap(phrase => (phrase.typedWords.includes(word) ? phrase.alternatives : [])),
-      ],
-      weight: getClauseWeight(word, words.slice(0, words.indexOf(word))),
-    }));
+      ];
+      const weight = getClauseWeight(word, words.slice(0, words.indexOf(word)));
+      return { kind: weight === 1 ? 'product' : 'qualifier', alternatives, weight };
+    });
 }

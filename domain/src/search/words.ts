@@ -14,6 +14,9 @@ const IRREGULAR_SINGULARS = new Map([
   ['shelves', 'shelf'],
   ['teeth', 'tooth'],
 ]);
+const IRREGULAR_PLURALS = new Map(
+  [...IRREGULAR_SINGULARS].map(([plural, singular]) => [singular, plural]),
+);
 
 const MIN_STEM_LENGTH = 3;
 
@@ -21,20 +24,27 @@ export function isStopWord(word: string): boolean {
   return STOP_WORDS.has(word);
 }
 
-/** Returns the possible singulars and plurals of a lower-case `word`. Some are not real words. */
+/** Returns the most likely singular of a lower-case `word`, which may be `word` itself. */
+export function getSingular(word: string): string {
+  return (
+    IRREGULAR_SINGULARS.get(word) ??
+    word.replace(/(?<=\w\w[^k])ies$/, 'y').replace(/(?<=ss|sh|ch|ox|ato)es$|(?<=\w[^siu'])s$/, '')
+  );
+}
+
+/** Returns the other possible singulars and plurals of a lower-case `word`. Some are not words. */
 export function listPluralForms(word: string): string[] {
   if (word.length < MIN_STEM_LENGTH) return [];
-  const forms = word.endsWith('s') ? [] : [`${word}s`];
-  if (/(?:[osxz]|[cs]h)$/.test(word)) forms.push(`${word}es`);
-  if (word.endsWith('y')) forms.push(`${word.slice(0, -1)}ies`);
-  if (/[^s]s$/.test(word)) forms.push(word.slice(0, -1));
-  if (/(?:[osxz]|[cs]h)es$/.test(word)) forms.push(word.slice(0, -2));
-  if (word.endsWith('ies')) forms.push(`${word.slice(0, -3)}y`);
-  IRREGULAR_SINGULARS.forEach((singular, plural) => {
-    if (word === plural) forms.push(singular);
-    if (word === singular) forms.push(plural);
-  });
-  return forms.filter(form => form.length >= MIN_STEM_LENGTH);
+  const forms = new Set([
+    getSingular(word),
+    IRREGULAR_PLURALS.get(word) ?? word.replace(/y$/, 'ies'),
+    word.endsWith('s') ? word.replace(/(?<!s)s$/, '') : `${word}s`,
+    // The spelling does not show whether `es` is the ending: `gases`, `hoses`, `mangoes`, `shoes`.
+    word.endsWith('es')
+      ? word.replace(/(?<=[osxz])es$/, '')
+      : word.replace(/[osxz]$|[cs]h$/, '$&es'),
+  ]);
+  return [...forms].filter(form => form !== word && form.length >= MIN_STEM_LENGTH);
 }
 
 export function listInflections(word: string): string[] {

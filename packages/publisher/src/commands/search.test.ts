@@ -7,7 +7,8 @@ import { createTemporaryDirectory } from '@test/support/cleanup';
 import { publishCatalogue } from '../publishCatalogue';
 
 const ITEM_LIST =
-  'code,name,unit\n000101,Leeks,KG\n610101,Pipe wrench,PCS\n610102,Ring spanner,PCS\n';
+  'code,name,unit\n000101,Leeks,KG\n610101,Pipe wrench,PCS\n610102,Ring spanner,PCS\n' +
+  '790101,Bulb for lantern,PCS\n790201,Lantern,PCS\n';
 
 async function runSearch(commandArguments: string[], input = '') {
   const directory = createTemporaryDirectory();
@@ -42,8 +43,14 @@ it('prints the matches, then the close matches with what was searched', async ()
   ]);
 });
 
+it('prints the best matches first', async () => {
+  const output = await runSearch(['lantern']);
+
+  expect(output).toMatch(/^Best matches:\n790201 +PCS +Lantern\nMatches for "lantern":/);
+});
+
 it('prints one line of JSON for each line of standard input', async () => {
-  const output = await runSearch(['--json'], '00 01 01\r\n\r\nleaks');
+  const output = await runSearch(['--json'], '00 01 01\r\n\r\nleaks\nlantern');
 
   expect(
     output
@@ -51,8 +58,9 @@ it('prints one line of JSON for each line of standard input', async () => {
       .split('\n')
       .map(line => JSON.parse(line)),
   ).toEqual([
-    { query: '00 01 01', matches: ['000101'], fuzzyMatches: [] },
-    { query: '', matches: [], fuzzyMatches: [] },
-    { query: 'leaks', matches: [], fuzzyMatches: ['000101'] },
+    { query: '00 01 01', bestMatches: [], matches: ['000101'], fuzzyMatches: [] },
+    { query: '', bestMatches: [], matches: [], fuzzyMatches: [] },
+    { query: 'leaks', bestMatches: [], matches: [], fuzzyMatches: ['000101'] },
+    { query: 'lantern', bestMatches: ['790201'], matches: ['790101', '790201'], fuzzyMatches: [] },
   ]);
 });

@@ -2,7 +2,7 @@ import { createInterface } from 'node:readline';
 
 import { Command } from 'commander';
 
-import type { CatalogueDb, ItemSummary } from '@forepeak/domain/catalogue/types';
+import type { BestMatch, CatalogueDb, ItemSummary } from '@forepeak/domain/catalogue/types';
 import { MAX_MATCH_COUNT, MAX_QUERY_LENGTH } from '@forepeak/domain/search/limits';
 
 import { openLatestCatalogue } from '../releases/latestCatalogue';
@@ -16,25 +16,34 @@ function formatItem({ code, unit, name }: ItemSummary): string {
   return `${code}  ${unit.padEnd(4)}  ${name}`;
 }
 
+function formatBestMatch(match: BestMatch): string {
+  return formatItem(match) + (match.isCloseMatch ? ' (close match)' : '');
+}
+
 async function printResults(catalogue: CatalogueDb, query: string, isJson: boolean): Promise<void> {
   if (query.length > MAX_QUERY_LENGTH) {
     console.error(
       `The query has ${query.length} characters; searching the first ${MAX_QUERY_LENGTH}.`,
     );
   }
-  const { matches, isTruncated } = await catalogue.findMatches(query);
-  const matchCodes = matches.map(match => match.code);
-  const { items, substitutions } = await catalogue.findFuzzyMatches(query, {
-    excludedCodes: matchCodes,
-  });
+  const { bestMatches, matches, isTruncated, closeMatches } = await catalogue.searchItems(query);
+  const { items, substitutions } = closeMatches;
   if (isJson) {
-    const fuzzyMatches = items.map(item => item.code);
-    console.log(JSON.stringify({ query, matches: matchCodes, fuzzyMatches }));
+    console.log(
+      JSON.stringify({
+        query,
+        bestMatches: bestMatches.map(item => item.code),
+        matches: matches.map(item => item.code),
+        fuzzyMatches: items.map(item => item.code),
+      }),
+    );
     return;
   }
 
   const heading = matches.length > 0 ? `Matches for "${query}":` : `No matches for "${query}".`;
-  const lines = [heading, ...matches.map(formatItem)];
+  const lines =
+    bestMatches.length > 0 ? ['Best matches:', ...bestMatches.map(formatBestMatch)] : [];
+  lines.push(heading, ...matches.map(formatItem));
   if (isTruncated) lines.push(`Showing the first ${MAX_MATCH_COUNT}. Refine the search.`);
   if (items.length > 0) {
     const notes = substitutions.map(

@@ -1,3 +1,5 @@
+import { getSingular } from '@forepeak/domain/search/words';
+
 import { restoreCapitals } from './letterCase';
 import {
   ABBREVIATIONS,
@@ -50,13 +52,6 @@ const IGNORED_TEXT =
   /^old model\b|\b[a-z]+ (?:\(\w+\) )?(?:ltd|gmbh)\b|(?<=\W)(?:need|offer|please|specify|with further)\b.*|(?:diam?|cir)(?=x ?\d)|(?<=\d ?[a-z]{1,4})\/[a-z]{3,}/g;
 
 const UNIT_AFTER_NUMBER = new RegExp(String.raw`(?<=\d)(?:${UNITS})(?=$|x\d)`, 'gi');
-
-function getSingular(word: string): string {
-  return word
-    .replace(/(?<=kni)ves$/, 'fe')
-    .replace(/(?<=\w\w[^k])ies$/, 'y')
-    .replace(/(?<=ss|sh|ch|ox|ato)es$|(?<=\w[^siu'])s$/, '');
-}
 
 /** Formats "m8x85mm" as "M8 x 85 mm". */
 function formatSpecification(key: string): string {

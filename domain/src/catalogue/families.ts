@@ -1,0 +1,89 @@
+import { isClothingSize } from '../search/clothingSizes';
+import { getSizeUnit } from '../search/sizeUnits';
+import type { SearchMatch } from './types';
+
+export interface FamilyNames {
+  /** The words that every name starts or ends with. May be empty. */
+  sharedText: string;
+  /** The remainder of each name, in the order of the names. Never empty. */
+  differingTexts: string[];
+  /** True if the names differ only in sizes or model numbers. */
+  isOneProduct: boolean;
+}
+
+const SIZE_WORD = /^(?:size|small|medium|large|dia|diam|no|[sml])$/;
+
+/** Returns whether `word` continues the size that `part` ends with: `10 mm`, `M8 x 40`, `1 1/2`. */
+function continuesSize(part: string, word: string): boolean {
+  if (!/\d/.test(part)) return false;
+  if (/^[x×](?:\d|$)/i.test(word) || / [x×]$/i.test(part)) return true;
+  const isUnit = getSizeUnit(word.toLowerCase().replace(/[,.;)]+$/, '')) !== undefined;
+  return /\d$/.test(part) && (isUnit || /^\d+\/\d/.test(word));
+}
+
+/** Splits `name` at white space, except inside a size. */
+function splitIntoParts(name: string): string[] {
+  const parts: string[] = [];
+  for (const word of name.trim().split(/\s+/)) {
+    const lastPart = parts[parts.length - 1];
+    parts.push(lastPart && continuesSize(lastPart, word) ? `${parts.pop()} ${word}` : word);
+  }
+  return parts;
+}
+
+/** Returns the letters of `name` outside its sizes. Sizes of one product have the same key. */
+function getProductKey(name: string): string {
+  return splitIntoParts(name.toLowerCase())
+    .flatMap(part => part.split(/[,;:(]/))
+    .filter(part => !/\d/.test(part))
+    .flatMap(part => part.split(/[!-@]/))
+    .filter(word => !SIZE_WORD.test(word) && !isClothingSize(word))
+    .join('');
+}
+
+/** Counts the leading parts that all lists share, leaving at least one part in each list. */
+function countSharedParts(partLists: string[][]): number {
+  const getKey = (part = ''): string => part.toLowerCase().replace(/,$/, '');
+  return (partLists[0] ?? []).findIndex((part, index) =>
+    partLists.some(parts => index === parts.length - 1 || getKey(parts[index]) !== getKey(part)),
+  );
+}
+
+function joinParts(parts: string[]): string {
+  return parts.join(' ').replace(/(?<=.)[,;]$/, '');
+}
+
+/** Splits the names of a subsection or of a folded row into their shared words and the rest. */
+export function splitFamilyNames(names: string[]): FamilyNames {
+  const isOneProduct = new Set(names.map(getProductKey)).size === 1;
+  if (new Set(names).size < 2) return { sharedText: '', differingTexts: names, isOneProduct };
+
+  const partLists = names.map(splitIntoParts);
+  const prefixLength = countSharedParts(partLists);
+  const suffixLength = countSharedParts(
+    partLists.map(parts => parts.slice(prefixLength).reverse()),
+  );
+  const sharedParts = (partLists[0] ?? []).filter(
+    (_, index, parts) => index < prefixLength || index >= parts.length - suffixLength,
+  );
+  return {
+    sharedText: joinParts(sharedParts),
+    differingTexts: partLists.map(parts =>
+      joinParts(parts.slice(prefixLength, parts.length - suffixLength)),
+    ),
+    isOneProduct,
+  };
+}
+
+/** Groups consecutive sizes of one product. The groups, concatenated, are `matches`. */
+export function foldMatches(matches: SearchMatch[]): SearchMatch[][] {
+  const groups: SearchMatch[][] = [];
+  let previousKey = '';
+  for (const match of matches) {
+    const key = `${match.kind} ${match.familyId} ${getProductKey(match.name)}`;
+    if (key === previousKey) groups[groups.length - 1]?.push(match);
+    else groups.push([match]);
+    previousKey = key;
+  }
+  return groups;
+}
