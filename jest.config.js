@@ -2,6 +2,7 @@ const { availableParallelism } = require('node:os');
 
 /** Packages that publish only ES modules or untranspiled React Native source. */
 const TRANSFORMED_PACKAGES = [
+  '@exodus',
   '@expo',
   '@op-engineering',
   '@react-native',
@@ -15,6 +16,7 @@ const TRANSFORMED_PACKAGES = [
   'p-map',
   'react-native',
   'react-redux',
+  'saxen',
   'standard-navigation',
   'uuid',
   'yocto-queue',

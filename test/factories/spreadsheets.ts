@@ -1,6 +1,8 @@
+import type { BookType, WorkBook } from '@e965/xlsx';
 import type { CellValue, Workbook } from 'exceljs';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
+import { loadSheetJs } from '@forepeak/domain/table/formats/sheetJs';
 import { loadExcelJs } from '@forepeak/domain/table/loadExcelJs';
 
 export const FIRST_SHEET_PATH = 'xl/worksheets/sheet1.xml';
@@ -19,6 +21,18 @@ export async function createWorkbookFile(
   }
   editWorkbook?.(workbook);
   return new Uint8Array(await workbook.xlsx.writeBuffer());
+}
+
+/** Writes one sheet, named Stores, in a format that exceljs lacks. */
+export function createSheetJsFile(
+  bookType: BookType,
+  rows: unknown[][],
+  editWorkbook?: (workbook: WorkBook) => void,
+): Uint8Array {
+  const { utils, write } = loadSheetJs();
+  const workbook = utils.book_new(utils.aoa_to_sheet(rows, { UTC: true }), 'Stores');
+  editWorkbook?.(workbook);
+  return new Uint8Array(write(workbook, { bookType, type: 'buffer' }));
 }
 
 export function readWorkbookPart(bytes: Uint8Array, partPath: string): string {

@@ -3,7 +3,7 @@ import { assertWithinLimit, REQUISITION_LIMITS } from '../table/limits';
 import { createTextCell, hasNumberCell, type Sheet } from '../table/sheet';
 import { hasColumn } from '../table/table';
 import { TableError } from '../table/tableError';
-import { findRequisitionTables } from './requisitionTables';
+import { findHeadedTables } from './requisitionTables';
 import { listFilledLines } from './textLines';
 
 /**
@@ -19,7 +19,7 @@ export function parseAlignedText(text: string): Sheet | null {
     return { rowNumber, cells: texts.map(createTextCell) };
   });
   const sheet = { name: null, rows };
-  const tables = findRequisitionTables([sheet]);
+  const tables = findHeadedTables(sheet);
 
   for (const table of tables) {
     const irregularRow = table.rows.find(

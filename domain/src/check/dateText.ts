@@ -5,6 +5,7 @@ dayjs.extend(customParseFormat);
 
 const DATE_FORMATS = ['YYYY M D', 'D M YYYY', 'D M YY', 'D MMM YYYY', 'D MMM YY', 'MMM D YYYY'];
 const MONTH_FIRST_FORMATS = ['M D YYYY', 'M D YY'];
+const MAX_DATE_LENGTH = 60;
 
 /** Rewrites `03rd-FEBRUARY-27` as `3 Feb 27`, without a time of day. */
 function normalizeDateText(text: string): string {
@@ -20,6 +21,7 @@ function normalizeDateText(text: string): string {
 
 /** Returns each ISO date that `text` can mean: two for `03/02/2027`, none for `ASAP`. */
 export function listPossibleDates(text: string): string[] {
+  if (text.length > MAX_DATE_LENGTH) return [];
   // No country writes the month first with dots.
   const formats = /\d\.\d/.test(text) ? DATE_FORMATS : [...DATE_FORMATS, ...MONTH_FIRST_FORMATS];
   const normalizedText = normalizeDateText(text);

@@ -65,6 +65,18 @@ describe('a CSV form', () => {
     ).toMatchObject([SHACKLES, HOOKS]);
   });
 
+  it('has no line for its headings in a second language, on any page', () => {
+    const headerRows = [HEADER_ROW, 'Koodi,Kuvaus,Yksikkö,Määrä'];
+
+    expect(
+      readLines(...headerRows, '230410,Shackle,PCS,8', ...headerRows, '230510,Hook,PCS,3'),
+    ).toMatchObject([SHACKLES, HOOKS]);
+  });
+
+  it('reads the filled one of two unit columns', () => {
+    expect(readLines('IMPA,UoM,Qty,UoM,Offered', '230410,PCS,8,,')).toMatchObject([SHACKLES]);
+  });
+
   it('can have two tables side by side', () => {
     expect(readLines('IMPA,Unit,Qty,,IMPA,Unit,Qty', '230410,PCS,8,,230510,PCS,3')).toMatchObject([
       SHACKLES,
@@ -101,18 +113,84 @@ describe('a CSV form', () => {
   });
 });
 
+describe('the text of an item', () => {
+  const HEADER_ROW = 'IMPA;Description;Size;Colour;Unit;Qty;Remark';
+  const ITEM_ROW = ';Pump seal;;;PCS;1;';
+
+  it('includes its size and colour', () => {
+    expect(readLines(HEADER_ROW, ';Deck boots;44;green;PRS;2;')).toMatchObject([
+      { description: 'Deck boots; Size: 44; Colour: green' },
+    ]);
+  });
+
+  it.each(['shaft 28 mm', 'FOR BILGE PUMP', '(as sample)', '28 mm shaft', 'Maker: Example'])(
+    'includes the continuation row %j',
+    text => {
+      expect(readLines(HEADER_ROW, ITEM_ROW, `;${text};;;;;`)).toMatchObject([
+        { description: `Pump seal; ${text}`, quantity: 1 },
+      ]);
+    },
+  );
+
+  it('includes a remark in the next row', () => {
+    expect(readLines(HEADER_ROW, ITEM_ROW, ';;;;;;Urgent')).toMatchObject([{ remark: 'Urgent' }]);
+  });
+
+  it.each(['GALLEY', 'Cabin stores', '2. Engine stores'])('excludes the section title %j', text => {
+    expect(readRequisitionText(`${HEADER_ROW}\n${ITEM_ROW}\n;${text}`)).toMatchObject({
+      lines: [{ description: 'Pump seal' }],
+      skippedRows: [{ text, line: null }],
+    });
+  });
+
+  it('excludes a row that may be another item, and offers it as a line', () => {
+    expect(readRequisitionText(`${HEADER_ROW}\n${ITEM_ROW}\n;Padlock 40 mm`)).toMatchObject({
+      lines: [{ description: 'Pump seal' }],
+      skippedRows: [{ line: { description: 'Padlock 40 mm' } }],
+    });
+  });
+
+  it('is repeated by ditto marks on a line without a code', () => {
+    expect(readLines(HEADER_ROW, ';Deck boots;44;;PRS;2;', ';";46;;-do-;3;')[1]).toMatchObject({
+      description: 'Deck boots; Size: 46',
+      unit: 'PRS',
+    });
+  });
+
+  it('gives its labelled code if the code cell is empty', () => {
+    expect(readLines(HEADER_ROW, ';Shackle IMPA 230410;;;PCS;8;')).toMatchObject([SHACKLES]);
+  });
+});
+
+describe("a company's own code", () => {
+  it.each([
+    ['Material Code,Description,Qty', 'G20.01.007,Oat flakes,5', 'G20.01.007'],
+    ['Item Code,Description,Qty', '8000412,Oat flakes,5', '8000412'],
+    ['IMPA,Description,Qty', 'GAL-0042,Oat flakes,5', 'GAL-0042'],
+    ['Item Code,IMPA,Description,Qty', '800041,,Oat flakes,5', '800041'],
+  ])('is the part number under %j in %j', (headerRow, row, partNumber) => {
+    expect(readLines(headerRow, row)).toMatchObject([{ code: null, codeText: '', partNumber }]);
+  });
+
+  it('is not assumed for a mistyped code among IMPA codes', () => {
+    const lines = readLines('Code,Description,Qty', '230410,Shackle,8', '23051,Hook,3');
+
+    expect(lines[1]).toMatchObject({ codeText: '23051', partNumber: '' });
+  });
+});
+
 describe('a workbook form', () => {
   it.each([
-    ['hidden', { hidden: true }],
-    ['struck through', { font: { strike: true } }],
-  ])('leaves out and names a row that is %s', async (_, rowProperties) => {
+    ['Hidden', { hidden: true }],
+    ['Struck through', { font: { strike: true } }],
+  ])('leaves out a row as "%s", with a line to restore', async (cause, rowProperties) => {
     const source = await readSheet(FORM_ROWS, sheet =>
       Object.assign(sheet.getRow(3), rowProperties),
     );
 
     expect(source).toMatchObject({
       lines: [SHACKLES],
-      warnings: [expect.stringMatching(/row 3 is hidden or struck through.*230510/)],
+      skippedRows: [{ rowNumber: 3, text: `${cause}: 230510 · Hook · PCS · 3`, line: HOOKS }],
     });
   });
 
@@ -121,7 +199,7 @@ describe('a workbook form', () => {
       sheet.getRow(2).hidden = true;
     });
 
-    await expect(reading).rejects.toThrow('row 2 is hidden');
+    await expect(reading).rejects.toThrow('row 2 was left out. Hidden');
   });
 
   it('ignores the struck part of a corrected quantity', async () => {

@@ -16,8 +16,10 @@ const NUMBER_FORMATS: Record<DecimalSeparator, RegExp> = {
   ',': /^([+-]?(?:\d*|[1-9]\d{0,2}(?:(?:\.\d{3})+|(?:['’\s]\d{3})+)))(?:,(\d+))?$/,
 };
 const DECIMAL_SEPARATORS: DecimalSeparator[] = ['.', ','];
+const MAX_QUANTITY_LENGTH = 60;
 
 function splitCellText(text: string): { numberText: string; suffix: string } {
+  if (text.length > MAX_QUANTITY_LENGTH) return { numberText: '', suffix: text };
   const [, numberText = '', suffix = ''] = NUMBER_AND_SUFFIX.exec(normalizeDigits(text)) ?? [];
   return { numberText, suffix };
 }

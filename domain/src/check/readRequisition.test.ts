@@ -104,9 +104,9 @@ describe('rows', () => {
     );
   });
 
-  it('keeps the rows under a second header row with an unknown heading', () => {
-    expect(readRows(HEADER_ROW, ITEM_ROW, 'Spare,Unit,Qty', 'Seal kit,SET,1').lines).toHaveLength(
-      2,
+  it('asks about a second header row with an unknown heading', () => {
+    expect(() => readRows(HEADER_ROW, ITEM_ROW, 'Spare,Unit,Qty', 'Seal kit,SET,1')).toThrow(
+      'Row 3 has no known heading for the description among "Spare", "Unit", "Qty".',
     );
   });
 
@@ -129,6 +129,15 @@ describe('rows', () => {
   });
 });
 
+it.each(['230410 x 6', '230410, shackle, 6 pcs'])(
+  'does not take a sentence above %j for a header row',
+  line => {
+    expect(readRows('Below is the list with IMPA, description, qty', line).lines).toMatchObject([
+      { code: '230410', quantity: 6 },
+    ]);
+  },
+);
+
 describe('workbooks', () => {
   const DECK_ROWS = [
     ['IMPA', 'Description', 'Qty'],
@@ -139,7 +148,7 @@ describe('workbooks', () => {
     const file = await createWorkbookFile({
       Summary: [
         ['Vessel', 'MV Example'],
-        ['Description', 'Qty'],
+        ['Sheet', 'Lines'],
         ['Deck', 1],
       ],
       Deck: DECK_ROWS,
@@ -166,10 +175,41 @@ describe('workbooks', () => {
   it('rejects a second sheet of items that has no header row', async () => {
     const file = await createWorkbookFile({ Deck: DECK_ROWS, More: [[230510, 'Hook', 'PCS', 2]] });
 
-    await expect(readRequisitionFile(file)).rejects.toThrow('Sheet "More", row 1 holds an item');
+    await expect(readRequisitionFile(file)).rejects.toThrow('Sheet "More", row 1 has no headings');
   });
 
-  it('orders nothing from a hidden sheet', async () => {
+  it('reads a sheet that has only descriptions and quantities', async () => {
+    const file = await createWorkbookFile({
+      Deck: DECK_ROWS,
+      Galley: [
+        ['Description', 'Qty'],
+        ['Ladle', 2],
+      ],
+    });
+
+    expect((await readRequisitionFile(file)).lines[1]).toMatchObject({
+      description: 'Ladle',
+      quantity: 2,
+    });
+  });
+
+  it('reads a single column as a typed list', async () => {
+    const file = await createWorkbookFile({ Deck: [['230410 x 6'], [], ['230510 x 2']] });
+
+    expect((await readRequisitionFile(file)).lines).toMatchObject([
+      { rowNumber: 1, quantity: 6 },
+      { rowNumber: 3, quantity: 2 },
+    ]);
+  });
+
+  it('does not count a visible look-up sheet towards the row limit', async () => {
+    const lookupRows = [['IMPA', 'Unit'], ...Array(10_001).fill([230410, 'PCS'])];
+    const file = await createWorkbookFile({ Deck: DECK_ROWS, Lookup: lookupRows });
+
+    expect((await readRequisitionFile(file)).lines).toHaveLength(1);
+  });
+
+  it('reads no lines from a hidden sheet', async () => {
     const file = await createWorkbookFile({ Deck: DECK_ROWS, Old: DECK_ROWS }, workbook => {
       workbook.worksheets[1].state = 'hidden';
     });

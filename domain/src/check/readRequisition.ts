@@ -1,31 +1,55 @@
-import { parseDelimitedText } from '../table/delimitedText';
-import { readFileContent } from '../table/fileContent';
-import { matchHeading } from '../table/headings';
 import { assertWithinLimit, REQUISITION_LIMITS } from '../table/limits';
-import { formatRowLocation, formatRowText, listFilledTexts, type Sheet } from '../table/sheet';
-import { quoteHeadings, type Table } from '../table/table';
-import { assertNoItemAboveHeader } from '../table/tableChecks';
+import {
+  formatRowLocation,
+  formatRowText,
+  isExcludedRow,
+  listFilledTexts,
+  type Row,
+  type Sheet,
+} from '../table/sheet';
+import { countRows, getCell, getFirstRowNumber, type Table } from '../table/table';
 import { TableError } from '../table/tableError';
-import { parseAlignedText } from './alignedText';
+import { getChoiceError, type ReadOptions } from './columnChoice';
 import { type HeaderEntry, listHeaderEntries, parseHeaderEntries } from './headerFields';
 import { splitMessageRows } from './messageRows';
-import { findRequisitionTables } from './requisitionTables';
+import {
+  openRequisitionFile,
+  openRequisitionText,
+  type RequisitionDocument,
+} from './requisitionDocument';
+import { type ResolvedTable, resolveTables } from './requisitionTables';
+import { describeUncertainColumns, hasItemColumn } from './tableColumns';
 import { readTableLines } from './tableLines';
 import { HEADER_ROW_HINT, readTypedLines } from './typedList';
-import type { ClassifiedRows, SkippedRow, SourceRequisition } from './types';
+import type { ClassifiedRows, SourceRequisition } from './types';
+
+// The app loads the whole reader on first use, through this module.
+export { openRequisitionFile, openRequisitionText };
+export { previewTables } from './tablePreview';
+
+export type ReadResult =
+  { status: 'read'; source: SourceRequisition } | { status: 'needsColumns'; reason: string };
+
+const MAX_TITLE_ROW_COUNT = 100;
+
+function createNoItemsError(blocks: ClassifiedRows[], warnings: string[]): TableError {
+  const [skippedRow] = blocks.flatMap(block => block.skippedRows ?? []);
+  const hint = `Write one item a line, as in "190210 x 24", or use a table. ${HEADER_ROW_HINT}`;
+  const cause = skippedRow
+    ? `${formatRowLocation(skippedRow)} was left out. ${skippedRow.text}`
+    : (warnings[warnings.length - 1] ?? hint);
+  return new TableError(`No items were found. ${cause}`);
+}
 
 function assembleRequisition(blocks: ClassifiedRows[], sheetWarnings: string[]): SourceRequisition {
   const lines = blocks.flatMap(block => block.lines);
   const sourceWarnings = [
     ...new Set([...sheetWarnings, ...blocks.flatMap(block => block.warnings)]),
   ];
-  if (lines.length === 0) {
-    const hint = `Write one item a line, as in "190210 x 24", or use a table. ${HEADER_ROW_HINT}`;
-    throw new TableError(`No items were found. ${sourceWarnings.pop() ?? hint}`);
-  }
+  if (lines.length === 0) throw createNoItemsError(blocks, sourceWarnings);
 
   const entries: HeaderEntry[] = [];
-  const skippedRows: SkippedRow[] = [];
+  const skippedRows = blocks.flatMap(block => block.skippedRows ?? []);
   for (const { sheetName, otherRows } of blocks) {
     for (const row of otherRows) {
       const rowEntries = listHeaderEntries(row);
@@ -43,78 +67,79 @@ function assembleRequisition(blocks: ClassifiedRows[], sheetWarnings: string[]):
   return { header, lines, skippedRows, warnings: [...sourceWarnings, ...warnings] };
 }
 
-/** Returns those rows above a sheet's first table that hold a header value or perhaps a code. */
-function readTitleRows(sheet: Sheet): ClassifiedRows {
-  const tables = findRequisitionTables([sheet]);
-  assertNoItemAboveHeader(sheet, tables, HEADER_ROW_HINT);
+/** Returns those rows above a sheet's first table that hold a header value, a code or a quantity. */
+function readTitleRows(sheet: Sheet, tables: ResolvedTable[]): ClassifiedRows {
+  const table = tables.find(
+    candidate => candidate.sheetName === sheet.name && hasItemColumn(candidate),
+  );
+  const isNotable = (row: Row): boolean =>
+    listHeaderEntries(row).length > 0 || (table?.isSelected === true && mayBeItemRow(table, row));
   const otherRows = sheet.rows
-    .filter(row => row.rowNumber < (tables[0]?.headerRowNumber ?? Infinity))
-    .filter(
-      row =>
-        listHeaderEntries(row).length > 0 ||
-        listFilledTexts(row).some(text => /(?:\d ?){6}/.test(text)),
-    );
+    .slice(0, MAX_TITLE_ROW_COUNT)
+    .filter(row => !table || row.rowNumber < getFirstRowNumber(table))
+    .filter(row => !isExcludedRow(row) && isNotable(row));
   return { sheetName: sheet.name, lines: [], otherRows, warnings: [] };
 }
 
-function readTables(sheets: Sheet[], tables: Table[], sheetWarnings: string[]): SourceRequisition {
-  const unreadSheetWarnings = sheets
-    .filter(sheet => !tables.some(table => table.sheetName === sheet.name))
-    .map(
-      ({ name }) =>
-        `No lines were read from sheet "${name}", which has no table of items and quantities.`,
-    );
-  return assembleRequisition(
-    [...sheets.map(readTitleRows), ...tables.map(readTableLines)],
-    [...sheetWarnings, ...unreadSheetWarnings],
+function mayBeItemRow(table: Table, row: Row): boolean {
+  return (
+    /^\d+(?:[.,]\d+)?$/.test(getCell(table, row, 'quantity').text) ||
+    listFilledTexts(row).some(text => /(?:\d ?){6}/.test(text))
   );
 }
 
-/** Unknown headings may name stock or prices, so the numbers below them are not taken as quantities. */
-function assertNoUnknownHeader({ sheetName, lines, otherRows }: ClassifiedRows): void {
-  const row = otherRows.filter(({ rowNumber }) => rowNumber < (lines[0]?.rowNumber ?? 0)).pop();
-  if (!row || listHeaderEntries(row).length > 0) return;
-  const headings = listFilledTexts(row).flatMap(text => text.split(/[,;|](?=\S)/));
-  if (headings.length < 2 || headings.some(heading => /\d/.test(heading))) return;
-  const location = formatRowLocation({ sheetName, rowNumber: row.rowNumber });
-  throw new TableError(
-    `${location} has no known heading for codes or descriptions among ${quoteHeadings(headings)}. ${HEADER_ROW_HINT}`,
+function readTables(document: RequisitionDocument, options: ReadOptions): ReadResult {
+  const tables = resolveTables(document.tables, options);
+  const selectedTables = tables.filter(table => table.isSelected);
+  for (const table of selectedTables) {
+    const reason = getChoiceError(table.choice) ?? describeUncertainColumns(table, table.choice);
+    if (reason) return { status: 'needsColumns', reason };
+  }
+  assertWithinLimit(REQUISITION_LIMITS, 'rowCount', countRows(selectedTables));
+
+  const sheetNames = new Set(selectedTables.map(table => table.sheetName));
+  const readSheets = document.sheets.filter(sheet => sheetNames.has(sheet.name));
+  const unreadSheets = document.sheets.filter(sheet => !sheetNames.has(sheet.name));
+  const cause = options.tables ? 'was not chosen' : 'has no table of items and quantities';
+  const source = assembleRequisition(
+    [
+      ...[...readSheets, ...unreadSheets].map(sheet => readTitleRows(sheet, tables)),
+      ...selectedTables.map(readTableLines),
+    ],
+    [
+      ...document.warnings,
+      ...unreadSheets.map(({ name }) => `No lines were read from sheet "${name}", which ${cause}.`),
+    ],
   );
+  return { status: 'read', source };
 }
 
-function readTypedSheets(sheets: Sheet[], sheetWarnings: string[]): SourceRequisition {
-  const blocks = sheets.map(readTypedLines);
-  blocks.forEach(assertNoUnknownHeader);
-  return assembleRequisition(blocks, sheetWarnings);
+/** Reads the lines of a document. It can be called again with other options. Throws `TableError`. */
+export function readRequisition(
+  document: RequisitionDocument,
+  options: ReadOptions = {},
+): ReadResult {
+  if (document.typedText === null || options.tables) return readTables(document, options);
+  const typedRows = readTypedLines({ name: null, rows: splitMessageRows(document.typedText) });
+  return { status: 'read', source: assembleRequisition([typedRows], document.warnings) };
 }
 
-/** Reads pasted text: a table with a header row, or one item a line. Throws `TableError`. */
+function readWithoutQuestions(document: RequisitionDocument): SourceRequisition {
+  const result = readRequisition(document);
+  if (result.status === 'needsColumns') throw new TableError(`${result.reason} ${HEADER_ROW_HINT}`);
+  return result.source;
+}
+
+/** Reads pasted text for a caller that cannot ask the user. Throws `TableError`. */
 export function readRequisitionText(text: string): SourceRequisition {
-  assertWithinLimit(REQUISITION_LIMITS, 'fileBytes', text.length);
-  const sheets = [parseDelimitedText(text, REQUISITION_LIMITS, matchHeading)];
-  const tables = findRequisitionTables(sheets);
-  if (tables.length > 0) return readTables(sheets, tables, []);
-
-  const alignedSheet = parseAlignedText(text);
-  if (alignedSheet) return readTables([alignedSheet], findRequisitionTables([alignedSheet]), []);
-  return readTypedSheets([{ name: null, rows: splitMessageRows(text) }], []);
+  return readWithoutQuestions(openRequisitionText(text));
 }
 
-/** Reads an .xlsx, CSV, TSV or plain text file. Rejects with `TableError`. */
-export async function readRequisitionFile(
-  bytes: Uint8Array,
-  { encoding }: { encoding?: string } = {},
-): Promise<SourceRequisition> {
-  const content = await readFileContent(bytes, REQUISITION_LIMITS, encoding);
-  if (typeof content === 'string') return readRequisitionText(content);
-
-  const filledSheets = content.filter(sheet => sheet.rows.length > 0);
-  const sheets = filledSheets.filter(sheet => !sheet.isHidden);
-  const warnings = filledSheets
-    .filter(sheet => sheet.isHidden)
-    .map(sheet => `No lines were read from sheet "${sheet.name}", which is hidden.`);
-  const tables = findRequisitionTables(sheets);
-  return tables.length > 0
-    ? readTables(sheets, tables, warnings)
-    : readTypedSheets(sheets, warnings);
+/** Reads a file for a caller that cannot ask the user. Rejects with `TableError`. */
+export async function readRequisitionFile(bytes: Uint8Array): Promise<SourceRequisition> {
+  const result = openRequisitionFile(bytes);
+  if (result.status === 'needsEncoding') {
+    throw new TableError(`${result.reason} Open it and save it as "CSV UTF-8".`);
+  }
+  return readWithoutQuestions(result.document);
 }

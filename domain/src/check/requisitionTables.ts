@@ -1,99 +1,136 @@
-import { findTables } from '../table/findTables';
-import { type Field, isQuantityLabel, matchHeading } from '../table/headings';
-import { formatRowLocation, formatRowText, type Row, type Sheet } from '../table/sheet';
-import {
-  formatHeaderLocation,
-  hasColumn,
-  ITEM_TEXT_FIELDS,
-  quoteHeadings,
-  type Table,
-} from '../table/table';
-import { isUnitValue } from '../table/tableChecks';
+import { mapColumns } from '../table/columns';
+import { findTables, replaceDittoMarks } from '../table/findTables';
+import { isQuantityLabel, matchHeading } from '../table/headings';
+import { hasNumberCell, listFilledTexts, type Row, type Sheet } from '../table/sheet';
+import { getFirstRowNumber, hasColumn, type Table } from '../table/table';
+import { hasCodeAndUnit, isUnitValue } from '../table/tableChecks';
+import type { ColumnChoice, ReadOptions } from './columnChoice';
+import { listHeaderEntries } from './headerFields';
+import { getHeadingsKey, guessColumns, hasItemColumn, resolveColumns } from './tableColumns';
 
-const READ_FIELDS: Field[] = [
-  'lineNumber',
-  'code',
-  ...ITEM_TEXT_FIELDS,
-  'unit',
-  'quantity',
-  'remainingOnBoard',
-  'maker',
-  'partNumber',
-  'remark',
-];
-
-function isItemTable(table: Table): boolean {
-  const hasItemColumn =
-    hasColumn(table, 'code') || ITEM_TEXT_FIELDS.some(field => hasColumn(table, field));
-  return hasItemColumn && table.headings.length > 1;
+export interface ResolvedTable extends Table {
+  choice: Partial<ColumnChoice>;
+  isSelected: boolean;
 }
 
-function listUnreadColumnIndexes(table: Table): number[] {
-  const readIndexes = new Set(READ_FIELDS.flatMap(field => table.columnIndexes[field] ?? []));
-  return [...table.headings.keys()].filter(index => !readIndexes.has(index));
-}
-
-/** Finds units under an unknown heading by their values, so that the catalogue's are not assumed. */
-function addUnnamedUnitColumn(table: Table): Table {
-  if (hasColumn(table, 'unit')) return table;
-  const unitIndex = listUnreadColumnIndexes(table).find(index => {
-    const texts = table.rows.flatMap(row => row.cells[index]?.text || []);
-    return texts.filter(isUnitValue).length * 2 > texts.length;
-  });
-  if (unitIndex === undefined) return table;
-  return { ...table, columnIndexes: { ...table.columnIndexes, unit: [unitIndex] } };
-}
+const HEADER_SEARCH_ROW_COUNT = 100;
+/** A header row has a heading for at least this share of the cells of a typical item row. */
+const MIN_HEADED_CELL_SHARE = 0.75;
 
 /** Where each quantity is followed by its own unit column, the line's unit is the quantity's. */
 function chooseQuantityUnitColumn(table: Table): Table {
   const unitIndexes = table.columnIndexes.unit ?? [];
-  const unitIndex = unitIndexes.find(index => table.columnIndexes.quantity?.includes(index - 1));
-  const followQuantities = unitIndexes.every(index =>
-    isQuantityLabel(table.headings[index - 1] ?? ''),
+  const [quantityIndex = NaN, otherQuantityIndex] = table.columnIndexes.quantity ?? [];
+  const isCertain =
+    otherQuantityIndex === undefined &&
+    unitIndexes.includes(quantityIndex + 1) &&
+    unitIndexes.every(index => isQuantityLabel(table.headings[index - 1] ?? ''));
+  if (!isCertain) return table;
+  return { ...table, columnIndexes: { ...table.columnIndexes, unit: [quantityIndex + 1] } };
+}
+
+/** The user is not asked about the stock, so two stock columns are both reported as not read. */
+function omitAmbiguousStock(table: Table): Table {
+  const { remainingOnBoard = [], ...columnIndexes } = table.columnIndexes;
+  return remainingOnBoard.length > 1 ? { ...table, columnIndexes } : table;
+}
+
+/** Returns a sheet's tables if one of them has a known heading for codes or descriptions. */
+export function findHeadedTables(sheet: Sheet): Table[] {
+  const tables = findTables(sheet, matchHeading);
+  if (!tables.some(table => hasItemColumn(table) && table.headings.length > 1)) return [];
+  return tables.map(chooseQuantityUnitColumn).map(omitAmbiguousStock);
+}
+
+/** Returns a text that is equal for rows with numbers, words and empty cells in the same columns. */
+function getRowShape(row: Row): string {
+  return row.cells.map(({ text }) => text && /^\d+(?:[.,]\d+)?$/.test(text)).join();
+}
+
+/** Finds headings in any language: the fullest row of words that has items only below it. */
+export function findUnknownHeaderRow(rows: Row[]): Row | undefined {
+  const leadingRows = rows.slice(0, HEADER_SEARCH_ROW_COUNT);
+  const countTexts = (row: Row): number => listFilledTexts(row).length;
+  const numberRows = leadingRows.filter(row => hasNumberCell(row) && countTexts(row) > 1);
+  const shapes = numberRows.map(getRowShape);
+  const shapeCounts = shapes.map(shape => shapes.filter(other => other === shape).length);
+  const typicalShape = shapes[shapeCounts.lastIndexOf(Math.max(...shapeCounts))];
+  const itemRow = numberRows.find(
+    (row, index) => shapes[index] === typicalShape || hasCodeAndUnit(row),
   );
-  if (unitIndex === undefined || !followQuantities) return table;
-  return { ...table, columnIndexes: { ...table.columnIndexes, unit: [unitIndex] } };
-}
+  if (!itemRow) return undefined;
 
-/** Keeps the tables of the sheets that have a table with one of `fields`, if any sheet does. */
-function preferSheetsWith(tables: Table[], fields: Field[]): Table[] {
-  const sheetNames = new Set(
-    tables
-      .filter(table => fields.some(field => hasColumn(table, field)))
-      .map(table => table.sheetName),
+  const candidates = leadingRows.filter(
+    row =>
+      row.rowNumber < itemRow.rowNumber &&
+      countTexts(row) >= countTexts(itemRow) * MIN_HEADED_CELL_SHARE &&
+      !hasNumberCell(row) &&
+      !listFilledTexts(row).some(isUnitValue) &&
+      listHeaderEntries(row).length === 0,
   );
-  return sheetNames.size > 0 ? tables.filter(table => sheetNames.has(table.sheetName)) : tables;
+  const textCounts = candidates.map(countTexts);
+  return candidates[textCounts.lastIndexOf(Math.max(...textCounts))];
 }
 
-/** Leaves out a form's look-up sheet, which has no quantities, and its summary, which has no units. */
-export function findRequisitionTables(sheets: Sheet[]): Table[] {
-  const tables = sheets
-    .map(sheet => findTables(sheet, matchHeading))
-    .filter(sheetTables => sheetTables.some(isItemTable))
-    .flat()
-    .map(addUnnamedUnitColumn)
-    .map(chooseQuantityUnitColumn);
-  return preferSheetsWith(preferSheetsWith(tables, ['code', 'unit', 'partNumber']), ['quantity']);
+/** Returns a table whose headings are missing or unknown, for the user to choose its columns. */
+function createUnknownTable(sheetName: string | null, sheetRows: Row[]): Table {
+  const headerRow = findUnknownHeaderRow(sheetRows);
+  const rows = sheetRows.filter(row => row.rowNumber > (headerRow?.rowNumber ?? 0));
+  const columnCount = rows.reduce((count, row) => Math.max(count, row.cells.length), 0);
+  const headings = headerRow?.cells.map(cell => cell.text) ?? Array<string>(columnCount).fill('');
+  const columns = headings.map(heading => ({ heading, isHidden: false }));
+  return replaceDittoMarks({
+    sheetName,
+    headerRowNumber: headerRow?.rowNumber ?? null,
+    firstColumnIndex: 0,
+    headings,
+    columnIndexes: mapColumns(columns, rows, matchHeading),
+    rows,
+  });
 }
 
-/** Returns sentences for users about what a table lacks, or has in columns that are not read. */
-export function listTableWarnings(table: Table): string[] {
-  const warnings: string[] = [];
-  if (!hasColumn(table, 'quantity')) {
-    warnings.push(
-      `${formatHeaderLocation(table)} has no column for the requested quantity. Head it "Quantity".`,
-    );
-  }
+/** Returns every part of a sheet that could be read as a table. */
+export function listCandidateTables(sheet: Sheet): Table[] {
+  const tables = findHeadedTables(sheet);
+  if (!tables[0]) return [createUnknownTable(sheet.name, sheet.rows)];
 
-  const unreadHeadings = listUnreadColumnIndexes(table)
-    .filter(index => table.rows.some(row => row.cells[index]?.text))
-    .flatMap(index => table.headings[index] || []);
-  if (unreadHeadings.length > 0)
-    warnings.push(`Columns that were not read: ${quoteHeadings(unreadHeadings)}.`);
-  return warnings;
+  const firstRowNumber = getFirstRowNumber(tables[0]);
+  const rowsAbove = sheet.rows.filter(row => row.rowNumber < firstRowNumber);
+  return rowsAbove.some(hasCodeAndUnit)
+    ? [createUnknownTable(sheet.name, rowsAbove), ...tables]
+    : tables;
 }
 
-export function describeExcludedRow(sheetName: string | null, row: Row): string {
-  const location = formatRowLocation({ sheetName, rowNumber: row.rowNumber });
-  return `${location} is hidden or struck through, and was left out: ${formatRowText(row)}`;
+function hasOrderedItems(table: Table): boolean {
+  if (hasColumn(table, 'quantity')) return true;
+  const { code, unit, quantity } = guessColumns(table);
+  return quantity !== null && (code !== null || unit !== null);
+}
+
+/** Returns the names of the sheets that are most like an order, and not a cover or look-up sheet. */
+function findItemSheetNames(tables: Table[]): Set<string | null> {
+  const criteria = [
+    hasOrderedItems,
+    hasItemColumn,
+    (table: Table) => guessColumns(table).quantity !== null,
+  ];
+  const criterion = criteria.find(candidate => tables.some(candidate));
+  const itemTables = criterion ? tables.filter(criterion) : tables.slice(0, 1);
+  return new Set(itemTables.map(table => table.sheetName));
+}
+
+/** Applies the user's choices to the candidate tables, and marks those that are read. */
+export function resolveTables(candidates: Table[], options: ReadOptions): ResolvedTable[] {
+  const choices = new Map(options.tables?.map(({ tableIndex, choice }) => [tableIndex, choice]));
+  const tables = candidates.map((table, index) => {
+    const headingsKey = getHeadingsKey(table);
+    const savedChoice = headingsKey === null ? undefined : options.savedChoices?.[headingsKey];
+    const choice = choices.get(index) ?? savedChoice ?? {};
+    return { ...resolveColumns(table, choice), choice };
+  });
+  const sheetNames = findItemSheetNames(tables);
+  return tables.map((table, index) => ({
+    ...table,
+    isSelected: options.tables ? choices.has(index) : sheetNames.has(table.sheetName),
+  }));
 }

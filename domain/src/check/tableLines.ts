@@ -1,45 +1,83 @@
-import { CODE_LABEL } from '../codes';
 import { joinTexts } from '../joinTexts';
-import { type DecimalSeparator, MAX_QUANTITY } from '../quantities';
-import { readCodeCell } from '../table/codeCell';
-import { type Field, getHeadingUnit, getLabelKey } from '../table/headings';
-import { type Cell, EMPTY_CELL, listFilledTexts, type Row } from '../table/sheet';
-import { getCell, hasColumn, ITEM_TEXT_FIELDS, type Table } from '../table/table';
-import { assertAlignedRow, assertUnambiguousColumns, hasPageNumber } from '../table/tableChecks';
+import { type Field, getLabelKey, matchHeading } from '../table/headings';
+import {
+  createTextCell,
+  formatRowText,
+  isExcludedRow,
+  listFilledTexts,
+  type Row,
+} from '../table/sheet';
+import { getCell, hasColumn, type Table } from '../table/table';
+import { assertAlignedRow, hasPageNumber, isUnitValue } from '../table/tableChecks';
 import { isKnownUnit } from '../units';
 import { isFormLabel } from './headerFields';
-import { inferDecimalSeparator, readQuantityCell } from './quantityCell';
-import { describeExcludedRow, listTableWarnings } from './requisitionTables';
-import type { ClassifiedRows, SourceLine } from './types';
+import { BLANK_VALUE, createLineReader, getItemText } from './rowLine';
+import { listTableWarnings } from './tableColumns';
+import type { ClassifiedRows, SkippedRow, SourceLine } from './types';
 
-type ColumnSeparators = Record<'quantity' | 'remainingOnBoard', DecimalSeparator | null>;
+/** An item's line, followed by those of its continuation rows. */
+type LineGroup = [SourceLine, ...SourceLine[]];
 
 const TOTAL_LABEL = /^(?:sub|grand)?(?:totals?|sum)(?:items|lines|qty|quantity)?$/;
 /** Also occurs in names such as "Total hardness test", so it marks only a row that lacks its unit. */
 const TOTAL_WORD = /total\b|\b(?:carried|brought) (?:forward|fwd|over)\b|^[bc]\/f$/i;
 const SIGNATORY_LABEL =
   /^(?:master|captain|(?:chief|ch|c)(?:engineer|eng|officer|off|mate|cook)|superintendent|name)$/;
-const LABELLED_CODE = new RegExp(String.raw`${CODE_LABEL.source}\d\d[ .-]?\d\d[ .-]?\d\d\b`, 'i');
 const MISTYPED_CODE = /^[a-z]{0,3}(?:\d[ .-]?){3}[\w.-]*$/i;
-/** What the formulas of a blank form show. */
-const BLANK_VALUE = /^(?:|0|-+|#[A-Z/]+[!?]?)$/;
+/** Neither an item nor a section title starts with a bracket, a preposition or a measure. */
+const CONTINUATION_START =
+  /^(?:[(&+Ø]|(?:for|with|without) |c?\/?w\/|[\d./]{1,9} ?(?:mm|cm|kw|bar|v|w|x)\b)/i;
+const NUMBER_AFTER_WORD = /[a-z][ ,:.-]{0,2}\d/i;
+const DETAIL_FIELDS: (Field | undefined)[] = ['detail', 'specification', 'maker', 'partNumber'];
+const JOINED_FIELDS = ['description', 'remark', 'maker', 'partNumber'] as const;
+const VALUE_FIELDS: Field[] = ['lineNumber', 'code', 'unit', 'quantity'];
 
 function isUnusedRow(table: Table, row: Row): boolean {
-  const lineNumberCell = getCell(table, row, 'lineNumber');
+  const lineNumberIndex = table.columnIndexes.lineNumber?.[0] ?? 0;
+  const lineNumber = hasColumn(table, 'lineNumber') ? /^\d+\.?$/ : /^\d\d?\.?$/;
   return row.cells.every(
-    cell => BLANK_VALUE.test(cell.text) || (cell === lineNumberCell && /^\d+\.?$/.test(cell.text)),
+    ({ text }, index) =>
+      BLANK_VALUE.test(text) || (index === lineNumberIndex && lineNumber.test(text)),
   );
 }
 
-function isLineRow(table: Table, row: Row, line: SourceLine): boolean {
+/** Recognises the headings in another language: a first row with words for its unit and quantity. */
+function isTranslatedHeaderRow(table: Table, row: Row): boolean {
+  const texts = listFilledTexts(row);
+  return (
+    !texts.some(text => /\d/.test(text) || isUnitValue(text)) &&
+    getCell(table, row, 'quantity').text !== '' &&
+    (!hasColumn(table, 'unit') || getCell(table, row, 'unit').text !== '')
+  );
+}
+
+/** Returns the texts of the header rows that are not recognised where a later page repeats them. */
+function listHeaderTexts(table: Table): string[] {
+  if (table.headerRowNumber === null) return [];
+  const headerRow = { rowNumber: table.headerRowNumber, cells: table.headings.map(createTextCell) };
+  const translatedRows = table.rows.slice(0, 1).filter(row => isTranslatedHeaderRow(table, row));
+  return [headerRow, ...translatedRows].map(formatRowText);
+}
+
+function isFormText(text: string): boolean {
+  return isFormLabel(text) || SIGNATORY_LABEL.test(getLabelKey(text));
+}
+
+/** Recognises a label, a signature, a total or a page footer. */
+function isFormRow(row: Row): boolean {
   const [firstText = ''] = listFilledTexts(row);
+  return isFormText(firstText) || TOTAL_WORD.test(firstText) || hasPageNumber(row);
+}
+
+function isLineRow(table: Table, row: Row, line: SourceLine): boolean {
   const hasQuantity = line.quantity !== null;
   if (line.code !== null && hasQuantity) return true;
+  const [firstText = ''] = listFilledTexts(row);
   if (TOTAL_LABEL.test(getLabelKey(firstText))) return false;
   const hasUnit = isKnownUnit(getCell(table, row, 'unit').text);
   if (hasQuantity && hasUnit) return true;
-  if (isFormLabel(firstText) || SIGNATORY_LABEL.test(getLabelKey(firstText))) return false;
-  if (line.code !== null || MISTYPED_CODE.test(line.codeText)) return true;
+  if (isFormText(firstText)) return false;
+  if (line.code !== null || MISTYPED_CODE.test(getCell(table, row, 'code').text)) return true;
 
   const isNumbered = /^\d/.test(getCell(table, row, 'lineNumber').text);
   const lacksUnit = hasColumn(table, 'unit') && line.unit === '';
@@ -49,108 +87,76 @@ function isLineRow(table: Table, row: Row, line: SourceLine): boolean {
   return hasQuantity && (line.codeText !== '' || line.partNumber !== '');
 }
 
-/** Returns the joined text of every column of `fields`, so that a second remark column is kept. */
-function getJoinedText(table: Table, row: Row, fields: Field[]): string {
-  const columnIndexes = fields.flatMap(field => table.columnIndexes[field] ?? []);
-  return joinTexts(columnIndexes.map(index => row.cells[index]?.text ?? ''));
-}
-
-/** Returns the stock on board, with its unit if the next column gives it one of its own. */
-function getStockCell(table: Table, row: Row): Cell {
-  const cell = getCell(table, row, 'remainingOnBoard');
-  if (!/\d$/.test(cell.text)) return cell;
-  const nextIndex = row.cells.indexOf(cell) + 1;
-  const nextText = row.cells[nextIndex]?.text ?? '';
-  const isRead = Object.values(table.columnIndexes).some(indexes => indexes.includes(nextIndex));
-  return !isRead && isKnownUnit(nextText) ? { ...cell, text: `${cell.text} ${nextText}` } : cell;
-}
-
-function readLine(table: Table, row: Row, separators: ColumnSeparators): SourceLine {
-  const description = getJoinedText(table, row, ITEM_TEXT_FIELDS);
-  const codeText = hasColumn(table, 'code')
-    ? getCell(table, row, 'code').text
-    : (LABELLED_CODE.exec(description)?.[0] ?? '');
-  const quantityCell = getCell(table, row, 'quantity');
-  const quantityHeading = table.headings[table.columnIndexes.quantity?.[0] ?? -1] ?? '';
-  const quantityReading = readQuantityCell(
-    // One quantity merged over several items does not say how many of each.
-    quantityCell.isInherited ? EMPTY_CELL : quantityCell,
-    getCell(table, row, 'unit').text || getHeadingUnit(quantityHeading),
-    separators.quantity,
-  );
-
-  const stockCell = getStockCell(table, row);
-  const remainingOnBoard = /^(?:nil|none)$/i.test(stockCell.text)
-    ? 0
-    : readQuantityCell(stockCell, quantityReading.unit, separators.remainingOnBoard).quantity;
-  const isStockValid =
-    remainingOnBoard !== null && remainingOnBoard >= 0 && remainingOnBoard <= MAX_QUANTITY;
-  const stockRemark =
-    isStockValid || BLANK_VALUE.test(stockCell.text) ? '' : `On board: ${stockCell.text}`;
-
-  return {
-    sheetName: table.sheetName,
-    rowNumber: row.rowNumber,
-    originalCells: row.cells.map(cell => cell.text),
-    codeText,
-    ...readCodeCell(codeText),
-    description,
-    quantityText: quantityCell.text,
-    ...quantityReading,
-    remark: joinTexts([getJoinedText(table, row, ['remark']), stockRemark]),
-    remainingOnBoard: isStockValid ? remainingOnBoard : null,
-    maker: getJoinedText(table, row, ['maker']),
-    partNumber: getJoinedText(table, row, ['partNumber']),
+/** Returns whether `row` can only add to the item of `group`, and is no item or title of its own. */
+function isContinuationRow(table: Table, row: Row, group: LineGroup): boolean {
+  const hasOwnValue = (field: Field): boolean => {
+    const cell = getCell(table, row, field);
+    return cell.text !== '' && !cell.isInherited;
   };
+  if (getCell(table, row, 'quantity').isInherited) return !hasOwnValue('code');
+  const isAdjacent = group[group.length - 1]?.rowNumber === row.rowNumber - 1;
+  if (!isAdjacent || VALUE_FIELDS.some(hasOwnValue) || isFormRow(row)) return false;
+
+  const text = getItemText(table, row);
+  if (text === '') return true;
+  const [label = '', value] = text.split(':', 2);
+  return (
+    CONTINUATION_START.test(text) ||
+    (value !== undefined && DETAIL_FIELDS.includes(matchHeading(label)?.field)) ||
+    (/^[a-z]/.test(text) && !/^[a-z]/.test(group[0].description))
+  );
 }
 
-/** A row that shares its merged quantity and its code with the row above is the same line. */
-function isContinuationRow(table: Table, row: Row): boolean {
-  const codeCell = getCell(table, row, 'code');
-  const hasOwnCode = codeCell.text !== '' && !codeCell.isInherited;
-  return !hasOwnCode && getCell(table, row, 'quantity').isInherited === true;
+function mergeLines(group: LineGroup): SourceLine {
+  if (group.length === 1) return group[0];
+  const line = { ...group[0], originalCells: group.flatMap(part => part.originalCells) };
+  for (const field of JOINED_FIELDS) line[field] = joinTexts(group.map(part => part[field]));
+  return line;
+}
+
+function createSkippedRow(row: Row, line: SourceLine, textPrefix = ''): SkippedRow {
+  const { sheetName, rowNumber } = line;
+  return { sheetName, rowNumber, text: textPrefix + formatRowText(row), line };
 }
 
 export function readTableLines(table: Table): ClassifiedRows {
-  assertUnambiguousColumns(table, ['code', 'unit', 'quantity', 'remainingOnBoard']);
-  const inferSeparator = (field: Field): DecimalSeparator | null =>
-    inferDecimalSeparator(table.rows.map(row => getCell(table, row, field)));
-  const separators = {
-    quantity: inferSeparator('quantity'),
-    remainingOnBoard: inferSeparator('remainingOnBoard'),
-  };
-
-  const lines: SourceLine[] = [];
+  const readLine = createLineReader(table);
+  const headerTexts = listHeaderTexts(table);
+  const groups: LineGroup[] = [];
   const otherRows: Row[] = [];
-  const excludedRows: Row[] = [];
-  let previousLine: SourceLine | undefined;
+  const skippedRows: SkippedRow[] = [];
+  let openGroup: LineGroup | undefined;
   for (const row of table.rows) {
     if (isUnusedRow(table, row)) continue;
-    const line = readLine(table, row, separators);
-    if (row.isExcluded) {
+    const line = readLine(row);
+    const hasText = JOINED_FIELDS.some(field => line[field] !== '');
+    const isHeaderRow = line.quantity === null && headerTexts.includes(formatRowText(row));
+    if (isExcludedRow(row)) {
       // A form is often filtered to its ordered items, and the other rows need no mention.
-      if (!BLANK_VALUE.test(line.quantityText)) excludedRows.push(row);
-      previousLine = undefined;
-    } else if (previousLine && isContinuationRow(table, row)) {
-      for (const field of ['description', 'remark', 'maker', 'partNumber'] as const) {
-        if (previousLine[field].includes(line[field])) continue;
-        previousLine[field] = joinTexts([previousLine[field], line[field]]);
+      if (!BLANK_VALUE.test(line.quantityText)) {
+        skippedRows.push(
+          createSkippedRow(row, line, row.isHidden ? 'Hidden: ' : 'Struck through: '),
+        );
       }
-    } else if (isLineRow(table, row, line)) {
+      openGroup = undefined;
+    } else if (openGroup && hasText && isContinuationRow(table, row, openGroup)) {
+      openGroup.push(line);
+    } else if (!isHeaderRow && isLineRow(table, row, line)) {
       assertAlignedRow(table, row);
-      lines.push(line);
-      previousLine = line;
+      openGroup = [line];
+      groups.push(openGroup);
+    } else if (NUMBER_AFTER_WORD.test(line.description) && !isFormRow(row)) {
+      // A section title has no number but its own, so this may be an item that lacks its quantity.
+      skippedRows.push(createSkippedRow(row, line));
     } else {
       otherRows.push(row);
     }
   }
   return {
     sheetName: table.sheetName,
-    lines,
+    lines: groups.map(mergeLines),
     otherRows,
-    warnings: [
-      ...listTableWarnings(table),
-      ...excludedRows.map(row => describeExcludedRow(table.sheetName, row)),
-    ],
+    skippedRows,
+    warnings: listTableWarnings(table),
   };
 }

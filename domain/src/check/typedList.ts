@@ -4,7 +4,6 @@ import { listFilledTexts, type Row, type Sheet } from '../table/sheet';
 import { TableError } from '../table/tableError';
 import { isFormLabel } from './headerFields';
 import { inferDecimalSeparator, readQuantityCell } from './quantityCell';
-import { describeExcludedRow } from './requisitionTables';
 import { MAX_LINE_LENGTH } from './textLines';
 import { splitTypedLine, type TypedLine } from './typedLine';
 import type { ClassifiedRows, SourceLine } from './types';
@@ -57,7 +56,7 @@ function assertOneNumberColumn(lines: TypedLine[]): void {
 export function readTypedLines(sheet: Sheet): ClassifiedRows {
   const typedLines: (TypedLine & { rowNumber: number; text: string })[] = [];
   const otherRows: Row[] = [];
-  for (const row of sheet.rows.filter(({ isExcluded }) => !isExcluded)) {
+  for (const row of sheet.rows) {
     const typedLine = splitRow(row);
     const text = listFilledTexts(row).join(' ');
     if (typedLine) typedLines.push({ ...typedLine, rowNumber: row.rowNumber, text });
@@ -88,8 +87,5 @@ export function readTypedLines(sheet: Sheet): ClassifiedRows {
       };
     },
   );
-  const warnings = sheet.rows
-    .filter(row => row.isExcluded)
-    .map(row => describeExcludedRow(sheet.name, row));
-  return { sheetName: sheet.name, lines, otherRows, warnings };
+  return { sheetName: sheet.name, lines, otherRows, warnings: [] };
 }

@@ -32,6 +32,8 @@ export interface ClassifiedRows {
   sheetName: string | null;
   lines: SourceLine[];
   otherRows: Row[];
+  /** The rows that were left out, but may be items. */
+  skippedRows?: SkippedRow[];
   warnings: string[];
 }
 

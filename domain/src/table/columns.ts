@@ -1,5 +1,5 @@
 import type { Field, HeadingMatch, HeadingMatcher } from './headings';
-import { hasNumberCell, type Row } from './sheet';
+import { hasNumberCell, listColumnTexts, matchesMostTexts, type Row } from './sheet';
 import type { Table } from './table';
 
 export interface Column {
@@ -10,14 +10,17 @@ export interface Column {
 /** Both exceed the rank of every heading pattern. */
 const INFERRED_FIELD_RANK = 10;
 const HIDDEN_COLUMN_RANK_PENALTY = 100;
+/** Only breaks a tie, as between the units of a requested and an offered quantity. */
+const EMPTY_COLUMN_RANK_PENALTY = 0.25;
+/** All columns of these fields are read, so they have no tie to break. */
+const JOINED_FIELDS: Field[] = ['detail', 'maker', 'partNumber', 'remark'];
 
 /** A column headed "Item" can hold names, codes or line numbers. Its values tell which. */
-function refineNameMatch(match: HeadingMatch, rows: Row[], columnIndex: number): HeadingMatch {
-  const texts = rows.filter(hasNumberCell).flatMap(row => row.cells[columnIndex]?.text || []);
-  const matchesMostTexts = (pattern: RegExp): boolean =>
-    texts.filter(text => pattern.test(text)).length * 2 > texts.length;
-  if (matchesMostTexts(/^(?:\d[ .-]?){6}$/)) return { field: 'code', rank: INFERRED_FIELD_RANK };
-  return matchesMostTexts(/^\d[\d.]*$/)
+function refineNameMatch(match: HeadingMatch, texts: string[]): HeadingMatch {
+  if (matchesMostTexts(texts, text => /^(?:\d[ .-]?){6}$/.test(text))) {
+    return { field: 'code', rank: INFERRED_FIELD_RANK };
+  }
+  return matchesMostTexts(texts, text => /^\d[\d.]*$/.test(text))
     ? { field: 'lineNumber', rank: INFERRED_FIELD_RANK }
     : match;
 }
@@ -30,12 +33,18 @@ export function mapColumns(
 ): Table['columnIndexes'] {
   const columnIndexes: Table['columnIndexes'] = {};
   const bestRanks = new Map<Field, number>();
+  const columnTexts = listColumnTexts(rows.filter(hasNumberCell));
   columns.forEach(({ heading, isHidden }, index) => {
     const headingMatch = matchHeading(heading);
     if (!headingMatch) return;
+    const texts = columnTexts[index] ?? [];
     const match =
-      headingMatch.field === 'name' ? refineNameMatch(headingMatch, rows, index) : headingMatch;
-    const rank = match.rank + (isHidden ? HIDDEN_COLUMN_RANK_PENALTY : 0);
+      headingMatch.field === 'name' ? refineNameMatch(headingMatch, texts) : headingMatch;
+    const isEmpty = texts.length === 0 && !JOINED_FIELDS.includes(match.field);
+    const rank =
+      match.rank +
+      (isHidden ? HIDDEN_COLUMN_RANK_PENALTY : 0) +
+      (isEmpty ? EMPTY_COLUMN_RANK_PENALTY : 0);
     const bestRank = bestRanks.get(match.field) ?? Infinity;
     if (rank === bestRank) columnIndexes[match.field]?.push(index);
     if (rank < bestRank) {

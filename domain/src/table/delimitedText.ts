@@ -1,17 +1,29 @@
 import Papa from 'papaparse';
 
-import { getHeaderScore } from './findTables';
+import { getHeaderScore, POSSIBLE_HEADER_SCORE } from './findTables';
 import type { HeadingMatcher } from './headings';
 import { assertCellLengths, assertWithinLimit, type TableLimits } from './limits';
-import { createTextCell, type Row, type Sheet } from './sheet';
+import { countOccurrences, standardizeQuotedCells } from './quotedCells';
+import { type Cell, createTextCell, type Row, type Sheet } from './sheet';
 import { TableError } from './tableError';
 
-const DELIMITERS = [',', ';', '\t', '|'];
+/** The earlier wins a tie, because it is rarer within cells. */
+const DELIMITERS = ['\t', ';', '|', ','];
 const DETECTION_LINE_COUNT = 100;
 const DETECTION_CHARACTER_COUNT = 50_000;
+/** A sheet that is formatted to its end is saved with an empty line for each of Excel's rows. */
+const MAX_EMPTY_ROW_COUNT = 1_048_576;
+/** Empty cells at the end of a row show whether it fits its header. Later ones are only formatting. */
+const MAX_PADDED_ROW_LENGTH = 100;
+
+/** Returns the largest number of lines that `delimiter` splits into equally many cells. */
+function countRegularLines(lines: string[], delimiter: string): number {
+  const counts = lines.map(line => countOccurrences(line, delimiter)).filter(count => count > 0);
+  return Math.max(0, ...counts.map(count => counts.filter(other => other === count).length));
+}
 
 /**
- * Returns the delimiter that reveals the best header row, or else the most frequent one. Papa
+ * Returns the delimiter that reveals the best header row, or else the most regular one. Papa
  * Parse's own detection reads only ten rows, so title rows and decimal commas mislead it.
  */
 function detectDelimiter(
@@ -20,60 +32,42 @@ function detectDelimiter(
 ): { delimiter: string; score: number } {
   const sample = text.slice(0, DETECTION_CHARACTER_COUNT);
   const lines = sample.replace(/"/g, '').split('\n', DETECTION_LINE_COUNT);
+  const unquotedLines = sample.replace(/"[^"\n\t]*"/g, '').split('\n', DETECTION_LINE_COUNT);
   const candidates = DELIMITERS.map(delimiter => {
     const rows = lines.map(line => line.split(delimiter)).filter(texts => texts.length > 1);
-    const score = Math.max(0, ...rows.map(texts => getHeaderScore(texts, matchHeading)));
-    return { delimiter, score, rowCount: rows.length };
+    const scores = rows.map(texts => getHeaderScore(texts, matchHeading));
+    const score = Math.max(0, ...scores.filter(value => value >= POSSIBLE_HEADER_SCORE));
+    return { delimiter, score, lineCount: countRegularLines(unquotedLines, delimiter) };
   });
-  candidates.sort(
-    (first, second) => second.score - first.score || second.rowCount - first.rowCount,
-  );
-  return candidates[0] ?? { delimiter: ',', score: 0 };
-}
-
-/** Papa Parse recognises a quoted cell only if the quote directly follows the delimiter. */
-function trimQuotedCells(text: string, delimiter: string): string {
-  const boundary = `[${delimiter}\\n]`;
-  const quotedCell = new RegExp(
-    `(^|${boundary})[ \\xa0]*("[^"]*(?:""[^"]*){0,999}")[ \\xa0]*(?=${boundary}|$)`,
-    'g',
-  );
-  return text.replace(quotedCell, '$1$2');
-}
-
-/** Quotes a cell such as `"O" ring`, which Excel copies unquoted and Papa Parse would reject. */
-function quotePartlyQuotedCells(text: string, delimiter: string): string {
-  const boundaries = `${delimiter}\\n`;
-  const partlyQuotedCell = new RegExp(
-    `(^|[${boundaries}])("[^"${boundaries}]+"[^"${boundaries}][^${boundaries}]*)`,
-    'g',
-  );
-  return text.replace(
-    partlyQuotedCell,
-    (_, boundary: string, cellText: string) => `${boundary}"${cellText.replace(/"/g, '""')}"`,
+  return candidates.reduce((best, candidate) =>
+    (candidate.score - best.score || candidate.lineCount - best.lineCount) > 0 ? candidate : best,
   );
 }
 
-function countLines(text: string): number {
-  let lineCount = 1;
-  for (let index = text.indexOf('\n'); index !== -1; index = text.indexOf('\n', index + 1)) {
-    lineCount += 1;
-  }
-  return lineCount;
+/** Shares the cells that repeat those above them, as units and image names do, to save memory. */
+function createCells(texts: string[], cellsAbove: Cell[] = []): Cell[] {
+  return texts.map((text, index) => {
+    const cellAbove = cellsAbove[index];
+    return cellAbove?.text === text ? cellAbove : createTextCell(text);
+  });
 }
 
-/** Calls `onRow` for each row that is not empty, and throws at the first one past `limits`. */
-function scanRows(
+/** Parses CSV or TSV text with any line ends. */
+export function parseDelimitedText(
   text: string,
-  format: Pick<Papa.ParseConfig, 'delimiter' | 'quoteChar'>,
   limits: TableLimits,
-  onRow?: (texts: string[], rowNumber: number) => void,
-): void {
+  matchHeading: HeadingMatcher,
+): Sheet & { delimiter: string } {
+  const normalizedText = text.replace(/\r\n?/g, '\n');
+  const { delimiter, score } = detectDelimiter(normalizedText, matchHeading);
+  // In copied cells and in a typed list, an unclosed quotation mark is a plain character.
+  const isCsvTable = score > 0 && delimiter !== '\t';
+
+  const rows: Row[] = [];
   let rowNumber = 0;
-  let rowCount = 0;
   let cellCount = 0;
-  Papa.parse<string[]>(text, {
-    ...format,
+  Papa.parse<string[]>(standardizeQuotedCells(normalizedText, delimiter, isCsvTable), {
+    delimiter,
     newline: '\n',
     // Fast mode would split the whole text into lines before the first step.
     fastMode: false,
@@ -84,39 +78,21 @@ function scanRows(
           `Row ${rowNumber} has a cell that starts with a quotation mark (") but does not end with one. Remove the mark, or save the list as .xlsx.`,
         );
       }
-      if (texts.every(cellText => cellText.trim() === '')) return;
-      rowCount += 1;
-      cellCount += texts.length;
-      assertWithinLimit(limits, 'rowCount', rowCount);
+      if (rowNumber - rows.length > MAX_EMPTY_ROW_COUNT) {
+        assertWithinLimit(limits, 'rowCount', rowNumber);
+      }
+      let filledLength = texts.length;
+      while (filledLength > 0 && texts[filledLength - 1]?.trim() === '') filledLength -= 1;
+      if (filledLength === 0) return;
+
+      cellCount += filledLength;
+      assertWithinLimit(limits, 'rowCount', rows.length + 1);
       assertWithinLimit(limits, 'cellCount', cellCount);
-      onRow?.(texts, rowNumber);
+      const keptTexts = texts.slice(0, Math.max(filledLength, MAX_PADDED_ROW_LENGTH));
+      rows.push({ rowNumber, cells: createCells(keptTexts, rows[rows.length - 1]?.cells) });
     },
   });
-}
-
-/** Parses CSV or TSV text with any line ends. */
-export function parseDelimitedText(
-  text: string,
-  limits: TableLimits,
-  matchHeading: HeadingMatcher,
-): Sheet {
-  const normalizedText = text.replace(/\r\n?/g, '\n');
-  const { delimiter, score } = detectDelimiter(normalizedText, matchHeading);
-  // Text without a known heading is a typed list, whose quotation marks are plain characters.
-  const format = { delimiter, quoteChar: score === 0 ? '\0' : '"' };
-  const standardText =
-    score === 0
-      ? normalizedText
-      : quotePartlyQuotedCells(trimQuotedCells(normalizedText, delimiter), delimiter);
-
-  // A scan that keeps nothing rejects an oversized list before its rows take memory.
-  if (countLines(standardText) > limits.rowCount) scanRows(standardText, format, limits);
-
-  const rows: Row[] = [];
-  scanRows(standardText, format, limits, (texts, rowNumber) => {
-    rows.push({ rowNumber, cells: texts.map(createTextCell) });
-  });
-  const sheet = { name: null, rows };
+  const sheet = { name: null, rows, delimiter };
   assertCellLengths(sheet);
   return sheet;
 }

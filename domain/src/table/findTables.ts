@@ -1,12 +1,13 @@
 import { type Column, mapColumns } from './columns';
 import type { Field, HeadingMatcher } from './headings';
-import { EMPTY_CELL, hasNumberCell, listOwnTexts, type Row, type Sheet } from './sheet';
-import { getCell, quoteHeadings, type Table } from './table';
+import { type Cell, hasNumberCell, listOwnTexts, type Row, type Sheet } from './sheet';
+import type { Table } from './table';
 import { isTwoRowHeader, joinHeaderRows } from './twoRowHeader';
 
 /** A header and the rows below it, before their columns have fields. */
 interface RowBlock {
   headerRowNumber: number;
+  firstColumnIndex: number;
   columns: Column[];
   rows: Row[];
 }
@@ -22,8 +23,11 @@ const HEADER_WEIGHTS: Partial<Record<Field, number>> = {
 };
 /** Reached by a code or a quantity heading together with another weighted one. */
 const CERTAIN_HEADER_SCORE = 3;
-const POSSIBLE_HEADER_SCORE = 2;
-const DITTO_MARK = /^-? ?(?:["”〃]|''|do|ditto)\.? ?-?$/i;
+export const POSSIBLE_HEADER_SCORE = 2;
+const DITTO_MARK = /^(?:-? ?(?:["“”〃]|''|ditto)\.? ?-?|- ?do ?-)$/i;
+/** In another column, "DO" can be diesel oil. */
+const UNIT_DITTO_MARK = /^-?do[.-]?$/i;
+const MAX_DITTO_MARK_LENGTH = 10;
 
 export function getHeaderScore(texts: string[], matchHeading: HeadingMatcher): number {
   const fields = new Set(texts.map(text => matchHeading(text)?.field));
@@ -40,7 +44,7 @@ function readHeader(
     return { headings: joinHeaderRows(headerRow, rowBelow), lastRowNumber: rowBelow.rowNumber };
   }
   const headings =
-    rowAbove && isTwoRowHeader(rowAbove, headerRow)
+    rowAbove && !hasNumberCell(rowAbove) && isTwoRowHeader(rowAbove, headerRow)
       ? joinHeaderRows(rowAbove, headerRow)
       : headerRow.cells.map(cell => cell.text);
   return { headings, lastRowNumber: headerRow.rowNumber };
@@ -66,57 +70,81 @@ function splitAtHeaders(sheet: Sheet, matchHeading: HeadingMatcher): RowBlock[] 
     const header = readHeader(row, sheet.rows[rowIndex - 1], sheet.rows[rowIndex + 1]);
     const columns = header.headings.map((heading, index) => ({
       heading,
-      isHidden: sheet.hiddenColumnIndexes?.includes(index) ?? false,
+      isHidden: sheet.hiddenColumnIndexes?.has(index) ?? false,
     }));
-    blocks.push({ headerRowNumber: row.rowNumber, columns, rows: [] });
+    blocks.push({ headerRowNumber: row.rowNumber, firstColumnIndex: 0, columns, rows: [] });
     nextRowNumber = header.lastRowNumber + 1;
   });
   return blocks;
 }
 
-/** Splits a form that repeats all of its headings side by side, to fit more items on a page. */
-function splitRepeatedColumns(block: RowBlock): RowBlock[] {
+/** Stacks the parts of a form that repeats all of its headings side by side. */
+function stackRepeatedColumns(block: RowBlock): RowBlock {
   const headings = block.columns.map(column => column.heading);
   const distinctHeadings = [...new Set(headings)].filter(heading => heading !== '');
   const ranges = [...headings.keys()]
     .filter(index => headings[index] === distinctHeadings[0])
     .map((start, index, starts) => ({ start, end: starts[index + 1] }));
   const layouts = new Set(
-    ranges.map(({ start, end }) => quoteHeadings(headings.slice(start, end))),
+    ranges.map(({ start, end }) => headings.slice(start, end).join('\t').trimEnd()),
   );
-  if (distinctHeadings.length < 2 || ranges.length < 2 || layouts.size > 1) return [block];
+  const [firstRange, secondRange] = ranges;
+  if (distinctHeadings.length < 2 || !firstRange || !secondRange || layouts.size > 1) return block;
 
-  return ranges.map(({ start, end }) => ({
-    ...block,
-    columns: block.columns.slice(start, end),
-    rows: block.rows.map(row => ({ ...row, cells: row.cells.slice(start, end) })),
-  }));
+  let remainingRows = block.rows;
+  const rows = ranges.flatMap(({ start, end }) => {
+    remainingRows = remainingRows.filter(row => row.cells.length > start);
+    return remainingRows.map(row => ({ ...row, cells: row.cells.slice(start, end) }));
+  });
+  const columns = block.columns.slice(firstRange.start, firstRange.end);
+  return { ...block, firstColumnIndex: firstRange.start, columns, rows };
 }
 
-/** On a line without a code, `"` stays: there it can be a unit that the user typed. */
-function replaceDittoUnits(table: Table): Table {
-  let previousUnitCell = EMPTY_CELL;
+/** Joins the pages of a form that repeats its header row. */
+function joinRepeatedBlocks(blocks: RowBlock[]): RowBlock[] {
+  const joinedBlocks: RowBlock[] = [];
+  let previousLayout = '';
+  for (const block of blocks) {
+    const layout = JSON.stringify(block.columns);
+    if (layout !== previousLayout) joinedBlocks.push({ ...block, rows: [] });
+    for (const row of block.rows) joinedBlocks[joinedBlocks.length - 1]?.rows.push(row);
+    previousLayout = layout;
+  }
+  return joinedBlocks;
+}
+
+/** Replaces each ditto mark with the cell of the item above, if that is filled. */
+export function replaceDittoMarks(table: Table): Table {
+  const unitIndex = table.columnIndexes.unit?.[0];
+  const isDittoMark = ({ text }: Cell, index: number): boolean =>
+    text.length <= MAX_DITTO_MARK_LENGTH &&
+    (DITTO_MARK.test(text) || (index === unitIndex && UNIT_DITTO_MARK.test(text)));
+
+  let cellsAbove: Cell[] = [];
+  const replaceCell = (cell: Cell, index: number): Cell => {
+    const cellAbove = cellsAbove[index];
+    return isDittoMark(cell, index) && cellAbove?.text
+      ? { ...cellAbove, isInherited: false }
+      : cell;
+  };
   const rows = table.rows.map(row => {
-    const unitCell = getCell(table, row, 'unit');
-    const isDitto = DITTO_MARK.test(unitCell.text);
-    if (!isDitto && unitCell.text !== '') previousUnitCell = unitCell;
-    if (!isDitto || previousUnitCell.text === '' || getCell(table, row, 'code').text === '')
-      return row;
-    return { ...row, cells: row.cells.map(cell => (cell === unitCell ? previousUnitCell : cell)) };
+    const newRow = row.cells.some(isDittoMark)
+      ? { ...row, cells: row.cells.map(replaceCell) }
+      : row;
+    if (hasNumberCell(newRow)) cellsAbove = newRow.cells;
+    return newRow;
   });
   return { ...table, rows };
 }
 
 /** Returns a sheet's tables. Rows above the first header row belong to no table. */
 export function findTables(sheet: Sheet, matchHeading: HeadingMatcher): Table[] {
-  return splitAtHeaders(sheet, matchHeading)
-    .flatMap(splitRepeatedColumns)
-    .map(({ headerRowNumber, columns, rows }) => ({
+  return joinRepeatedBlocks(splitAtHeaders(sheet, matchHeading).map(stackRepeatedColumns))
+    .map(({ columns, ...block }) => ({
+      ...block,
       sheetName: sheet.name,
-      headerRowNumber,
       headings: columns.map(column => column.heading),
-      columnIndexes: mapColumns(columns, rows, matchHeading),
-      rows,
+      columnIndexes: mapColumns(columns, block.rows, matchHeading),
     }))
-    .map(replaceDittoUnits);
+    .map(replaceDittoMarks);
 }

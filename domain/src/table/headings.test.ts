@@ -30,10 +30,12 @@ describe.each([
       'Requested Quantity',
       'Qty\nrequired',
       'Qty (kg)',
+      'Qty required (3 months)',
       'Qty requested by vessel',
       'Qty 数量',
     ],
   ],
+  ['detail', ['Size', 'Size (mm)', 'Colour', 'Model']],
   ['unit', ['Unit', 'UOM', 'U/M', 'Unit of measure']],
   [
     'remainingOnBoard',

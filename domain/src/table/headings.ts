@@ -2,7 +2,7 @@ import { isKnownUnit } from '../units';
 
 const QUANTITY = '(?:qty|qtty|qnty|qnt|quan|quant|quantity|quantities)';
 const REQUESTED =
-  '(?:req|reqd|rqd|request|requested|required|requisition|requisitioned|needed|apply|applied)(?:by(?:vessel|ship|master))?';
+  '(?:req|reqd|rqd|request|requested|required|requisition|requisitioned|needed)(?:by(?:vessel|ship|master))?';
 const ON_BOARD =
   '(?:rob|(?:remaining|remain|stock|balance)?onboard|(?:in|current|present)?stock|onhand|remain(?:ed|ing)?)';
 const NUMBER = '(?:no|nr|num|number)';
@@ -17,7 +17,6 @@ const HEADING_PATTERNS = {
   code: [
     `(?:code|issa(?:or)?)?(?:impa)+(?:(?:or)?issa)?(?:item|part|ref|cat)?(?:codes?)?${NUMBER}?`,
     `(?:${ITEM}|stock|catalog|catalogue)?codes?${NUMBER}?|(?:cat|catalog|catalogue)${NUMBER}`,
-    `(?:part|code|ref)${NUMBER}?impa(?:code|${NUMBER})?|impa(?:code|${NUMBER})part${NUMBER}`,
   ],
   name: [
     `english${ITEM}?name|${ITEM}?nameen(?:g|glish)?`,
@@ -30,13 +29,14 @@ const HEADING_PATTERNS = {
     `(?:${ITEM}|name)?(?:and)?description(?:and)?(?:specifications?|specs?|size)?`,
   ],
   specification: ['(?:full|long)(?:description|text)', 'specifications?|specs?|details'],
+  detail: ['sizes?|colou?rs?|dimensions?|type|model|grade|packing|(?:drawing|dwg)(?:no)?'],
   unit: [`(?:${REQUESTED}|order)${UNIT}`, UNIT, `(?:impa|${QUANTITY}|base|sales|packing)${UNIT}`],
   quantity: [
     `${QUANTITY}?toorder${QUANTITY}?`,
     `${QUANTITY}${REQUESTED}|${REQUESTED}${QUANTITY}`,
     `${QUANTITY}order|(?:order|vessel|ships?)${QUANTITY}|reqd?|requested|required`,
     QUANTITY,
-    `${QUANTITY}ordered|ordered${QUANTITY}|order|request|demand`,
+    `${QUANTITY}ordered|ordered${QUANTITY}`,
   ],
   remainingOnBoard: [`${QUANTITY}?${ON_BOARD}${QUANTITY}?`],
   maker: ['(?:makers?|manufacturers?|mfr|mfg)(?:name)?', 'make|brand|maker(?:brand|type|model)'],
@@ -49,7 +49,8 @@ const HEADING_PATTERNS = {
   lineNumber: [`(?:s|sl|sr|ser|serial|line|item)?${NUMBER}|sn|pos|line`],
 };
 
-export type Field = keyof typeof HEADING_PATTERNS;
+/** `companyCode` is a code column besides the one that is read for IMPA codes. */
+export type Field = keyof typeof HEADING_PATTERNS | 'companyCode';
 
 export interface HeadingMatch {
   field: Field;
@@ -78,19 +79,30 @@ const OTHER_NUMBER_LABEL = new RegExp(
   `^${QUANTITY}?(?:${OTHER_NUMBER_PATTERNS.join('|')})${QUANTITY}?$`,
 );
 const GENERIC_HEADING = new RegExp(`^(?:${QUANTITY}|${UNIT})$`);
+/** Matches the key of "Qty required (3 months)". */
+const REQUEST_FOR_PERIOD = new RegExp(`${REQUESTED}${QUANTITY}?(?:for)?\\d+(?:day|week|month)s?$`);
 const MAX_HEADING_LENGTH = 80;
 /** The end of "Remarks / Reason" or "Description (size, type)". */
 const HEADING_SUFFIX = /[([/&][^]*/;
 /** Breaks a tie with the same heading without a suffix. */
 const SUFFIX_RANK_PENALTY = 0.5;
-const BRACKETED_TEXT = /[([]([^)\]]*)[)\]]/;
+const BRACKETED_TEXT = /[([]([^()[\]]*)[)\]]/;
 
 /** Reduces a heading or label to lower-case letters and digits: `Q'ty Req.` becomes `qtyreq`. */
 export function getLabelKey(label: string): string {
   return label
+    .slice(0, 2 * MAX_HEADING_LENGTH)
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[^a-z0-9]/g, '');
+}
+
+/** Unlike `getLabelKey`, keeps the letters of every script. */
+export function normalizeHeading(heading: string): string {
+  return heading
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[\s.:_-]/g, '');
 }
 
 /** Returns the unit of a heading such as "Qty (kg)", or the empty string. */
@@ -100,7 +112,7 @@ export function getHeadingUnit(heading: string): string {
 }
 
 function findRule(heading: string): HeadingMatch | null {
-  const labelKey = getLabelKey(heading);
+  const labelKey = heading === '#' ? 'no' : getLabelKey(heading);
   return HEADING_RULES.find(rule => rule.pattern.test(labelKey)) ?? null;
 }
 
@@ -117,7 +129,9 @@ export function matchHeading(heading: string): HeadingMatch | null {
   // A suffix is usually a hint, but "Qty (approved)" is not the requested quantity.
   const match = findRule(heading.replace(HEADING_SUFFIX, ''));
   const isQuantity = match?.field === 'quantity' || match?.field === 'remainingOnBoard';
-  if (!match || (isQuantity && getHeadingUnit(heading) === '')) return null;
+  const isRequestForPeriod =
+    match?.field === 'quantity' && REQUEST_FOR_PERIOD.test(getLabelKey(heading));
+  if (!match || (isQuantity && !isRequestForPeriod && getHeadingUnit(heading) === '')) return null;
   return { field: match.field, rank: match.rank + SUFFIX_RANK_PENALTY };
 }
 

@@ -24,6 +24,8 @@ it('reads every field', async () => {
       section: 'Shackles',
       subsection: 'Bow shackles',
       imageNames: ['a.png', 'b c.svg'],
+      isHidden: false,
+      isStruck: false,
     },
   ]);
 });
@@ -112,6 +114,42 @@ it('reads every sheet behind a summary sheet', async () => {
   ]);
 });
 
+it('marks the rows that are hidden or struck through', async () => {
+  const headings = ['Code', 'Name', 'Unit'];
+  const file = await createWorkbookFile(
+    {
+      Rigging: [headings, [230410, 'Shackle', 'PCS'], [230510, 'Hook', 'PCS']],
+      Old: [headings, [210330, 'Rope', 'MTR']],
+    },
+    ({ worksheets: [riggingSheet, oldSheet] }) => {
+      riggingSheet.getRow(2).hidden = true;
+      riggingSheet.getRow(3).font = { strike: true };
+      oldSheet.state = 'hidden';
+    },
+  );
+
+  expect(await readItemList(file)).toMatchObject([
+    { code: '230410', isHidden: true, isStruck: false },
+    { code: '230510', isHidden: false, isStruck: true },
+    { code: '210330', isHidden: true, isStruck: false },
+  ]);
+});
+
+it('keeps every item between two ditto marks', async () => {
+  const file = createTextFile(
+    'code\tname\tunit',
+    '230410\tShackle\tPCS',
+    '230411\t"\tPCS',
+    '230412\t"\tPCS',
+  );
+
+  expect(await readItemList(file)).toMatchObject(Array(3).fill({ name: 'Shackle' }));
+});
+
+it('names --encoding for text that is not UTF-8', async () => {
+  await expect(readItemList(Uint8Array.of(0xe9))).rejects.toThrow('--encoding windows-1252');
+});
+
 it('skips section titles, repeated headers and signatures', async () => {
   const file = createTextFile(
     'code,name,unit',
@@ -126,7 +164,7 @@ it('skips section titles, repeated headers and signatures', async () => {
 });
 
 it.each(['1502XX,Sheet,PCS', ',Sheet,PCS', '150210,,', '1502XX,Sheet,', ',Sheet,FATHOM'])(
-  'returns the faulty row %j for the publisher to report',
+  'returns the invalid row %j for the publisher to report',
   async row => {
     expect(await readItemList(createTextFile('code,name,unit', row))).toHaveLength(1);
   },

@@ -2,12 +2,14 @@ import { getSectionId, parseCode } from '../codes';
 import { isKnownUnit, normalizeUnit } from '../units';
 import { readCodeCell } from './codeCell';
 import { parseDelimitedText } from './delimitedText';
+import { ENCODING_OPTION_HINT } from './encodings';
 import { readFileContent } from './fileContent';
 import { findTables } from './findTables';
-import { type Field, type HeadingMatcher, matchHeading } from './headings';
-import { ITEM_LIST_LIMITS } from './limits';
-import type { Row, RowLocation, Sheet } from './sheet';
+import { type Field, type HeadingMatcher, matchHeading, normalizeHeading } from './headings';
+import { assertWithinLimit, ITEM_LIST_LIMITS } from './limits';
+import { formatRowLocation, type Row, type RowLocation, type Sheet } from './sheet';
 import {
+  countRows,
   formatHeaderLocation,
   getCell,
   hasColumn,
@@ -17,8 +19,7 @@ import {
 } from './table';
 import {
   assertAlignedRow,
-  assertNoItemAboveHeader,
-  assertUnambiguousColumns,
+  describeAmbiguousField,
   hasCodeAndUnit,
   hasPageNumber,
 } from './tableChecks';
@@ -42,6 +43,8 @@ export interface ItemListOptions {
   /** The heading of each column that the reader cannot know. */
   columns?: ColumnHeadings;
   encoding?: string;
+  /** Receives a sentence if the file's format conceals which text is hidden or struck through. */
+  onWarning?: (warning: string) => void;
 }
 
 /** A text field is the empty string if its cell is empty or its column is absent. */
@@ -56,20 +59,16 @@ export interface ItemListRow extends RowLocation {
   section: string;
   subsection: string;
   imageNames: string[];
+  /** True if the row is hidden, filtered out or on a hidden sheet. */
+  isHidden: boolean;
+  /** True if most of the row is struck through. In other rows, struck text counts as empty. */
+  isStruck: boolean;
 }
 
 const NO_BREAK_SPACE = /[\xa0\u202f]/g;
 /** What a failed formula or a database export leaves in place of a value. */
 const MISSING_VALUE = /^(?:#N\/A|#[A-Z/0]+[!?]|NULL)$/;
 const COLUMN_OPTION_HINT = 'Name other headings with --column FIELD=HEADER.';
-
-/** Unlike `getLabelKey`, keeps the letters of every script. */
-function normalizeHeading(heading: string): string {
-  return heading
-    .normalize('NFKC')
-    .toLowerCase()
-    .replace(/[\s.:_-]/g, '');
-}
 
 function createHeadingMatcher(columns: ColumnHeadings): HeadingMatcher {
   const namedFields = new Map<string, ItemField>();
@@ -95,10 +94,19 @@ function createMissingColumnError(table: Table): TableError {
   );
 }
 
+function assertNoItemAboveHeader(sheet: Sheet, headerRowNumber: number): void {
+  const itemRow = sheet.rows.find(row => row.rowNumber < headerRowNumber && hasCodeAndUnit(row));
+  if (!itemRow) return;
+  const location = formatRowLocation({ sheetName: sheet.name, rowNumber: itemRow.rowNumber });
+  throw new TableError(
+    `${location} holds an item, but no row above it has known headings. ${COLUMN_OPTION_HINT}`,
+  );
+}
+
 /** Returns a sheet's tables, after checking that no item lies outside those with all columns. */
 function findCheckedTables(sheet: Sheet, matchItemHeading: HeadingMatcher): Table[] {
   const tables = findTables(sheet, matchItemHeading);
-  assertNoItemAboveHeader(sheet, tables, COLUMN_OPTION_HINT);
+  assertNoItemAboveHeader(sheet, tables[0]?.headerRowNumber ?? Infinity);
   for (const table of tables.filter(findMissingField)) {
     const hasItem = table.rows.some(
       row => parseCode(getCell(table, row, 'code').text) !== null || hasCodeAndUnit(row),
@@ -126,7 +134,12 @@ function normalizeItemText(text: string): string {
   return text.normalize('NFC').replace(NO_BREAK_SPACE, ' ');
 }
 
-function readItemRow(table: Table, row: Row): ItemListRow {
+function splitImageNames(text: string): string[] {
+  // `filter` over-allocates its result, which would cost 150 bytes a row.
+  return (text.match(/[^,;|\s][^,;|\n]*/g) ?? []).map(imageName => imageName.trim());
+}
+
+function readItemRow(table: Table, row: Row, isSheetHidden: boolean): ItemListRow {
   const getText = (field: Field): string => normalizeItemText(getCell(table, row, field).text);
   // A "Group" or "Section" column often holds the number instead of the name.
   const getGroupName = (field: ItemField): string => getText(field).replace(/^[\d .-]+$/, '');
@@ -144,35 +157,52 @@ function readItemRow(table: Table, row: Row): ItemListRow {
     category: getGroupName('category'),
     section: getGroupName('section'),
     subsection: getGroupName('subsection'),
-    imageNames: getText('image')
-      .split(/[,;|\n]/)
-      .map(imageName => imageName.trim())
-      .filter(imageName => imageName !== ''),
+    imageNames: splitImageNames(getText('image')),
+    isHidden: isSheetHidden || row.isHidden === true,
+    isStruck: row.isStruck === true,
   };
 }
 
-function readItemRows(table: Table): ItemListRow[] {
-  assertUnambiguousColumns(table, ITEM_FIELDS);
-  const readings = table.rows.map(row => ({ row, itemRow: readItemRow(table, row) }));
-  return readings.flatMap(({ row, itemRow }, index) => {
-    if (!isItemRow(itemRow) || isSectionTitle(itemRow, readings[index + 1]?.itemRow)) return [];
+function readItemRows(table: Table, isSheetHidden: boolean): ItemListRow[] {
+  const ambiguity = describeAmbiguousField(table, ITEM_FIELDS);
+  if (ambiguity) throw new TableError(`${ambiguity} Rename or delete all but one.`);
+
+  const itemRows = table.rows.map(row => readItemRow(table, row, isSheetHidden));
+  return table.rows.flatMap((row, index) => {
+    const itemRow = itemRows[index];
+    if (!itemRow || !isItemRow(itemRow) || isSectionTitle(itemRow, itemRows[index + 1])) return [];
     if (itemRow.code === null && !isKnownUnit(itemRow.unit) && hasPageNumber(row)) return [];
     assertAlignedRow(table, row);
     return itemRow;
   });
 }
 
+function readSheets(
+  bytes: Uint8Array,
+  { encoding, onWarning }: ItemListOptions,
+  matchItemHeading: HeadingMatcher,
+): Sheet[] {
+  const limits = ITEM_LIST_LIMITS;
+  const content = readFileContent(bytes, { limits, encoding, includesHiddenSheets: true });
+  switch (content.kind) {
+    case 'undecodable':
+      throw new TableError(`${content.reason} ${ENCODING_OPTION_HINT}`);
+    case 'text':
+      return [parseDelimitedText(content.text, limits, matchItemHeading)];
+    case 'workbook':
+      content.warnings.forEach(warning => onWarning?.(warning));
+      return content.sheets;
+  }
+}
+
 /** Returns the item rows of every sheet, valid or not, in file order. Throws `TableError`. */
 export async function readItemList(
   bytes: Uint8Array,
-  { columns = {}, encoding }: ItemListOptions = {},
+  options: ItemListOptions = {},
 ): Promise<ItemListRow[]> {
+  const { columns = {} } = options;
   const matchItemHeading = createHeadingMatcher(columns);
-  const content = await readFileContent(bytes, ITEM_LIST_LIMITS, encoding);
-  const sheets =
-    typeof content === 'string'
-      ? [parseDelimitedText(content, ITEM_LIST_LIMITS, matchItemHeading)]
-      : content;
+  const sheets = readSheets(bytes, options, matchItemHeading);
   const tables = sheets.flatMap(sheet => findCheckedTables(sheet, matchItemHeading));
   if (!tables[0]) {
     throw new TableError(
@@ -190,5 +220,7 @@ export async function readItemList(
 
   const itemTables = tables.filter(table => !findMissingField(table));
   if (itemTables.length === 0) throw createMissingColumnError(tables[0]);
-  return itemTables.flatMap(readItemRows);
+  assertWithinLimit(ITEM_LIST_LIMITS, 'rowCount', countRows(itemTables));
+  const hiddenSheetNames = new Set(sheets.filter(sheet => sheet.isHidden).map(sheet => sheet.name));
+  return itemTables.flatMap(table => readItemRows(table, hiddenSheetNames.has(table.sheetName)));
 }

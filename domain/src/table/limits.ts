@@ -4,13 +4,12 @@ import { TableError } from './tableError';
 
 export interface TableLimits {
   fileBytes: number;
-  /** The size of a workbook's sheets, strings and styles once inflated. Pictures do not count. */
+  /** The inflated size of a workbook's strings, its styles and the sheets that are read. */
   uncompressedBytes: number;
-  /** Rows that are not empty, over all sheets. */
+  /** The rows that are not empty, in a text file or in the tables that are read from a workbook. */
   rowCount: number;
+  /** The cells of each row up to its last filled one. */
   cellCount: number;
-  /** A workbook's filled cells, which take several times the memory of a text file's. */
-  workbookCellCount: number;
 }
 
 const MEGABYTE = 1_000_000;
@@ -20,10 +19,9 @@ const MAX_CELL_LENGTH = 32_767;
 /** Sized for a phone's memory. */
 export const REQUISITION_LIMITS: TableLimits = {
   fileBytes: 10 * MEGABYTE,
-  uncompressedBytes: 20 * MEGABYTE,
+  uncompressedBytes: 64 * MEGABYTE,
   rowCount: 10_000,
-  cellCount: 250_000,
-  workbookCellCount: 250_000,
+  cellCount: 600_000,
 };
 
 export const ITEM_LIST_LIMITS: TableLimits = {
@@ -31,7 +29,6 @@ export const ITEM_LIST_LIMITS: TableLimits = {
   uncompressedBytes: 120 * MEGABYTE,
   rowCount: 600_000,
   cellCount: 6_000_000,
-  workbookCellCount: 2_000_000,
 };
 
 const LIMIT_DESCRIPTIONS: Record<keyof TableLimits, (limit: number) => string> = {
@@ -39,7 +36,6 @@ const LIMIT_DESCRIPTIONS: Record<keyof TableLimits, (limit: number) => string> =
   uncompressedBytes: limit => `is larger than ${limit / MEGABYTE} MB once uncompressed`,
   rowCount: limit => `has more than ${formatInteger(limit)} rows`,
   cellCount: limit => `has more than ${formatInteger(limit)} cells`,
-  workbookCellCount: limit => `has more than ${formatInteger(limit)} filled cells`,
 };
 
 export function assertWithinLimit(

@@ -11,8 +11,10 @@ export interface Row {
   /** One-based, as a spreadsheet program shows it. */
   rowNumber: number;
   cells: Cell[];
-  /** True if the row is hidden, filtered out or struck through. */
-  isExcluded?: boolean;
+  /** True if the row is hidden or filtered out. */
+  isHidden?: boolean;
+  /** True if most of the row's filled cells are struck through. */
+  isStruck?: boolean;
 }
 
 export interface Sheet {
@@ -21,7 +23,7 @@ export interface Sheet {
   /** The rows that are not empty. */
   rows: Row[];
   isHidden?: boolean;
-  hiddenColumnIndexes?: number[];
+  hiddenColumnIndexes?: Set<number>;
 }
 
 export interface RowLocation {
@@ -33,6 +35,10 @@ export const EMPTY_CELL: Cell = { text: '' };
 
 /** A workbook's escape for a carriage return stays as text when some programs convert the file. */
 const LINE_BREAK = /(?:\r|_x000D_)(?:\r?\n|_x000A_)?|_x000A_/gi;
+
+const ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
+/** Enough of a column's texts to tell what it holds. */
+const SAMPLE_TEXT_COUNT = 200;
 
 export function createTextCell(text: string): Cell {
   return text === '' ? EMPTY_CELL : { text: text.replace(LINE_BREAK, '\n').trim() };
@@ -55,6 +61,44 @@ export function listOwnTexts(row: Row): string[] {
 /** Returns whether a cell starts with a digit, which an item row nearly always has and a header lacks. */
 export function hasNumberCell(row: Row): boolean {
   return row.cells.some(cell => /^\d/.test(cell.text));
+}
+
+/** Returns the filled texts of each column, in time linear in the number of cells. */
+export function listColumnTexts(rows: Row[]): string[][] {
+  const columns: string[][] = [];
+  for (const row of rows) {
+    row.cells.forEach(({ text }, index) => {
+      columns[index] ??= [];
+      if (text !== '') columns[index].push(text);
+    });
+  }
+  return columns;
+}
+
+export function matchesMostTexts(texts: string[], isMatch: (text: string) => boolean): boolean {
+  const sample = texts.slice(0, SAMPLE_TEXT_COUNT);
+  return sample.filter(isMatch).length * 2 > sample.length;
+}
+
+/** Returns `A` for 0 and `AA` for 26. */
+export function formatColumnLetters(columnIndex: number): string {
+  if (columnIndex < 0) return '';
+  const prefix = formatColumnLetters(Math.floor(columnIndex / ALPHABET.length) - 1);
+  return prefix + ALPHABET.charAt(columnIndex % ALPHABET.length);
+}
+
+/** Returns the column index of `letters`, or null if they are not one to three capitals. */
+export function parseColumnLetters(letters: string): number | null {
+  if (!/^[A-Z]{1,3}$/.test(letters)) return null;
+  let columnNumber = 0;
+  for (const letter of letters) {
+    columnNumber = columnNumber * ALPHABET.length + ALPHABET.indexOf(letter) + 1;
+  }
+  return columnNumber - 1;
+}
+
+export function isExcludedRow(row: Row): boolean {
+  return row.isHidden === true || row.isStruck === true;
 }
 
 export function formatRowText(row: Row): string {

@@ -1,9 +1,11 @@
 import { isKnownUnit } from '../units';
 import { readCodeCell } from './codeCell';
 import { type Field, matchHeading } from './headings';
-import { formatRowLocation, hasNumberCell, listFilledTexts, type Row, type Sheet } from './sheet';
+import { hasNumberCell, listFilledTexts, type Row } from './sheet';
 import { formatHeaderLocation, getCell, quoteHeadings, type Table } from './table';
 import { TableError } from './tableError';
+
+const COMPARED_ROW_COUNT = 20;
 
 /** Excludes the spellings that are more often a label or a size: "No.", "Unit", "L" and "M". */
 export function isUnitValue(text: string): boolean {
@@ -21,25 +23,15 @@ export function hasPageNumber(row: Row): boolean {
   return row.cells.some(cell => /^page:? \d+ ?(?:of|\/) ?\d+$/i.test(cell.text));
 }
 
-export function assertNoItemAboveHeader(sheet: Sheet, tables: Table[], hint: string): void {
-  const headerRowNumber = tables[0]?.headerRowNumber ?? Infinity;
-  const itemRow = sheet.rows.find(row => row.rowNumber < headerRowNumber && hasCodeAndUnit(row));
-  if (!itemRow) return;
-  const location = formatRowLocation({ sheetName: sheet.name, rowNumber: itemRow.rowNumber });
-  throw new TableError(
-    `${location} holds an item, but no row above it has known headings. ${hint}`,
-  );
-}
-
-export function assertUnambiguousColumns(table: Table, fields: readonly Field[]): void {
+/** Returns a sentence for users about the first of `fields` that has several columns, or null. */
+export function describeAmbiguousField(table: Table, fields: readonly Field[]): string | null {
   for (const field of fields) {
     const indexes = table.columnIndexes[field] ?? [];
     if (indexes.length < 2) continue;
     const headings = quoteHeadings(indexes.map(index => table.headings[index] ?? ''));
-    throw new TableError(
-      `${formatHeaderLocation(table)} has more than one ${field} column: ${headings}. Rename or delete all but one.`,
-    );
+    return `${formatHeaderLocation(table)} has more than one ${field} column: ${headings}.`;
   }
+  return null;
 }
 
 /** Returns whether the unit or the stock holds words, as it does after a split description. */
@@ -54,7 +46,9 @@ export function assertAlignedRow(table: Table, row: Row): void {
   if (table.sheetName !== null || row.cells.length <= table.headings.length) return;
   // An empty surplus cell is either a trailing separator or an empty last cell that was moved.
   const hasSurplusText = row.cells.slice(table.headings.length).some(cell => cell.text !== '');
-  const otherRow = table.rows.find(candidate => candidate !== row && hasNumberCell(candidate));
+  const otherRow = table.rows
+    .slice(0, COMPARED_ROW_COUNT)
+    .find(candidate => candidate !== row && hasNumberCell(candidate));
   const hasUsualLength = row.cells.length === otherRow?.cells.length;
   if (!hasSurplusText && (hasUsualLength || !hasMisplacedText(table, row))) return;
   throw new TableError(

@@ -28,7 +28,7 @@ function overridePickedDocument({ services: { documentPicker } }: TestDevice, fi
 
 it.each([
   ['an empty file', '', /is empty\. Save or download it again/],
-  ['an .xls file', XLS_FILE, /old Excel file.*save it as "Excel Workbook/],
+  ['a corrupt .xls file', XLS_FILE, /is damaged.*save it as "Excel Workbook/],
   ['text that is not UTF-8', Uint8Array.of(0x41, 0xe9, 0x41), /save it as .*"CSV UTF-8"/],
   ['a table without items', HEADINGS, /No items were found\. Write one item a line/],
 ])('says why it refuses %s, and what to do', async (_, content, expectedMessage) => {

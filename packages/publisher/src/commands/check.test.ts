@@ -68,11 +68,35 @@ it('exits with 1 and prints a report when a line needs attention', async () => {
   ]);
 });
 
-it('exits with 2 and says how to save a file that it cannot read', async () => {
+it('exits with 2 and names --encoding for text that is not UTF-8', async () => {
   expect(await runCheck(Uint8Array.of(0xe9))).toMatchObject({
     status: 2,
     stdout: '',
-    stderr: expect.stringContaining('CSV UTF-8'),
+    stderr: expect.stringContaining('--encoding windows-1252'),
+  });
+});
+
+describe('a file with unknown headings', () => {
+  const FILE_TEXT = 'Koodi;Varasto;Määrä\n230410;1;4';
+
+  it('exits with 2 and names --column', async () => {
+    expect(await runCheck(FILE_TEXT)).toMatchObject({
+      status: 2,
+      stderr: expect.stringContaining('--column quantity=K'),
+    });
+  });
+
+  it('is read with columns named by heading and by letter', async () => {
+    const { stdout } = await runCheck(
+      FILE_TEXT,
+      '--json',
+      '--column',
+      'code=koodi',
+      '--column',
+      'quantity=C',
+    );
+
+    expect(JSON.parse(stdout).lines).toMatchObject([{ code: '230410', quantity: 4, status: 'ok' }]);
   });
 });
 
@@ -103,10 +127,11 @@ describe('within the heap limit', () => {
 
   it.each([
     ['an oversized file', () => Buffer.alloc(11_000_000, 'a'), 'larger than 10 MB'],
-    ['a highly compressed workbook', createCompressedWorkbook, '20 MB once uncompressed'],
-    ['such a workbook with a false size', createWorkbookWithFalseSize, '20 MB once uncompressed'],
+    ['a highly compressed workbook', createCompressedWorkbook, '64 MB once uncompressed'],
+    ['such a workbook with a false size', createWorkbookWithFalseSize, 'The file is damaged'],
     ['millions of rows', () => `IMPA,Qty\n${'1\n'.repeat(4_900_000)}`, 'more than 10,000 rows'],
-    ['millions of empty lines', () => '\n'.repeat(9_900_000), 'No items were found'],
+    ['millions of empty lines', () => '\n'.repeat(9_900_000), 'more than 10,000 rows'],
+    ['millions of lines of one comma', () => ',\n'.repeat(4_900_000), 'more than 10,000 rows'],
   ])('rejects %s', async (_, createContent, expectedMessage) => {
     expect(await runCheck(await createContent())).toMatchObject({
       status: 2,

@@ -1,7 +1,7 @@
 import { Command } from 'commander';
 
 import type { CatalogueDb, ItemSummary } from '@forepeak/domain/catalogue/types';
-import { readRequisitionFile } from '@forepeak/domain/check/readRequisition';
+import { COLUMN_FIELDS } from '@forepeak/domain/check/columnChoice';
 import { checkRequisition, suggestItems } from '@forepeak/domain/check/report';
 import type { CheckedLine } from '@forepeak/domain/check/types';
 import { REQUISITION_LIMITS } from '@forepeak/domain/table/limits';
@@ -9,11 +9,15 @@ import { REQUISITION_LIMITS } from '@forepeak/domain/table/limits';
 import { readInputFile } from '../readInputFile';
 import { openLatestCatalogue } from '../releases/latestCatalogue';
 import { formatJsonReport, formatTextReport, listDiagnostics } from './checkOutput';
+import { type ColumnNames, readCheckSource } from './checkSource';
+import { createColumnOptionParser } from './columnOption';
 
 interface CheckCommandOptions {
   releasesDirectory: string;
   json?: boolean;
   encoding?: string;
+  column?: ColumnNames;
+  sheet?: string;
 }
 
 const NEEDS_ATTENTION_EXIT_CODE = 1;
@@ -33,7 +37,7 @@ async function findSuggestions(
 
 async function runCheck(filePath: string, options: CheckCommandOptions): Promise<void> {
   const bytes = await readInputFile(filePath, REQUISITION_LIMITS);
-  const source = await readRequisitionFile(bytes, { encoding: options.encoding });
+  const source = readCheckSource(bytes, options);
   const catalogue = await openLatestCatalogue(options.releasesDirectory);
   try {
     const report = await checkRequisition(source, catalogue);
@@ -55,9 +59,15 @@ async function runCheck(filePath: string, options: CheckCommandOptions): Promise
 export function createCheckCommand(): Command {
   return new Command('check')
     .description("check a requisition's codes, units and quantities against the latest release")
-    .argument('<file>', 'an .xlsx, CSV or TSV file, or a text file with one item a line')
+    .argument('<file>', 'a spreadsheet, a CSV or TSV file, or a text file with one item a line')
     .requiredOption('--releases-directory <directory>', 'the directory that holds the releases')
     .option('--json', 'print the lines as JSON')
+    .option(
+      '--column <field=column>',
+      'the heading or letter of a column; repeatable',
+      createColumnOptionParser(COLUMN_FIELDS),
+    )
+    .option('--sheet <name>', 'the only sheet to read')
     .option('--encoding <name>', 'the encoding of a text file, such as windows-1252', 'UTF-8')
     .addHelpText(
       'after',
