@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 import { getHeaderScore, POSSIBLE_HEADER_SCORE } from './findTables';
 import type { HeadingMatcher } from './headings';
 import { assertCellLengths, assertWithinLimit, type TableLimits } from './limits';
-import { countOccurrences, standardizeQuotedCells } from './quotedCells';
+import { countOccurrences, standardizeQuotedCells, type TextLayout } from './quotedCells';
 import { type Cell, createTextCell, type Row, type Sheet } from './sheet';
 import { TableError } from './tableError';
 
@@ -29,7 +29,7 @@ function countRegularLines(lines: string[], delimiter: string): number {
 function detectDelimiter(
   text: string,
   matchHeading: HeadingMatcher,
-): { delimiter: string; score: number } {
+): TextLayout {
   const sample = text.slice(0, DETECTION_CHARACTER_COUNT);
   const lines = sample.replace(/"/g, '').split('\n', DETECTION_LINE_COUNT);
   const unquotedLines = sample.replace(/"[^"\n\t]*"/g, '').split('\n', DETECTION_LINE_COUNT);
@@ -37,7 +37,9 @@ function detectDelimiter(
     const rows = lines.map(line => line.split(delimiter)).filter(texts => texts.length > 1);
     const scores = rows.map(texts => getHeaderScore(texts, matchHeading));
     const score = Math.max(0, ...scores.filter(value => value >= POSSIBLE_HEADER_SCORE));
-    return { delimiter, score, lineCount: countRegularLines(unquotedLines, delimiter) };
+    const headerRow = score > 0 ? rows[scores.indexOf(score)] : undefined;
+    const columnCount = headerRow?.length ?? Math.max(0, ...rows.map(texts => texts.length));
+    return { delimiter, columnCount, hasKnownHeader: score > 0, score, lineCount: countRegularLines(unquotedLines, delimiter) };
   });
   return candidates.reduce((best, candidate) =>
     (candidate.score - best.score || candidate.lineCount - best.lineCount) > 0 ? candidate : best,
@@ -59,14 +61,13 @@ export function parseDelimitedText(
   matchHeading: HeadingMatcher,
 ): Sheet & { delimiter: string } {
   const normalizedText = text.replace(/\r\n?/g, '\n');
-  const { delimiter, score } = detectDelimiter(normalizedText, matchHeading);
-  // In copied cells and in a typed list, an unclosed quotation mark is a plain character.
-  const isCsvTable = score > 0 && delimiter !== '\t';
+  const layout = detectDelimiter(normalizedText, matchHeading);
+  const { delimiter } = layout;
 
   const rows: Row[] = [];
   let rowNumber = 0;
   let cellCount = 0;
-  Papa.parse<string[]>(standardizeQuotedCells(normalizedText, delimiter, isCsvTable), {
+  Papa.parse<string[]>(standardizeQuotedCells(normalizedText, layout), {
     delimiter,
     newline: '\n',
     // Fast mode would split the whole text into lines before the first step.

@@ -1,3 +1,9 @@
+export interface TextLayout {
+  delimiter: string;
+  columnCount: number;
+  hasKnownHeader: boolean;
+}
+
 export function countOccurrences(text: string, character: string): number {
   let count = 0;
   for (let index = text.indexOf(character); index !== -1; count++) {
@@ -23,11 +29,8 @@ function findClosingQuote(text: string, openingIndex: number): number {
   return index;
 }
 
-/** Returns a test of whether the lines of a range have as many delimiters as the line above them. */
-function createAlignmentTest(
-  text: string,
-  delimiter: string,
-): (start: number, end: number) => boolean {
+/** Returns a test of whether each line of a range has one cell for every column. */
+function createAlignmentTest(text: string, { delimiter, columnCount }: TextLayout): (start: number, end: number) => boolean {
   // A line can have many quotation marks, and is counted only once.
   let testedEnd = -1;
   let isAligned = false;
@@ -35,10 +38,8 @@ function createAlignmentTest(
     if (end < testedEnd) return isAligned;
     const lineEnd = text.indexOf('\n', end);
     testedEnd = lineEnd === -1 ? text.length : lineEnd;
-    const previousLineStart = text.lastIndexOf('\n', text.lastIndexOf('\n', start) - 1) + 1;
-    const lines = text.slice(previousLineStart, testedEnd).split('\n');
-    isAligned =
-      lines.length > 1 && new Set(lines.map(line => countOccurrences(line, delimiter))).size === 1;
+    const lines = text.slice(text.lastIndexOf('\n', start) + 1, testedEnd).split('\n');
+    isAligned = lines.every(line => countOccurrences(line, delimiter) + 1 === columnCount);
     return isAligned;
   };
 }
@@ -46,13 +47,15 @@ function createAlignmentTest(
 /**
  * Rewrites the cells that start with a quotation mark as standard CSV. Spaces around a quoted cell
  * are removed. A ditto mark and a cell such as `"O" ring`, which spreadsheets copy as they are, are
- * quoted. With `keepsUnclosedQuotes`, any other unclosed cell is left for the parser to reject.
+ * quoted. In a CSV table, any other unclosed cell is left for the parser to reject.
  */
 export function standardizeQuotedCells(
   text: string,
-  delimiter: string,
-  keepsUnclosedQuotes: boolean,
+  layout: TextLayout,
 ): string {
+  const { delimiter } = layout;
+  // In copied cells and in a typed list, an unclosed quotation mark is a plain character.
+  const isCsvTable = layout.hasKnownHeader && delimiter !== '\t';
   const parts: string[] = [];
   let copiedLength = 0;
   const replaceRange = (start: number, end: number, replacement: string): void => {
@@ -60,21 +63,22 @@ export function standardizeQuotedCells(
     copiedLength = end;
   };
 
-  const areLinesAligned = createAlignmentTest(text, delimiter);
+  const areLinesAligned = createAlignmentTest(text, layout);
 
   /** Recognises other cells, and not one cell's text, between two quotation marks. */
   function enclosesCells(start: number, end: number): boolean {
     const content = text.slice(start + 1, end);
-    // Only a clipboard, which uses tabs, leaves a cell such as `" 20 mm` unquoted.
-    const isClipboard = delimiter === '\t';
     const spansLines = content.includes('\n');
-    if (!content.includes(delimiter) || !(isClipboard || spansLines)) return false;
-
     const firstCharacter = text[skipSpaces(text, start + 1, 1)];
-    const lastCharacter = text[skipSpaces(text, end - 1, -1)];
-    const areDittoMarks = isBoundary(firstCharacter, delimiter) && lastCharacter === delimiter;
-    if (spansLines && (areDittoMarks || (firstCharacter === '\t' && isClipboard))) return true;
-    return (isClipboard || firstCharacter === delimiter) && areLinesAligned(start, end);
+    const endsWithDitto = text[skipSpaces(text, end - 1, -1)] === delimiter;
+    if (spansLines && isBoundary(firstCharacter, delimiter) && endsWithDitto) return true;
+    if (delimiter !== '\t') {
+      return spansLines && firstCharacter === delimiter && areLinesAligned(start, end);
+    }
+
+    // A clipboard also leaves a cell such as `" 20 mm` unquoted, and can lose its last tabs.
+    if (spansLines && firstCharacter === delimiter) return true;
+    return /^\s/.test(content) && /[\t\n]/.test(content) && areLinesAligned(start, end);
   }
 
   /** Returns the index at which the search for the next quotation mark continues. */
@@ -93,7 +97,7 @@ export function standardizeQuotedCells(
     while (!isBoundary(text[cellEnd], delimiter)) cellEnd += 1;
     const cellText = text.slice(quoteIndex, cellEnd);
     const isUnclosed = cellText.trim() !== '"' && !cellText.includes('"', 1);
-    if (isUnclosed && keepsUnclosedQuotes) return text.length;
+    if (isUnclosed && isCsvTable) return text.length;
     replaceRange(cellStart, cellEnd, `"${cellText.replace(/"/g, '""')}"`);
     return cellEnd;
   }

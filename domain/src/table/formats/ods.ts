@@ -31,9 +31,9 @@ function addExcludingStyles(xml: string, styleNames: Set<string | undefined>): v
         styleName = getAttributes()['style:name'] ?? '';
         if (styleNames.has(getAttributes()['style:parent-style-name'])) styleNames.add(styleName);
       } else if (name === 'text-properties') {
-        const lineStyle = getAttributes()['style:text-line-through-style'];
-        if (lineStyle === 'none') styleNames.delete(styleName);
-        else if (lineStyle) styleNames.add(styleName);
+        const { 'style:text-line-through-style': style, 'style:text-line-through-type': type } = getAttributes();
+        if ((style ?? type) === 'none') styleNames.delete(styleName);
+        else if (style ?? type) styleNames.add(styleName);
       } else if (name === 'table-properties' && getAttributes()['table:display'] === 'false') {
         styleNames.add(styleName);
       }
