@@ -26,10 +26,7 @@ function countRegularLines(lines: string[], delimiter: string): number {
  * Returns the delimiter that reveals the best header row, or else the most regular one. Papa
  * Parse's own detection reads only ten rows, so title rows and decimal commas mislead it.
  */
-function detectDelimiter(
-  text: string,
-  matchHeading: HeadingMatcher,
-): TextLayout {
+function detectDelimiter(text: string, matchHeading: HeadingMatcher): TextLayout {
   const sample = text.slice(0, DETECTION_CHARACTER_COUNT);
   const lines = sample.replace(/"/g, '').split('\n', DETECTION_LINE_COUNT);
   const unquotedLines = sample.replace(/"[^"\n\t]*"/g, '').split('\n', DETECTION_LINE_COUNT);
@@ -39,7 +36,13 @@ function detectDelimiter(
     const score = Math.max(0, ...scores.filter(value => value >= POSSIBLE_HEADER_SCORE));
     const headerRow = score > 0 ? rows[scores.indexOf(score)] : undefined;
     const columnCount = headerRow?.length ?? Math.max(0, ...rows.map(texts => texts.length));
-    return { delimiter, columnCount, hasKnownHeader: score > 0, score, lineCount: countRegularLines(unquotedLines, delimiter) };
+    return {
+      delimiter,
+      columnCount,
+      hasKnownHeader: score > 0,
+      score,
+      lineCount: countRegularLines(unquotedLines, delimiter),
+    };
   });
   return candidates.reduce((best, candidate) =>
     (candidate.score - best.score || candidate.lineCount - best.lineCount) > 0 ? candidate : best,

@@ -30,7 +30,10 @@ function findClosingQuote(text: string, openingIndex: number): number {
 }
 
 /** Returns a test of whether each line of a range has one cell for every column. */
-function createAlignmentTest(text: string, { delimiter, columnCount }: TextLayout): (start: number, end: number) => boolean {
+function createAlignmentTest(
+  text: string,
+  { delimiter, columnCount }: TextLayout,
+): (start: number, end: number) => boolean {
   // A line can have many quotation marks, and is counted only once.
   let testedEnd = -1;
   let isAligned = false;
@@ -49,10 +52,7 @@ function createAlignmentTest(text: string, { delimiter, columnCount }: TextLayou
  * are removed. A ditto mark and a cell such as `"O" ring`, which spreadsheets copy as they are, are
  * quoted. In a CSV table, any other unclosed cell is left for the parser to reject.
  */
-export function standardizeQuotedCells(
-  text: string,
-  layout: TextLayout,
-): string {
+export function standardizeQuotedCells(text: string, layout: TextLayout): string {
   const { delimiter } = layout;
   // In copied cells and in a typed list, an unclosed quotation mark is a plain character.
   const isCsvTable = layout.hasKnownHeader && delimiter !== '\t';

@@ -31,7 +31,8 @@ function addExcludingStyles(xml: string, styleNames: Set<string | undefined>): v
         styleName = getAttributes()['style:name'] ?? '';
         if (styleNames.has(getAttributes()['style:parent-style-name'])) styleNames.add(styleName);
       } else if (name === 'text-properties') {
-        const { 'style:text-line-through-style': style, 'style:text-line-through-type': type } = getAttributes();
+        const { 'style:text-line-through-style': style, 'style:text-line-through-type': type } =
+          getAttributes();
         if ((style ?? type) === 'none') styleNames.delete(styleName);
         else if (style ?? type) styleNames.add(styleName);
       } else if (name === 'table-properties' && getAttributes()['table:display'] === 'false') {

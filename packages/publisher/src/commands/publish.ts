@@ -1,4 +1,4 @@
-import { Command, InvalidArgumentError } from 'commander';
+import { Command } from 'commander';
 
 import { ITEM_FIELDS } from '@forepeak/domain/table/itemList';
 
@@ -6,6 +6,7 @@ import { MAX_REMOVED_PERCENT } from '../items/removals';
 import { assertRemovalsAllowed, planRelease, type ReleaseReport } from '../planRelease';
 import { publishCatalogue } from '../publishCatalogue';
 import type { PublishOptions, PublishProgress } from '../publishOptions';
+import { createColumnOptionParser } from './columnOption';
 import { listChangeLines, listWarningLines } from './publishReport';
 import { listDryRunSummaryLines, listSummaryLines } from './publishSummary';
 
@@ -24,19 +25,6 @@ interface PublishCommandOptions extends Omit<PublishOptions, 'itemsFile' | 'colu
   /** Commander gives false for `--no-notice`. */
   notice?: string | false;
   dryRun?: boolean;
-}
-
-function parseColumnOption(text: string, columns: Columns = {}): Columns {
-  const [fieldText = '', ...headerParts] = text.split('=');
-  const field = ITEM_FIELDS.find(itemField => itemField === fieldText.trim().toLowerCase());
-  const header = headerParts.join('=').trim();
-  if (!field || header === '') {
-    throw new InvalidArgumentError(
-      `Expected FIELD=HEADER, where FIELD is one of ${ITEM_FIELDS.join(', ')}.`,
-    );
-  }
-  if (field in columns) throw new InvalidArgumentError(`The field ${field} is named twice.`);
-  return { ...columns, [field]: header };
 }
 
 function printProgress(progress: PublishProgress): void {
@@ -79,7 +67,7 @@ async function runPublish(itemsFile: string, commandOptions: PublishCommandOptio
 export function createPublishCommand(): Command {
   return new Command('publish')
     .description('build a release from an item list and make it the latest')
-    .argument('<items-file>', 'an .xlsx, CSV or TSV file with code, name and unit columns')
+    .argument('<items-file>', 'a spreadsheet, CSV or TSV file with code, name and unit columns')
     .requiredOption('--version <version>', 'the version that the app shows, such as 2027.1')
     .requiredOption('--releases-directory <directory>', 'the directory that the backend serves')
     .option('--images-directory <directory>', 'the directory of the files in the image column')
@@ -88,7 +76,11 @@ export function createPublishCommand(): Command {
       'a notice for Home and exports; by default, that of the previous release',
     )
     .option('--no-notice', 'remove the notice of the previous release')
-    .option('--column <field=header>', 'the header of a column; repeatable', parseColumnOption)
+    .option(
+      '--column <field=header>',
+      'the header of a column; repeatable',
+      createColumnOptionParser(ITEM_FIELDS),
+    )
     .option('--encoding <name>', 'the encoding of a text file that is not UTF-8')
     .option('--skip-invalid', 'publish the valid rows, keeping the first of each code')
     .option(
