@@ -9,7 +9,6 @@ const LOCK_NAME = '.publish.lock';
 
 /** A running publisher renews its lock, so only that of a killed one reaches this age. */
 const LOCK_EXPIRY_SECONDS = 30;
-const LOCK_RENEWAL_INTERVAL_MS = 2_000;
 
 /**
  * Returns the function that releases the lock. A timer renews it, so the caller must not block the
@@ -23,7 +22,6 @@ export async function lockReleasesDirectory(
     return await lock(releasesDirectory, {
       lockfilePath: path.join(releasesDirectory, LOCK_NAME),
       stale: LOCK_EXPIRY_SECONDS * 1000,
-      update: LOCK_RENEWAL_INTERVAL_MS,
     });
   } catch (error) {
     if ((error as NodeJS.ErrnoException).code !== 'ELOCKED') throw error;
