@@ -63,7 +63,8 @@ export function parseDelimitedText(
   limits: TableLimits,
   matchHeading: HeadingMatcher,
 ): Sheet & { delimiter: string } {
-  const normalizedText = text.replace(/\r\n?/g, '\n');
+  // Replacing CRLF here would copy a large text. `createTextCell` removes its CR.
+  const normalizedText = text.replace(/\r(?!\n)/g, '\n');
   const layout = detectDelimiter(normalizedText, matchHeading);
   const { delimiter } = layout;
 

@@ -13,7 +13,7 @@ export function countOccurrences(text: string, character: string): number {
 }
 
 function isBoundary(character: string | undefined, delimiter: string): boolean {
-  return character === undefined || character === delimiter || character === '\n';
+  return character === undefined || character === delimiter || '\r\n'.includes(character);
 }
 
 /** Returns the first index from `start` in `direction` whose character is not a space. */

@@ -43,7 +43,8 @@ function writeItems(database: Database.Database, items: Item[]): void {
 
 /** Returns the bytes of a catalogue database. The same `content` gives the same bytes. */
 export function buildDatabase(content: CatalogueContent): Buffer {
-  const database = new Database(':memory:');
+  // An empty name gives a temporary database. Unlike `:memory:`, it spills to disk when it is large.
+  const database = new Database('');
   try {
     database.pragma(`page_size = ${PAGE_SIZE_BYTES}`);
     // Zeroes the unused space in each page, which otherwise holds stale rows.

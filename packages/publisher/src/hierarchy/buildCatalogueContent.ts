@@ -139,12 +139,5 @@ export function buildCatalogueContent(
     }
   }
 
-  const items = sortedItems.map(({ code, name, description, unit, imageKeys }) => ({
-    code,
-    name,
-    description,
-    unit,
-    imageKeys,
-  }));
-  return { notice, categories, sections, subsections, items };
+  return { notice, categories, sections, subsections, items: sortedItems };
 }
