@@ -11,7 +11,8 @@ export type PublishProgress =
   | { stage: 'reading' | 'building' | 'writing' }
   | { stage: 'images'; completedCount: number; totalCount: number };
 
-export interface PublishOptions extends ItemListOptions, Partial<CarriedOptions> {
+export interface PublishOptions
+  extends Pick<ItemListOptions, 'columns' | 'encoding'>, Partial<CarriedOptions> {
   itemsFile: string;
   version: string;
   releasesDirectory: string;

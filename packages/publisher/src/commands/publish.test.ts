@@ -1,6 +1,7 @@
 import { existsSync, readdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { createWorkbookFile } from '@test/factories/spreadsheets';
 import { createTemporaryDirectory } from '@test/support/cleanup';
 import { createDiagram } from '@test/support/testPublisher';
 
@@ -122,6 +123,56 @@ it.each([
   );
 
   expect(stderr).toContain(expectedText);
+});
+
+describe('a workbook', () => {
+  const ROWS = [
+    ['code', 'name', 'unit'],
+    ['230410', 'Shackle', 'PCS'],
+    ['230510', 'Hook', 'PCS'],
+  ];
+
+  function createListWithStruckRow(rows) {
+    return createWorkbookFile({ Deck: rows }, workbook => {
+      workbook.getWorksheet('Deck').getRow(3).font = { strike: true };
+    });
+  }
+
+  it('is published without its struck-through rows', async () => {
+    await runPublish(FIRST_LIST, '1');
+
+    const { stdout } = await runPublish(
+      await createListWithStruckRow(ROWS),
+      '2',
+      '--allow-removals',
+    );
+
+    expect(stdout).toContain('  removed  230510  Hook');
+  });
+
+  it('has its struck-through rows reported', async () => {
+    const { stderr } = await runPublish(await createListWithStruckRow(ROWS), '1');
+
+    expect(stderr).toContain('Left out 1 struck-through row:\n  Sheet "Deck", row 3');
+  });
+
+  it('may list the code of a struck-through row again', async () => {
+    const content = await createListWithStruckRow([...ROWS, ['230510', 'Hook', 'SET']]);
+
+    const { stdout } = await runPublish(content, '1');
+
+    expect(stdout).toContain('Published version 1 with 2 items.');
+  });
+
+  it('is published with its hidden rows', async () => {
+    const content = await createWorkbookFile({ Deck: ROWS }, workbook => {
+      workbook.getWorksheet('Deck').getRow(3).hidden = true;
+    });
+
+    const { stdout } = await runPublish(content, '1');
+
+    expect(stdout).toContain('Published version 1 with 2 items.');
+  });
 });
 
 it('warns if the list names images but no directory is given', async () => {

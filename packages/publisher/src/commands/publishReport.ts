@@ -39,6 +39,13 @@ export function listWarningLines(report: ReleaseReport): string[] {
     report;
   const imageErrors = report.images?.errors ?? [];
   return [
+    ...report.fileWarnings,
+    ...(report.struckRows.length > 0
+      ? [
+          `Left out ${formatCount(report.struckRows.length, 'struck-through row')}:`,
+          `  ${formatRowRanges(report.struckRows)}`,
+        ]
+      : []),
     ...addHeading(
       `Left out ${formatCount(imageErrors.length, 'image')}:`,
       imageErrors.map(

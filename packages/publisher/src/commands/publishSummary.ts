@@ -34,6 +34,8 @@ function formatImageTotals(report: ImageReport): string {
 /** Repeats the counts of the warnings, because the list of changes can scroll them out of view. */
 function formatWarningCounts(report: ReleaseReport): string {
   const countsByNoun = {
+    'file format warning': report.fileWarnings.length,
+    'struck-through row': report.struckRows.length,
     'skipped row': report.skippedRows.length,
     'missing image': report.images?.errors.length ?? 0,
     'ignored image cell': report.ignoredImageItemCount,

@@ -1,6 +1,7 @@
 import { formatCount } from '@forepeak/domain/counts';
 import { readItemList } from '@forepeak/domain/table/itemList';
 import { ITEM_LIST_LIMITS } from '@forepeak/domain/table/limits';
+import type { RowLocation } from '@forepeak/domain/table/sheet';
 import { isKnownUnit } from '@forepeak/domain/units';
 
 import { countValues } from '../collections';
@@ -14,6 +15,9 @@ import { validateRows } from './validateRows';
 
 export interface SourceReport {
   itemCount: number;
+  fileWarnings: string[];
+  /** They are not published. Hidden rows are, because a filter is not a decision to withdraw them. */
+  struckRows: RowLocation[];
   skippedRows: RowError[];
   mergedDuplicateCount: number;
   itemCountsByUnknownUnit: Map<string, number>;
@@ -42,12 +46,20 @@ export async function readSource(options: PublishOptions): Promise<Source> {
   const { itemsFile, releasesDirectory, imagesDirectory, columns, encoding, onProgress } = options;
   onProgress?.({ stage: 'reading' });
   const listBytes = await readInputFile(itemsFile, ITEM_LIST_LIMITS);
-  const rows = await readItemList(listBytes, { columns, encoding });
-  const { validRows, invalidRows, mergedDuplicateCount } = validateRows(rows);
+  const fileWarnings: string[] = [];
+  const rows = await readItemList(listBytes, {
+    columns,
+    encoding,
+    onWarning: warning => fileWarnings.push(warning),
+  });
+  const { validRows, invalidRows, struckRows, mergedDuplicateCount } = validateRows(rows);
   if (invalidRows.length > 0 && !options.skipInvalid) {
     throw new PublishError(describeInvalidRows(invalidRows));
   }
-  if (validRows.length === 0) throw new PublishError(`${itemsFile} has no valid items.`);
+  if (validRows.length === 0) {
+    const qualifier = struckRows.length > 0 ? ' that are not struck through' : '';
+    throw new PublishError(`${itemsFile} has no valid items${qualifier}.`);
+  }
 
   const images = imagesDirectory
     ? await prepareImages(validRows, {
@@ -65,6 +77,8 @@ export async function readSource(options: PublishOptions): Promise<Source> {
   const unitCounts = [...countValues(items.map(item => item.unit))];
   const report = {
     itemCount: items.length,
+    fileWarnings,
+    struckRows,
     skippedRows: invalidRows,
     mergedDuplicateCount,
     itemCountsByUnknownUnit: new Map(unitCounts.filter(([unit]) => !isKnownUnit(unit))),

@@ -13,6 +13,7 @@ interface ValidationResult {
   /** The first valid row of each code, in file order. */
   validRows: ValidRow[];
   invalidRows: RowError[];
+  struckRows: ItemListRow[];
   mergedDuplicateCount: number;
 }
 
@@ -84,6 +85,7 @@ export function validateRows(rows: ItemListRow[]): ValidationResult {
   let mergedDuplicateCount = 0;
 
   for (const row of rows.map(removeLineBreaks)) {
+    if (row.isStruck) continue;
     if (!hasCode(row)) {
       invalidRows.push({ row, message: describeInvalidCode(row) });
       continue;
@@ -96,5 +98,6 @@ export function validateRows(rows: ItemListRow[]): ValidationResult {
     else rowsByCode.set(row.code, row);
   }
 
-  return { validRows: [...rowsByCode.values()], invalidRows, mergedDuplicateCount };
+  const struckRows = rows.filter(row => row.isStruck);
+  return { validRows: [...rowsByCode.values()], invalidRows, struckRows, mergedDuplicateCount };
 }
