@@ -14,13 +14,22 @@ it('ignores a result that arrives after a newer one', async () => {
   expect(result.current.data).toBe('newer');
 });
 
-it('recovers from a failure on reload', async () => {
+function renderFailedLoad() {
   const loadData = jest
     .fn()
     .mockRejectedValueOnce(new Error('read failed'))
     .mockResolvedValue('data');
-  const { result } = await renderHook(() => useAsyncResult(loadData));
+  return renderHook(() => useAsyncResult(loadData));
+}
+
+it('reports a failure', async () => {
+  const { result } = await renderFailedLoad();
+
   expect(result.current.hasFailed).toBe(true);
+});
+
+it('recovers from a failure on reload', async () => {
+  const { result } = await renderFailedLoad();
 
   await act(async () => result.current.reloadData());
 

@@ -4,17 +4,18 @@ import { useDebouncedValue } from './useDebouncedValue';
 
 jest.useFakeTimers();
 
-it('changes only after a pause of the whole delay', async () => {
+it.each([
+  [249, ''],
+  [250, 'ro'],
+])('%d ms after the last change, returns "%s"', async (elapsedMs, expectedText) => {
   const { result, rerender } = await renderHook(text => useDebouncedValue(text, 250), {
     initialProps: '',
   });
+  await rerender('r');
+  await act(() => jest.advanceTimersByTime(249));
+  await rerender('ro');
 
-  for (const text of ['r', 'ro']) {
-    await rerender(text);
-    await act(() => jest.advanceTimersByTime(249));
-  }
-  expect(result.current).toBe('');
+  await act(() => jest.advanceTimersByTime(elapsedMs));
 
-  await act(() => jest.advanceTimersByTime(1));
-  expect(result.current).toBe('ro');
+  expect(result.current).toBe(expectedText);
 });

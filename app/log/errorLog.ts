@@ -67,7 +67,7 @@ export function logError(operationName: string, error: unknown): void {
   void flushErrorLog();
 }
 
-/** For an operation that the caller can do without. Resolves to undefined after a failure. */
+/** For an optional operation. Resolves to undefined after a failure. */
 export async function catchAndLog<Result>(
   operationName: string,
   operation: Promise<Result>,

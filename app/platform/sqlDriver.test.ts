@@ -51,10 +51,17 @@ it('closes only after a running query has finished', async () => {
   expect(events).toEqual(['query', 'close']);
 });
 
+it('rejects a failed query', async () => {
+  const { database, connection } = await openConnection();
+  database.execute.mockRejectedValue(new Error('file is not a database'));
+
+  await expect(connection.queryRows('PRAGMA user_version')).rejects.toThrow('not a database');
+});
+
 it('closes after a failed query', async () => {
   const { database, connection } = await openConnection();
   database.execute.mockRejectedValue(new Error('file is not a database'));
-  await expect(connection.queryRows('PRAGMA user_version')).rejects.toThrow('not a database');
+  await Promise.allSettled([connection.queryRows('PRAGMA user_version')]);
 
   await connection.close();
 

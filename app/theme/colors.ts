@@ -19,7 +19,7 @@ export const LIGHT_COLORS = {
   danger: '#B3261E',
   dangerContainer: '#FBE4E2',
   onTile: '#FFFFFF',
-  // Diagrams are dark lines, often on a transparent ground, so they need white in both schemes.
+  // Diagrams are dark lines, often on a transparent background, so they need white in both schemes.
   imageBackground: '#FFFFFF',
 };
 

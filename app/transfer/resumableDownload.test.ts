@@ -69,7 +69,7 @@ function createDownload() {
   return { device, downloads, fileTransfer, runAttempt, startBytes };
 }
 
-it('requests each byte once, wherever and however the transfers end', async () => {
+it('requests each byte once for any sequence of interrupted transfers', async () => {
   const cutArbitrary = fc.record({ sizeBytes: fc.nat(12), isRejected: fc.boolean() });
   await fc.assert(
     fc.asyncProperty(fc.array(cutArbitrary, { maxLength: 8 }), async cuts => {
@@ -126,7 +126,7 @@ it.each([
   [10, 40],
   [70, 70],
 ])(
-  'after a restart that is cut at %d bytes, resumes at %d',
+  'after a restart that is interrupted at %d bytes, resumes at %d',
   async (sizeBytes, expectedStartByte) => {
     const { runAttempt, startBytes } = createDownload();
     await runAttempt(sendRange(40));
@@ -182,9 +182,12 @@ it('removes the bytes after a checksum mismatch', async () => {
 it.each([
   [59, 'insufficientSpace'],
   [60, 'noConnection'],
-])('with 60 bytes to go and %d free, reports an interruption as %s', async (freeBytes, reason) => {
-  const { device, runAttempt } = createDownload();
-  device.freeBytes = freeBytes;
+])(
+  'with 60 bytes remaining and %d free, reports an interruption as %s',
+  async (freeBytes, reason) => {
+    const { device, runAttempt } = createDownload();
+    device.freeBytes = freeBytes;
 
-  expect(await runAttempt(rejectAfter(sendRange(40)))).toBe(reason);
-});
+    expect(await runAttempt(rejectAfter(sendRange(40)))).toBe(reason);
+  },
+);

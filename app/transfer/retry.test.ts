@@ -56,7 +56,7 @@ it.each(['serverRefused', 'checksumMismatch', 'insufficientSpace'] as const)(
   },
 );
 
-it('restarts the backoff after an attempt that gained bytes', async () => {
+it('restarts the backoff after an attempt that made progress', async () => {
   const { attemptSeconds } = startFailingJob('noConnection', attemptCount => attemptCount);
 
   await jest.advanceTimersByTimeAsync(6_000);
@@ -92,7 +92,7 @@ it('leaves no timer or subscription after an abort', async () => {
   expect([jest.getTimerCount(), triggerListeners.size]).toEqual([0, 0]);
 });
 
-it('stops retrying once attempts that gain nothing have received 500 KB', async () => {
+it('stops retrying once attempts without progress have received 500 KB', async () => {
   const { attemptSeconds, triggerListeners } = startFailingJob('noConnection', () => 0, 300_000);
 
   await jest.advanceTimersByTimeAsync(HOUR_MS);

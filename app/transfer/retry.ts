@@ -5,7 +5,7 @@ import { getFailure, isNetworkFailure, TransferError, type TransferFailure } fro
 /** Eight minutes in all: a satellite link drops for over a minute while the Wi-Fi stays up. */
 const RETRY_DELAYS_MS = [2, 5, 10, 20, 30, 60, 60, 60, 120, 120].map(seconds => seconds * 1000);
 
-/** A server that ignores Range resends the same bytes, so past this waste only the user retries. */
+/** A server that ignores Range resends the same bytes, so above this limit retries are manual. */
 const MAX_WASTED_BYTES = 500_000;
 
 /** Calls `onTrigger` when a retry has become likely to succeed. Returns the unsubscribe function. */

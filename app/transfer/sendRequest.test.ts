@@ -26,27 +26,33 @@ function startRequest(signal?: AbortSignal) {
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-it('stalls after 30 s without a response', async () => {
-  const { transfer, error } = startRequest();
-
-  jest.advanceTimersByTime(29_999);
-  expect(transfer.signal.aborted).toBe(false);
-  jest.advanceTimersByTime(1);
-
-  expect(getFailure(await error).reason).toBe('stalled');
-});
-
-it('stalls 60 s after the last progress event, even one that reports 0 bytes', async () => {
-  const { transfer, error } = startRequest();
-  transfer.onResponse(OK_RESPONSE);
+function startRequestWithEmptyProgress() {
+  const request = startRequest();
+  request.transfer.onResponse(OK_RESPONSE);
   jest.advanceTimersByTime(59_999);
-  transfer.onProgress(0);
+  request.transfer.onProgress(0);
+  return request;
+}
 
-  jest.advanceTimersByTime(59_999);
-  expect(transfer.signal.aborted).toBe(false);
-  jest.advanceTimersByTime(1);
+describe.each([
+  ['without a response', 30_000, startRequest],
+  ['after a progress event of 0 bytes', 60_000, startRequestWithEmptyProgress],
+])('%s, with a timeout of %d ms', (_title, timeoutMs, startIdleRequest) => {
+  it('continues until the timeout', () => {
+    const { transfer } = startIdleRequest();
 
-  expect(getFailure(await error).reason).toBe('stalled');
+    jest.advanceTimersByTime(timeoutMs - 1);
+
+    expect(transfer.signal.aborted).toBe(false);
+  });
+
+  it('stalls at the timeout', async () => {
+    const { error } = startIdleRequest();
+
+    jest.advanceTimersByTime(timeoutMs);
+
+    expect(getFailure(await error).reason).toBe('stalled');
+  });
 });
 
 it.each([

@@ -48,7 +48,7 @@ function serializeManifest(release: Release, faults: Faults): string {
   );
 }
 
-/** Returns the response of the real server at `serverUrl`, or what `faults` puts in its place. */
+/** Returns the response of the real server at `serverUrl`, or the substitute that `faults` specifies. */
 export async function createResponse(
   request: IncomingMessage,
   serverUrl: string,

@@ -89,7 +89,7 @@ it('fails a connection', async () => {
   expect(await sendRequest(FILE_PATH)).toEqual({ errorCode: 'ECONNRESET' });
 });
 
-it.each([0, 1, 65_536, 100_001])('cuts a response after %i bytes', async failAfterBytes => {
+it.each([0, 1, 65_536, 100_001])('truncates a response after %i bytes', async failAfterBytes => {
   backend.setFaults({ failAfterBytes });
 
   const { body, isComplete } = await sendRequest(FILE_PATH);
@@ -117,7 +117,7 @@ it('stalls a connection until it is closed', async () => {
   expect(await response).toEqual({ errorCode: 'ECONNRESET' });
 });
 
-it('delivers every byte over a slow link', async () => {
+it('delivers every byte of a throttled response', async () => {
   backend.setFaults({ bytesPerSecond: 1_000_000 });
 
   expect((await sendRequest(FILE_PATH)).body).toHaveLength(FILE_BYTES);
@@ -133,7 +133,7 @@ it.each([
   expect(await sendRequest(FILE_PATH, { range: 'bytes=10-' })).toMatchObject(expectedResponse);
 });
 
-it('spares the manifest with filesOnly', async () => {
+it('applies no fault to the manifest with filesOnly', async () => {
   backend.setFaults({ failConnection: true, filesOnly: true });
 
   expect(await getManifest()).toEqual(RELEASE);

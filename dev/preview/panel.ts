@@ -12,7 +12,7 @@ const FAULT_SWITCHES: { label: string; faults: Faults }[] = [
   { label: 'Wrong checksum', faults: { wrongChecksum: true } },
 ];
 
-/** The panel is in the page around the app's frame. It is absent if the app is opened by itself. */
+/** The panel is in the page around the app's frame. It is absent if the app is opened directly. */
 function findPanelElement<Element extends HTMLElement>(id: string): Element | null {
   return window.parent.document.querySelector<Element>(`#${id}`);
 }

@@ -40,7 +40,7 @@ describe('createSampleRows', () => {
     expect(countDistinct(rows.map(row => `${row.category}/${row.section}`))).toBe(sectionCount);
   });
 
-  it('keeps subsections short enough to scan', () => {
+  it('limits the item count of each subsection', () => {
     const itemCounts = new Map();
     for (const row of rows) {
       const key = `${getSectionId(row.code)}/${row.subsection}`;

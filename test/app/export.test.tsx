@@ -1,6 +1,6 @@
 import { readdirSync } from 'node:fs';
 
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { ONIONS, ROPE, SHACKLE } from '@test/factories/items';
 import {
@@ -9,7 +9,7 @@ import {
   createNonCatalogueLine,
   createTestRequisition,
 } from '@test/factories/requisitions';
-import { chooseAction, enterText, pressButton } from '@test/support/interactions';
+import { chooseAction, doubleTap, enterText, pressButton } from '@test/support/interactions';
 import { launchWithCart } from '@test/support/storedRequisitions';
 import { exportCart, listVisibleCodes, matchRow, saveForm } from '@test/support/userFlows';
 
@@ -61,14 +61,13 @@ it('does not overwrite an earlier export', async () => {
 
 it('exports once for a double tap', async () => {
   const device = await launchWithLines();
+  const { fileSystem, shareSheet } = device.services;
   const shareFile = jest
-    .spyOn(device.services.shareSheet, 'shareFile')
+    .spyOn(shareSheet, 'shareFile')
     .mockReturnValue(new Promise(() => undefined));
-  const writeBytes = jest.spyOn(device.services.fileSystem, 'writeBytes');
-  const button = screen.getByRole('button', { name: 'Export to Excel' });
+  const writeBytes = jest.spyOn(fileSystem, 'writeBytes');
 
-  await fireEvent.press(button);
-  await fireEvent.press(button);
+  await doubleTap('Export to Excel');
 
   await waitFor(() => expect(shareFile).toHaveBeenCalled());
   expect(writeBytes).toHaveBeenCalledTimes(1);

@@ -66,7 +66,7 @@ it('asks to refine a search with more than 200 results', async () => {
   ).toBeOnTheScreen();
 });
 
-it('shows close matches by itself when nothing matches, and says what it searched', async () => {
+it('shows fuzzy matches and the corrected query automatically when nothing matches', async () => {
   await launchWithCatalogue();
 
   await searchCatalogue('tarpulin');
@@ -75,11 +75,18 @@ it('shows close matches by itself when nothing matches, and says what it searche
   expect(listVisibleCodes()).toEqual(['230610']);
 });
 
-it('keeps close matches behind a row when something matches', async () => {
+it('hides fuzzy matches when something matches', async () => {
   await launchWithCatalogue();
+
   await searchCatalogue('bow shackle 16mm');
+
   await screen.findByText('1 result');
   expect(listVisibleCodes()).toEqual(['230410']);
+});
+
+it('shows fuzzy matches on request', async () => {
+  await launchWithCatalogue();
+  await searchCatalogue('bow shackle 16mm');
 
   await pressButton('Show close matches');
 
@@ -87,11 +94,20 @@ it('keeps close matches behind a row when something matches', async () => {
   expect(listVisibleCodes().slice(0, 2)).toEqual(['230410', '230411']);
 });
 
+it('searches every category by default while one is being browsed', async () => {
+  await launchWithCatalogue();
+  await pressButton(matchRow('Rope & Hawsers'));
+
+  await searchCatalogue('lines');
+
+  await waitFor(() => expect(listVisibleCodes()).toEqual([GLOVES.code, ROPE.code]));
+});
+
 it('limits results to the category being browsed on request', async () => {
   await launchWithCatalogue();
   await pressButton(matchRow('Rope & Hawsers'));
   await searchCatalogue('lines');
-  await waitFor(() => expect(listVisibleCodes()).toEqual([GLOVES.code, ROPE.code]));
+  await screen.findByText('2 results');
 
   await fireEvent.press(screen.getByRole('checkbox', { name: 'Only Rope & Hawsers' }));
 

@@ -67,19 +67,29 @@ it('keeps the catalogue and the cart across a reload', async () => {
   expect(await phone.getButton(/^Polypropylene rope/).innerText()).toContain('220 MTR');
 });
 
-it('deletes a swiped line, and restores it unswiped on Undo', async () => {
+async function deleteFirstLineBySwipe() {
   const { page, phone } = await openInstalledApp();
   await phone.addItem(ROPE.code, '220');
   await phone.addItem(SHACKLE.code, '4');
   await phone.openTab('Cart');
   const ropeRow = phone.getButton(/^Polypropylene rope/);
   const { x: rowX } = await ropeRow.boundingBox();
-
   await swipeLeft(page, ropeRow, 240);
   await page.getByLabel('Cart tab, 1 line').waitFor();
+  return { phone, ropeRow, rowX };
+}
+
+it('deletes a swiped line, and shows the next line unswiped', async () => {
+  const { phone, rowX } = await deleteFirstLineBySwipe();
+
   expect((await phone.getButton(/^Bow shackle/).boundingBox()).x).toBe(rowX);
+});
+
+it('restores a swiped line unswiped on Undo', async () => {
+  const { phone, ropeRow, rowX } = await deleteFirstLineBySwipe();
 
   await phone.pressButton('Undo');
+
   expect((await ropeRow.boundingBox()).x).toBe(rowX);
 });
 

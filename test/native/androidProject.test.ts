@@ -52,7 +52,7 @@ it('lets the build type decide whether cleartext is allowed', () => {
   expect(manifest).toContain('android:usesCleartextTraffic="${usesCleartextTraffic}"');
 });
 
-it('takes its version from package.json', () => {
+it('reads its version from package.json', () => {
   expect(buildScript).toMatch(/def appVersion = .*package\.json.*\.version/);
   expect(buildScript.match(/^ *version(Code|Name) .*/gm).map(line => line.trim())).toEqual([
     'versionCode appVersionCode',

@@ -62,7 +62,7 @@ describe('the build phase that completes Info.plist', () => {
     });
   }
 
-  it('takes the version and the build number from package.json', async () => {
+  it('reads the version and the build number from package.json', async () => {
     const output = await runBuildPhase('Release');
 
     expect(output).toContain(`CFBundleShortVersionString -string ${version} `);

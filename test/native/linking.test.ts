@@ -59,6 +59,6 @@ it('compiles SQLite with FTS5, which op-sqlite omits by default', () => {
   expect(packageManifest['op-sqlite']).toEqual({ fts5: true });
 });
 
-it('has a version from which both stores can take a build number', () => {
+it('has a version that maps to a build number for both stores', () => {
   expect(packageManifest.version).toMatch(/^\d{1,3}\.\d{1,3}\.\d{1,3}$/);
 });

@@ -101,7 +101,7 @@ describe('the catalogue URL', () => {
     },
   );
 
-  it('is not taken from the cache of an earlier build', async () => {
+  it('is not read from the cache of an earlier build', async () => {
     const entryFile = 'app/platform/config.ts';
     await buildBundle(createBundleOptions(CATALOGUE_URL, entryFile));
 

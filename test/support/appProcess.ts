@@ -1,6 +1,6 @@
 import type { Services } from '@app/services/types';
 
-/** Runs in place of an I/O call such as `fileSystem.moveFile`; `runCall` makes the real call. */
+/** Runs instead of an I/O call such as `fileSystem.moveFile`; `runCall` makes the real call. */
 export type CallInterceptor = (
   callName: string,
   runCall: () => Promise<unknown>,

@@ -8,7 +8,7 @@ import { afterEach } from '@jest/globals';
 const cleanupTasks: (() => unknown)[] = [];
 
 afterEach(async () => {
-  for (const runTask of cleanupTasks.splice(0).reverse()) await runTask();
+  for (const runCleanup of cleanupTasks.splice(0).reverse()) await runCleanup();
 });
 
 /** Runs `task` after the current test, before the tasks that were added earlier. */

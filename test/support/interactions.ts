@@ -26,6 +26,22 @@ export async function pressButton(name: string | RegExp): Promise<void> {
   await fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
+/**
+ * Presses a button twice at the same instant. React renders after the second press, so that a
+ * `disabled` prop cannot hide a missing guard.
+ */
+export async function doubleTap(name: string | RegExp): Promise<void> {
+  const button = await screen.findByRole('button', { name, disabled: false });
+  const { now } = performance;
+  const timeMs = performance.now();
+  performance.now = () => timeMs;
+  await act(async () => {
+    await fireEvent.press(button);
+    await fireEvent.press(button);
+    performance.now = now;
+  });
+}
+
 /** Replaces the text of the field labelled `label`. */
 export async function enterText(label: string, text: string): Promise<void> {
   await fireEvent.changeText(await screen.findByLabelText(label), text);

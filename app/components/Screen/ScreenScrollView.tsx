@@ -9,7 +9,7 @@ import {
 
 import { SCREEN_SCROLL_PROPS } from './scrollProps';
 
-/** Room for a line of error text below the focused field. */
+/** The height of one line of error text below the focused field. */
 const FIELD_MARGIN = 44;
 
 /** Keeps the focused field in view when the keyboard shrinks the screen, which iOS does not do. */

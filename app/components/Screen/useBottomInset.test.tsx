@@ -17,26 +17,35 @@ const KEYBOARD = Platform.select({
   },
 });
 
-it.each([
+async function renderWithKeyboard(tabBarHeight) {
+  const { result } = await renderHook(useBottomInset, {
+    wrapper: ({ children }) => (
+      <SafeAreaInsetsContext value={{ bottom: SYSTEM_BAR_HEIGHT }}>
+        <BottomTabBarHeightContext value={tabBarHeight}>{children}</BottomTabBarHeightContext>
+      </SafeAreaInsetsContext>
+    ),
+  });
+  await act(() =>
+    DeviceEventEmitter.emit(KEYBOARD.showEvent, { endCoordinates: { height: KEYBOARD.height } }),
+  );
+  return result;
+}
+
+describe.each([
   ['a modal', undefined, 300, SYSTEM_BAR_HEIGHT],
   ['a tab', 86, 214, 0],
-])(
-  'keeps the content of %s above the keyboard and the system bar',
-  async (_title, tabBarHeight, openInset, closedInset) => {
-    const { result } = await renderHook(useBottomInset, {
-      wrapper: ({ children }) => (
-        <SafeAreaInsetsContext value={{ bottom: SYSTEM_BAR_HEIGHT }}>
-          <BottomTabBarHeightContext value={tabBarHeight}>{children}</BottomTabBarHeightContext>
-        </SafeAreaInsetsContext>
-      ),
-    });
+])('in %s', (_title, tabBarHeight, openInset, closedInset) => {
+  it('returns the height that the keyboard covers', async () => {
+    const result = await renderWithKeyboard(tabBarHeight);
 
-    await act(() =>
-      DeviceEventEmitter.emit(KEYBOARD.showEvent, { endCoordinates: { height: KEYBOARD.height } }),
-    );
     expect(result.current).toBe(openInset);
+  });
+
+  it('returns the height that the system bar covers once the keyboard is hidden', async () => {
+    const result = await renderWithKeyboard(tabBarHeight);
 
     await act(() => DeviceEventEmitter.emit(KEYBOARD.hideEvent));
+
     expect(result.current).toBe(closedInset);
-  },
-);
+  });
+});

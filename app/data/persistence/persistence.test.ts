@@ -50,7 +50,7 @@ it('reports a failed write, and completes it at the next flush', async () => {
   expect(storedValues.get('count')).toBe(serializeValue(ENTRY, 1));
 });
 
-it('loads a queued value that storage has refused', async () => {
+it('loads a queued value whose write has failed', async () => {
   const { persistence, setItem } = createFixture({ count: serializeValue(ENTRY, 1) });
   setItem.mockRejectedValue(new Error('disk full'));
 

@@ -142,7 +142,7 @@ const stepArbitrary = fc.record({
   isFollowedByRelaunch: rareFlag,
 });
 
-it('loses no saved edit and breaks no rule across relaunches and failed writes', async () => {
+it('preserves saved edits and line invariants across relaunches and failed writes', async () => {
   const deviceServices = createTestDevice('').services;
   const property = fc.asyncProperty(
     fc.array(stepArbitrary, { maxLength: 60, size: 'max' }),

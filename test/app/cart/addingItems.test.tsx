@@ -3,7 +3,13 @@ import { screen } from '@testing-library/react-native';
 import { ONIONS, SHACKLE } from '@test/factories/items';
 import { createLine, createLines, createTestRequisition } from '@test/factories/requisitions';
 import { launchWithCatalogue } from '@test/support/app';
-import { chooseAction, enterText, openTab, pressButton } from '@test/support/interactions';
+import {
+  chooseAction,
+  doubleTap,
+  enterText,
+  openTab,
+  pressButton,
+} from '@test/support/interactions';
 import { launchWithCart } from '@test/support/storedRequisitions';
 import {
   addItem,
@@ -40,11 +46,8 @@ it('accepts a decimal comma for a measured unit', async () => {
 it('adds once for a double tap', async () => {
   await launchWithCatalogue();
   await openItem(SHACKLE);
-  const clock = jest.spyOn(performance, 'now').mockReturnValue(performance.now());
 
-  await pressButton('Add to cart');
-  await pressButton('Add to cart');
-  clock.mockImplementation(Date.now);
+  await doubleTap('Add to cart');
 
   expect(screen.getByText('In cart: 1 PCS')).toBeOnTheScreen();
 });
@@ -125,7 +128,7 @@ it('restores the earlier quantity on Undo', async () => {
   expect(screen.getByText('In cart: 24 PCS')).toBeOnTheScreen();
 });
 
-it('takes a remark together with the quantity', async () => {
+it('saves a remark together with the quantity', async () => {
   await launchWithCatalogue();
   await searchCatalogue(SHACKLE.code);
   await pressButton('Add 230410 to cart');

@@ -41,7 +41,7 @@ it('keeps the typed text when the user cancels and then keeps editing', async ()
   expect(screen.getByLabelText('Remark')).toHaveDisplayValue('Blue');
 });
 
-it('leaves the line as it was when the user discards changes', async () => {
+it('leaves the line unchanged when the user discards changes', async () => {
   await launchWithLines();
   await pressButton(matchRow(ROPE.name));
   await enterText('Quantity', '50');
@@ -63,12 +63,23 @@ it('removes a line with quantity 0 after confirmation', async () => {
   await waitFor(() => expect(listVisibleCodes()).toEqual([SHACKLE.code, ONIONS.code]));
 });
 
-it('puts a deleted line back on Undo', async () => {
-  await launchWithLines();
-  await fireEvent(screen.getByLabelText(matchRow(ROPE.name)), 'accessibilityAction', {
+async function deleteLine(item) {
+  await fireEvent(screen.getByLabelText(matchRow(item.name)), 'accessibilityAction', {
     nativeEvent: { actionName: 'delete' },
   });
+}
+
+it('deletes a line without confirmation', async () => {
+  await launchWithLines();
+
+  await deleteLine(ROPE);
+
   expect(listVisibleCodes()).toEqual([SHACKLE.code, ONIONS.code]);
+});
+
+it('restores a deleted line at its index on Undo', async () => {
+  await launchWithLines();
+  await deleteLine(ROPE);
 
   await pressButton('Undo');
 
@@ -117,12 +128,20 @@ it('flags a missing code and a changed unit, but no non-catalogue line', async (
   ]);
 });
 
-it('asks for the quantity again when a line moves to the new unit', async () => {
+it('requires a quantity when a line changes to the new unit', async () => {
   await launchWithLines([createLine(SHACKLE, { unitSnapshot: 'BOX', quantity: 2 })]);
   await pressButton(matchRow(SHACKLE.name));
 
   await pressButton('Order in PCS');
+
   expect(screen.getByText('Enter a quantity.')).toBeOnTheScreen();
+});
+
+it('saves a line in the new unit', async () => {
+  await launchWithLines([createLine(SHACKLE, { unitSnapshot: 'BOX', quantity: 2 })]);
+  await pressButton(matchRow(SHACKLE.name));
+  await pressButton('Order in PCS');
+
   await saveForm({ Quantity: '2' });
 
   expect(listItemRowLabels()).toEqual([`${SHACKLE.name}, 230410, 2 PCS`]);
@@ -143,7 +162,7 @@ it('removes the approval together with the cleared lines', async () => {
   expect(screen.queryByText('Approved by Master')).not.toBeOnTheScreen();
 });
 
-it('drops the filter when the cart is cleared', async () => {
+it('resets the filter when the cart is cleared', async () => {
   await launchWithLines(createLines(9));
   await enterText('Filter lines', 'bolt');
   await clearCart('Remove 9 lines');

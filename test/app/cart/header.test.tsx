@@ -49,7 +49,7 @@ it('saves the optional fields', async () => {
   ).toBeOnTheScreen();
 });
 
-it('refuses an IMO number with a wrong check digit', async () => {
+it('rejects an IMO number with a wrong check digit', async () => {
   await openHeaderEditor();
 
   await enterText('IMO number', '1234568');
@@ -62,7 +62,7 @@ it.each([
   ['', 'MV Example'],
   ['MV Other', 'MV Other'],
 ])(
-  'turns the cart vessel "%s" into "%s" when a default is set',
+  'changes the cart vessel "%s" to "%s" when a default is set',
   async (vesselName, expectedName) => {
     await launchWithCart(createTestRequisition([], { vesselName }));
 

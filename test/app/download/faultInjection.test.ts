@@ -126,7 +126,7 @@ describe.each([
   ['an update', prepareUpdate],
 ])('%s', (_name, prepareScenario) => {
   it.each<Fault['kind']>(['fails', 'fails after taking effect', 'is the last before a kill'])(
-    'leaves a whole catalogue and the cart, and completes on Retry, whichever call %s',
+    'preserves a valid catalogue and the cart, and completes on Retry, whichever call %s',
     async kind => {
       const backend = await startTestBackend();
       const initialDevice = createTestDevice(backend.url);

@@ -6,7 +6,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { formatBytes } from '@app/text/format';
 import { SHACKLE } from '@test/factories/items';
 import { killApp, launchApp, relaunchApp, setIsConnected } from '@test/support/app';
-import { pressButton } from '@test/support/interactions';
+import { installFakeClock } from '@test/support/fakeClock';
+import { doubleTap, pressButton } from '@test/support/interactions';
 import { startTestBackend } from '@test/support/testBackend';
 import { createTestDevice } from '@test/support/testDevice';
 
@@ -14,14 +15,13 @@ import {
   downloadFortyPercent,
   expectHomeScreen,
   expectOnlyDatabase,
+  FIRST_RETRY_DELAY_MS,
   getArchiveBytes,
   getFileRequests,
   getSentFileBytes,
   launchFirstRun,
-  suspendTimers,
 } from './support';
 
-const FIRST_RETRY_DELAY_MS = 2_000;
 const STALL_TIMEOUT_MS = 60_000;
 
 describe('before the download', () => {
@@ -48,15 +48,11 @@ describe('before the download', () => {
 });
 
 describe('a download', () => {
-  it('costs one request for the release and one for the archive, even after a double tap', async () => {
+  it('sends one request for the release and one for the archive, even after a double tap', async () => {
     const { backend } = await launchFirstRun();
-    const button = screen.getByRole('button', { name: 'Download' });
     backend.requests.length = 0;
 
-    await act(async () => {
-      await fireEvent.press(button);
-      await fireEvent.press(button);
-    });
+    await doubleTap('Download');
 
     await expectHomeScreen();
     expect(backend.requests.map(request => request.url)).toEqual([
@@ -94,18 +90,29 @@ describe('a failure', () => {
     await expectHomeScreen();
   });
 
-  it('asks for the missing space, after crediting the downloaded bytes', async () => {
+  async function resumeWithShortfall(shortfallBytes: number) {
     const { backend, device } = await launchFirstRun();
     await downloadFortyPercent(backend);
     await pressButton('Cancel');
     const requiredBytes = 2.5 * backend.firstRelease.sizeBytes - getSentFileBytes(backend);
-
-    device.freeBytes = requiredBytes - 1;
+    device.freeBytes = requiredBytes - shortfallBytes;
     await pressButton('Resume');
-    expect(await screen.findByText('Free 1 MB to continue')).toBeOnTheScreen();
+    return device;
+  }
 
-    device.freeBytes = requiredBytes;
+  it('rounds a space shortfall up to 1 MB', async () => {
+    await resumeWithShortfall(1);
+
+    expect(await screen.findByText('Free 1 MB to continue')).toBeOnTheScreen();
+  });
+
+  it('requires no free space for the bytes that are already downloaded', async () => {
+    const device = await resumeWithShortfall(1);
+    await screen.findByText('Not enough space');
+
+    device.freeBytes += 1;
     await pressButton('Retry');
+
     await expectHomeScreen();
   });
 
@@ -123,7 +130,7 @@ describe('a failure', () => {
 });
 
 describe('resume', () => {
-  it('waits for a tap after Cancel and a relaunch, and pays for no byte twice', async () => {
+  it('waits for a tap after Cancel and a relaunch, and does not request received bytes again', async () => {
     const { backend, device } = await launchFirstRun();
     await downloadFortyPercent(backend);
     await pressButton('Cancel');
@@ -136,9 +143,9 @@ describe('resume', () => {
     expect(getSentFileBytes(backend)).toBe(getArchiveBytes(backend.firstRelease));
   });
 
-  it('continues by itself when the network returns', async () => {
-    suspendTimers(FIRST_RETRY_DELAY_MS);
+  it('resumes automatically when the network returns', async () => {
     const { backend, device } = await launchFirstRun();
+    installFakeClock();
     await downloadFortyPercent(backend);
     await setIsConnected(device, false);
     await screen.findByText('No connection');
@@ -149,22 +156,24 @@ describe('resume', () => {
     expect(getSentFileBytes(backend)).toBe(getArchiveBytes(backend.firstRelease));
   });
 
-  it('continues by itself after a cut, without asking for the release again', async () => {
+  it('resumes automatically after a disconnection, without requesting the release again', async () => {
     const { backend } = await launchFirstRun();
     backend.setFaults({ failAfterBytes: getArchiveBytes(backend.firstRelease, 0.6) });
     backend.requests.length = 0;
-
+    const clock = installFakeClock();
     await pressButton('Download');
-
     await screen.findByText('Forepeak will try again by itself.');
+
+    await clock.advanceTime(FIRST_RETRY_DELAY_MS);
+
     await expectHomeScreen();
     expect(backend.requests).toHaveLength(3);
   });
 
-  it('continues on return to the foreground, although no timer ran in the background', async () => {
+  it('resumes on return to the foreground, although no timer ran in the background', async () => {
     const { backend } = await launchFirstRun();
     backend.setFaults({ failAfterBytes: getArchiveBytes(backend.firstRelease, 0.6) });
-    suspendTimers(FIRST_RETRY_DELAY_MS);
+    installFakeClock();
     const addEventListener = jest.mocked(AppState.addEventListener).mockClear();
     await pressButton('Download');
     await screen.findByText('No connection');
@@ -174,13 +183,12 @@ describe('resume', () => {
     await expectHomeScreen();
   });
 
-  it('shows a stall, and Retry pays for no byte twice', async () => {
+  it('shows a stall, and Retry does not request received bytes again', async () => {
     const { backend } = await launchFirstRun();
-    suspendTimers(FIRST_RETRY_DELAY_MS);
-    const fireStallTimer = suspendTimers(STALL_TIMEOUT_MS);
+    const clock = installFakeClock();
     await downloadFortyPercent(backend);
 
-    await act(() => fireStallTimer());
+    await clock.advanceTime(STALL_TIMEOUT_MS);
     await screen.findByText('Connection stalled');
     await pressButton('Retry');
 

@@ -80,8 +80,18 @@ it.each([
   await chooseAction(action);
 
   await expectOnlyDatabase(device, expectedRelease);
+  expect(await screen.findByText(version)).toBeOnTheScreen();
+});
+
+it('opens the installed file after a relaunch', async () => {
+  const { backend, device } = await launchOnSettings();
+  const release = await backend.publishRelease({ version: '2027.2', items: [SHACKLE] });
+  await installFile(device, getArchivePath(backend, release));
+  await screen.findByText('Catalogue 2027.2 installed');
+
   await relaunchApp(device);
-  expect(await screen.findByText(new RegExp(`^Version ${version}`))).toBeOnTheScreen();
+
+  expect(await screen.findByText(/^Version 2027\.2/)).toBeOnTheScreen();
 });
 
 it.each<[string, string, (archive: Buffer) => Uint8Array]>([
@@ -100,7 +110,7 @@ it.each<[string, string, (archive: Buffer) => Uint8Array]>([
     'Update the app first',
     archive => editArchive(archive, setUnknownUserVersion),
   ],
-])('refuses %s with "%s", and keeps the installed catalogue', async (_name, title, createFile) => {
+])('rejects %s with "%s", and keeps the installed catalogue', async (_name, title, createFile) => {
   const { backend, device } = await launchOnSettings();
   const archive = readFileSync(getArchivePath(backend, backend.firstRelease));
 
@@ -110,7 +120,7 @@ it.each<[string, string, (archive: Buffer) => Uint8Array]>([
   await expectOnlyDatabase(device, backend.firstRelease);
 });
 
-it('withdraws an offered update that the file has installed', async () => {
+it('clears a pending update that the file has installed', async () => {
   const { backend, device } = await launchOnSettings();
   const release = await backend.publishRelease({ version: '2027.2', items: [SHACKLE] });
   await pressButton('Check for update');
@@ -122,7 +132,7 @@ it('withdraws an offered update that the file has installed', async () => {
   expect(screen.queryByText('Download update')).toBeNull();
 });
 
-it('asks the backend again for a download after the installed file was deleted', async () => {
+it('requests the release again for a download after the installed file was deleted', async () => {
   const { backend, device } = await launchFirstRun();
   await setIsConnected(device, false);
   await installFile(device, getArchivePath(backend, backend.firstRelease));
@@ -135,7 +145,7 @@ it('asks the backend again for a download after the installed file was deleted',
   expect(await screen.findByText('No connection')).toBeOnTheScreen();
 });
 
-it('refuses an oversized file', async () => {
+it('rejects an oversized file', async () => {
   const { device } = await launchOnSettings();
   const filePath = writeTemporaryFile(new Uint8Array());
   truncateSync(filePath, 600_000_000);
@@ -145,7 +155,7 @@ it('refuses an oversized file', async () => {
   expect(await screen.findByText('The file is too large')).toBeOnTheScreen();
 });
 
-it('asks for space before it extracts the file', async () => {
+it('checks the free space before it extracts the file', async () => {
   const { backend, device } = await launchOnSettings();
   device.freeBytes = backend.firstRelease.sizeBytes - 1;
 

@@ -59,7 +59,7 @@ it('contacts only the backend during a full session, and sends only the app vers
   }
 });
 
-it('sends nothing after a launch with a ready catalogue, even with an update on offer', async () => {
+it('sends nothing after a launch with a ready catalogue, even with a pending update', async () => {
   const { backend, device } = await launchOnSettings();
   await backend.publishRelease({ version: '2027.2', items: [SHACKLE] });
   await pressButton('Check for update');

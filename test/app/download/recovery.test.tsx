@@ -101,7 +101,7 @@ it.each<[string, (path: string) => void]>([
   },
 );
 
-it('returns to the download screen if a later query meets corruption', async () => {
+it('returns to the download screen if a later query detects corruption', async () => {
   const { device, databasePath } = await installAndKillApp();
   failCategoriesQuery(device, () =>
     fs.writeFileSync(databasePath, fs.readFileSync(databasePath).fill(7)),
@@ -123,7 +123,7 @@ it('keeps an intact database after a failed query', async () => {
   await expectOnlyDatabase(device, backend.firstRelease);
 });
 
-it('keeps a database that cannot be opened for a while', async () => {
+it('keeps a database after a transient open error', async () => {
   const { device } = await installAndKillApp();
   const openReadOnly = jest.spyOn(device.services.sqlDriver, 'openReadOnly');
   openReadOnly.mockRejectedValue(new Error('unable to open database file'));
@@ -136,7 +136,7 @@ it('keeps a database that cannot be opened for a while', async () => {
   expect(await screen.findByText(HOME_SUMMARY)).toBeOnTheScreen();
 });
 
-it('reinstalls without a download if only the stored record is damaged', async () => {
+it('reinstalls without a download if only the stored record is corrupt', async () => {
   const { backend, device } = await installAndKillApp();
   device.storedValues.set(INSTALLED_RELEASE_ENTRY.key, '{');
   device.setIsConnected(true);
@@ -163,7 +163,7 @@ it('asks for a new catalogue if an app update has changed the schema version', a
   expect(await screen.findByText('This version needs a new catalogue')).toBeOnTheScreen();
 });
 
-it('removes leftover files from its own directory only', async () => {
+it('removes stale files from its own directory only', async () => {
   const { backend, device, fileSystem } = await installAndKillApp();
   const directory = getCatalogueDirectory(fileSystem);
   fs.mkdirSync(`${directory}/downloads/abc`, { recursive: true });

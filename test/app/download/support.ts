@@ -12,10 +12,11 @@ import { getTransferredFile } from '@app/data/catalogue/catalogueMeta';
 import type { DevBackend, LoggedRequest } from '@dev/backend/devBackend';
 import type { Faults } from '@dev/backend/faults';
 import { launchApp, launchWithCatalogue, setIsConnected } from '@test/support/app';
-import { addCleanupTask } from '@test/support/cleanup';
 import { openTab, pressButton } from '@test/support/interactions';
 import { startTestBackend, type TestBackend } from '@test/support/testBackend';
 import { createTestDevice, type TestDevice } from '@test/support/testDevice';
+
+export const FIRST_RETRY_DELAY_MS = 2_000;
 
 /** The offset of `PRAGMA user_version` in a SQLite file's header. */
 const USER_VERSION_OFFSET = 60;
@@ -94,21 +95,4 @@ export async function launchOnSettings(): Promise<Session> {
   await pressButton('Settings');
   backend.requests.length = 0;
   return { backend, device };
-}
-
-/** Stops timers of `suspendedDelayMs` from firing. Returns a function that fires the latest one. */
-export function suspendTimers(suspendedDelayMs: number): () => void {
-  const originalSetTimeout = globalThis.setTimeout;
-  let latestCallback: (() => void) | undefined;
-  globalThis.setTimeout = new Proxy(originalSetTimeout, {
-    apply(target, thisValue, [callback, delayMs, ...parameters]) {
-      if (delayMs !== suspendedDelayMs) {
-        return Reflect.apply(target, thisValue, [callback, delayMs, ...parameters]);
-      }
-      latestCallback = callback;
-      return undefined;
-    },
-  });
-  addCleanupTask(() => (globalThis.setTimeout = originalSetTimeout));
-  return () => latestCallback?.();
 }

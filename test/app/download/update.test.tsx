@@ -30,9 +30,14 @@ async function launchWithOfferedUpdate() {
   return { backend, device, release };
 }
 
+it('does not report the catalogue as up to date before a check', async () => {
+  await launchOnSettings();
+
+  expect(screen.queryByText(UP_TO_DATE_TEXT)).toBeNull();
+});
+
 it('offers nothing if the installed catalogue is the latest', async () => {
   await launchOnSettings();
-  expect(screen.queryByText(UP_TO_DATE_TEXT)).toBeNull();
 
   await pressButton('Check for update');
 
@@ -49,7 +54,7 @@ it('shows "No connection" for a check while offline', async () => {
   expect(await screen.findByText('No connection')).toBeOnTheScreen();
 });
 
-it('swaps an update in, and removes the old database', async () => {
+it('installs an update, and removes the old database', async () => {
   const { device, release } = await launchWithOfferedUpdate();
 
   await pressButton(matchRow('Download update'));
@@ -59,7 +64,7 @@ it('swaps an update in, and removes the old database', async () => {
   await expectOnlyDatabase(device, release);
 });
 
-it('flags the lines of an open cart whose item has gone or has another unit', async () => {
+it('flags the lines of an open cart whose item was removed or has another unit', async () => {
   await launchWithOfferedUpdate();
   await addItem(SHACKLE, '2');
   await addItem(ROPE, '50');
@@ -116,11 +121,18 @@ it('downloads nothing for an update whose database is the installed one', async 
   expect(getFileRequests(backend)).toEqual([]);
 });
 
-it('warns before deleting the catalogue, and deletes nothing on Cancel', async () => {
+it('warns before deleting the catalogue', async () => {
+  await launchOnSettings();
+
+  await pressButton('Delete catalogue and re-download');
+
+  expect(await readActionSheetText()).toMatch('cannot use Forepeak until a catalogue is installed');
+});
+
+it('keeps the catalogue if its deletion is cancelled', async () => {
   const { backend, device } = await launchOnSettings();
 
   await pressButton('Delete catalogue and re-download');
-  expect(await readActionSheetText()).toMatch('cannot use Forepeak until a catalogue is installed');
   await chooseAction('Cancel');
 
   expect(screen.getByText('2027.1')).toBeOnTheScreen();

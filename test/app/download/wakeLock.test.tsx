@@ -5,19 +5,28 @@ import { pressButton } from '@test/support/interactions';
 import { startTestBackend } from '@test/support/testBackend';
 import { createTestDevice } from '@test/support/testDevice';
 
-it('keeps the screen on until a download is cancelled', async () => {
+async function startStalledDownload() {
   const backend = await startTestBackend();
   backend.setFaults({ stallAfterBytes: 100, filesOnly: true });
   await launchApp(createTestDevice(backend.url));
-
   await pressButton('Download');
+}
+
+it('holds the wake lock during a download', async () => {
+  await startStalledDownload();
+
   expect(screen.getByTestId('wakeLock')).toBeOnTheScreen();
+});
+
+it('releases the wake lock when a download is cancelled', async () => {
+  await startStalledDownload();
 
   await pressButton('Cancel');
+
   expect(screen.queryByTestId('wakeLock')).not.toBeOnTheScreen();
 });
 
-it('lets the screen lock once the catalogue is installed', async () => {
+it('releases the wake lock once the catalogue is installed', async () => {
   await launchWithCatalogue();
 
   await waitFor(() => expect(screen.queryByTestId('wakeLock')).not.toBeOnTheScreen());

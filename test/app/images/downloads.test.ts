@@ -102,7 +102,7 @@ describe('a single image', () => {
 });
 
 describe('a category', () => {
-  it('takes only its missing images if the archive would repeat cached ones', async () => {
+  it('downloads only its missing images if the archive would repeat cached ones', async () => {
     const { backend, openDevice, diagramKeys } = await startBackend();
     const { loadImage, downloadCategory } = openDevice();
     await loadImage(diagramKeys[0]);
@@ -113,7 +113,7 @@ describe('a category', () => {
     expect(getImageRequests(backend)).toHaveLength(4);
   });
 
-  it('takes single images if the backend no longer has the archive', async () => {
+  it('downloads single images if the backend no longer has the archive', async () => {
     const { backend, openDevice, riggingArchive } = await startBackend();
     const { downloadCategory, listMissingKeys } = openDevice();
     rmSync(`${backend.releasesDirectory}/catalogue/${riggingArchive.url}`);
@@ -123,7 +123,7 @@ describe('a category', () => {
     expect(await listMissingKeys(RIGGING_ID)).toEqual([]);
   });
 
-  it('gets its other images before it reports one that the backend lacks', async () => {
+  it('downloads its other images before it reports one that the backend lacks', async () => {
     const { backend, openDevice, diagramKeys } = await startBackend();
     const { downloadCategory, listMissingKeys } = openDevice({ hasArchiveList: false });
     rmSync(`${backend.releasesDirectory}/images/${diagramKeys[0]}`);

@@ -4,9 +4,11 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { GLOVES, ONIONS, ROPE, SHACKLE } from '@test/factories/items';
 import { relaunchApp, setIsConnected } from '@test/support/app';
+import { installFakeClock } from '@test/support/fakeClock';
 import { pressButton } from '@test/support/interactions';
 import { matchRow, openItem, searchCatalogue } from '@test/support/userFlows';
 
+import { FIRST_RETRY_DELAY_MS } from '../download/support';
 import { getImageRequests } from './imageFixtures';
 import { launchWithImages } from './imageFlows';
 
@@ -50,13 +52,15 @@ describe('item screen', () => {
     expect(screen.queryByText(OFFLINE_TEXT)).toBeNull();
   });
 
-  it('loads the image when the link returns while the Wi-Fi stays connected', async () => {
+  it('loads the image on a timed retry, without a connectivity event', async () => {
     const { backend } = await launchWithImages();
+    const clock = installFakeClock();
     backend.setFaults({ loginPage: true });
     await openItem(ROPE);
     await screen.findByText(OFFLINE_TEXT);
 
     backend.setFaults({});
+    await clock.advanceTime(FIRST_RETRY_DELAY_MS);
 
     expect(await screen.findByTestId('diagram')).toBeOnTheScreen();
   });
@@ -80,7 +84,7 @@ describe('item screen', () => {
     expect(await screen.findByTestId('diagram')).toBeOnTheScreen();
   });
 
-  it('offers Retry in the viewer after the server refused an image', async () => {
+  it('offers Retry in the viewer after an error status for an image', async () => {
     const { backend } = await launchWithImages();
     backend.setFaults({ errorStatus: 503 });
     await openItem(ROPE);

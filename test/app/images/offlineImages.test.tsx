@@ -6,12 +6,13 @@ import { LATEST_MANIFEST_FILE_NAME } from '@forepeak/domain/release';
 
 import { ROPE } from '@test/factories/items';
 import { launchApp, launchWithCatalogue, relaunchApp, setIsConnected } from '@test/support/app';
+import { installFakeClock } from '@test/support/fakeClock';
 import { chooseAction, pressButton } from '@test/support/interactions';
 import { startTestBackend, type TestBackend } from '@test/support/testBackend';
 import { createTestDevice } from '@test/support/testDevice';
 import { openItem } from '@test/support/userFlows';
 
-import { expectHomeScreen, getArchivePath } from '../download/support';
+import { expectHomeScreen, FIRST_RETRY_DELAY_MS, getArchivePath } from '../download/support';
 import { createIllustratedRelease, getArchiveRequests, getImageRequests } from './imageFixtures';
 import { launchWithImages, openOfflineImages } from './imageFlows';
 
@@ -131,7 +132,7 @@ it('clears the saved images after confirmation', async () => {
 });
 
 describe('an interrupted archive', () => {
-  it('resumes by itself after the app was killed', async () => {
+  it('resumes automatically after the app was killed', async () => {
     const { device, backend } = await startStalledDownload();
 
     await relaunchApp(device);
@@ -146,15 +147,16 @@ describe('an interrupted archive', () => {
     await screen.findByText('Paused');
     await relaunchApp(device);
     await openOfflineImages();
-    await expectText(/^8 KB of \d+ KB$/);
+    await screen.findByText(/^8 KB of \d+ KB$/);
 
     await pressButton('Resume');
 
     await expectResumedArchive(backend);
   });
 
-  it('resumes by itself after the link dropped', async () => {
+  it('resumes automatically after a disconnection', async () => {
     const { backend } = await launchWithImages();
+    const clock = installFakeClock();
     backend.setFaults({ failAfterBytes: RECEIVED_BYTES });
     await openOfflineImages();
     await selectCategory(RIGGING_ROW);
@@ -162,13 +164,14 @@ describe('an interrupted archive', () => {
     await screen.findByText('Waiting for a connection');
 
     backend.setFaults({});
+    await clock.advanceTime(FIRST_RETRY_DELAY_MS);
 
     await expectResumedArchive(backend);
   });
 });
 
 describe('a selection that cannot fit', () => {
-  it('is refused if it exceeds the cache', async () => {
+  it('is rejected if it exceeds the cache', async () => {
     const backend = await startTestBackend(await createIllustratedRelease());
     const manifestPath = `${backend.releasesDirectory}/${LATEST_MANIFEST_FILE_NAME}`;
     const manifest = readFileSync(manifestPath, 'utf8');
@@ -181,7 +184,7 @@ describe('a selection that cannot fit', () => {
     expect(screen.getByRole('button', { name: 'Download all' })).toBeDisabled();
   });
 
-  it('is refused before any request if it exceeds the free space', async () => {
+  it('is rejected before any request if it exceeds the free space', async () => {
     const { device, backend } = await launchWithImages();
     device.freeBytes = 10_000;
     await openOfflineImages();
@@ -223,13 +226,23 @@ describe('a catalogue installed from a file', () => {
     expect(getArchiveRequests(backend)).toHaveLength(3);
   });
 
-  it('states no size and takes single images if the backend serves another release', async () => {
+  async function openWithAnotherRelease() {
     const backend = await startTestBackend(await createIllustratedRelease());
     await installFromFile(backend);
     const release = await createIllustratedRelease('added.svg');
     await backend.publishRelease({ ...release, version: '2027.2' });
     await openOfflineImages();
+    return backend;
+  }
+
+  it('states no size if the backend serves another release', async () => {
+    await openWithAnotherRelease();
+
     await expectText('6 images · size not known');
+  });
+
+  it('downloads single images if the backend serves another release', async () => {
+    const backend = await openWithAnotherRelease();
 
     await pressButton('Download all');
 

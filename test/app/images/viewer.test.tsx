@@ -52,21 +52,32 @@ it('limits a pinch to 4×', async () => {
 it('limits a pinch to 1×', async () => {
   await openViewer();
   await pinchImage(2);
-  await expectText('2×');
+  await screen.findByText('2×');
 
   await pinchImage(0.1);
 
   await expectText('1×');
 });
 
-it('toggles the zoom on a double tap', async () => {
+async function waitForScale(scale: number) {
+  await waitFor(() =>
+    expect(getAnimatedStyle(screen.getByRole('img')).transform).toContainEqual({ scale }),
+  );
+}
+
+it('zooms in on a double tap', async () => {
   await openViewer();
 
   await doubleTapImage();
+
   await expectText('2.5×');
-  await waitFor(() =>
-    expect(getAnimatedStyle(screen.getByRole('img')).transform).toContainEqual({ scale: 2.5 }),
-  );
+});
+
+it('zooms out on a double tap of a zoomed image', async () => {
+  await openViewer();
+  await doubleTapImage();
+  await waitForScale(2.5);
+
   await doubleTapImage();
 
   await expectText('1×');
@@ -93,7 +104,7 @@ it('stays on a zoomed image after a swipe', async () => {
 it('resets the zoom when a button changes the image', async () => {
   await openViewer();
   await pressButton('Zoom in');
-  await expectText('2×');
+  await screen.findByText('2×');
 
   await pressButton('Next image');
 
@@ -104,7 +115,7 @@ it('resets the zoom when a button changes the image', async () => {
 it('pans through an accessibility action', async () => {
   await openViewer();
   await pressButton('Zoom in');
-  await expectText('2×');
+  await screen.findByText('2×');
 
   await fireEvent(screen.getByRole('img'), 'accessibilityAction', {
     nativeEvent: { actionName: 'panLeft' },

@@ -1,11 +1,11 @@
 import { readdir } from 'node:fs/promises';
-import { setTimeout } from 'node:timers/promises';
+import { setImmediate as waitForPendingPromises } from 'node:timers/promises';
 
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { REQUISITION_LIMITS } from '@forepeak/domain/table/limits';
 
-import { pressButton } from '@test/support/interactions';
+import { doubleTap, pressButton } from '@test/support/interactions';
 import type { TestDevice } from '@test/support/testDevice';
 
 import {
@@ -31,13 +31,13 @@ it.each([
   ['a corrupt .xls file', XLS_FILE, /is damaged.*save it as "Excel Workbook/],
   ['text that is not UTF-8', Uint8Array.of(0x41, 0xe9, 0x41), /save it as .*"CSV UTF-8"/],
   ['a table without items', HEADINGS, /No items were found\. Write one item a line/],
-])('says why it refuses %s, and what to do', async (_, content, expectedMessage) => {
+])('shows the cause and the next step when it rejects %s', async (_, content, expectedMessage) => {
   await pickFile(await launchOnCart(), content);
 
   expect(await screen.findByRole('alert')).toHaveTextContent(expectedMessage);
 });
 
-it('refuses an oversized file without copying it', async () => {
+it('rejects an oversized file without copying it', async () => {
   const device = await launchOnCart();
   const copyToCache = jest.fn();
   overridePickedDocument(device, { copyToCache });
@@ -48,7 +48,7 @@ it('refuses an oversized file without copying it', async () => {
   expect(copyToCache).not.toHaveBeenCalled();
 });
 
-it('refuses an oversized file of unreported size without reading it', async () => {
+it('rejects an oversized file of unreported size without reading it', async () => {
   const device = await launchOnCart();
   const readBytes = jest.spyOn(device.services.fileSystem, 'readBytes');
   overridePickedDocument(device, { sizeBytes: null });
@@ -70,7 +70,7 @@ it('names no cause when copying the file fails', async () => {
 
 it.each([
   ['read', VALID_FILE, 'stores.csv'],
-  ['refused', XLS_FILE, 'This file could not be read'],
+  ['rejected', XLS_FILE, 'This file could not be read'],
 ])('removes the copy of a file that was %s', async (_, content, expectedText) => {
   const device = await launchOnCart();
 
@@ -90,7 +90,7 @@ it('removes the copy when reading it fails', async () => {
   expect(await readdir(device.services.fileSystem.cacheDirectory)).toEqual([]);
 });
 
-it('checks another file after a refusal', async () => {
+it('checks another file after a rejected one', async () => {
   const device = await launchOnCart();
   await pickFile(device, XLS_FILE);
   await screen.findByRole('alert');
@@ -117,10 +117,8 @@ it('opens one picker for a double tap', async () => {
     .spyOn(services.documentPicker, 'pickDocument')
     .mockReturnValue(new Promise(() => {}));
   await chooseCartCommand('Import or check a file');
-  const button = await screen.findByRole('button', { name: 'Choose file' });
 
-  await fireEvent.press(button);
-  await fireEvent.press(button);
+  await doubleTap('Choose file');
 
   expect(pickDocument).toHaveBeenCalledTimes(1);
 });
@@ -131,12 +129,16 @@ it('opens no report if the user goes back while the file is read', async () => {
   jest
     .spyOn(device.services.fileSystem, 'readBytes')
     .mockReturnValue(new Promise(resolve => (finishReading = resolve)));
+  jest.spyOn(device.services.fileSystem, 'removePath').mockResolvedValue();
   await pickFile(device, VALID_FILE);
 
   await goBack();
   await act(async () => {
     finishReading(Buffer.from(VALID_FILE));
-    await setTimeout(500);
+    // The check that follows the read waits for one frame, and does no other asynchronous I/O.
+    await waitForPendingPromises();
+    await new Promise(resolve => requestAnimationFrame(resolve));
+    await waitForPendingPromises();
   });
 
   expect(screen.getByText('The cart is empty')).toBeOnTheScreen();

@@ -26,7 +26,7 @@ async function expectImportedRows(...expectedLabels: string[]) {
 }
 
 describe('a line with an unknown code', () => {
-  it('takes the closest match with one tap in the report', async () => {
+  it('applies the closest match with one tap in the report', async () => {
     await launchWithReport(UNKNOWN_CODE_ROW);
 
     await pressButton(/^Use 230411/);
@@ -34,7 +34,7 @@ describe('a line with an unknown code', () => {
     await expectImportedRows(`${LARGE_SHACKLE.name}, 230411, 6 PCS`);
   });
 
-  it("does not take the next line's match on a double tap", async () => {
+  it("does not apply the next line's match on a double tap", async () => {
     await launchWithReport(UNKNOWN_CODE_ROW, '190299,Leather work gloves,PRS,12');
     await screen.findByRole('button', { name: /^Use 190210/ });
     const clock = jest.spyOn(performance, 'now').mockReturnValue(performance.now());
@@ -46,7 +46,7 @@ describe('a line with an unknown code', () => {
     expect(listGroupCounts()).toEqual(['Unknown code: 1', 'OK: 1']);
   });
 
-  it('takes another of the close matches', async () => {
+  it('applies another of the suggestions', async () => {
     await launchWithOpenLine(UNKNOWN_CODE_ROW);
 
     await pressButton(/^Use 230410/);
@@ -54,7 +54,7 @@ describe('a line with an unknown code', () => {
     await expectImportedRows(`${SHACKLE.name}, 230410, 6 PCS, Listed as Bow shackle 22 mm`);
   });
 
-  it.each(['19 02 10', 'gloves'])('takes the item found by "%s"', async query => {
+  it.each(['19 02 10', 'gloves'])('applies the item found by "%s"', async query => {
     await launchWithOpenLine('190299,Handschuhe,PAIR,12');
 
     await chooseItemBySearch(query, GLOVES.code);
@@ -106,7 +106,7 @@ describe('a line in another unit', () => {
     expect(screen.getByText('Enter a quantity.')).toBeOnTheScreen();
   });
 
-  it("takes a quantity entered in the catalogue's unit", async () => {
+  it("accepts a quantity entered in the catalogue's unit", async () => {
     await launchWithOpenLine(OTHER_UNIT_ROW);
 
     await saveForm({ Quantity: '440' });
@@ -114,7 +114,7 @@ describe('a line in another unit', () => {
     await expectImportedRows(`${ROPE.name}, 210330, 440 MTR`);
   });
 
-  it("takes the same number in the catalogue's unit when the user chooses that", async () => {
+  it("keeps the same number in the catalogue's unit when the user chooses that", async () => {
     await launchWithOpenLine(OTHER_UNIT_ROW);
 
     await pressButton('Order 2 MTR, Instead of 2 COIL');
@@ -150,7 +150,7 @@ describe('choosing an item with another unit', () => {
 });
 
 describe('an incomplete line', () => {
-  it('takes a corrected quantity', async () => {
+  it('accepts a corrected quantity', async () => {
     await launchWithOpenLine('230410,Shackle,PCS,1.5');
 
     await saveForm({ Quantity: '2' });
@@ -158,7 +158,7 @@ describe('an incomplete line', () => {
     await expectImportedRows(`${SHACKLE.name}, 230410, 2 PCS`);
   });
 
-  it('takes the missing unit of a non-catalogue line', async () => {
+  it('accepts the missing unit of a non-catalogue line', async () => {
     await launchWithOpenLine(',Pump seal kit,,1');
 
     await saveForm({ Unit: 'SET' });
@@ -187,7 +187,7 @@ describe('an incomplete line', () => {
 });
 
 describe('leaving out and undoing', () => {
-  it('does not import a line that is left out', async () => {
+  it('does not import an omitted line', async () => {
     await launchWithOpenLine('230410,Shackle,PCS,4', '230410,Shackle,PCS,2');
 
     await pressButton('Do not import');
@@ -195,7 +195,7 @@ describe('leaving out and undoing', () => {
     await expectImportedRows(`${SHACKLE.name}, 230410, 2 PCS`);
   });
 
-  it("puts a line back in the file's order", async () => {
+  it("restores an omitted line in the file's order", async () => {
     await launchWithOpenLine('230410,Shackle,PCS,4', '190210,Gloves,PRS,12');
     await pressButton('Do not import');
 
@@ -213,7 +213,7 @@ describe('leaving out and undoing', () => {
     expect(listGroupCounts()).toEqual(['Unknown code: 1']);
   });
 
-  it('reverts a changed line to what the file has', async () => {
+  it('reverts a changed line to its source values', async () => {
     await launchWithOpenLine('230410,Shackle,PCS,4');
     await saveForm({ Quantity: '9' });
     await pressButton(/^Row 2, .*Changed/);

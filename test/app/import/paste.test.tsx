@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { GLOVES, ROPE, SHACKLE } from '@test/factories/items';
-import { enterText, pressButton, readActionSheetText } from '@test/support/interactions';
+import { doubleTap, enterText, pressButton, readActionSheetText } from '@test/support/interactions';
 import { listItemRowLabels } from '@test/support/userFlows';
 
 import { chooseCartCommand, goBack, HEADINGS, importReport, launchOnCart } from './importFlows';
@@ -55,8 +55,7 @@ it('pastes below the text that is already there', async () => {
 it('pastes once on a double tap', async () => {
   await openPasteScreen('230410 x 4');
 
-  await pressButton('Paste');
-  await pressButton('Paste');
+  await doubleTap('Paste');
 
   expect(screen.getByLabelText('Your list')).toHaveDisplayValue('230410 x 4');
 });
@@ -77,7 +76,7 @@ it('disables the check while the list is blank', async () => {
   expect(screen.getByRole('button', { name: 'Check list' })).toBeDisabled();
 });
 
-it('keeps the text of a list that it refuses', async () => {
+it('keeps the text of a rejected list', async () => {
   await openPasteScreen();
 
   await checkTypedList(HEADINGS);

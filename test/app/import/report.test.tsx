@@ -20,7 +20,7 @@ it('counts the lines that need a fix', async () => {
   expect(screen.getByRole('heading', { name: '3 of 6 lines to fix' })).toBeOnTheScreen();
 });
 
-it('counts the lines of each status, problems first', async () => {
+it('counts the lines of each status, errors first', async () => {
   await launchWithReport(...MIXED_ROWS);
 
   expect(listGroupCounts()).toEqual([
@@ -39,7 +39,7 @@ it('counts incomplete lines without a code apart from importable ones', async ()
   expect(listGroupCounts()).toEqual(['No code, incomplete: 1', 'No code: 1']);
 });
 
-it('shows the one wrong line of 999 first', async () => {
+it('shows the one invalid line of 999 first', async () => {
   await launchWithReport(...Array(998).fill('230410,Shackle,PCS,1'), '210330,Rope,COIL,2');
 
   expect(screen.getAllByLabelText(/^Row \d+, /)[0]).toHaveTextContent(/Row 1000.*unit is MTR/);
@@ -69,7 +69,7 @@ it("shows the file's description beside the catalogue's name", async () => {
   expect(screen.getByText(`Catalogue: ${SHACKLE.name}`)).toBeOnTheScreen();
 });
 
-it('says how it read a code that lost its zeros', async () => {
+it('reports a code whose leading zeros were restored', async () => {
   await launchWithReport('140,Onions,KG,5');
 
   expect(screen.getByText(/^140 read as 000140/)).toBeOnTheScreen();

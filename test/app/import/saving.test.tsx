@@ -3,7 +3,12 @@ import { screen } from '@testing-library/react-native';
 
 import { GLOVES, SHACKLE } from '@test/factories/items';
 import { createLine, createLines, createTestRequisition } from '@test/factories/requisitions';
-import { chooseAction, pressButton, readActionSheetText } from '@test/support/interactions';
+import {
+  chooseAction,
+  doubleTap,
+  pressButton,
+  readActionSheetText,
+} from '@test/support/interactions';
 import { launchWithCart } from '@test/support/storedRequisitions';
 import { addItem, listItemRowLabels } from '@test/support/userFlows';
 
@@ -60,7 +65,7 @@ describe('adding to the cart', () => {
     expect(listItemRowLabels()).toEqual([`${SHACKLE.name}, 230410, 7 PCS`]);
   });
 
-  it('says beforehand that quantities will be raised', async () => {
+  it('warns that existing quantities will increase', async () => {
     await openReport(await launchOnCart([createLine(SHACKLE)]), [SHACKLE_ROW]);
 
     await pressButton('Import 1 line');
@@ -82,8 +87,9 @@ describe('adding to the cart', () => {
     await launchWithReport(SHACKLE_ROW);
     const showActionSheet = jest.mocked(ActionSheetIOS.showActionSheetWithOptions).mockClear();
 
-    await pressButton('Import 1 line');
-    await importReport();
+    await doubleTap('Import 1 line');
+    await chooseAction('Add to cart');
+    await screen.findByRole('button', { name: 'Export to Excel' });
 
     expect(showActionSheet).toHaveBeenCalledTimes(1);
     expect(listItemRowLabels()).toEqual([`${SHACKLE.name}, 230410, 4 PCS`]);
@@ -172,7 +178,7 @@ describe('leaving the report', () => {
     expect(listGroupCounts()).toEqual(['OK: 1']);
   });
 
-  it('withdraws Undo when the fixes are discarded', async () => {
+  it('hides Undo when the fixes are discarded', async () => {
     await launchWithReport(UNKNOWN_CODE_ROW);
     await pressButton(/^Use 230411/);
 

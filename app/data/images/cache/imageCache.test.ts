@@ -69,7 +69,7 @@ describe('adding', () => {
     ['a truncated file', 'a'.repeat(99)],
     ['an empty file', ''],
     ['a login page', '<html>Sign in</html>'],
-  ])('refuses %s', async (_description, content) => {
+  ])('rejects %s', async (_description, content) => {
     const cache = await openCache();
 
     expect(await cache.addFile(getImageKey('a'), writeSourceFile(content))).toBe(false);
@@ -85,13 +85,14 @@ describe('adding', () => {
     expect(readdirSync(fileSystem.cacheDirectory)).toEqual([]);
   });
 
-  it('accepts an image after a failed move', async () => {
+  it('rejects only the image whose move failed', async () => {
     const cache = await openCache();
     jest.spyOn(fileSystem, 'moveFile').mockRejectedValueOnce(new Error('EIO'));
-    await expect(addImage(cache, 'a')).rejects.toThrow('EIO');
 
+    const error = await addImage(cache, 'a').catch(moveError => moveError);
     await addImage(cache, 'b');
 
+    expect(error).toEqual(new Error('EIO'));
     expectCachedImages(cache, ['b']);
   });
 
@@ -181,7 +182,7 @@ describe('restart', () => {
     expect(cache.getTotalBytes()).toBe(2 * IMAGE_BYTES);
   });
 
-  it('drops an indexed image whose file is missing', async () => {
+  it('removes an indexed image whose file is missing', async () => {
     const previousCache = await openCache(['a', 'b']);
     await previousCache.flushIndex();
     rmSync(previousCache.getFilePath(getImageKey('a')));
@@ -193,10 +194,11 @@ describe('restart', () => {
     await openCache(['a']);
     const cache = new ImageCache(fileSystem, CAPACITY_BYTES);
     jest.spyOn(fileSystem, 'listDirectory').mockRejectedValueOnce(new Error('EIO'));
-    await expect(cache.loadEntries()).rejects.toThrow('EIO');
 
+    const error = await cache.loadEntries().catch(readError => readError);
     await cache.loadEntries();
 
+    expect(error).toEqual(new Error('EIO'));
     expectCachedImages(cache, ['a']);
   });
 });

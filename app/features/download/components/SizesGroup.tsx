@@ -46,7 +46,7 @@ function useFreeBytes(): number | undefined {
   return freeBytes;
 }
 
-/** What the first download costs, before the user starts it. */
+/** The transfer size and the storage size of the first download. */
 export function SizesGroup(): ReactNode {
   const release = useAppSelector(selectPendingRelease);
   const hasCheckFailed = useHasReleaseCheckFailed();

@@ -17,7 +17,7 @@ it('applies the rules of a style element', () => {
   expect(ast.children.at(-1)).toMatchObject({ props: { style: { stroke: 'red' } } });
 });
 
-it('accepts the prologue that drawing programs write', () => {
+it('accepts the XML prologue that SVG editors write', () => {
   const prologue = '\uFEFF<?xml version="1.0"?>\n<!-- Generator -->\n<!DOCTYPE svg>\n';
 
   expect(parseDiagram(`${prologue}<svg viewBox="0 0 9 6"></svg>`).viewBox.width).toBe(9);

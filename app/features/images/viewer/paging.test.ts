@@ -16,7 +16,7 @@ describe('getSwipedIndex', () => {
 });
 
 describe('getDraggedPosition', () => {
-  it('follows the finger between pages', () => {
+  it('returns a fractional page index during a drag', () => {
     expect(getDraggedPosition(1, -0.4, PAGE_COUNT)).toBeCloseTo(1.4);
   });
 

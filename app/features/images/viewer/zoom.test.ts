@@ -31,7 +31,7 @@ describe('zoomAboutPoint', () => {
     [2.5, 2.5],
     [4, 4],
     [9, 4],
-  ])('turns a factor of %d into a scale of %d', (factor, expectedScale) => {
+  ])('converts a factor of %d to a scale of %d', (factor, expectedScale) => {
     expect(zoomAboutPoint(INITIAL_ZOOM, factor, CENTRE, SQUARE_BOUNDS).scale).toBe(expectedScale);
   });
 
@@ -85,7 +85,7 @@ describe('getRestingZoom', () => {
   it.each([
     [1.04, 1],
     [1.3, 1.3],
-  ])('lets a scale of %d rest at %d', (scale, expectedScale) => {
+  ])('settles a scale of %d at %d', (scale, expectedScale) => {
     expect(getRestingZoom({ scale, x: 0, y: 0 }).scale).toBe(expectedScale);
   });
 });
