@@ -75,8 +75,9 @@ function isCellGrid({ rows, delimiter }: Sheet & { delimiter: string }, text: st
   return findUnknownHeaderRow(rows) !== undefined;
 }
 
-/** A typed list is read line by line, so a line of only delimiters counts too. */
-function assertLineCount(text: string): void {
+/** A typed list is split again, so its empty cells and its lines of only delimiters count too. */
+function assertTypedTextLimits(text: string): void {
+  assertWithinLimit(REQUISITION_LIMITS, 'cellCount', countOccurrences(text, '\t'));
   const filledLine = /\S[^\r\n]*/g;
   for (let lineCount = 1; filledLine.test(text); lineCount++) {
     assertWithinLimit(REQUISITION_LIMITS, 'rowCount', lineCount);
@@ -91,7 +92,7 @@ export function openRequisitionText(text: string): RequisitionDocument {
   if (tables.some(table => !hasSentenceAsHeader(table, text))) return createDocument([sheet]);
   if (tables.length === 0 && isCellGrid(sheet, text)) return createDocument([sheet]);
 
-  assertLineCount(text);
+  assertTypedTextLimits(text);
   const alignedSheet = parseAlignedText(text);
   return alignedSheet ? createDocument([alignedSheet]) : createDocument([sheet], text);
 }

@@ -71,7 +71,7 @@ export function parseDelimitedText(
   const rows: Row[] = [];
   let rowNumber = 0;
   let cellCount = 0;
-  Papa.parse<string[]>(standardizeQuotedCells(normalizedText, layout), {
+  Papa.parse<string[]>(standardizeQuotedCells(normalizedText, layout, limits), {
     delimiter,
     newline: '\n',
     // Fast mode would split the whole text into lines before the first step.

@@ -1,3 +1,5 @@
+import { assertWithinLimit, type TableLimits } from './limits';
+
 export interface TextLayout {
   delimiter: string;
   columnCount: number;
@@ -52,7 +54,7 @@ function createAlignmentTest(
  * are removed. A ditto mark and a cell such as `"O" ring`, which spreadsheets copy as they are, are
  * quoted. In a CSV table, any other unclosed cell is left for the parser to reject.
  */
-export function standardizeQuotedCells(text: string, layout: TextLayout): string {
+export function standardizeQuotedCells(text: string, layout: TextLayout, limits: TableLimits): string {
   const { delimiter } = layout;
   // In copied cells and in a typed list, an unclosed quotation mark is a plain character.
   const isCsvTable = layout.hasKnownHeader && delimiter !== '\t';
@@ -61,6 +63,7 @@ export function standardizeQuotedCells(text: string, layout: TextLayout): string
   const replaceRange = (start: number, end: number, replacement: string): void => {
     parts.push(text.slice(copiedLength, start), replacement);
     copiedLength = end;
+    assertWithinLimit(limits, 'cellCount', parts.length / 2);
   };
 
   const areLinesAligned = createAlignmentTest(text, layout);
