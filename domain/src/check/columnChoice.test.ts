@@ -161,6 +161,14 @@ describe('a saved choice', () => {
     expect(result.source.lines).toMatchObject(ITEM_LINES);
   });
 
+  it('without a unit column does not ignore the units of another file', () => {
+    const document = openRows(FOREIGN_HEADER_ROW, ...ITEM_ROWS);
+    const [{ headingsKey }] = previewTables(document);
+    const savedChoices = { [headingsKey]: { ...FOREIGN_CHOICE, unit: null } };
+
+    expect(readRequisition(document, { savedChoices }).source.lines).toMatchObject(ITEM_LINES);
+  });
+
   it('does not apply to the same headings in another order', () => {
     const savedChoices = saveChoice(FOREIGN_HEADER_ROW, ...ITEM_ROWS);
 

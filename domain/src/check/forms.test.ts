@@ -73,6 +73,12 @@ describe('a CSV form', () => {
     ).toMatchObject([SHACKLES, HOOKS]);
   });
 
+  it('offers a first row without a number as a line if there is no unit column', () => {
+    const source = readRequisitionText('Description,Qty\nRope,as required\nHook,2');
+
+    expect(source.skippedRows).toMatchObject([{ line: { description: 'Rope' } }]);
+  });
+
   it('reads the filled one of two unit columns', () => {
     expect(readLines('IMPA,UoM,Qty,UoM,Offered', '230410,PCS,8,,')).toMatchObject([SHACKLES]);
   });
@@ -143,10 +149,10 @@ describe('the text of an item', () => {
     });
   });
 
-  it('excludes a row that may be another item, and offers it as a line', () => {
-    expect(readRequisitionText(`${HEADER_ROW}\n${ITEM_ROW}\n;Padlock 40 mm`)).toMatchObject({
+  it.each(['Padlock 40 mm', 'wire brush'])('excludes %j, and offers it as another line', text => {
+    expect(readRequisitionText(`${HEADER_ROW}\n${ITEM_ROW}\n;${text}`)).toMatchObject({
       lines: [{ description: 'Pump seal' }],
-      skippedRows: [{ line: { description: 'Padlock 40 mm' } }],
+      skippedRows: [{ line: { description: text } }],
     });
   });
 

@@ -33,6 +33,7 @@ export type OpenResult =
 
 /** Without headings, two columns are an item and its quantity, as in a typed list. */
 const MIN_UNHEADED_COLUMN_COUNT = 3;
+const CODE_WITH_TEXT = /^\d{6} \S/;
 const MIN_SENTENCE_WORD_COUNT = 3;
 
 function createDocument(
@@ -70,7 +71,9 @@ function isCellGrid({ rows, delimiter }: Sheet & { delimiter: string }, text: st
   const rowLengths = rows.filter(hasNumberCell).map(row => row.cells.length);
   const wideRowCount = rowLengths.filter(length => length >= MIN_UNHEADED_COLUMN_COUNT).length;
   const dividedRowCount = rows.filter(row => row.cells.length > 1).length;
-  if (isTyped || dividedRowCount * 2 <= rowLengths.length) return false;
+  const typedRows = rows.filter(row => CODE_WITH_TEXT.test(row.cells[0]?.text ?? ''));
+  if (isTyped || typedRows.length * 2 > rowLengths.length) return false;
+  if (dividedRowCount * 2 <= rowLengths.length) return false;
   if (wideRowCount > 1 && wideRowCount * 2 > rowLengths.length) return true;
   return findUnknownHeaderRow(rows) !== undefined;
 }

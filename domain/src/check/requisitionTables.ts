@@ -119,13 +119,17 @@ function findItemSheetNames(tables: Table[]): Set<string | null> {
   return new Set(itemTables.map(table => table.sheetName));
 }
 
+function getSavedChoice(table: Table, { savedChoices }: ReadOptions): Partial<ColumnChoice> {
+  const choice = savedChoices?.[getHeadingsKey(table) ?? ''];
+  // The earlier file may have had no units, and this file's must not be ignored.
+  return choice ? { ...choice, unit: choice.unit ?? undefined } : {};
+}
+
 /** Applies the user's choices to the candidate tables, and marks those that are read. */
 export function resolveTables(candidates: Table[], options: ReadOptions): ResolvedTable[] {
   const choices = new Map(options.tables?.map(({ tableIndex, choice }) => [tableIndex, choice]));
   const tables = candidates.map((table, index) => {
-    const headingsKey = getHeadingsKey(table);
-    const savedChoice = headingsKey === null ? undefined : options.savedChoices?.[headingsKey];
-    const choice = choices.get(index) ?? savedChoice ?? {};
+    const choice = choices.get(index) ?? getSavedChoice(table, options);
     return { ...resolveColumns(table, choice), choice };
   });
   const sheetNames = findItemSheetNames(tables);

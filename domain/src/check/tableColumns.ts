@@ -115,9 +115,7 @@ function isQuantityColumn({ heading, texts }: ColumnValues): boolean {
 }
 
 function isLineNumberColumn({ index, texts }: ColumnValues): boolean {
-  return (
-    index === 0 && texts.every((text, row) => parseFloat(text) === parseFloat(texts[0] ?? '') + row)
-  );
+  return index === 0 && texts.every((text, rowIndex) => parseFloat(text) === rowIndex + 1);
 }
 
 function findBestColumn(

@@ -46,8 +46,10 @@ function isTranslatedHeaderRow(table: Table, row: Row): boolean {
   const texts = listFilledTexts(row);
   return (
     !texts.some(text => /\d/.test(text) || isUnitValue(text)) &&
-    getCell(table, row, 'quantity').text !== '' &&
-    (!hasColumn(table, 'unit') || getCell(table, row, 'unit').text !== '')
+    hasColumn(table, 'quantity') &&
+    (['code', 'unit', 'quantity'] as const).every(
+      field => !hasColumn(table, field) || getCell(table, row, field).text !== '',
+    )
   );
 }
 
@@ -103,8 +105,13 @@ function isContinuationRow(table: Table, row: Row, group: LineGroup): boolean {
   return (
     CONTINUATION_START.test(text) ||
     (value !== undefined && DETAIL_FIELDS.includes(matchHeading(label)?.field)) ||
-    (/^[a-z]/.test(text) && !/^[a-z]/.test(group[0].description))
+    (/^[a-z]\D*\d/.test(text) && !/^[a-z]/.test(group[0].description))
   );
+}
+
+/** Unlike a section title, an item that lacks its quantity can have a size or start in lower case. */
+function mayBeItem(row: Row, { description }: SourceLine): boolean {
+  return (NUMBER_AFTER_WORD.test(description) || /^[a-z]/.test(description)) && !isFormRow(row);
 }
 
 function mergeLines(group: LineGroup): SourceLine {
@@ -145,8 +152,8 @@ export function readTableLines(table: Table): ClassifiedRows {
       assertAlignedRow(table, row);
       openGroup = [line];
       groups.push(openGroup);
-    } else if (NUMBER_AFTER_WORD.test(line.description) && !isFormRow(row)) {
-      // A section title has no number but its own, so this may be an item that lacks its quantity.
+    } else if (isHeaderRow ? !hasColumn(table, 'unit') : mayBeItem(row, line)) {
+      // Without a unit column, "Rope, as required" looks like a header row.
       skippedRows.push(createSkippedRow(row, line));
     } else {
       otherRows.push(row);

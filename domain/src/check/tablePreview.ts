@@ -1,8 +1,13 @@
 import { formatColumnLetters, hasNumberCell, isExcludedRow, listColumnTexts } from '../table/sheet';
 import { getFirstRowNumber, type Table } from '../table/table';
-import type { ReadOptions, TablePreview } from './columnChoice';
+import {
+  COLUMN_FIELDS,
+  type ColumnChoice,
+  type ReadOptions,
+  type TablePreview,
+} from './columnChoice';
 import type { RequisitionDocument } from './requisitionDocument';
-import { resolveTables } from './requisitionTables';
+import { type ResolvedTable, resolveTables } from './requisitionTables';
 import { getHeadingsKey, guessColumns } from './tableColumns';
 
 const PREVIEW_ROW_COUNT = 5;
@@ -30,6 +35,14 @@ function previewRows(table: Table): Pick<TablePreview, 'rowNumbers' | 'columns'>
   return { rowNumbers: rows.map(row => row.rowNumber), columns };
 }
 
+function getShownChoice(table: ResolvedTable): ColumnChoice {
+  const choice = guessColumns(table);
+  for (const field of COLUMN_FIELDS) {
+    if (table.choice[field] === null) choice[field] = null;
+  }
+  return choice;
+}
+
 /** Returns what "Choose columns" shows for each table of the visible sheets, in file order. */
 export function previewTables(
   document: RequisitionDocument,
@@ -46,7 +59,7 @@ export function previewTables(
       title: isPartOfSheet ? `${sheetTitle}, from row ${getFirstRowNumber(table)}` : sheetTitle,
       isSelected: table.isSelected,
       ...previewRows(table),
-      choice: { ...guessColumns(table), ...table.choice },
+      choice: getShownChoice(table),
       headingsKey: getHeadingsKey(table),
     };
   });

@@ -54,7 +54,11 @@ function createAlignmentTest(
  * are removed. A ditto mark and a cell such as `"O" ring`, which spreadsheets copy as they are, are
  * quoted. In a CSV table, any other unclosed cell is left for the parser to reject.
  */
-export function standardizeQuotedCells(text: string, layout: TextLayout, limits: TableLimits): string {
+export function standardizeQuotedCells(
+  text: string,
+  layout: TextLayout,
+  limits: TableLimits,
+): string {
   const { delimiter } = layout;
   // In copied cells and in a typed list, an unclosed quotation mark is a plain character.
   const isCsvTable = layout.hasKnownHeader && delimiter !== '\t';
