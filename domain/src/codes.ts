@@ -6,7 +6,7 @@ const CATEGORY_ID_LENGTH = 2;
 export const CODE_LABEL = /\bimpa[ -]?(?:code)? ?(?:no|nr)?(?![a-z])[ :=#.-]*/i;
 const LEADING_CODE_LABEL = new RegExp(`^${CODE_LABEL.source}`, 'i');
 /** Zero-width and direction marks, which come with text copied from mail and web pages. */
-const INVISIBLE_CHARACTER = /[\u200b-\u200f\u202a-\u202e\u2060]/g;
+export const INVISIBLE_CHARACTER = /[\u200b-\u200f\u202a-\u202e\u2060]/g;
 const CODE_DIGITS = /^(\d\d)[\s.-]?(\d\d)[\s.-]?(\d\d)$/;
 /** Digits, which may be in pairs, with the label and punctuation that are copied with them. */
 const CODE_QUERY =

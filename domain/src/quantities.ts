@@ -22,7 +22,7 @@ export type QuantityResult =
 const DECIMAL_NUMBER = /^-?(?:\d+[.,]?|\d*[.,]\d+)$/;
 const GROUPED_THOUSANDS = /^[1-9]\d{0,2}(?:[.,\s]\d{3})+(?:[.,]\d+)?$/;
 
-function roundQuantity(quantity: number): number {
+export function roundQuantity(quantity: number): number {
   return Math.round(quantity * SCALE) / SCALE;
 }
 

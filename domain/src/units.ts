@@ -59,6 +59,13 @@ const MEASURED_UNITS = [
   'GAL GALS GALLON GALLONS',
 ];
 
+/** Sizes in grams, metres and millilitres. US and imperial gallons differ, so GAL has none. */
+const UNIT_SCALES: Record<string, number>[] = [
+  { GRM: 1, KG: 1000, TON: 1_000_000, LB: 453.59237 },
+  { CM: 0.01, MTR: 1, FT: 0.3048, YD: 0.9144 },
+  { ML: 1, LTR: 1000, M3: 1_000_000 },
+];
+
 interface UnitDefinition {
   canonicalSpelling: string;
   isWholeCount: boolean;
@@ -110,4 +117,19 @@ function getCanonicalSpelling(unit: string): string {
 /** Returns whether two spellings name one unit, as PRS and "pair" do. */
 export function areUnitsEqual(firstUnit: string, secondUnit: string): boolean {
   return getCanonicalSpelling(firstUnit) === getCanonicalSpelling(secondUnit);
+}
+
+export function isUnitAmong(unit: string, units: string[]): boolean {
+  return units.some(otherUnit => areUnitsEqual(unit, otherUnit));
+}
+
+/** Returns how many `toUnit` one `fromUnit` is for any item, or null if that depends on the item. */
+export function getUnitFactor(fromUnit: string, toUnit: string): number | null {
+  if (areUnitsEqual(fromUnit, toUnit)) return 1;
+  for (const scales of UNIT_SCALES) {
+    const fromScale = scales[getCanonicalSpelling(fromUnit)];
+    const toScale = scales[getCanonicalSpelling(toUnit)];
+    if (fromScale && toScale) return fromScale / toScale;
+  }
+  return null;
 }

@@ -1,5 +1,4 @@
-import type { LineFix } from '@forepeak/domain/check/report';
-import type { CheckedLine } from '@forepeak/domain/check/types';
+import type { CheckedLine, LineFix } from '@forepeak/domain/check/types';
 import { type DecimalSeparator, formatQuantity, parseQuantity } from '@forepeak/domain/quantities';
 import { EMPTY_LINE_DETAILS } from '@forepeak/domain/requisition/lines';
 

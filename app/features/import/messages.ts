@@ -45,18 +45,6 @@ function countUnfixedLines(lines: CheckedLine[]): number {
   return lines.filter(line => !line.isImportable).length;
 }
 
-export function describeReportResult(lines: CheckedLine[], draft: ImportDraft): string {
-  const unfixedCount = countUnfixedLines(lines);
-  const total = formatCount(lines.length, 'line');
-  if (lines.length === 0) return 'Every line is left out';
-  if (unfixedCount > 0) return `${formatInteger(unfixedCount)} of ${total} to fix`;
-  if (draft.excludedLines.length > 0) return `${total}: too many for one requisition`;
-  const unrelatedCount = lines.filter(line => line.status === 'ok' && line.isItemUnrelated).length;
-  return unrelatedCount > 0
-    ? `${formatInteger(unrelatedCount)} of ${total} to check`
-    : `${total}, nothing to fix`;
-}
-
 /** Says what an import of `draft` would not keep, and names the cart. It may be the empty string. */
 export function describeImport(
   { header, lines, excludedLines, warnings }: ImportDraft,

@@ -26,7 +26,6 @@ const GROUP_TEXTS: Partial<
   'noCode:danger': { title: 'No code, incomplete' },
   'noCode:warning': { footer: 'These lines are imported as non-catalogue items.' },
   'duplicate:warning': { footer: 'Lines with the same code are imported as one.' },
-  'ok:warning': { title: 'Check the code' },
 };
 
 export function getLineTone({ reason, isImportable }: CheckedLine): Tone {

@@ -13,7 +13,10 @@ const FIXABLE_FIELDS = ['codeText', 'description', 'unit', 'quantity'] as const;
 export const selectFileName = (state: RootState): string | null => state.import.fileName;
 export const selectReport = (state: RootState): CheckReport => state.import.report;
 const selectOriginalLines = (state: RootState): CheckedLine[] => state.import.originalLines;
-const selectOmittedLines = (state: RootState): CheckedLine[] => state.import.omittedLines;
+const selectOmittedLines = createSelector([selectReport], report => [
+  ...report.omittedLines,
+  ...report.possibleLines,
+]);
 
 export const selectDraft = createSelector([selectReport], createImportDraft);
 export const selectReportGroups = createSelector(

@@ -1,8 +1,7 @@
 import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
 
-import { assignOutcomes } from '@forepeak/domain/check/lineOutcomes';
-import { fixLine, type LineFix, removeLine } from '@forepeak/domain/check/report';
-import type { CheckedLine, CheckReport } from '@forepeak/domain/check/types';
+import { fixLines, omitLines, restoreLines } from '@forepeak/domain/check/reportChanges';
+import type { CheckedLine, CheckReport, LineChange } from '@forepeak/domain/check/types';
 
 /** The list under review. It is never stored. */
 interface ImportState {
@@ -11,28 +10,20 @@ interface ImportState {
   /** The lines before any fix. */
   originalLines: CheckedLine[];
   report: CheckReport;
-  /** The lines that the user has left out. `report` does not contain them. */
-  omittedLines: CheckedLine[];
 }
 
 const initialState: ImportState = {
   fileName: null,
   originalLines: [],
-  report: { header: {}, lines: [], skippedRows: [], warnings: [] },
-  omittedLines: [],
+  report: {
+    header: {},
+    lines: [],
+    possibleLines: [],
+    omittedLines: [],
+    skippedRows: [],
+    warnings: [],
+  },
 };
-
-function excludeLines(lines: CheckedLine[], excludedLines: CheckedLine[]): CheckedLine[] {
-  const excludedIds = new Set(excludedLines.map(line => line.id));
-  return lines.filter(line => !excludedIds.has(line.id));
-}
-
-/** Replaces the lines that have the same ids, and inserts the others in source order. */
-function upsertLines(lines: CheckedLine[], newLines: CheckedLine[]): CheckedLine[] {
-  return [...excludeLines(lines, newLines), ...newLines].sort(
-    (first, second) => first.id - second.id,
-  );
-}
 
 // The reducers read `current(state)`, because a draft would create a proxy for every line.
 export const importSlice = createSlice({
@@ -42,28 +33,23 @@ export const importSlice = createSlice({
     startReview: (
       _state,
       { payload }: PayloadAction<Pick<ImportState, 'fileName' | 'report'>>,
-    ) => ({ ...payload, originalLines: payload.report.lines, omittedLines: [] }),
-    fixReportLine(state, { payload }: PayloadAction<{ lineId: number; fix: LineFix }>) {
-      state.report = fixLine(current(state).report, payload.lineId, payload.fix);
+    ) => ({
+      ...payload,
+      originalLines: [...payload.report.lines, ...payload.report.possibleLines],
+    }),
+    fixReportLine(state, { payload }: PayloadAction<LineChange>) {
+      state.report = fixLines(current(state).report, [payload]);
     },
     omitReportLine(state, { payload: line }: PayloadAction<CheckedLine>) {
-      const { report, omittedLines } = current(state);
-      state.report = removeLine(report, line.id);
-      state.omittedLines = upsertLines(omittedLines, [line]);
+      state.report = omitLines(current(state).report, [line]);
     },
     keepLinesWithoutCode(state, { payload: lines }: PayloadAction<CheckedLine[]>) {
-      const { report } = current(state);
-      // Each line is fixed in a report of its own, so that the whole report is checked only once.
-      const fixedLines = lines.flatMap(
-        line => fixLine({ ...report, lines: [line] }, line.id, { item: null }).lines,
-      );
-      state.report.lines = assignOutcomes(upsertLines(report.lines, fixedLines));
+      const changes = lines.map(line => ({ lineId: line.id, fix: { item: null } }));
+      state.report = fixLines(current(state).report, changes);
     },
     /** Reverts fixed or omitted lines to the earlier versions in the payload. */
     restoreReportLines(state, { payload: lines }: PayloadAction<CheckedLine[]>) {
-      const { report, omittedLines } = current(state);
-      state.report.lines = assignOutcomes(upsertLines(report.lines, lines));
-      state.omittedLines = excludeLines(omittedLines, lines);
+      state.report = restoreLines(current(state).report, lines);
     },
   },
 });

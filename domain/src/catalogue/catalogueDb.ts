@@ -80,6 +80,16 @@ const ITEMS_SQL = `
   SELECT json_group_array(json_object(${ITEM_FIELDS}) ORDER BY codes.key) AS json
   FROM json_each(?) AS codes CROSS JOIN items ON code = CAST(codes.value AS INTEGER)`;
 
+const ITEMS_IN_RANGES_SQL = `
+  SELECT json_group_array(json((
+    SELECT json_group_array(json_object(${ITEM_SUMMARY_FIELDS})) FROM items
+    WHERE code IN (
+      SELECT code FROM json_each(queries.value, '$.substrings') AS substrings CROSS JOIN items
+      WHERE code BETWEEN queries.value ->> 'firstCodeNumber' AND queries.value ->> 'lastCodeNumber'
+        AND name LIKE '%' || substrings.value || '%')
+  )) ORDER BY queries.key) AS json
+  FROM json_each(?) AS queries`;
+
 const ITEM_DETAIL_SQL = `
   SELECT json_group_array(json_object(${ITEM_FIELDS},
     'category', ${CATEGORY_JSON}, 'section', ${SECTION_JSON}, 'subsection', ${SUBSECTION_JSON}
@@ -146,6 +156,8 @@ export async function openCatalogueDb(connection: SqlConnection): Promise<Catalo
       const validCodes = codes.filter(code => CODE_PATTERN.test(code));
       return queryJsonValues(connection, ITEMS_SQL, [JSON.stringify(validCodes)]);
     },
+    findItemsInRanges: queries =>
+      queryJsonValues(connection, ITEMS_IN_RANGES_SQL, [JSON.stringify(queries)]),
     listImageKeys: categoryId =>
       queryJsonValues(connection, IMAGE_KEYS_SQL, getCodeRange(categoryId)),
     searchItems: (query, options) => searchItems(context, query, options),

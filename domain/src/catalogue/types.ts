@@ -128,6 +128,13 @@ export interface FuzzySearchOptions extends SearchOptions {
   limit?: number;
 }
 
+export interface NameRangeQuery {
+  firstCodeNumber: number;
+  lastCodeNumber: number;
+  /** A name must contain one of these, in any ASCII letter case. */
+  substrings: string[];
+}
+
 export interface CatalogueDb {
   getInfo(): Promise<CatalogueInfo>;
   listCategories(): Promise<Category[]>;
@@ -137,6 +144,8 @@ export interface CatalogueDb {
   getItemDetail(code: string): Promise<ItemDetail | null>;
   /** Returns the items that exist, in the order of `codes`. */
   getItems(codes: string[]): Promise<Item[]>;
+  /** Runs all `queries` in one statement, and returns the items of each. */
+  findItemsInRanges(queries: NameRangeQuery[]): Promise<ItemSummary[][]>;
   /** Returns the distinct image keys of a category's items. */
   listImageKeys(categoryId: string): Promise<string[]>;
   /** Returns everything that the search screen shows for `query`. */

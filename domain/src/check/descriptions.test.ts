@@ -1,23 +1,52 @@
-import { TEST_ITEMS } from '@test/factories/items';
-import { createInMemoryCatalogueDb } from '@test/fakes/inMemoryCatalogueDb';
+import { checkRows as checkSourceRows } from '@test/support/checkRows';
 
 import { createImportDraft } from './importDraft';
-import { readRequisitionText } from './readRequisition';
-import { checkRequisition } from './report';
+import { listAnswers } from './lineAnswers';
+import { fixLines } from './reportChanges';
 
-async function checkRows(...rows) {
-  const source = readRequisitionText(['IMPA;Description;Qty', ...rows].join('\n'));
-  return checkRequisition(source, await createInMemoryCatalogueDb(TEST_ITEMS));
+function checkRows(...rows) {
+  return checkSourceRows('IMPA;Description;Qty', ...rows);
 }
 
 it.each([
-  ['Mooring rope 64 mm', 'The description is unlike this item. Check the code.'],
-  ['Shackles', ''],
-  ['16 mm', ''],
-])('gives the code of a shackle described as %j the reason %j', async (description, reason) => {
-  const { lines } = await checkRows(`230410;${description};4`);
+  ['230410;Bow shackle 22mm', ['22mm'], ['16mm'], '230411'],
+  ['310811;White hard hat', ['white'], ['blue'], '310810'],
+  ['230410;Bow shackle 32 mm', ['32mm'], ['16mm'], undefined],
+  ['310811;Hard hat, red', ['red'], ['blue'], undefined],
+  ['230410;Mooring rope', ['mooring', 'rope'], [], undefined],
+  ['310820;Hard hats', ['hard', 'hats'], [], undefined],
+])('flags %j', async (row, listedWords, catalogueWords, fittingCode) => {
+  const { lines } = await checkRows(`${row};4`);
 
-  expect(lines).toMatchObject([{ status: 'ok', reason }]);
+  const fittingItem = fittingCode ? { code: fittingCode } : null;
+  expect(lines).toMatchObject([
+    {
+      status: 'descriptionMismatch',
+      isImportable: false,
+      mismatch: { listedWords, catalogueWords, fittingItem },
+    },
+  ]);
+});
+
+it.each([
+  'Shackles',
+  '16 mm',
+  'Galv. bow shackle 1.6 cm',
+  'Shackle with certificate',
+  'Bow shakcle',
+  'Скоба',
+])('accepts the code of a shackle described as %j', async description => {
+  expect((await checkRows(`230410;${description};4`)).lines).toMatchObject([{ status: 'ok' }]);
+});
+
+it.each([
+  ['fittingItem', '230411'],
+  ['confirmItem', '230410'],
+])('resolves a mismatch with the answer %s', async (kind, code) => {
+  const report = await checkRows('230410;Bow shackle 22 mm;4');
+  const { fix } = listAnswers(report.lines[0]).find(answer => answer.kind === kind);
+
+  expect(fixLines(report, [{ lineId: 0, fix }]).lines).toMatchObject([{ code, status: 'ok' }]);
 });
 
 it.each([
@@ -35,6 +64,6 @@ it('keeps the quantity of each description when lines with one code merge', asyn
   );
 
   expect(lines).toMatchObject([
-    { quantity: 14, remark: '10 listed as Orange gloves; 4 listed as Blue gloves' },
+    { quantity: 14, remark: '10 PRS: Orange gloves | 4 PRS: Blue gloves' },
   ]);
 });

@@ -1,9 +1,8 @@
-import { joinTexts } from '../joinTexts';
-import { addQuantities } from '../quantities';
+import { mergeLines } from '../requisition/mergeLines';
 import type { RequisitionDraft } from '../requisition/requisition';
-import { type LineContent, MAX_LINE_COUNT, MAX_TEXT_LENGTHS } from '../requisition/schema';
-import { getQueryTerms } from '../search/highlight';
+import { type LineContent, MAX_LINE_COUNT } from '../requisition/schema';
 import { formatRowLocation } from '../table/sheet';
+import { createLineContent, createTextLimiter } from './lineContent';
 import type { CheckedLine, CheckReport } from './types';
 
 /** Show `excludedLines` and `warnings` to the user before saving `header` and `lines`. */
@@ -14,7 +13,6 @@ export interface ImportDraft extends RequisitionDraft {
   warnings: string[];
 }
 
-type TextField = keyof typeof MAX_TEXT_LENGTHS;
 type LineGroup = [CheckedLine, ...CheckedLine[]];
 
 const HEADER_TEXT_FIELDS = [
@@ -26,72 +24,16 @@ const HEADER_TEXT_FIELDS = [
   'approvedBy',
 ] as const;
 
-const FIELD_NAMES: Record<TextField, string> = {
-  vesselName: 'vessel name',
-  reference: 'reference',
-  note: 'note',
-  deliveryPort: 'delivery port',
-  requestedBy: '"Requested by" name',
-  approvedBy: '"Approved by" name',
-  remark: 'remark',
-  description: 'description',
-  unit: 'unit',
-  maker: 'maker',
-  partNumber: 'part number',
-};
-
-/** Returns a function that fits text to its field, and appends to `warnings` whenever it cuts. */
-function createTextLimiter(
-  location: string,
-  warnings: string[],
-): (field: TextField, text: string) => string {
-  return (field, text) => {
-    const maxLength = MAX_TEXT_LENGTHS[field];
-    if (text.length <= maxLength) return text;
-    warnings.push(
-      `${location}: the ${FIELD_NAMES[field]} is shortened to ${maxLength} characters.`,
-    );
-    return `${text.slice(0, maxLength - 1).replace(/[\ud800-\udbff]$/, '')}…`;
-  };
-}
-
-/** Returns whether `description` has a word or size that `name` lacks. */
-function hasExtraWords(description: string, name: string): boolean {
-  if (description === name) return false;
-  const nameTerms = getQueryTerms(name);
-  return getQueryTerms(description).some(
-    term => !nameTerms.some(nameTerm => nameTerm.startsWith(term) || `${nameTerm}s` === term),
-  );
-}
-
-/** The item's name replaces the description, so a colour or size written there joins the remark. */
-function listDescriptionRemarks(lines: LineGroup): string[] {
-  return lines
-    .filter(({ description, item }) => item && hasExtraWords(description, item.name))
-    .map(
-      ({ description, quantity }) =>
-        `${lines.length > 1 ? `${quantity} listed` : 'Listed'} as ${description}`,
-    );
-}
-
 function mergeGroup(lines: LineGroup, warnings: string[]): LineContent {
-  const [{ item, description, unit }] = lines;
-  const limitText = createTextLimiter(formatRowLocation(lines[0]), warnings);
-  const mergeText = (field: 'maker' | 'partNumber'): string =>
-    limitText(field, joinTexts(lines.map(line => line[field])));
-  return {
-    itemCode: item?.code ?? null,
-    nameSnapshot: limitText('description', item?.name ?? description),
-    unitSnapshot: limitText('unit', item?.unit ?? unit),
-    quantity: lines.reduce((sum, line) => addQuantities(sum, line.quantity ?? 0), 0),
-    remark: limitText(
-      'remark',
-      joinTexts([...lines.map(line => line.remark), ...listDescriptionRemarks(lines)]),
-    ),
-    remainingOnBoard: lines.find(line => line.remainingOnBoard !== null)?.remainingOnBoard ?? null,
-    maker: mergeText('maker'),
-    partNumber: mergeText('partNumber'),
-  };
+  const content = lines
+    .map(line => createLineContent(line, lines.length > 1, warnings))
+    .reduce(mergeLines);
+  if (new Set(lines.flatMap(line => line.remainingOnBoard ?? [])).size > 1) {
+    warnings.push(
+      `The lines of ${content.itemCode} differ in their stock on board. The last figure, ${content.remainingOnBoard}, is kept.`,
+    );
+  }
+  return content;
 }
 
 function groupDuplicates(lines: CheckedLine[]): LineGroup[] {

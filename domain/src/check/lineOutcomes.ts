@@ -1,13 +1,23 @@
 import type { ItemSummary } from '../catalogue/types';
-import { addQuantities, MAX_QUANTITY, validateQuantity } from '../quantities';
+import { MAX_QUANTITY, validateQuantity } from '../quantities';
 import { describeQuantityError } from '../quantityErrors';
+import { hasOverlongText, mergeLines } from '../requisition/mergeLines';
+import type { LineContent } from '../requisition/schema';
 import { formatRowLocation } from '../table/sheet';
 import { areUnitsEqual } from '../units';
-import type { CheckedLine, LineOutcome, LineStatus, MatchedLine } from './types';
+import { createLineContent } from './lineContent';
+import type {
+  CheckedLine,
+  DescriptionMismatch,
+  LineOutcome,
+  LineStatus,
+  MatchedLine,
+} from './types';
 
 interface CodeTotal {
   firstLine: MatchedLine;
-  quantity: number;
+  /** The importable lines so far, merged. Absent while there is only one. */
+  content?: LineContent;
 }
 
 const DATE_TEXT =
@@ -24,8 +34,8 @@ function getQuantityReason(line: MatchedLine, unit: string): string {
       return `The quantity "${text}" could mean ${Number(text.replace(/\D/g, ''))} or ${parseFloat(text.replace(',', '.'))}.`;
     case 'conflictingUnit':
       return `The quantity says "${text}", but the unit says ${unit}.`;
-    case 'severalNumbers':
-      return `More than one number could be the quantity: ${text}.`;
+    case 'ambiguous':
+      return `The quantity is not certain: ${text}.`;
     default:
       return describeQuantityError(error, unit);
   }
@@ -57,23 +67,35 @@ function getUncodedOutcome(line: MatchedLine): LineOutcome {
   };
 }
 
-function getItemOutcome(line: MatchedLine, item: ItemSummary, total?: CodeTotal): LineOutcome {
+function getMismatchReason(
+  { listedWords, catalogueWords }: DescriptionMismatch,
+  item: ItemSummary,
+): string {
+  const itemText = catalogueWords.join(' ') || item.name;
+  return `The line says "${listedWords.join(' ')}", but ${item.code} is "${itemText}".`;
+}
+
+function getItemOutcome(line: MatchedLine, item: ItemSummary): LineOutcome {
+  if (line.mismatch)
+    return rejectLine('descriptionMismatch', getMismatchReason(line.mismatch, item));
   if (line.unit !== '' && !areUnitsEqual(line.unit, item.unit)) {
     return rejectLine('unitMismatch', `The catalogue's unit is ${item.unit}, not ${line.unit}.`);
   }
   const quantityReason = getQuantityReason(line, item.unit);
   if (quantityReason !== '') return rejectLine('invalidQuantity', quantityReason);
-  if (!total) {
-    const reason = line.isItemUnrelated
-      ? 'The description is unlike this item. Check the code.'
-      : '';
-    return { status: 'ok', reason, isImportable: true };
-  }
+  return { status: 'ok', reason: '', isImportable: true };
+}
 
-  const quantity = addQuantities(total.quantity, line.quantity ?? 0);
-  const reason = `${formatRowLocation(total.firstLine)} has the same code. Together they make ${quantity} ${item.unit}.`;
-  if (quantity <= MAX_QUANTITY) return { status: 'duplicate', reason, isImportable: true };
-  return rejectLine('invalidQuantity', `${reason} The most is ${MAX_QUANTITY}.`);
+function getDuplicateOutcome(firstLine: MatchedLine, content: LineContent): LineOutcome {
+  const cause = `${formatRowLocation(firstLine)} has the same code.`;
+  const reason = `${cause} Together they make ${content.quantity} ${content.unitSnapshot}.`;
+  if (content.quantity > MAX_QUANTITY) {
+    return rejectLine('invalidQuantity', `${reason} The most is ${MAX_QUANTITY}.`);
+  }
+  if (hasOverlongText(content)) {
+    return rejectLine('duplicate', `${cause} Their details are too long to share one line.`);
+  }
+  return { status: 'duplicate', reason, isImportable: true };
 }
 
 /** Text without a digit, such as "N/A" or a dash, says that the line has no code. */
@@ -92,14 +114,18 @@ export function assignOutcomes(lines: MatchedLine[]): CheckedLine[] {
       return { ...line, ...outcome };
     }
 
+    const outcome = getItemOutcome(line, line.item);
+    if (!outcome.isImportable) return { ...line, ...outcome };
     const total = totalsByCode.get(line.item.code);
-    const outcome = getItemOutcome(line, line.item, total);
-    if (outcome.isImportable) {
-      totalsByCode.set(line.item.code, {
-        firstLine: total?.firstLine ?? line,
-        quantity: addQuantities(total?.quantity ?? 0, line.quantity ?? 0),
-      });
+    if (!total) {
+      totalsByCode.set(line.item.code, { firstLine: line });
+      return { ...line, ...outcome };
     }
-    return { ...line, ...outcome };
+
+    total.content ??= createLineContent(total.firstLine, true);
+    const content = mergeLines(total.content, createLineContent(line, true));
+    const duplicateOutcome = getDuplicateOutcome(total.firstLine, content);
+    if (duplicateOutcome.isImportable) total.content = content;
+    return { ...line, ...duplicateOutcome };
   });
 }

@@ -11,7 +11,7 @@ import { countRows, getCell, getFirstRowNumber, type Table } from '../table/tabl
 import { TableError } from '../table/tableError';
 import { getChoiceError, type ReadOptions } from './columnChoice';
 import { type HeaderEntry, listHeaderEntries, parseHeaderEntries } from './headerFields';
-import { splitMessageRows } from './messageRows';
+import { readMessage } from './message/readMessage';
 import {
   openRequisitionFile,
   openRequisitionText,
@@ -20,7 +20,6 @@ import {
 import { type ResolvedTable, resolveTables } from './requisitionTables';
 import { describeUncertainColumns, hasItemColumn } from './tableColumns';
 import { readTableLines } from './tableLines';
-import { HEADER_ROW_HINT, readTypedLines } from './typedList';
 import type { ClassifiedRows, SourceRequisition } from './types';
 
 // The app loads the whole reader on first use, through this module.
@@ -30,6 +29,7 @@ export { previewTables } from './tablePreview';
 export type ReadResult =
   { status: 'read'; source: SourceRequisition } | { status: 'needsColumns'; reason: string };
 
+const HEADER_ROW_HINT = 'Head the columns "IMPA Code", "Description", "Unit" and "Quantity".';
 const MAX_TITLE_ROW_COUNT = 100;
 
 function createNoItemsError(blocks: ClassifiedRows[], warnings: string[]): TableError {
@@ -120,7 +120,7 @@ export function readRequisition(
   options: ReadOptions = {},
 ): ReadResult {
   if (document.typedText === null || options.tables) return readTables(document, options);
-  const typedRows = readTypedLines({ name: null, rows: splitMessageRows(document.typedText) });
+  const typedRows = readMessage(document.typedText);
   return { status: 'read', source: assembleRequisition([typedRows], document.warnings) };
 }
 

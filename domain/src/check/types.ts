@@ -4,7 +4,18 @@ import type { Row, RowLocation } from '../table/sheet';
 
 /** Why a quantity's text gives no number. */
 export type NumberError =
-  'empty' | 'notANumber' | 'thousandsSeparator' | 'conflictingUnit' | 'severalNumbers';
+  'empty' | 'notANumber' | 'thousandsSeparator' | 'conflictingUnit' | 'ambiguous';
+
+/** One way to read an ambiguous quantity. */
+export interface QuantityReading {
+  quantity: number;
+  /** Empty if the text states none. */
+  unit: string;
+  /** The words that are read this way, such as `4 x 25 kg`. */
+  sourceText: string;
+  /** The line's description under this reading. */
+  description: string;
+}
 
 /** A line as a file or a pasted list has it. Absent text is the empty string. */
 export interface SourceLine extends RowLocation {
@@ -21,6 +32,10 @@ export interface SourceLine extends RowLocation {
   /** Not yet validated. Null exactly if there is a `quantityError`. */
   quantity: number | null;
   quantityError: NumberError | null;
+  /** Present if `quantityError` is `ambiguous`. */
+  readings?: QuantityReading[];
+  /** True if a message gives the quantity with no unit, `x` or label, so that it may be a size. */
+  isBareNumber?: boolean;
   remark: string;
   remainingOnBoard: number | null;
   maker: string;
@@ -54,22 +69,38 @@ export interface SourceRequisition {
 }
 
 export type LineStatus =
-  'ok' | 'unknownCode' | 'unitMismatch' | 'invalidQuantity' | 'duplicate' | 'noCode';
+  | 'ok'
+  | 'unknownCode'
+  | 'descriptionMismatch'
+  | 'unitMismatch'
+  | 'invalidQuantity'
+  | 'duplicate'
+  | 'noCode';
+
+/** How a line's description contradicts the item of its code. */
+export interface DescriptionMismatch {
+  /** The description's words and sizes that the item lacks, in lower case. */
+  listedWords: string[];
+  /** What the item's name has in their place. It may be empty. */
+  catalogueWords: string[];
+  /** An item with a nearby code that agrees with more of the description. */
+  fittingItem: ItemSummary | null;
+}
 
 export interface MatchedLine extends SourceLine {
   /** Unique in a report, and unchanged by fixes. */
   id: number;
   /** Null if the line has no usable code. */
   item: ItemSummary | null;
-  /** True if the description shares no word with `item`, which suggests a mistyped code. */
-  isItemUnrelated: boolean;
+  /** Null if the description agrees with `item`, or the user has chosen `item`. */
+  mismatch: DescriptionMismatch | null;
 }
 
 export interface LineOutcome {
   status: LineStatus;
-  /** Sentences for users that explain the status. Empty for `ok`, unless `isItemUnrelated`. */
+  /** Sentences for users that explain the status. Empty for `ok`. */
   reason: string;
-  /** True for `ok`, `duplicate`, and a `noCode` line with a description, unit and valid quantity. */
+  /** True for `ok`, a `duplicate` that can be merged, and a complete `noCode` line. */
   isImportable: boolean;
 }
 
@@ -77,4 +108,23 @@ export type CheckedLine = MatchedLine & LineOutcome;
 
 export interface CheckReport extends SourceRequisition {
   lines: CheckedLine[];
+  /** The skipped rows that may be items. A report's `skippedRows` holds only the others. */
+  possibleLines: CheckedLine[];
+  /** The lines that the user has left out. */
+  omittedLines: CheckedLine[];
+}
+
+/** Absent fields stay as they are. */
+export interface LineFix {
+  /** The item that the user has chosen or confirmed, or null for a non-catalogue line. */
+  item?: ItemSummary | null;
+  quantity?: number;
+  /** Choosing an item never changes a stated unit: only this field does. */
+  unit?: string;
+  description?: string;
+}
+
+export interface LineChange {
+  lineId: number;
+  fix: LineFix;
 }

@@ -14,12 +14,12 @@ export interface LabelledValue {
   value: SheetValue;
 }
 
-export interface LineColumn {
+export interface LineColumn<Line = LineContent> {
   heading: string;
   /** In Excel's unit, the width of one digit. */
   width: number;
   alignment: 'left' | 'center' | 'right';
-  getValue: (line: LineContent, index: number) => SheetValue;
+  getValue: (line: Line, index: number) => SheetValue;
 }
 
 const STANDARD_COLUMNS: LineColumn[] = [

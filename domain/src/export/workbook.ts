@@ -96,7 +96,7 @@ function addHeaderRow(sheet: Worksheet, { label, value }: LabelledValue): Row {
   ]);
 }
 
-function getColumnStyle(column: LineColumn): Partial<Style> {
+function getColumnStyle(column: Pick<LineColumn, 'alignment'>): Partial<Style> {
   return {
     font: FONT,
     border: GRID_BORDER,
@@ -109,7 +109,7 @@ function getColumnStyle(column: LineColumn): Partial<Style> {
   };
 }
 
-function addHeadingRow(sheet: Worksheet, columns: LineColumn[]): Row {
+export function addHeadingRow<Line>(sheet: Worksheet, columns: LineColumn<Line>[]): Row {
   const fill = { type: 'pattern', pattern: 'solid', fgColor: { argb: 'FFE3E8ED' } } as const;
   return addRow(
     sheet,
@@ -120,7 +120,11 @@ function addHeadingRow(sheet: Worksheet, columns: LineColumn[]): Row {
   );
 }
 
-function addLineRows(sheet: Worksheet, columns: LineColumn[], lines: LineContent[]): void {
+export function addLineRows<Line>(
+  sheet: Worksheet,
+  columns: LineColumn<Line>[],
+  lines: Line[],
+): void {
   // exceljs serialises each distinct style object once, so the rows share them.
   const styledColumns = columns.map(column => ({
     getValue: column.getValue,

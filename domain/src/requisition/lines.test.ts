@@ -37,13 +37,66 @@ describe('addLines', () => {
     expect(addLines([createNonCatalogueLine()], [createNonCatalogueLine()])).toHaveLength(2);
   });
 
-  it('keeps the remarks of both merged lines', () => {
+  it.each([
+    [
+      [
+        [10, 'size L'],
+        [24, 'size XL'],
+      ],
+      '10 PRS: size L | 24 PRS: size XL',
+    ],
+    [
+      [
+        [10, 'size L'],
+        [24, 'size XL'],
+        [2, 'size L'],
+      ],
+      '12 PRS: size L | 24 PRS: size XL',
+    ],
+    [
+      [
+        [10, 'size L'],
+        [5, ''],
+      ],
+      '10 PRS: size L | 5 PRS: as described',
+    ],
+    [
+      [
+        [10, 'size L'],
+        [5, 'size L'],
+      ],
+      'size L',
+    ],
+    [
+      [
+        [3, '1 PRS: L | 2 PRS: XL'],
+        [7, '3 PRS: XL | 4 PRS: M'],
+      ],
+      '1 PRS: L | 5 PRS: XL | 4 PRS: M',
+    ],
+    [
+      [
+        [4, '1 PRS: L | 2 PRS: XL'],
+        [1, 'L'],
+      ],
+      '2 PRS: L | 2 PRS: XL | 1 PRS: as described',
+    ],
+  ])('merges the quantities and remarks %j into %j', (parts, expectedRemark) => {
     const lines = addLines(
-      [createLine(ROPE, { remark: 'Blue' })],
-      [createLine(ROPE, { remark: 'For the gangway' })],
+      [],
+      parts.map(([quantity, remark]) => createLine(GLOVES, { quantity, remark })),
     );
 
-    expect(lines[0].remark).toBe('Blue; For the gangway');
+    expect(lines[0].remark).toBe(expectedRemark);
+  });
+
+  it('keeps the quantity of each maker', () => {
+    const lines = addLines(
+      [],
+      ['A', 'B', 'A'].map(maker => createLine(SHACKLE, { maker })),
+    );
+
+    expect(lines).toMatchObject([{ maker: 'A; B', remark: '2 PCS: A | 1 PCS: B' }]);
   });
 
   it('adds to an existing line of a full requisition', () => {

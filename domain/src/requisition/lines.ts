@@ -1,9 +1,8 @@
 import type { ItemSummary } from '../catalogue/types';
-import { addQuantities, type QuantityError, validateQuantity } from '../quantities';
+import { type QuantityError, validateQuantity } from '../quantities';
 import { areUnitsEqual } from '../units';
-import { type CartLine, type LineContent, MAX_LINE_COUNT, MAX_TEXT_LENGTHS } from './schema';
-
-const MERGED_TEXT_FIELDS = ['remark', 'maker', 'partNumber'] as const;
+import { hasOverlongText, mergeLines } from './mergeLines';
+import { type CartLine, type LineContent, MAX_LINE_COUNT } from './schema';
 
 export type LineRule = QuantityError | 'tooManyLines' | 'differentUnit' | 'textTooLong';
 
@@ -39,22 +38,12 @@ function assertValidQuantity(line: LineContent): void {
   if (error) throw new LineRuleError(error, line);
 }
 
-function mergeLines(existingLine: CartLine, addedLine: CartLine): CartLine {
+function addToLine(existingLine: CartLine, addedLine: CartLine): CartLine {
   if (!areUnitsEqual(existingLine.unitSnapshot, addedLine.unitSnapshot)) {
     throw new LineRuleError('differentUnit', existingLine);
   }
-
-  const mergedLine = {
-    ...existingLine,
-    quantity: addQuantities(existingLine.quantity, addedLine.quantity),
-    remainingOnBoard: addedLine.remainingOnBoard ?? existingLine.remainingOnBoard,
-  };
-  for (const field of MERGED_TEXT_FIELDS) {
-    const distinctTexts = new Set([existingLine[field], addedLine[field]].filter(Boolean));
-    mergedLine[field] = [...distinctTexts].join('; ');
-    if (mergedLine[field].length > MAX_TEXT_LENGTHS[field])
-      throw new LineRuleError('textTooLong', existingLine);
-  }
+  const mergedLine = mergeLines(existingLine, addedLine);
+  if (hasOverlongText(mergedLine)) throw new LineRuleError('textTooLong', existingLine);
   assertValidQuantity(mergedLine);
   return mergedLine;
 }
@@ -69,7 +58,7 @@ export function addLines(lines: CartLine[], addedLines: CartLine[]): CartLine[] 
     const existingLine = linesByKey.get(getMergeKey(addedLine));
     linesByKey.set(
       getMergeKey(addedLine),
-      existingLine ? mergeLines(existingLine, addedLine) : addedLine,
+      existingLine ? addToLine(existingLine, addedLine) : addedLine,
     );
     if (linesByKey.size > MAX_LINE_COUNT) throw new LineRuleError('tooManyLines', addedLine);
   }

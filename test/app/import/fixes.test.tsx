@@ -114,12 +114,12 @@ describe('a line in another unit', () => {
     await expectImportedRows(`${ROPE.name}, 210330, 440 MTR`);
   });
 
-  it("keeps the same number in the catalogue's unit when the user chooses that", async () => {
-    await launchWithOpenLine(OTHER_UNIT_ROW);
+  it("converts to the catalogue's unit when the user confirms the sum", async () => {
+    await launchWithOpenLine('210330,Rope 12 mm,FT,100');
 
-    await pressButton('Order 2 MTR, Instead of 2 COIL');
+    await pressButton('Order 30.48 MTR, 100 FT = 30.48 MTR');
 
-    await expectImportedRows(`${ROPE.name}, 210330, 2 MTR`);
+    await expectImportedRows(`${ROPE.name}, 210330, 30.48 MTR`);
   });
 
   it('keeps its unit as a non-catalogue line', async () => {

@@ -17,7 +17,9 @@ const MIXED_ROWS = [
 it('counts the lines that need a fix', async () => {
   await launchWithReport(...MIXED_ROWS);
 
-  expect(screen.getByRole('heading', { name: '3 of 6 lines to fix' })).toBeOnTheScreen();
+  expect(
+    screen.getByRole('heading', { name: '6 lines: 3 to fix, 1 to check, 1 without a code' }),
+  ).toBeOnTheScreen();
 });
 
 it('counts the lines of each status, errors first', async () => {
@@ -102,5 +104,5 @@ it('lists the rows that are not items', async () => {
 it('separates a valid code whose description names another item', async () => {
   await launchWithReport('230410,Mooring rope,PCS,4', '190210,Gloves,PRS,12');
 
-  expect(listGroupCounts()).toEqual(['Check the code: 1', 'OK: 1']);
+  expect(listGroupCounts()).toEqual(['Code and description differ: 1', 'OK: 1']);
 });

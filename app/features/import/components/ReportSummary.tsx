@@ -1,19 +1,20 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { describeSummary, summarizeReport } from '@forepeak/domain/check/reportSummary';
+
 import { AppText } from '@app/components/AppText/AppText';
 import { useAppSelector } from '@app/store/hooks';
 import { CONTENT_COLUMN, PAGE_MARGIN } from '@app/theme/metrics';
 
-import { describeHeader, describeReportResult } from '../messages';
-import { selectDraft, selectFileName, selectReport } from '../selectors';
+import { describeHeader } from '../messages';
+import { selectFileName, selectReport } from '../selectors';
 
 /** The result in one line, the file's name, and the header fields found in it. */
 export function ReportSummary(): ReactNode {
   const fileName = useAppSelector(selectFileName);
-  const { header, lines } = useAppSelector(selectReport);
-  const draft = useAppSelector(selectDraft);
-  const headerText = describeHeader(header);
+  const report = useAppSelector(selectReport);
+  const headerText = describeHeader(report.header);
 
   return (
     <View style={styles.summary}>
@@ -21,7 +22,7 @@ export function ReportSummary(): ReactNode {
         {fileName ?? 'Pasted list'}
       </AppText>
       <AppText role="heading" variant="largeTitle" maxFontSizeMultiplier={1.4}>
-        {describeReportResult(lines, draft)}
+        {describeSummary(summarizeReport(report))}
       </AppText>
       {headerText !== '' && <AppText variant="subhead">{headerText}</AppText>}
     </View>

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import type { LineFix } from '@forepeak/domain/check/report';
-import type { CheckedLine } from '@forepeak/domain/check/types';
+import type { CheckedLine, LineFix } from '@forepeak/domain/check/types';
 import { formatCount } from '@forepeak/domain/counts';
 
 import { useSnackbar } from '@app/components/Snackbar/Snackbar';

@@ -1,5 +1,5 @@
 import type { CatalogueDb, ItemSummary } from '@forepeak/domain/catalogue/types';
-import { suggestItems } from '@forepeak/domain/check/report';
+import { findItemMatches } from '@forepeak/domain/check/itemMatches';
 
 import { useCatalogueQuery } from '@app/data/catalogue/hooks';
 import { useDebouncedValue } from '@app/hooks/useDebouncedValue';
@@ -11,7 +11,7 @@ async function loadSuggestions(
   catalogueDb: CatalogueDb,
   description: string,
 ): Promise<{ description: string; items: ItemSummary[] }> {
-  return { description, items: await suggestItems({ description }, catalogueDb) };
+  return { description, items: (await findItemMatches({ description }, catalogueDb)).candidates };
 }
 
 /** Returns undefined while loading, and never the items of a recycled row's previous line. */

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useIsFocused } from '@react-navigation/native';
 import { useForm, useFormState } from 'react-hook-form';
 
-import type { LineFix } from '@forepeak/domain/check/report';
-import { validateQuantity } from '@forepeak/domain/quantities';
+import { listAnswers } from '@forepeak/domain/check/lineAnswers';
+import type { LineFix } from '@forepeak/domain/check/types';
 
 import { Banner } from '@app/components/Banner/Banner';
 import { Button } from '@app/components/Button/Button';
@@ -16,7 +16,6 @@ import { Screen } from '@app/components/Screen/Screen';
 import { ScreenScrollView } from '@app/components/Screen/ScreenScrollView';
 import { useCloseScreen } from '@app/components/Screen/useCloseScreen';
 import { NonCatalogueFields, QuantityField } from '@app/features/cart/components/LineFields';
-import { useQuantityFormatter } from '@app/hooks/useQuantityFormatter';
 import type { RootScreenProps } from '@app/navigation/types';
 import { useServices } from '@app/services/ServicesContext';
 import { useAppDispatch, useAppSelector } from '@app/store/hooks';
@@ -35,17 +34,11 @@ export function ImportLineScreen({ navigation, route }: RootScreenProps<'ImportL
   const { lineId } = route.params;
   const dispatch = useAppDispatch();
   const closeScreen = useCloseScreen();
-  const formatWithUnit = useQuantityFormatter();
   const { decimalSeparator } = useServices().config;
   const line = useAppSelector(state => selectReportLine(state, lineId));
   const originalLine = useAppSelector(state => selectOriginalLine(state, lineId));
   const isChanged = useAppSelector(state => selectIsLineChanged(state, line));
-  const { item, quantity, status } = line;
-  const canReuseNumber =
-    status === 'unitMismatch' &&
-    item !== null &&
-    quantity !== null &&
-    validateQuantity(quantity, item.unit) === null;
+  const { item, status } = line;
 
   const { control, getValues, handleSubmit, reset } = useForm({
     values: formatFixValues(line, decimalSeparator),
@@ -108,14 +101,15 @@ export function ImportLineScreen({ navigation, route }: RootScreenProps<'ImportL
         )}
         {status !== 'unknownCode' && <QuantityField control={control} allowsZero={false} />}
         <ListGroup>
-          {canReuseNumber && (
+          {listAnswers(line).map(({ title, detail, fix }) => (
             <CommandRow
+              key={title}
               icon="swap-horizontal"
-              title={`Order ${formatWithUnit(quantity, item.unit)}`}
-              subtitle={`Instead of ${formatWithUnit(quantity, line.unit)}`}
-              onPress={() => chooseFix(line, { unit: item.unit })}
+              title={title}
+              subtitle={detail}
+              onPress={() => chooseFix(line, fix)}
             />
-          )}
+          ))}
           {item && <CommandRow icon="magnify" title="Search or type a code" onPress={openSearch} />}
           {status !== 'noCode' && (
             <CommandRow

@@ -68,6 +68,14 @@ it('exits with 1 and prints a report when a line needs attention', async () => {
   ]);
 });
 
+it('exits with 1 when a possible item is left out', async () => {
+  expect(await runCheck('230410 x 4\nwire brush')).toMatchObject({
+    status: 1,
+    stdout: expect.stringContaining('Possible items left out: 1.'),
+    stderr: expect.stringContaining('Row 2 may be an item, and was left out: wire brush'),
+  });
+});
+
 it('exits with 2 and names --encoding for text that is not UTF-8', async () => {
   expect(await runCheck(Uint8Array.of(0xe9))).toMatchObject({
     status: 2,

@@ -1,9 +1,9 @@
 import { Command } from 'commander';
 
-import type { CatalogueDb, ItemSummary } from '@forepeak/domain/catalogue/types';
 import { COLUMN_FIELDS } from '@forepeak/domain/check/columnChoice';
-import { checkRequisition, suggestItems } from '@forepeak/domain/check/report';
-import type { CheckedLine } from '@forepeak/domain/check/types';
+import { findLineMatches } from '@forepeak/domain/check/itemMatches';
+import { checkRequisition } from '@forepeak/domain/check/report';
+import { summarizeReport } from '@forepeak/domain/check/reportSummary';
 import { REQUISITION_LIMITS } from '@forepeak/domain/table/limits';
 
 import { readInputFile } from '../readInputFile';
@@ -22,19 +22,6 @@ interface CheckCommandOptions {
 
 const NEEDS_ATTENTION_EXIT_CODE = 1;
 
-/** Returns the close matches of each description that has no item. */
-async function findSuggestions(
-  lines: CheckedLine[],
-  catalogue: CatalogueDb,
-): Promise<Map<string, ItemSummary[]>> {
-  const suggestions = new Map<string, ItemSummary[]>();
-  for (const line of lines) {
-    if (line.item || suggestions.has(line.description)) continue;
-    suggestions.set(line.description, await suggestItems(line, catalogue));
-  }
-  return suggestions;
-}
-
 async function runCheck(filePath: string, options: CheckCommandOptions): Promise<void> {
   const bytes = await readInputFile(filePath, REQUISITION_LIMITS);
   const source = readCheckSource(bytes, options);
@@ -47,10 +34,9 @@ async function runCheck(filePath: string, options: CheckCommandOptions): Promise
     console.log(
       options.json
         ? formatJsonReport(report)
-        : formatTextReport(report, await findSuggestions(report.lines, catalogue)),
+        : formatTextReport(report, await findLineMatches(report.lines, catalogue)),
     );
-    if (report.lines.some(line => line.status !== 'ok'))
-      process.exitCode = NEEDS_ATTENTION_EXIT_CODE;
+    if (summarizeReport(report).needsAttention) process.exitCode = NEEDS_ATTENTION_EXIT_CODE;
   } finally {
     await catalogue.close();
   }

@@ -1,5 +1,7 @@
-import type { ItemSummary } from '@forepeak/domain/catalogue/types';
-import { groupLinesByStatus } from '@forepeak/domain/check/report';
+import { listCorrections } from '@forepeak/domain/check/corrections';
+import type { ItemMatches, MatchesByLineId } from '@forepeak/domain/check/itemMatches';
+import { formatOriginalText, groupLinesByStatus } from '@forepeak/domain/check/report';
+import { summarizeReport } from '@forepeak/domain/check/reportSummary';
 import type { CheckedLine, CheckReport } from '@forepeak/domain/check/types';
 import { formatRowLocation } from '@forepeak/domain/table/sheet';
 
@@ -18,6 +20,10 @@ export function listDiagnostics(report: CheckReport, isJson: boolean): string[] 
   return [
     ...report.warnings,
     ...report.skippedRows.map(row => `${formatRowLocation(row)} is not an item: ${row.text}`),
+    ...report.possibleLines.map(
+      line =>
+        `${formatRowLocation(line)} may be an item, and was left out: ${formatOriginalText(line)}`,
+    ),
     ...explainedLines.map(line => `${formatRowLocation(line)}: ${line.reason}`),
   ].map(replaceControlCharacters);
 }
@@ -33,34 +39,35 @@ export function formatJsonReport(report: CheckReport): string {
   return JSON.stringify({ lines });
 }
 
-function describeLine(line: CheckedLine, suggestions: ItemSummary[] = []): string[] {
+function describeLine(line: CheckedLine, matches?: ItemMatches): string[] {
   const code = line.hasRestoredZeros
     ? `${line.codeText} (read as ${line.code})`
     : getShownCode(line);
   const quantityText = `${line.quantity ?? '?'} ${line.unit}`.trim();
-  const details = line.item
-    ? [`Catalogue: ${line.item.name} (${line.item.unit})`]
-    : suggestions.map(item => `Close match: ${item.code} ${item.name} (${item.unit})`);
+  const details = [
+    line.item && `Catalogue: ${line.item.name} (${line.item.unit})`,
+    ...listCorrections(line, matches),
+  ];
   return [
     `  ${formatRowLocation(line)}: ${[code, line.description, quantityText].filter(Boolean).join(' | ')}`,
     ...[line.reason, ...details].filter(Boolean).map(detail => `      ${detail}`),
   ];
 }
 
-export function formatTextReport(
-  report: CheckReport,
-  suggestionsByDescription: Map<string, ItemSummary[]>,
-): string {
+export function formatTextReport(report: CheckReport, matchesByLineId: MatchesByLineId): string {
   const { vesselName, reference, department } = report.header;
   const title = [vesselName, reference, department].filter(Boolean).join(' | ');
   const outputLines = title === '' ? [] : [title, ''];
   for (const group of groupLinesByStatus(report.lines)) {
     outputLines.push(`${group.title} (${group.lines.length})`);
     for (const line of group.lines)
-      outputLines.push(...describeLine(line, suggestionsByDescription.get(line.description)));
+      outputLines.push(...describeLine(line, matchesByLineId[line.id]));
     outputLines.push('');
   }
-  const flaggedLineCount = report.lines.filter(line => line.status !== 'ok').length;
-  outputLines.push(`Lines that need attention: ${flaggedLineCount} of ${report.lines.length}.`);
+  const { lineCount, unfixedCount, reviewCount, uncodedCount, possibleItemCount } =
+    summarizeReport(report);
+  const flaggedCount = unfixedCount + reviewCount + uncodedCount;
+  outputLines.push(`Lines that need attention: ${flaggedCount} of ${lineCount}.`);
+  if (possibleItemCount > 0) outputLines.push(`Possible items left out: ${possibleItemCount}.`);
   return outputLines.map(replaceControlCharacters).join('\n');
 }

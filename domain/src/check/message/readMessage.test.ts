@@ -1,4 +1,4 @@
-import { readRequisitionText } from './readRequisition';
+import { readRequisitionText } from '../readRequisition';
 
 it.each([
   ['230410 x 6', '230410', 6, '', ''],
@@ -11,14 +11,13 @@ it.each([
   ['19 02 10 24', '190210', 24, '', ''],
   ['000140;2,5;kg', '000140', 2.5, 'kg', ''],
   ['140\tOnions\t2.5\tkg', '000140', 2.5, 'kg', 'Onions'],
-  ['230410, 5, crates', '230410', 5, 'crates', ''],
   ['1. IMPA 23.04.10 - Bow shackle 16 mm - 4 pcs', '230410', 4, 'pcs', 'Bow shackle 16 mm'],
   ['- 4 pcs bow shackle 16 mm (IMPA 230410)', '230410', 4, 'pcs', 'bow shackle 16 mm'],
   ['Bow shackle, 230410, qty: 4', '230410', 4, '', 'Bow shackle'],
   ['250110 Deck paint 5 ltr x 4', '250110', 4, '', 'Deck paint 5 ltr'],
   ['4 x 250110 deck paint 5 ltr', '250110', 4, '', 'deck paint 5 ltr'],
   ['Spanner set 12 pcs, 2 sets', null, 2, 'sets', 'Spanner set 12 pcs'],
-  ['190210 gloves, size: 10, qty: 24', '190210', 24, '', 'gloves, size 10'],
+  ['190210 gloves, size: 10, qty: 24', '190210', 24, '', 'gloves, size: 10'],
   ['2 x seal kit', null, 2, '', 'seal kit'],
   ['Seal kit 2 sets', null, 2, 'sets', 'Seal kit'],
   ['250\tkg\tRags', null, 250, 'kg', 'Rags'],
@@ -34,6 +33,7 @@ it.each([
   '230610 Tarpaulin 4 x 6 m',
   '230610 4 x 6 m',
   '230410 3 4',
+  '230410, 5, crates',
   '190210 gloves, size: 10',
   '230710 10 kg bale of rags 5 pcs',
   '7 230710 rags 50 kg',
@@ -45,7 +45,7 @@ it.each([
 it('does not choose between two numbers of a line', () => {
   const { lines } = readRequisitionText('230410\t2\t8\n230411\t3');
 
-  expect(lines[0]).toMatchObject({ quantity: null, quantityError: 'severalNumbers' });
+  expect(lines[0]).toMatchObject({ quantity: null, quantityError: 'ambiguous' });
 });
 
 it('keeps a mistyped code as a line', () => {
@@ -75,7 +75,7 @@ it.each([
   expect(() => readRequisitionText(text)).toThrow(expectedMessage);
 });
 
-function readOrderedAmounts(text) {
+function readOrderedQuantities(text) {
   return readRequisitionText(text).lines.map(line => [line.code, line.quantity]);
 }
 
@@ -92,7 +92,7 @@ it.each([
   'Item: Gloves\nCode: 190210\nQty: 24\nItem: Shackle\nCode: 230410\nQty: 6',
   'IMPA     Description   ROB  Qty\n190210   Work gloves   3    24\n230410   Bow shackle   -    6',
 ])('reads two items from %j', text => {
-  expect(readOrderedAmounts(text)).toEqual([
+  expect(readOrderedQuantities(text)).toEqual([
     ['190210', 24],
     ['230410', 6],
   ]);
@@ -107,7 +107,7 @@ it.each([
   ['190210 gloves 24 prs ROB nil', 24, 'ROB nil'],
   ['190210 gloves, have 6 prs', null, 'have 6 prs'],
   ['190210 gloves in stock 6 prs', null, 'in stock 6 prs'],
-])('keeps the other amount of %j as the remark', (text, quantity, remark) => {
+])('keeps the other number of %j as the remark', (text, quantity, remark) => {
   expect(readRequisitionText(text).lines).toMatchObject([{ quantity, remark }]);
 });
 
@@ -118,15 +118,15 @@ it.each([
   'Tel: +870 773 190210',
   '[19.02.10, 10:18:00] C/O: thanks',
 ])('takes no code from %j', text => {
-  expect(readOrderedAmounts(`230410 x 6\n${text}`)).toEqual([['230410', 6]]);
+  expect(readOrderedQuantities(`230410 x 6\n${text}`)).toEqual([['230410', 6]]);
 });
 
 it('does not take a part number for a code', () => {
-  expect(readOrderedAmounts('Seal kit P/N 230410, 2 sets')).toEqual([[null, 2]]);
+  expect(readOrderedQuantities('Seal kit P/N 230410, 2 sets')).toEqual([[null, 2]]);
 });
 
 it('does not take a second code for a quantity', () => {
-  expect(readOrderedAmounts('190210, 230410')).toEqual([
+  expect(readOrderedQuantities('190210, 230410')).toEqual([
     ['190210', null],
     ['230410', null],
   ]);
@@ -141,9 +141,21 @@ it('does not guess the column of a number in an aligned table with an empty cell
 it.each(['bow shackle 16mm x 4', 'Padlock 40 mm x3', 'wire brush 12'])(
   'keeps %j as a line that needs its quantity',
   text => {
-    expect(readOrderedAmounts(`230410 x 6\n${text}`)).toEqual([
+    expect(readOrderedQuantities(`230410 x 6\n${text}`)).toEqual([
       ['230410', 6],
       [null, null],
     ]);
   },
 );
+
+it('takes no quantity from cells with several unnamed number columns', () => {
+  const { lines } = readRequisitionText('230410 - 2 - 8\n230411 - 1 - 3\n230510 - 5 -');
+
+  expect(lines.map(line => line.quantity)).toEqual([null, null, null]);
+});
+
+it('keeps the original text of a line', () => {
+  expect(readRequisitionText('1. *230410* x 6 pls').lines[0].originalCells).toEqual([
+    '1. *230410* x 6 pls',
+  ]);
+});
