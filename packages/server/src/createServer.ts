@@ -12,18 +12,13 @@ import {
   RELEASE_FILES_DIRECTORY_NAME,
 } from '@forepeak/domain/release';
 
+import { readDeliveredBytes, watchForStall } from './stalledConnections';
+
 interface ServerOptions {
   releasesDirectory: string;
   /** Receives one line of JSON per log record. Without it, nothing is logged. */
   logStream?: { write(line: string): void };
 }
-
-/**
- * A connection that transfers nothing for this long is closed; its total duration has no limit. This
- * is much longer than the app's own timeout, because the kernel accepts data in batches, so minutes
- * can pass between two writes to a slow link.
- */
-const STALL_TIMEOUT_MS = 5 * 60_000;
 
 /** Keeps an SVG diagram inert if it is opened in a browser. */
 const SECURITY_HEADERS = {
@@ -50,12 +45,20 @@ async function isRegularFile(filePath: string): Promise<boolean> {
 /** Creates the backend. It reads `releasesDirectory` on every request and keeps no state. */
 export function createServer({ releasesDirectory, logStream }: ServerOptions): FastifyInstance {
   const server = Fastify({
-    connectionTimeout: STALL_TIMEOUT_MS,
     logger: logStream && {
       stream: logStream,
       // The default serializer logs the client's address and port.
       serializers: { req: ({ method, url }: FastifyRequest) => ({ method, url }) },
     },
+  });
+
+  server.server.on('connection', socket => {
+    const stopWatcher = watchForStall({
+      readProgress: () => readDeliveredBytes(socket),
+      onStall: () => socket.destroy(),
+      onError: error => server.log.error(error),
+    });
+    socket.once('close', stopWatcher);
   });
 
   server.register(fastifyStatic, { root: path.resolve(releasesDirectory), serve: false });
