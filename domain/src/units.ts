@@ -64,6 +64,8 @@ const UNIT_SCALES: Record<string, number>[] = [
   { GRM: 1, KG: 1000, TON: 1_000_000, LB: 453.59237 },
   { CM: 0.01, MTR: 1, FT: 0.3048, YD: 0.9144 },
   { ML: 1, LTR: 1000, M3: 1_000_000 },
+  // Catalogues use both words for one container.
+  { CAN: 1, TIN: 1 },
 ];
 
 interface UnitDefinition {

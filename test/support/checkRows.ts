@@ -14,6 +14,8 @@ const PACKED_AND_COLOURED_ITEMS = [
   { code: '310810', name: 'Hard hat, white', unit: 'PCS' },
   { code: '310811', name: 'Hard hat, blue', unit: 'PCS' },
   { code: '310820', name: 'Chin strap for hard hat', unit: 'PCS' },
+  { code: '310830', name: 'Face shield', unit: 'PCS' },
+  { code: '310831', name: 'Face shield, tinted', unit: 'PCS' },
   { code: '690910', name: "Split pins 3MM 100'S", unit: 'PKT' },
 ].map(fields => ({ ...ONIONS, ...fields }));
 

@@ -11,6 +11,7 @@ function checkRows(...rows) {
 it.each([
   ['230410;Bow shackle 22mm', ['22mm'], ['16mm'], '230411'],
   ['310811;White hard hat', ['white'], ['blue'], '310810'],
+  ['310831;Face shields', [], ['tinted'], '310830'],
   ['230410;Bow shackle 32 mm', ['32mm'], ['16mm'], undefined],
   ['310811;Hard hat, red', ['red'], ['blue'], undefined],
   ['230410;Mooring rope', ['mooring', 'rope'], [], undefined],

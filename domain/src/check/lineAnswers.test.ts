@@ -15,6 +15,7 @@ it.each([
   ['690910 500 pcs', 5, '500 pcs ÷ 100 pcs = 5 PKT'],
   ['690910 450 pcs', 5, '450 pcs ÷ 100 pcs = 4.5, rounded up to 5 PKT'],
   ['690910 25 doz', 3, '25 doz ÷ 100 pcs = 3 PKT'],
+  ['250110 4 tins', 4, '4 tins = 4 CAN'],
   ['000140 300 g', 0.3, '300 g = 0.3 KG'],
   ['000140 1.1 tons', 1100, '1.1 tons = 1100 KG'],
   ['250110 7500 ml', 2, '7500 ml ÷ 5 ltr = 1.5, rounded up to 2 CAN'],

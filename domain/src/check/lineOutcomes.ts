@@ -72,6 +72,8 @@ function getMismatchReason(
   item: ItemSummary,
 ): string {
   const itemText = catalogueWords.join(' ') || item.name;
+  if (listedWords.length === 0)
+    return `${item.code} is "${itemText}", which the line does not say.`;
   return `The line says "${listedWords.join(' ')}", but ${item.code} is "${itemText}".`;
 }
 

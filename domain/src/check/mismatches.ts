@@ -1,4 +1,4 @@
-import type { CatalogueDb, Item, ItemSummary } from '../catalogue/types';
+import type { CatalogueDb, Item, ItemSummary, NameRangeQuery } from '../catalogue/types';
 import { isKnownUnit } from '../units';
 import {
   COLOURS,
@@ -88,6 +88,22 @@ function findBetterNeighbour(
   };
 }
 
+/** Finds an item that the description names exactly, when the coded item is a variant: `W/HOLDER`. */
+function findPlainNeighbour(
+  { description, item, terms, missingTerms }: Comparison,
+  adjacentItems: ItemSummary[],
+): DescriptionMismatch | null {
+  const fittingItem = adjacentItems.find(
+    ({ name }) =>
+      name.length < item.name.length &&
+      listMissingTerms(terms, name).every(term => missingTerms.includes(term)) &&
+      listUnlistedTerms(name, description).length === 0,
+  );
+  const variantTerms = fittingItem ? listUnlistedTerms(item.name, description) : [];
+  if (!fittingItem || variantTerms.length === 0) return null;
+  return { listedWords: [], catalogueWords: listTexts(variantTerms), fittingItem };
+}
+
 function isProperty(term: Term): boolean {
   return COLOURS.has(term.text) || isClothingTerm(term) || term.units.length > 0;
 }
@@ -140,21 +156,31 @@ function findOtherProduct(comparison: Comparison): DescriptionMismatch | null {
     : null;
 }
 
-/** Returns each comparison's mismatch, or null if the description only adds detail. Runs one query. */
+function createQuery({ code }: Item, distance: number, substrings: string[]): NameRangeQuery {
+  return {
+    firstCodeNumber: Number(code) - distance,
+    lastCodeNumber: Number(code) + distance,
+    substrings,
+  };
+}
+
+/** Returns each comparison's mismatch, or null if the description only adds detail. */
 export async function findMismatches(
   comparisons: Comparison[],
   catalogue: CatalogueDb,
 ): Promise<(DescriptionMismatch | null)[]> {
   const neighbourLists = await catalogue.findItemsInRanges(
-    comparisons.map(({ item, missingTerms }) => ({
-      firstCodeNumber: Number(item.code) - MAX_CODE_DISTANCE,
-      lastCodeNumber: Number(item.code) + MAX_CODE_DISTANCE,
-      substrings: missingTerms.flatMap(listSubstrings),
-    })),
+    comparisons.map(({ item, missingTerms }) =>
+      createQuery(item, MAX_CODE_DISTANCE, missingTerms.flatMap(listSubstrings)),
+    ),
+  );
+  const adjacentLists = await catalogue.findItemsInRanges(
+    comparisons.map(({ item }) => createQuery(item, 1, [''])),
   );
   return comparisons.map(
     (comparison, index) =>
       findBetterNeighbour(comparison, neighbourLists[index] ?? []) ??
+      findPlainNeighbour(comparison, adjacentLists[index] ?? []) ??
       findOtherProduct(comparison) ??
       findContradiction(comparison),
   );

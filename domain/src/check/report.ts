@@ -56,7 +56,7 @@ async function matchLines(
   return lines;
 }
 
-/** Runs two queries, whatever the number of lines. */
+/** Runs three queries, whatever the number of lines. */
 export async function checkRequisition(
   source: SourceRequisition,
   catalogue: CatalogueDb,

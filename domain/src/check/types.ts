@@ -79,7 +79,7 @@ export type LineStatus =
 
 /** How a line's description contradicts the item of its code. */
 export interface DescriptionMismatch {
-  /** The description's words and sizes that the item lacks, in lower case. */
+  /** The description's words and sizes that the item lacks, in lower case. It may be empty. */
   listedWords: string[];
   /** What the item's name has in their place. It may be empty. */
   catalogueWords: string[];

@@ -41,9 +41,9 @@ function getDescription(
   excludedPhrases: (Phrase | null | undefined)[],
 ): string {
   // `not` is part of `do not enter sign`, but `x 48 not 24` describes nothing.
-  const excludedKinds: PhraseKind[] = hasProductWord(phrases)
-    ? ['code', 'remark']
-    : ['code', 'remark', 'doubt', 'count'];
+  const isCorrection = hasPhrase(phrases, 'doubt') && !hasProductWord(phrases);
+  const excludedKinds: PhraseKind[] = ['code', 'remark'];
+  if (isCorrection) excludedKinds.push('doubt', 'count', 'number', 'dimension');
   const runs: Phrase[][] = [[]];
   for (const phrase of phrases) {
     if (excludedKinds.includes(phrase.kind) || excludedPhrases.includes(phrase)) runs.push([]);
