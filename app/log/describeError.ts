@@ -3,7 +3,8 @@ export class LoggableError extends Error {}
 
 const MAX_MESSAGE_LENGTH = 300;
 const MAX_FRAME_COUNT = 6;
-const STACK_FRAME = /^\s+at .{1,160}/gm;
+/** Requires a source position, because a line of a quoted note can also start with "at". */
+const STACK_FRAME = /^ {4}at .{1,240}\.(?:\w*bundle|[jt]sx?)\b.*:\d+:\d+\)?$/gm;
 
 /** The terms of JavaScript, SQLite, file and zip errors. */
 const TECHNICAL_WORDS = new Set(

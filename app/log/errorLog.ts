@@ -25,8 +25,13 @@ function trimLog(text: string): string {
   return text.slice(separatorIndex + ENTRY_SEPARATOR.length);
 }
 
+/** A kill during a write can leave invalid UTF-8, which must not block every later entry. */
 async function readLog({ fileSystem, filePath }: LogFile): Promise<string> {
-  return (await fileSystem.getFileSize(filePath)) ? fileSystem.readText(filePath) : '';
+  try {
+    return (await fileSystem.getFileSize(filePath)) ? await fileSystem.readText(filePath) : '';
+  } catch (error) {
+    return formatEntry(`readErrorLog ${describeError(error)}`);
+  }
 }
 
 async function saveEntries(file: LogFile): Promise<void> {

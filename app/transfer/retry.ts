@@ -19,7 +19,7 @@ interface RetryOptions {
   /** A new maximum restarts the backoff, so retries continue while any data arrives. */
   getProgress(): number;
   /** Called before each wait. If `isRetryScheduled` is false, no timer ends the wait. */
-  onFailure(failure: TransferFailure, isRetryScheduled: boolean): void | Promise<void>;
+  onFailure(failure: TransferFailure, isRetryScheduled: boolean): void;
 }
 
 type WaitResult = 'timeout' | 'trigger' | 'abort';
@@ -75,7 +75,7 @@ export async function runWithRetry<Result>(
       }
       const canRetry = wastedBytes <= MAX_WASTED_BYTES;
       const delayMs = canRetry ? RETRY_DELAYS_MS[retryCount] : undefined;
-      await options.onFailure(failure, delayMs !== undefined);
+      options.onFailure(failure, delayMs !== undefined);
       const waitResult = await waitForRetry(
         delayMs,
         canRetry ? options : { ...options, retryTrigger: NO_TRIGGER },

@@ -6,8 +6,7 @@ import { hasDigest } from '@app/transfer/files';
 import { getFailure } from '@app/transfer/transferError';
 
 import { findFile, getDatabasePath, storeDatabase } from './catalogueFiles';
-import type { InstalledRelease } from './catalogueMeta';
-import { INSTALLED_RELEASE_ENTRY } from './catalogueMeta';
+import { INSTALLED_RELEASE_ENTRY, type InstalledRelease } from './catalogueMeta';
 import { openDatabase } from './openDatabase';
 import {
   type CatalogueStatus,

@@ -1,8 +1,7 @@
 import type { ArchiveManifest, Release } from '@forepeak/domain/release';
 
 import { selectCatalogueDownload, setDownloadState } from '@app/data/downloads/slice';
-import type { AttemptOptions } from '@app/data/downloads/thunks';
-import { runDownload, stopDownload } from '@app/data/downloads/thunks';
+import { type AttemptOptions, runDownload, stopDownload } from '@app/data/downloads/thunks';
 import { catchAndLog } from '@app/log/errorLog';
 import type { PickedDocument } from '@app/services/types';
 import type { AppThunk } from '@app/store/types';

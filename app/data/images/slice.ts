@@ -67,7 +67,7 @@ export const imagesSlice = createSlice({
     pauseJob(state) {
       if (state.stored.job) state.stored.job.isPaused = true;
     },
-    setInventory(state, action: PayloadAction<ImageInventory | null>) {
+    setInventory(state, action: PayloadAction<ImageInventory>) {
       state.inventory = action.payload;
     },
   },

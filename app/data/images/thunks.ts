@@ -4,8 +4,7 @@ import {
   setInstalledCatalogue,
 } from '@app/data/catalogue/slice';
 import { selectImageDownload, setDownloadProgress } from '@app/data/downloads/slice';
-import type { AttemptOptions } from '@app/data/downloads/thunks';
-import { runDownload, stopDownload } from '@app/data/downloads/thunks';
+import { type AttemptOptions, runDownload, stopDownload } from '@app/data/downloads/thunks';
 import { catchAndLog } from '@app/log/errorLog';
 import type { AppStartListening, AppThunk } from '@app/store/types';
 import { createCatalogueApi } from '@app/transfer/catalogueApi';
@@ -21,8 +20,8 @@ import {
   sumValues,
 } from './downloadPlan';
 import { selectImageArchives, selectImageJob } from './selectors';
-import type { ImageJob } from './slice';
 import {
+  type ImageJob,
   pauseJob,
   selectImageInventory,
   setFetchedArchiveList,
@@ -43,7 +42,9 @@ export function refreshImageInventory(): AppThunk<Promise<CategoryPlan[]>> {
     dispatch(setInventory({ plans, cachedImageCount: cache.getImageCount(), storedBytes }));
 
     const job = selectImageJob(getState());
-    if (job && !isDownloadRunning(selectImageDownload(getState()))) {
+    const status = selectImageDownload(getState());
+    // A running job reports its own progress, but only once data has arrived.
+    if (job && (!isDownloadRunning(status) || status.progress === 0)) {
       const jobPlans = plans.filter(plan => job.categoryIds.includes(plan.category.id));
       const progress = getJobProgress(job, sumDownloadSizes(jobPlans));
       dispatch(setDownloadProgress({ name: 'images', progress }));

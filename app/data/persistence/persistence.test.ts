@@ -75,3 +75,23 @@ it.each(['{"formatVer', '{"formatVersion":2,"value":1}', '{"formatVersion":1,"va
     ]);
   },
 );
+
+it('reports an invalid value as a failed write, and keeps the stored one', async () => {
+  const { persistence, storedValues, onFlush } = createFixture({ count: serializeValue(ENTRY, 1) });
+
+  persistence.enqueueWrite(ENTRY, NaN);
+  await persistence.flushWrites();
+
+  expect(onFlush).toHaveBeenLastCalledWith(true);
+  expect(storedValues.get('count')).toBe(serializeValue(ENTRY, 1));
+});
+
+it('writes other keys while an invalid value is queued', async () => {
+  const { persistence, storedValues } = createFixture();
+
+  persistence.enqueueWrite(ENTRY, NaN);
+  persistence.enqueueWrite({ ...ENTRY, key: 'other' }, 2);
+  await persistence.flushWrites();
+
+  expect([...storedValues.keys()]).toEqual(['other']);
+});

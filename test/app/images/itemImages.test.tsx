@@ -1,6 +1,7 @@
 import { readdirSync, writeFileSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
 
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { GLOVES, ONIONS, ROPE, SHACKLE } from '@test/factories/items';
 import { relaunchApp, setIsConnected } from '@test/support/app';
@@ -82,6 +83,28 @@ describe('item screen', () => {
     await openItem(ROPE);
 
     expect(await screen.findByTestId('diagram')).toBeOnTheScreen();
+  });
+
+  it('shows a placeholder, and sends no new request, if an intact image fails to decode', async () => {
+    const { backend } = await launchWithImages();
+    await openItem(GLOVES);
+
+    await fireEvent(await screen.findByTestId('cached-image'), 'error');
+
+    expect(await screen.findByText('Image cannot be shown')).toBeOnTheScreen();
+    expect(getImageRequests(backend)).toHaveLength(1);
+  });
+
+  it('downloads a corrupt raster image again after it fails to decode', async () => {
+    const { backend } = await launchWithImages();
+    await openItem(GLOVES);
+    const image = await screen.findByTestId('cached-image');
+    writeFileSync(fileURLToPath(image.props.source.uri), 'corrupt');
+
+    await fireEvent(image, 'error');
+
+    await waitFor(() => expect(getImageRequests(backend)).toHaveLength(2));
+    expect(await screen.findByTestId('cached-image')).toBeOnTheScreen();
   });
 
   it('offers Retry in the viewer after an error status for an image', async () => {

@@ -141,6 +141,16 @@ describe('an interrupted archive', () => {
     await expectResumedArchive(backend);
   });
 
+  it('shows its progress after a relaunch, before any data arrives', async () => {
+    const { device, backend } = await startStalledDownload();
+    backend.setFaults({ stallConnection: true });
+
+    await relaunchApp(device);
+    await openOfflineImages();
+
+    await expectText(/^8 KB of \d+ KB$/);
+  });
+
   it('waits for Resume after Cancel and a restart', async () => {
     const { device, backend } = await startStalledDownload();
     await pressButton('Cancel');

@@ -12,9 +12,9 @@ const NOTICE_TEXTS = {
       'It is kept on this device, and this is a new cart. Open Requisitions to try reading it again.',
   },
   reverted: {
-    title: 'Your newest requisition was not saved',
+    title: 'Check that this is the right requisition',
     message:
-      'This is the one that you used before it. Check that it is the right one before you add to it.',
+      'The one that was open last could not be found, so Forepeak opened the most recent one.',
   },
 };
 

@@ -24,12 +24,7 @@ import { CatalogueProgress } from './CatalogueProgress';
 
 export function UpdateGroup(): ReactNode {
   const dispatch = useAppDispatch();
-  const {
-    isRunning: isChecking,
-    failure: checkFailure,
-    clearFailure,
-    startTask,
-  } = useReportedTask('checkForUpdate');
+  const { isRunning, failure, clearFailure, startTask } = useReportedTask('checkForUpdate');
   const status = useAppSelector(selectCatalogueDownload);
   const installedRelease = useAppSelector(selectInstalledRelease);
   const release = useAppSelector(selectPendingRelease);
@@ -69,7 +64,7 @@ export function UpdateGroup(): ReactNode {
           tile={{ icon: 'refresh', color: 'green' }}
           title="Check for update"
           subtitle={isUpToDate ? 'The catalogue is up to date' : undefined}
-          isBusy={isChecking}
+          isBusy={isRunning}
           isDisabled={isDownloadActive(status) || isInstallingFile}
           onPress={() => startTask(checkForUpdate)}
         />
@@ -89,7 +84,7 @@ export function UpdateGroup(): ReactNode {
           />
         )}
       </ListGroup>
-      <FailureBanner failure={checkFailure} />
+      <FailureBanner failure={failure} />
       <CatalogueProgress />
     </>
   );
