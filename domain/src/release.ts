@@ -53,8 +53,20 @@ const imageArchiveSchema = remoteFileSchema.extend({
 });
 export type ImageArchive = z.infer<typeof imageArchiveSchema>;
 
+/** The images that one category has gained since an earlier release. */
+const addedImagesSchema = imageArchiveSchema.pick({
+  categoryId: true,
+  imageCount: true,
+  sizeBytes: true,
+});
+export type AddedImages = z.infer<typeof addedImagesSchema>;
+
 /** A zip that turns the database with `baseSha256` into the release's. `sha256` is that of the zip. */
-const patchArchiveSchema = remoteFileSchema.extend({ baseSha256: fileDigestSchema.shape.sha256 });
+const patchArchiveSchema = remoteFileSchema.extend({
+  baseSha256: fileDigestSchema.shape.sha256,
+  /** Lets a phone state an update's images before it has the database that names them. */
+  addedImages: z.array(addedImagesSchema).optional(),
+});
 export type PatchArchive = z.infer<typeof patchArchiveSchema>;
 
 /** `sizeBytes` and `sha256` describe the uncompressed database. */
@@ -73,6 +85,11 @@ export const releaseSchema = archiveManifestSchema.partial({ schemaVersion: true
   patches: z.array(patchArchiveSchema).optional(),
 });
 export type Release = z.infer<typeof releaseSchema>;
+
+/** Returns a form of `version` that is safe in a file name and in a URL. It is not unique. */
+export function getVersionSlug(version: string): string {
+  return version.replace(/[^\w.]+|\.{2,}/g, '-');
+}
 
 type ReleaseIdentity = Pick<Release, 'version' | 'publishedAt'>;
 

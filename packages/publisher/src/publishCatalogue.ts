@@ -18,7 +18,12 @@ export async function publishCatalogue(options: PublishOptions): Promise<Publish
 
   options.onProgress?.({ stage: 'writing' });
   const { database, manifest } = content;
-  const compressedDatabase = await compressDatabase(releasesDirectory, database, manifest.sha256);
+  const compressedDatabase = await compressDatabase(
+    releasesDirectory,
+    database,
+    manifest.sha256,
+    content,
+  );
   const unlockDirectory = await lockReleasesDirectory(releasesDirectory);
   try {
     await assertPreviousReleaseUnchanged(releasesDirectory, report.previousRelease);

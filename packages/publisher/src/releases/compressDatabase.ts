@@ -1,7 +1,14 @@
 import { createPatch } from '@forepeak/domain/patch/createPatch';
-import { ARCHIVE_DATABASE_NAME, ARCHIVE_PATCH_NAME, type Release } from '@forepeak/domain/release';
+import {
+  type AddedImages,
+  ARCHIVE_DATABASE_NAME,
+  ARCHIVE_PATCH_NAME,
+  CATALOGUE_SCHEMA_VERSION,
+  type Release,
+} from '@forepeak/domain/release';
 
 import { groupBy } from '../collections';
+import { listAddedImages, type ReleaseImages } from './addedImages';
 import { deflateInParallel } from './deflate';
 import { readReleaseDatabase } from './latestCatalogue';
 import type { ZipEntry } from './streamZip';
@@ -12,7 +19,7 @@ const MAX_PATCH_BASE_COUNT = 5;
 export interface CompressedDatabase {
   databaseEntry: ZipEntry;
   /** The most recent base is first. */
-  patches: { baseSha256: string; entry: ZipEntry }[];
+  patches: { baseSha256: string; addedImages: AddedImages[]; entry: ZipEntry }[];
 }
 
 async function createDeflatedEntry(name: string, content: Uint8Array): Promise<Required<ZipEntry>> {
@@ -34,16 +41,18 @@ export async function compressDatabase(
   releasesDirectory: string,
   database: Uint8Array,
   sha256: string,
+  images: ReleaseImages,
 ): Promise<CompressedDatabase> {
   const databaseEntry = await createDeflatedEntry(ARCHIVE_DATABASE_NAME, database);
   const patches: CompressedDatabase['patches'] = [];
   for (const baseRelease of await listPatchBases(releasesDirectory, sha256)) {
     const base = await readReleaseDatabase(releasesDirectory, baseRelease);
-    if (!base) continue;
+    if (!base || baseRelease.schemaVersion !== CATALOGUE_SCHEMA_VERSION) continue;
 
     const entry = await createDeflatedEntry(ARCHIVE_PATCH_NAME, createPatch(base, database));
     if (entry.deflatedContent.length < databaseEntry.deflatedContent.length) {
-      patches.push({ baseSha256: baseRelease.sha256, entry });
+      const addedImages = await listAddedImages(base, images);
+      patches.push({ baseSha256: baseRelease.sha256, addedImages, entry });
     }
   }
   return { databaseEntry, patches };

@@ -5,7 +5,14 @@ import { unzipSync } from 'fflate';
 import { applyPatch } from '@forepeak/domain/patch/applyPatch';
 import { RELEASE_FILE_NAME_PATTERN } from '@forepeak/domain/release';
 
-import { createBoltRows, createTestPublisher, HOOK, SHACKLE } from '@test/support/testPublisher';
+import {
+  createBoltRows,
+  createDiagram,
+  createTestPublisher,
+  HOOK,
+  LEEKS,
+  SHACKLE,
+} from '@test/support/testPublisher';
 
 import { compressDatabase } from './compressDatabase';
 import { computeSha256 } from './files';
@@ -60,7 +67,25 @@ it('states the URL, size and checksum of the file', async () => {
       url: expect.stringMatching(RELEASE_FILE_NAME_PATTERN),
       sizeBytes: bytes.length,
       sha256: computeSha256(bytes),
+      addedImages: [],
     },
+  ]);
+});
+
+it('lists the added and the replaced images of each category', async () => {
+  const diagrams = { 'leeks.svg': createDiagram(1), 'shackle.svg': createDiagram(2) };
+  const imagesDirectory = publisher.writeImages(diagrams);
+  const rows = [`${LEEKS}leeks.svg`, `${SHACKLE}shackle.svg`];
+  await publisher.publishRows(rows, { imagesDirectory });
+  publisher.writeImages({ 'shackle.svg': createDiagram(3), 'hook.svg': createDiagram(4) });
+
+  const { release } = await publisher.publishRows([...rows, `${HOOK}hook.svg`], {
+    version: '2',
+    imagesDirectory,
+  });
+
+  expect(release.patches[0].addedImages).toEqual([
+    { categoryId: '23', imageCount: 2, sizeBytes: 2 * createDiagram(3).length },
   ]);
 });
 
@@ -109,6 +134,7 @@ it('is omitted if it is not smaller than the archive', async () => {
     publisher.releasesDirectory,
     unrelatedBytes,
     computeSha256(unrelatedBytes),
+    { imagesByKey: new Map(), imageKeysByCategory: new Map() },
   );
 
   expect(patches).toEqual([]);

@@ -1,6 +1,11 @@
 import path from 'node:path';
 
-import { MAX_VERSION_LENGTH, type Release, releaseSchema } from '@forepeak/domain/release';
+import {
+  getVersionSlug,
+  MAX_VERSION_LENGTH,
+  type Release,
+  releaseSchema,
+} from '@forepeak/domain/release';
 
 import { PublishError } from '../publishError';
 import { computeSha256, listFiles, readOptionalJson } from './files';
@@ -15,11 +20,6 @@ export function assertValidVersion(version: string): void {
       `The version must be one line of 1 to ${MAX_VERSION_LENGTH} characters, got ${JSON.stringify(version)}.`,
     );
   }
-}
-
-/** Returns a form of `version` that is safe in a file name and in a URL. It is not unique. */
-export function getVersionSlug(version: string): string {
-  return version.replace(/[^\w.]+|\.{2,}/g, '-');
 }
 
 /** Returns the path, in a releases directory, of the manifest copy that is kept for `version`. */

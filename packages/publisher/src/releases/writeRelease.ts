@@ -6,6 +6,7 @@ import {
   ARCHIVE_IMAGES_DIRECTORY_NAME,
   ARCHIVE_MANIFEST_NAME,
   type ArchiveManifest,
+  getVersionSlug,
   type ImageArchive,
   IMAGES_DIRECTORY_NAME,
   LATEST_MANIFEST_FILE_NAME,
@@ -16,10 +17,11 @@ import {
   type RemoteFile,
 } from '@forepeak/domain/release';
 
+import type { ReleaseImages } from './addedImages';
 import type { CompressedDatabase } from './compressDatabase';
 import { encodeJson, type OutputFile, removeStaleTemporaryFiles, writeOutputFile } from './files';
 import { streamZip, type ZipEntry } from './streamZip';
-import { getVersionRecordPath, getVersionSlug, VERSIONS_DIRECTORY_NAME } from './versions';
+import { getVersionRecordPath, VERSIONS_DIRECTORY_NAME } from './versions';
 import { writeHashedFile } from './writeHashedFile';
 
 const WRITE_CONCURRENCY = 16;
@@ -30,12 +32,9 @@ const OUTPUT_DIRECTORIES = [
   VERSIONS_DIRECTORY_NAME,
 ];
 
-export interface ReleaseContent {
+export interface ReleaseContent extends ReleaseImages {
   manifest: ArchiveManifest;
   database: Uint8Array;
-  imagesByKey: Map<string, Uint8Array>;
-  /** Only the categories that have images, in id order. */
-  imageKeysByCategory: Map<string, Set<string>>;
   conversionCacheFile: OutputFile | null;
 }
 
@@ -107,8 +106,8 @@ async function writeServedFiles(
       ? await writeZip('forepeak-with-images', [...catalogueEntries, ...imageEntries])
       : null;
   const patches: PatchArchive[] = [];
-  for (const { baseSha256, entry } of compressedDatabase.patches) {
-    patches.push({ ...(await writeZip('patch', [entry])), baseSha256 });
+  for (const { entry, ...baseFields } of compressedDatabase.patches) {
+    patches.push({ ...(await writeZip('patch', [entry])), ...baseFields });
   }
 
   const release = releaseSchema.parse({ ...manifest, url, archive, imageArchives, patches });
