@@ -150,6 +150,12 @@ describe('file contents', () => {
     expect(blobUtilModule.writeFile).toHaveBeenCalledWith('/file', 'base64', 'AID/', false, false);
   });
 
+  it('appends bytes', async () => {
+    await fileSystem.appendBytes('/file', Uint8Array.of(0, 128, 255));
+
+    expect(blobUtilModule.writeFile).toHaveBeenCalledWith('/file', 'base64', 'AID/', false, true);
+  });
+
   it('reads bytes above 127', async () => {
     blobUtilModule.readFile.mockResolvedValue('AID/');
 
@@ -160,6 +166,26 @@ describe('file contents', () => {
     blobUtilModule.readFile.mockResolvedValue(undefined);
 
     await expect(fileSystem.readText('/file')).rejects.toThrow('not valid UTF-8');
+  });
+});
+
+describe('readRange', () => {
+  beforeEach(() => {
+    blobUtilModule.readFile.mockResolvedValue('AID/');
+    blobUtilModule.unlink.mockImplementation((_path, callback) => callback(null, true));
+  });
+
+  it('reads a temporary slice of the file, and removes it', async () => {
+    const bytes = await fileSystem.readRange('/file', 10, 3);
+
+    const [slicePath] = blobUtilModule.readFile.mock.lastCall;
+    expect([...bytes]).toEqual([0, 128, 255]);
+    expect(blobUtilModule.slice).toHaveBeenCalledWith('/file', slicePath, 10, 13);
+    expect(blobUtilModule.unlink).toHaveBeenCalledWith(slicePath, expect.any(Function));
+  });
+
+  it('rejects a short slice, which iOS does not report', async () => {
+    await expect(fileSystem.readRange('/file', 10, 4)).rejects.toThrow('Expected 4 bytes');
   });
 });
 

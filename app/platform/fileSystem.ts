@@ -1,10 +1,10 @@
 import { Platform } from 'react-native';
-import { fromByteArray, toByteArray } from 'base64-js';
 import BlobUtil, { type ReactNativeBlobUtilStat } from 'react-native-blob-util';
 
 import { catchAndLog } from '@app/log/errorLog';
 import type { DirectoryEntry, FileSystem } from '@app/services/types';
 
+import { createByteAccess } from './byteAccess';
 import { convertPathToUri } from './paths';
 
 const { fs } = BlobUtil;
@@ -103,8 +103,7 @@ export async function createFileSystem(): Promise<FileSystem> {
       return text;
     },
     writeText: (filePath, text) => fs.writeFile(filePath, text, 'utf8'),
-    readBytes: async filePath => toByteArray(await fs.readFile(filePath, 'base64')),
-    writeBytes: (filePath, bytes) => fs.writeFile(filePath, fromByteArray(bytes), 'base64'),
+    ...createByteAccess(fs, fs.dirs.CacheDir),
     computeSha256: filePath => fs.hash(filePath, 'sha256'),
     getFreeBytes,
     getFileUri: convertPathToUri,

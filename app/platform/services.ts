@@ -14,7 +14,7 @@ import { haptics } from './haptics';
 import { createShareSheet } from './shareSheet';
 import { sqlDriver } from './sqlDriver';
 import { WakeLock } from './WakeLock';
-import { zipExtractor } from './zipExtractor';
+import { zipArchiver } from './zipArchiver';
 
 export async function createServices(): Promise<Services> {
   const fileSystem = await createFileSystem();
@@ -33,6 +33,6 @@ export async function createServices(): Promise<Services> {
     shareSheet: createShareSheet(fileSystem),
     sqlDriver,
     WakeLock,
-    zipExtractor,
+    zipArchiver,
   };
 }

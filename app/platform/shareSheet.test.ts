@@ -34,6 +34,14 @@ it('shares a copy in the cache directory', async () => {
   expect(readFileSync(getSharedPath(), 'utf8')).toBe('content');
 });
 
+it('makes no copy of a file that is in the cache directory', async () => {
+  const filePath = `${fileSystem.cacheDirectory}/catalogue.zip`;
+
+  await createShareSheet(fileSystem).shareFile({ filePath, mimeType: 'application/zip' });
+
+  expect(getSharedPath()).toBe(filePath);
+});
+
 it('keeps a file name with characters that are reserved in a URL', async () => {
   await shareDocument('Dæk #1 50%.xlsx', 'content');
 

@@ -1,8 +1,8 @@
-import { listContents, unzip } from 'react-native-zip-archive';
+import { listContents, unzip, zip } from 'react-native-zip-archive';
 
-import type { ZipExtractor } from '@app/services/types';
+import type { ZipArchiver } from '@app/services/types';
 
-export const zipExtractor: ZipExtractor = {
+export const zipArchiver: ZipArchiver = {
   // On Android, the library's own getUncompressedSize does not check that the file has entries.
   async getUncompressedSize(archivePath) {
     const entries = await listContents(archivePath);
@@ -11,5 +11,8 @@ export const zipExtractor: ZipExtractor = {
   },
   async extractArchive(archivePath, outputDirectory) {
     await unzip(archivePath, outputDirectory);
+  },
+  async createArchive(sourceDirectory, archivePath) {
+    await zip(sourceDirectory, archivePath);
   },
 };

@@ -36,8 +36,13 @@ export interface FileSystem {
   appendFile(sourcePath: string, destinationPath: string): Promise<void>;
   readText(filePath: string): Promise<string>;
   writeText(filePath: string, text: string): Promise<void>;
+  /** Converting bytes blocks JavaScript, so read a large file with `readRange`. */
   readBytes(filePath: string): Promise<Uint8Array>;
+  /** Rejects if the range extends past the end of the file. */
+  readRange(filePath: string, offset: number, length: number): Promise<Uint8Array>;
   writeBytes(filePath: string, bytes: Uint8Array): Promise<void>;
+  /** Creates the file if it is absent. */
+  appendBytes(filePath: string, bytes: Uint8Array): Promise<void>;
   /** Returns lower-case hexadecimal. */
   computeSha256(filePath: string): Promise<string>;
   getFreeBytes(): Promise<number>;
@@ -84,15 +89,20 @@ export interface KeyValueStorage {
   getAllKeys(): Promise<string[]>;
 }
 
-export interface ZipExtractor {
+export interface ZipArchiver {
   /** Returns the sum of the entries' declared sizes. Rejects if the file is not a zip. */
   getUncompressedSize(archivePath: string): Promise<number>;
   /** `outputDirectory` must exist. */
   extractArchive(archivePath: string, outputDirectory: string): Promise<void>;
+  /** Zips the contents of `sourceDirectory`. `archivePath` must not exist: Android would add to it. */
+  createArchive(sourceDirectory: string, archivePath: string): Promise<void>;
 }
 
 export interface ShareSheet {
-  /** Resolves whether the user shares the file or dismisses the sheet. */
+  /**
+   * Resolves whether the user shares the file or dismisses the sheet. A file in the cache directory
+   * is shared in place and must stay there, because the receiving app may read it later.
+   */
   shareFile(file: { filePath: string; mimeType: string }): Promise<void>;
 }
 
@@ -161,5 +171,5 @@ export interface Services {
   sqlDriver: SqlDriver;
   /** Keeps the screen on while mounted. */
   WakeLock: ComponentType;
-  zipExtractor: ZipExtractor;
+  zipArchiver: ZipArchiver;
 }

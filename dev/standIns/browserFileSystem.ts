@@ -2,6 +2,8 @@ import { createStore, delMany, entries, set } from 'idb-keyval';
 
 import type { DirectoryEntry, FileSystem } from '@app/services/types';
 
+import { concatenateBytes, copyRange, type FileBytes } from './bytes';
+
 const DIRECTORY = 'directory';
 const ROOT_DIRECTORIES = {
   dataDirectory: '/data',
@@ -9,18 +11,10 @@ const ROOT_DIRECTORIES = {
   cacheDirectory: '/cache',
 };
 
-type FileBytes = Uint8Array<ArrayBuffer>;
 type FileNode = FileBytes | typeof DIRECTORY;
 
 function getParentPath(path: string): string {
   return path.slice(0, path.lastIndexOf('/'));
-}
-
-export function concatenateBytes(firstBytes: Uint8Array, secondBytes: Uint8Array): FileBytes {
-  const bytes = new Uint8Array(firstBytes.length + secondBytes.length);
-  bytes.set(firstBytes);
-  bytes.set(secondBytes, firstBytes.length);
-  return bytes;
 }
 
 /** A file system in memory that writes through to IndexedDB, so that it survives a reload. */
@@ -67,6 +61,10 @@ export async function createBrowserFileSystem(): Promise<FileSystem> {
     await writeNode(destinationPath, getFile(sourcePath));
   }
 
+  function appendBytes(path: string, bytes: Uint8Array): Promise<void> {
+    return writeNode(path, concatenateBytes(findFile(path) ?? new Uint8Array(), bytes));
+  }
+
   function createEntry(path: string): DirectoryEntry {
     const bytes = findFile(path);
     return {
@@ -89,13 +87,12 @@ export async function createBrowserFileSystem(): Promise<FileSystem> {
       await removePath(sourcePath);
     },
     appendFile: async (sourcePath, destinationPath) =>
-      writeNode(
-        destinationPath,
-        concatenateBytes(findFile(destinationPath) ?? new Uint8Array(), getFile(sourcePath)),
-      ),
+      appendBytes(destinationPath, getFile(sourcePath)),
     readText: async path => new TextDecoder().decode(getFile(path)),
     writeText: (path, text) => writeNode(path, new TextEncoder().encode(text)),
     readBytes: async path => getFile(path),
+    readRange: async (path, offset, length) => copyRange(getFile(path), offset, length),
+    appendBytes,
     writeBytes: (path, bytes) => writeNode(path, new Uint8Array(bytes)),
     async computeSha256(path) {
       const digest = new Uint8Array(await crypto.subtle.digest('SHA-256', getFile(path)));

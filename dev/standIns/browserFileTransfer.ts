@@ -1,6 +1,6 @@
 import type { FileSystem, FileTransfer } from '@app/services/types';
 
-import { concatenateBytes } from './browserFileSystem';
+import { concatenateBytes } from './bytes';
 
 export function createBrowserFileTransfer(fileSystem: FileSystem): FileTransfer {
   return {

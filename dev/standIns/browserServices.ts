@@ -11,7 +11,7 @@ import { createBrowserFileSystem } from './browserFileSystem';
 import { createBrowserFileTransfer } from './browserFileTransfer';
 import { createBrowserSqlDriver } from './browserSqlDriver';
 import { createSwitchableNetwork, type SwitchableNetwork } from './switchableNetwork';
-import { createZipExtractor } from './zipExtractor';
+import { createZipArchiver } from './zipArchiver';
 
 /** Set by dev/preview/entry.html before it loads a bundle. */
 declare const previewEnvironment: { catalogueUrl: string; sqlite3: Sqlite3Static };
@@ -46,7 +46,7 @@ export async function createBrowserServices(): Promise<{
     shareSheet: createBrowserShareSheet(fileSystem),
     sqlDriver: createBrowserSqlDriver(sqlite3, fileSystem),
     WakeLock: () => null,
-    zipExtractor: createZipExtractor(fileSystem),
+    zipArchiver: createZipArchiver(fileSystem),
   };
   return { services, network };
 }

@@ -1,10 +1,26 @@
-import { unzipSync } from 'fflate';
+import { unzipSync, type Zippable, zipSync } from 'fflate';
 
-import type { FileSystem, ZipExtractor } from '@app/services/types';
+import type { FileSystem, ZipArchiver } from '@app/services/types';
 
 /** As on the phone, it rejects an archive without entries and an entry outside the directory. */
-export function createZipExtractor(fileSystem: FileSystem): ZipExtractor {
+export function createZipArchiver(fileSystem: FileSystem): ZipArchiver {
+  /** A subdirectory gets an entry of its own, as on Android. */
+  async function readDirectory(directory: string): Promise<Zippable> {
+    const entries: Zippable = {};
+    for (const { name, isDirectory } of await fileSystem.listDirectory(directory)) {
+      const path = `${directory}/${name}`;
+      entries[name] = isDirectory ? await readDirectory(path) : await fileSystem.readBytes(path);
+    }
+    return entries;
+  }
+
   return {
+    async createArchive(sourceDirectory, archivePath) {
+      if ((await fileSystem.getFileSize(archivePath)) !== null) {
+        throw new Error(`archivePath exists: ${archivePath}`);
+      }
+      await fileSystem.writeBytes(archivePath, zipSync(await readDirectory(sourceDirectory)));
+    },
     async getUncompressedSize(archivePath) {
       const entrySizes: number[] = [];
       unzipSync(await fileSystem.readBytes(archivePath), {

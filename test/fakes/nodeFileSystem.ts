@@ -5,6 +5,7 @@ import { pathToFileURL } from 'node:url';
 import { TextDecoder } from 'node:util';
 
 import type { FileSystem } from '@app/services/types';
+import { copyRange } from '@dev/standIns/bytes';
 
 /** Real files under `rootDirectory`, laid out as on Android: the data is inside the documents. */
 export function createNodeFileSystem(
@@ -53,7 +54,10 @@ export function createNodeFileSystem(
       new TextDecoder('utf-8', { fatal: true }).decode(await fs.readFile(filePath)),
     writeText: (filePath, text) => fs.writeFile(filePath, text),
     readBytes: async filePath => new Uint8Array(await fs.readFile(filePath)),
+    readRange: async (filePath, offset, length) =>
+      copyRange(await fs.readFile(filePath), offset, length),
     writeBytes: (filePath, bytes) => fs.writeFile(filePath, bytes),
+    appendBytes: (filePath, bytes) => fs.appendFile(filePath, bytes),
     computeSha256: async filePath =>
       createHash('sha256')
         .update(await fs.readFile(filePath))

@@ -27,7 +27,7 @@ export const blobUtilModule = registerFakeModule(
   [
     ...['cancelRequest', 'enableProgressReport', 'fetchBlob', 'fetchBlobForm'],
     ...['df', 'excludeFromBackupKey', 'exists', 'lstat', 'mkdir', 'stat', 'unlink'],
-    ...['readFile', 'writeFile'],
+    ...['readFile', 'slice', 'writeFile'],
   ],
   Platform.select({
     ios: { DocumentDir: '/app/Documents', LibraryDir: '/app/Library' },
@@ -45,7 +45,7 @@ export const netInfoModule = registerFakeModule('RNCNetInfo', ['configure', 'get
 export const shareModule = registerFakeModule('RNShare', ['open', 'isBase64File']);
 export const sqliteModule = registerFakeModule('OPSQLite', ['open']);
 export const storageModule = registerFakeModule('RNAsyncStorage', ['getValues', 'setValues']);
-export const zipModule = registerFakeModule('RNZipArchive', ['listContents', 'unzip']);
+export const zipModule = registerFakeModule('RNZipArchive', ['listContents', 'unzip', 'zipFolder']);
 
 // The date picker library requires these on load, although the app does not use them.
 for (const moduleName of ['RNCTimePicker', 'RNCMaterialDatePicker', 'RNCMaterialTimePicker']) {

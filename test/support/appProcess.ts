@@ -11,7 +11,7 @@ const IO_SERVICE_NAMES = [
   'fileTransfer',
   'keyValueStorage',
   'sqlDriver',
-  'zipExtractor',
+  'zipArchiver',
 ] as const;
 const SYNCHRONOUS_METHOD_NAMES = ['getFileUri'];
 

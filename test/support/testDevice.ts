@@ -9,7 +9,7 @@ import { openNodeSqlConnection } from '@forepeak/publisher/database/nodeSqlConne
 
 import type { PickedDocument, Services } from '@app/services/types';
 import { createSwitchableNetwork } from '@dev/standIns/switchableNetwork';
-import { createZipExtractor } from '@dev/standIns/zipExtractor';
+import { createZipArchiver } from '@dev/standIns/zipArchiver';
 import { FakeDatePicker } from '@test/fakes/FakeDatePicker';
 import { createMemoryStorage } from '@test/fakes/memoryStorage';
 import { createNodeFileSystem } from '@test/fakes/nodeFileSystem';
@@ -80,7 +80,7 @@ export function createTestDevice(catalogueUrl: string): TestDevice {
       shareSheet: { shareFile: async file => void device.sharedFiles.push(file) },
       sqlDriver: { openReadOnly: async filePath => openNodeSqlConnection(filePath) },
       WakeLock: () => createElement(View, { testID: 'wakeLock' }),
-      zipExtractor: createZipExtractor(fileSystem),
+      zipArchiver: createZipArchiver(fileSystem),
     },
   };
   return device;

@@ -16,7 +16,7 @@ import { getCatalogueDirectory, storeDatabase } from './catalogueFiles';
 
 const MAX_ARCHIVE_MANIFEST_BYTES = 10_000;
 
-type ArchiveServices = Pick<Services, 'fileSystem' | 'zipExtractor'>;
+type ArchiveServices = Pick<Services, 'fileSystem' | 'zipArchiver'>;
 
 function assertArchiveSize(sizeBytes: number): void {
   const maxBytes = MAX_DATABASE_BYTES + MAX_ARCHIVE_MANIFEST_BYTES;
@@ -41,14 +41,14 @@ async function runInStagingDirectory<Result>(
 }
 
 async function extractArchive(
-  { fileSystem, zipExtractor }: ArchiveServices,
+  { fileSystem, zipArchiver }: ArchiveServices,
   archivePath: string,
   outputDirectory: string,
 ): Promise<void> {
-  const uncompressedBytes = await zipExtractor.getUncompressedSize(archivePath);
+  const uncompressedBytes = await zipArchiver.getUncompressedSize(archivePath);
   assertArchiveSize(uncompressedBytes);
   await assertFreeSpace(fileSystem, uncompressedBytes);
-  await zipExtractor.extractArchive(archivePath, outputDirectory);
+  await zipArchiver.extractArchive(archivePath, outputDirectory);
 }
 
 /** Extracts a downloaded archive, verifies its database and stores it. */
@@ -87,7 +87,7 @@ async function extractPickedArchive(
   { sizeBytes, copyToCache }: PickedDocument,
   outputDirectory: string,
 ): Promise<void> {
-  const { fileSystem, zipExtractor } = services;
+  const { fileSystem, zipArchiver } = services;
   if (sizeBytes === 0) throw new TransferError('invalidArchive', 'the picked file is empty');
   assertArchiveSize(sizeBytes ?? 0);
   await assertFreeSpace(fileSystem, sizeBytes ?? 0);
@@ -98,7 +98,7 @@ async function extractPickedArchive(
   } catch (error) {
     if (error instanceof TransferError) throw error;
     logError('extractArchive', error);
-    const size = await catchAndLog('readArchive', zipExtractor.getUncompressedSize(archivePath));
+    const size = await catchAndLog('readArchive', zipArchiver.getUncompressedSize(archivePath));
     const reason = size === undefined ? 'invalidArchive' : 'corruptArchive';
     throw new TransferError(reason, 'cannot extract the picked file');
   } finally {

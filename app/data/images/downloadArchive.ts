@@ -10,7 +10,7 @@ import type { ImageServices } from './imageServices';
  * cache. The archive stays on disk until then, so an interrupted extraction downloads nothing again.
  */
 export async function downloadArchive(
-  { services: { fileSystem, zipExtractor }, cache, archiveDownloads }: ImageServices,
+  { services: { fileSystem, zipArchiver }, cache, archiveDownloads }: ImageServices,
   archive: ImageArchive,
   imageKeys: string[],
   options: DownloadOptions,
@@ -22,7 +22,7 @@ export async function downloadArchive(
   await assertFreeSpace(fileSystem, archive.extractedBytes);
   await fileSystem.createDirectory(outputDirectory);
   try {
-    await zipExtractor.extractArchive(archivePath, outputDirectory);
+    await zipArchiver.extractArchive(archivePath, outputDirectory);
     const expectedKeys = new Set(imageKeys);
     for (const { name } of await fileSystem.listDirectory(outputDirectory)) {
       options.signal.throwIfAborted();

@@ -174,7 +174,7 @@ describe.each([
       }
 
       expect(new Set([...faultyCallNames].map(callName => callName.split('.')[0]))).toEqual(
-        new Set(['fileSystem', 'fileTransfer', 'keyValueStorage', 'sqlDriver', 'zipExtractor']),
+        new Set(['fileSystem', 'fileTransfer', 'keyValueStorage', 'sqlDriver', 'zipArchiver']),
       );
       expect([...wastefulCallNames]).toEqual([]);
     },

@@ -221,14 +221,14 @@ describe('resume', () => {
   it('finishes offline if the app was killed during verification', async () => {
     const { device } = await launchFirstRun();
     jest
-      .spyOn(device.services.zipExtractor, 'extractArchive')
+      .spyOn(device.services.zipArchiver, 'extractArchive')
       .mockReturnValue(new Promise(() => {}));
     await pressButton('Download');
     await screen.findByText('Verifying');
     await setIsConnected(device, false);
 
     await killApp();
-    jest.mocked(device.services.zipExtractor.extractArchive).mockRestore();
+    jest.mocked(device.services.zipArchiver.extractArchive).mockRestore();
     await launchApp(device);
 
     await expectHomeScreen();
