@@ -146,7 +146,7 @@ describe('offline', () => {
 
     await openOfflineImages();
 
-    expect(await screen.findByText('8 KB of 19 KB')).toBeOnTheScreen();
+    expect(await screen.findByText('8 KB of 20 KB')).toBeOnTheScreen();
   });
 
   it('installs a release of version 1.0.0 from its file', async () => {
@@ -178,7 +178,7 @@ describe('online', () => {
     await pressButton('Cancel');
     await setIsConnected(device, true);
     await pressButton(/^Offline images/);
-    await screen.findByText('8 KB of 19 KB');
+    await screen.findByText('8 KB of 20 KB');
 
     await pressButton('Resume');
 
