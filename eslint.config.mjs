@@ -56,6 +56,8 @@ const FEATURE_ORDER = [
   'images',
   'export',
   'cart',
+  'delivery',
+  'backup',
   'catalogue',
   'search',
   'import',
@@ -80,6 +82,11 @@ const DISCARDED_ERRORS = [
   'CallExpression[callee.property.name="then"] > :function[params.length=0]:nth-child(2)',
   'MemberExpression[property.name="allSettled"]',
 ].map(selector => ({ selector, message: 'Rethrow the error, or use logError or catchAndLog.' }));
+
+const UNSAFE_TEXT_SELECTION = {
+  selector: ':matches(JSXIdentifier, Identifier)[name="selectTextOnFocus"]',
+  message: "It can lose typed text on Android. Use AppTextInput's selectsOnFocus.",
+};
 
 const IMPORT_ZONES = [
   {
@@ -169,7 +176,7 @@ export default defineConfig(
   {
     files: ['app/**'],
     ignores: TEST_FILES,
-    rules: { 'no-restricted-syntax': ['error', ...DISCARDED_ERRORS] },
+    rules: { 'no-restricted-syntax': ['error', ...DISCARDED_ERRORS, UNSAFE_TEXT_SELECTION] },
   },
   {
     files: ['app/features/**'],

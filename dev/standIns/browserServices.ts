@@ -10,6 +10,7 @@ import { createBrowserDocumentPicker, createBrowserShareSheet } from './browserF
 import { createBrowserFileSystem } from './browserFileSystem';
 import { createBrowserFileTransfer } from './browserFileTransfer';
 import { createBrowserSqlDriver } from './browserSqlDriver';
+import { addSetSelectionMethod } from './browserTextSelection';
 import { createSwitchableNetwork, type SwitchableNetwork } from './switchableNetwork';
 import { createZipArchiver } from './zipArchiver';
 
@@ -20,6 +21,7 @@ export async function createBrowserServices(): Promise<{
   services: Services;
   network: SwitchableNetwork;
 }> {
+  addSetSelectionMethod();
   const { catalogueUrl, sqlite3 } = previewEnvironment;
   const fileSystem = await createBrowserFileSystem();
   const network = createSwitchableNetwork(createBrowserFileTransfer(fileSystem));

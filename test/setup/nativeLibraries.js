@@ -11,6 +11,9 @@ jest.mock(
 // expo-image publishes no mock, and throws on import without its native module.
 jest.mock('expo-image', () => ({ Image: require('react-native').Image }));
 
+// React Native's mock of TextInput lacks this method.
+require('react-native').TextInput.prototype.setSelection = jest.fn();
+
 // App tests use real files and real HTTP, which take longer than the default of one second.
 configure({ asyncUtilTimeout: 20_000 });
 

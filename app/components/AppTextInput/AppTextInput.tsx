@@ -1,21 +1,29 @@
 import { type ComponentRef, type ReactNode, type Ref, useImperativeHandle, useRef } from 'react';
-import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { type FocusEvent, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { useThemeColors } from '@app/theme/colors';
 import { BODY_FONT_SIZE, CORNER_RADIUS, MAX_FONT_SCALE, MIN_TOUCH_SIZE } from '@app/theme/metrics';
 
 export type TextInputHandle = ComponentRef<typeof TextInput>;
 
-export type AppTextInputProps = TextInputProps & {
+export type AppTextInputProps = Omit<TextInputProps, 'selectTextOnFocus'> & {
   ref?: Ref<TextInputHandle>;
   /** Draws a background, for an input that is not in a row. */
   isFilled?: boolean;
+  /**
+   * Selects the text on focus, so that typing replaces it. React Native's `selectTextOnFocus` is
+   * unsafe: iOS ignores it for a tap or `autoFocus`, and Android selects again at the first layout
+   * while focused, so that the second typed character replaces the first.
+   */
+  selectsOnFocus?: boolean;
 };
 
 /** A text input in the theme's colours. Autocorrection is off, as it rewrites trade terms. */
 export function AppTextInput({
   ref,
   isFilled = false,
+  selectsOnFocus = false,
+  onFocus,
   style,
   ...inputProps
 }: AppTextInputProps): ReactNode {
@@ -23,10 +31,10 @@ export function AppTextInput({
   const inputRef = useRef<TextInputHandle>(null);
   useImperativeHandle<TextInputHandle | null, TextInputHandle | null>(ref, () => inputRef.current);
 
-  // iOS applies `selectTextOnFocus` only to `focus()`, not to a tap or `autoFocus`. Typing 5 over the
-  // quantity 1 would give 15.
-  function selectText(): void {
-    if (Platform.OS === 'ios') inputRef.current?.setSelection(0, inputProps.value?.length ?? 0);
+  function handleFocus(event: FocusEvent): void {
+    // Both platforms ignore this command if the user has typed since the last render.
+    if (selectsOnFocus) inputRef.current?.setSelection(0, inputProps.value?.length ?? 0);
+    onFocus?.(event);
   }
 
   return (
@@ -37,7 +45,7 @@ export function AppTextInput({
       placeholderTextColor={colors.secondaryText}
       // On iOS this also adds a Done bar to number pads, which have no return key.
       returnKeyType={inputProps.multiline ? 'default' : 'done'}
-      onFocus={inputProps.selectTextOnFocus ? selectText : undefined}
+      onFocus={handleFocus}
       {...inputProps}
       ref={inputRef}
       style={[

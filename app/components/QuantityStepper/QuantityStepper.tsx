@@ -74,7 +74,7 @@ export function QuantityStepper({
           {...inputProps}
           inputMode="decimal"
           maxLength={12}
-          selectTextOnFocus
+          selectsOnFocus
           value={value}
           onChangeText={onChange}
           onSubmitEditing={onSubmit}

@@ -5,22 +5,30 @@ import { AppText } from '@app/components/AppText/AppText';
 import { AppTextInput, type AppTextInputProps } from '@app/components/AppTextInput/AppTextInput';
 import { Icon } from '@app/components/Icon/Icon';
 import { IconButton } from '@app/components/IconButton/IconButton';
+import { TextButton, type TextButtonProps } from '@app/components/TextButton/TextButton';
 import { Touchable } from '@app/components/Touchable/Touchable';
 import { useThemeColors } from '@app/theme/colors';
 import { CONTENT_COLUMN, CORNER_RADIUS, MIN_TOUCH_SIZE } from '@app/theme/metrics';
 
 interface SearchFieldProps extends Pick<
   AppTextInputProps,
-  'ref' | 'placeholder' | 'maxLength' | 'autoFocus' | 'selectTextOnFocus'
+  'ref' | 'placeholder' | 'maxLength' | 'autoFocus' | 'selectsOnFocus'
 > {
   label: string;
   value: string;
   onChangeText: (text: string) => void;
   /** Called after the clear button has emptied the field. */
   onClear?: () => void;
+  /** A button beside the field. */
+  action?: TextButtonProps;
 }
 
-export function SearchField({ label, onClear, ...inputProps }: SearchFieldProps): ReactNode {
+export function SearchField({
+  label,
+  onClear,
+  action,
+  ...inputProps
+}: SearchFieldProps): ReactNode {
   const colors = useThemeColors();
 
   function clearText(): void {
@@ -29,8 +37,8 @@ export function SearchField({ label, onClear, ...inputProps }: SearchFieldProps)
   }
 
   return (
-    <View style={styles.column}>
-      <View style={[styles.field, { backgroundColor: colors.fill }]}>
+    <View style={[styles.column, styles.row]}>
+      <View style={[styles.field, styles.growingField, { backgroundColor: colors.fill }]}>
         <Icon name="magnify" size={22} />
         <AppTextInput
           role="searchbox"
@@ -51,6 +59,7 @@ export function SearchField({ label, onClear, ...inputProps }: SearchFieldProps)
           />
         )}
       </View>
+      {action && <TextButton {...action} />}
     </View>
   );
 }
@@ -82,6 +91,8 @@ export function SearchFieldButton({
 
 const styles = StyleSheet.create({
   column: { ...CONTENT_COLUMN, paddingBottom: 8 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
+  growingField: { flexGrow: 1, flexBasis: 150 },
   field: {
     flexDirection: 'row',
     alignItems: 'center',

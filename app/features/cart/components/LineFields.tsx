@@ -34,7 +34,7 @@ export function NonCatalogueFields({ control }: FieldsProps): ReactNode {
         placeholder="PCS, SET, KG, MTR …"
         maxLength={MAX_TEXT_LENGTHS.unit}
         autoCapitalize="characters"
-        selectTextOnFocus
+        selectsOnFocus
         validateText={text => (text.trim() ? undefined : 'Enter a unit.')}
       />
     </ListGroup>
@@ -44,7 +44,8 @@ export function NonCatalogueFields({ control }: FieldsProps): ReactNode {
 export function QuantityField({
   control,
   allowsZero,
-}: FieldsProps & { allowsZero: boolean }): ReactNode {
+  autoFocus,
+}: FieldsProps & { autoFocus?: boolean; allowsZero: boolean }): ReactNode {
   const { decimalSeparator } = useServices().config;
   const unit = useWatch({ control, name: 'unitSnapshot' });
   const validateText = (text: string): string | undefined =>
@@ -63,6 +64,7 @@ export function QuantityField({
           value={value}
           unit={unit}
           allowsZero={allowsZero}
+          autoFocus={autoFocus}
           error={validateText(value)}
           onChange={onChange}
         />

@@ -58,7 +58,7 @@ export function SearchScreen({ navigation, route }: TabScreenProps<'Search'>): R
         label="Search the catalogue"
         placeholder="Code, name or size"
         maxLength={MAX_QUERY_LENGTH}
-        selectTextOnFocus
+        selectsOnFocus
         value={text}
         onChangeText={setText}
         onClear={() => inputRef.current?.focus()}
