@@ -4,16 +4,22 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@app/components/AppText/AppText';
 import { type Tone, useThemeColors } from '@app/theme/colors';
 
-interface BadgeProps {
+export interface BadgeProps {
   label: string;
-  tone: Tone;
+  tone: Tone | 'neutral';
 }
 
 export function Badge({ label, tone }: BadgeProps): ReactNode {
   const colors = useThemeColors();
+  const isNeutral = tone === 'neutral';
   return (
-    <View style={[styles.badge, { backgroundColor: colors[`${tone}Container`] }]}>
-      <AppText variant="label" color={tone}>
+    <View
+      style={[
+        styles.badge,
+        { backgroundColor: colors[isNeutral ? 'fill' : (`${tone}Container` as const)] },
+      ]}
+    >
+      <AppText variant="label" color={isNeutral ? 'text' : tone}>
         {label}
       </AppText>
     </View>

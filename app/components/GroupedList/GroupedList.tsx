@@ -6,6 +6,8 @@ import { GroupFooter } from '@app/components/ListGroup/GroupFooter';
 import { GroupHeader, type GroupHeaderProps } from '@app/components/ListGroup/GroupHeader';
 import { SCREEN_SCROLL_PROPS } from '@app/components/Screen/scrollProps';
 
+import { useRevealedCell } from './useRevealedCell';
+
 export interface RowGroup<Row> extends GroupHeaderProps {
   key: string;
   rows: Row[];
@@ -27,6 +29,8 @@ interface GroupedListProps<Row> {
   footer?: ReactElement | null;
   /** The list scrolls to the top when this value changes. */
   scrollResetKey?: string;
+  /** The list scrolls this row into view when the object changes, and when the list shrinks. */
+  revealedRow?: { rowKey: string };
 }
 
 function createCells<Row>(
@@ -56,6 +60,7 @@ export function GroupedList<Row>({
   header,
   footer,
   scrollResetKey,
+  revealedRow,
 }: GroupedListProps<Row>): ReactNode {
   const listRef = useRef<FlashListRef<Cell<Row>>>(null);
   const cells = useMemo(
@@ -66,6 +71,10 @@ export function GroupedList<Row>({
   useEffect(() => {
     if (scrollResetKey !== undefined) listRef.current?.scrollToTop({ animated: false });
   }, [scrollResetKey]);
+
+  const handleLayout = useRevealedCell(listRef, revealedRow, () =>
+    cells.findIndex(cell => cell.type === 'row' && getRowKey(cell.row) === revealedRow?.rowKey),
+  );
 
   const renderCell = useCallback(
     ({ item: cell }: { item: Cell<Row> }): ReactElement => {
@@ -90,6 +99,7 @@ export function GroupedList<Row>({
       getItemType={cell => cell.type}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
+      onLayout={handleLayout}
       keyboardDismissMode="on-drag"
       // Otherwise the list follows a row that stays in new results, and hides the rows above it.
       maintainVisibleContentPosition={{ disabled: true }}
