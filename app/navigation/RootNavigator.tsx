@@ -5,8 +5,12 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { HAS_NATIVE_HEADER } from '@app/components/Screen/ScreenHeader';
 import { selectCatalogueStatus } from '@app/data/catalogue/slice';
 import { AddQuantityScreen } from '@app/features/cart/screens/AddQuantityScreen';
+import { CartQuantitiesScreen } from '@app/features/cart/screens/CartQuantitiesScreen';
 import { HeaderEditorScreen } from '@app/features/cart/screens/HeaderEditorScreen';
 import { LineEditorScreen } from '@app/features/cart/screens/LineEditorScreen';
+import { OrderFromHistoryScreen } from '@app/features/cart/screens/OrderFromHistoryScreen';
+import { DeliveryNoteScreen } from '@app/features/delivery/screens/DeliveryNoteScreen';
+import { DeliveryScreen } from '@app/features/delivery/screens/DeliveryScreen';
 import { DownloadScreen } from '@app/features/download/screens/DownloadScreen';
 import { ImageViewerScreen } from '@app/features/images/screens/ImageViewerScreen';
 import { ImportFileScreen } from '@app/features/import/screens/ImportFileScreen';
@@ -42,6 +46,9 @@ export function RootNavigator(): ReactNode {
                 headerBackButtonMenuEnabled: false,
               }}
             >
+              <Stack.Screen name="CartQuantities" component={CartQuantitiesScreen} />
+              <Stack.Screen name="OrderFromHistory" component={OrderFromHistoryScreen} />
+              <Stack.Screen name="Delivery" component={DeliveryScreen} />
               <Stack.Screen name="ImportFile" component={ImportFileScreen} />
               <Stack.Screen name="PasteList" component={PasteListScreen} />
               <Stack.Screen name="ImportReport" component={ImportReportScreen} />
@@ -49,6 +56,7 @@ export function RootNavigator(): ReactNode {
             <Stack.Group screenOptions={{ presentation: 'modal' }}>
               <Stack.Screen name="HeaderEditor" component={HeaderEditorScreen} />
               <Stack.Screen name="LineEditor" component={LineEditorScreen} />
+              <Stack.Screen name="DeliveryNote" component={DeliveryNoteScreen} />
               <Stack.Screen name="VesselEditor" component={VesselEditorScreen} />
               <Stack.Screen name="ImportLine" component={ImportLineScreen} />
               <Stack.Screen name="ImportItemSearch" component={ImportItemSearchScreen} />

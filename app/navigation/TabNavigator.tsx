@@ -16,6 +16,9 @@ import { TabStack } from './TabStack';
 import type { TabParamList } from './types';
 
 const TAB_BAR_HEIGHT = 56;
+const BADGE_START = 19;
+const BADGE_PADDING = 10;
+const BADGE_DIGIT_WIDTH = 8;
 
 const Tabs = createBottomTabNavigator<TabParamList>();
 
@@ -69,7 +72,15 @@ export function TabNavigator(): ReactNode {
           ...createTabOptions('Cart', 'cart-outline', 'cart'),
           tabBarAccessibilityLabel: `Cart tab, ${formatCount(lineCount, 'line')}`,
           tabBarBadge: lineCount > 0 ? lineCount : undefined,
-          tabBarBadgeStyle: { color: colors.onPrimary, fontWeight: '600' },
+          // By default the badge grows over the icon, and is cut off at the icon's width.
+          tabBarBadgeStyle: {
+            color: colors.onPrimary,
+            fontWeight: '600',
+            start: BADGE_START,
+            width: BADGE_PADDING + BADGE_DIGIT_WIDTH * String(lineCount).length,
+            maxWidth: 48,
+            paddingHorizontal: 0,
+          },
         }}
       />
     </Tabs.Navigator>

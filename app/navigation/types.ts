@@ -30,6 +30,10 @@ export type RootStackParamList = {
   /** Without `lineId`, it creates a non-catalogue line. */
   LineEditor: { lineId?: string; description?: string };
   VesselEditor: undefined;
+  CartQuantities: undefined;
+  OrderFromHistory: undefined;
+  Delivery: { requisitionId: string };
+  DeliveryNote: { requisitionId: string; orderIndex: number; lineName: string; note: string };
   ImportFile: undefined;
   PasteList: undefined;
   ImportReport: undefined;

@@ -1,4 +1,5 @@
 import { configureStore, createListenerMiddleware, type Store } from '@reduxjs/toolkit';
+import pLimit from 'p-limit';
 
 import { persistedCatalogueMeta } from '@app/data/catalogue/pendingRelease';
 import { createImageServices, type ImageServices } from '@app/data/images/imageServices';
@@ -46,6 +47,7 @@ export async function createStore(services: Services): Promise<AppData> {
       store.dispatch(setHasFailedWrites(hasFailedWrites)),
     ),
     taskRunners: { catalogue: createTaskRunner(), images: createTaskRunner() },
+    historyQueue: pLimit(1),
   };
   const listener = createListenerMiddleware<RootState, AppDispatch, ThunkDependencies>({
     extra: dependencies,

@@ -4,6 +4,7 @@ import type {
   TypedStartListening,
   UnknownAction,
 } from '@reduxjs/toolkit';
+import type { LimitFunction } from 'p-limit';
 
 import type { DownloadName } from '@app/data/downloads/slice';
 import type { ImageServices } from '@app/data/images/imageServices';
@@ -19,6 +20,8 @@ export interface ThunkDependencies {
   imageServices: ImageServices;
   /** Each runs the downloads and every other change to the same files. */
   taskRunners: Record<DownloadName, TaskRunner>;
+  /** Runs one update of the order history at a time. */
+  historyQueue: LimitFunction;
 }
 
 export type RootState = ReturnType<typeof rootReducer>;

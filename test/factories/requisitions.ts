@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import { formatCode } from '@forepeak/domain/codes';
+import { recordDelivery } from '@forepeak/domain/requisition/deliveries';
 import { createItemLine } from '@forepeak/domain/requisition/lines';
+import { applyExport } from '@forepeak/domain/requisition/orders';
 import { createRequisition } from '@forepeak/domain/requisition/requisition';
 import type { CartLine, Requisition, RequisitionHeader } from '@forepeak/domain/requisition/schema';
 
@@ -39,4 +41,23 @@ export function createTestRequisition(
   header: Partial<RequisitionHeader> = {},
 ): Requisition {
   return { ...createRequisition(randomUUID(), header, CREATED_AT), lines };
+}
+
+export function markExported(
+  requisition: Requisition,
+  exportedAt = '2026-01-08T12:00:00.000Z',
+  lastSequence = 0,
+): Requisition {
+  return applyExport(requisition, { exportedRequisition: requisition, exportedAt, lastSequence });
+}
+
+/** Adds a delivery with a quantity, or null, for each line from the first. */
+export function addDelivery(requisition: Requisition, quantities: (number | null)[]): Requisition {
+  const deliveryIndex = requisition.deliveryTimes.length;
+  return recordDelivery(
+    requisition,
+    deliveryIndex,
+    new Map(quantities.entries()),
+    '2026-01-20T12:00:00.000Z',
+  );
 }

@@ -13,7 +13,7 @@ import { GLOVES, ONIONS, ROPE, SHACKLE } from '@test/factories/items';
 import { createMemoryStorage } from '@test/fakes/memoryStorage';
 import { createTestDevice } from '@test/support/testDevice';
 
-import { addCartLines, deleteCartLine, restoreCartLine, updateCartLine } from './lineThunks';
+import { addCartLines, deleteCartLines, restoreCartLines, updateCartLine } from './lineThunks';
 import { completeIndex } from './requisitionIndex';
 import { loadRequisition } from './requisitionStorage';
 import { deleteRequisition, openRequisition, startRequisition } from './requisitionThunks';
@@ -44,7 +44,9 @@ function pickRequisitionId(model, index) {
 
 function recordNewCart(store, model, lines) {
   model.activeId = getCartId(store);
-  model.requisitions[model.activeId] ??= { reference: '', lines };
+  if (!model.requisitions[model.activeId] || lines.length > 0) {
+    model.requisitions[model.activeId] = { reference: '', lines };
+  }
 }
 
 const OPERATIONS = {
@@ -61,11 +63,11 @@ const OPERATIONS = {
       cart.lines[lineIndex].thousandths = thousandths;
   },
   deleteLine({ store, cart, lineId, lineIndex }) {
-    store.dispatch(deleteCartLine(lineId));
+    store.dispatch(deleteCartLines([lineId]));
     cart.lines.splice(lineIndex, 1);
   },
   deleteLineAndUndo({ store, lineId }) {
-    if (lineId) store.dispatch(restoreCartLine(store.dispatch(deleteCartLine(lineId))));
+    if (lineId) store.dispatch(restoreCartLines(store.dispatch(deleteCartLines([lineId]))));
   },
   editHeader({ store, cart, index }) {
     cart.reference = `R${index}`;

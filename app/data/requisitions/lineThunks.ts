@@ -50,22 +50,32 @@ export interface DeletedLine {
   index: number;
 }
 
-/** Returns what `restoreCartLine` needs, or null if the cart has no such line. */
-export function deleteCartLine(lineId: string): AppThunk<DeletedLine | null> {
+/** Returns what `restoreCartLines` needs, in the order of deletion. */
+export function deleteCartLines(lineIds: string[]): AppThunk<DeletedLine[]> {
   return (dispatch, getState) => {
     const { id: requisitionId, lines } = selectCart(getState());
-    const index = lines.findIndex(({ id }) => id === lineId);
-    const line = lines[index];
-    if (!line) return null;
-    dispatch(changeCart({ lines: lines.filter(({ id }) => id !== lineId) }));
-    return { requisitionId, line, index };
+    const deletedIds = new Set(lineIds);
+    const keptLines: CartLine[] = [];
+    const deletedLines: DeletedLine[] = [];
+    for (const line of lines) {
+      if (deletedIds.has(line.id))
+        deletedLines.push({ requisitionId, line, index: keptLines.length });
+      else keptLines.push(line);
+    }
+    if (deletedLines.length > 0) dispatch(changeCart({ lines: keptLines }));
+    return deletedLines;
   };
 }
 
-/** Does nothing if another requisition has become the cart. */
-export function restoreCartLine({ requisitionId, line, index }: DeletedLine): LineThunk {
+/** Undoes deletions from one requisition. Does nothing if another has become the cart. */
+export function restoreCartLines(deletedLines: DeletedLine[]): LineThunk {
+  const restoreLines = (keptLines: CartLine[]): CartLine[] =>
+    deletedLines.reduceRight(
+      (lines, { line, index }) => restoreLine(lines, line, index),
+      keptLines,
+    );
   return (dispatch, getState) =>
-    selectCart(getState()).id === requisitionId
-      ? dispatch(changeLines(lines => restoreLine(lines, line, index)))
+    selectCart(getState()).id === deletedLines[0]?.requisitionId
+      ? dispatch(changeLines(restoreLines))
       : null;
 }

@@ -11,7 +11,7 @@ import { catchAndLog } from '@app/log/errorLog';
 import type { AppThunk } from '@app/store/types';
 
 import { loadRequisition } from './requisitionStorage';
-import { selectIndex } from './selectors';
+import { selectIndex, selectRequisitionById } from './selectors';
 import { addToIndex, listUnindexedIds, restoreIndex } from './slice';
 
 /*
@@ -19,7 +19,12 @@ import { addToIndex, listUnindexedIds, restoreIndex } from './slice';
  * its requisition changes, and `completeIndex` restores it, so a kill leaves no stale entry.
  */
 export const persistedRequisitionIndex = createPersistedState({
-  entry: { key: 'requisitionIndex', formatVersion: 1, schema: z.array(requisitionSummarySchema) },
+  entry: {
+    key: 'requisitionIndex',
+    formatVersion: 2,
+    schema: z.array(requisitionSummarySchema),
+    migrations: { 1: () => [] },
+  },
   selectValue: selectIndex,
   restoreValue: restoreIndex,
 });
@@ -33,7 +38,12 @@ export function completeIndex(): AppThunk<Promise<number>> {
       const requisition = await catchAndLog('loadRequisition', loadRequisition(persistence, id));
       if (requisition) summaries.push(summarizeRequisition(requisition));
     }
-    dispatch(addToIndex(summaries));
+    // The viewed requisition may have changed since it was read.
+    const currentSummaries = summaries.map(summary => {
+      const requisition = selectRequisitionById(getState(), summary.id);
+      return requisition ? summarizeRequisition(requisition) : summary;
+    });
+    dispatch(addToIndex(currentSummaries));
     return missingIds.length - summaries.length;
   };
 }

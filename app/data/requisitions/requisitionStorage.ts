@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { migrateRequisitionFormat1 } from '@forepeak/domain/requisition/migration';
 import { type Requisition, requisitionSchema } from '@forepeak/domain/requisition/schema';
 
 import type { Persistence } from '@app/data/persistence/persistence';
@@ -19,7 +20,12 @@ export const ACTIVE_IDS_ENTRY: StoredEntry<string[]> = {
 };
 
 export function getRequisitionEntry(id: string): StoredEntry<Requisition> {
-  return { key: KEY_PREFIX + id, formatVersion: 1, schema: requisitionSchema };
+  return {
+    key: KEY_PREFIX + id,
+    formatVersion: 2,
+    schema: requisitionSchema,
+    migrations: { 1: migrateRequisitionFormat1 },
+  };
 }
 
 export async function listRequisitionIds(persistence: Persistence): Promise<string[]> {

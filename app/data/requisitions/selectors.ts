@@ -32,6 +32,21 @@ export const selectOtherSummaries = createSelector([selectIndex], index =>
   [...index].sort(compareByChangeTime),
 );
 
+/** The cart, then the others from the most recently active. It is whole like `selectOtherSummaries`. */
+export const selectAllSummaries = createSelector(
+  [selectCartSummary, selectOtherRequisitionIds, selectIndex],
+  (cartSummary, otherIds, index) => {
+    const summariesById = new Map(index.map(summary => [summary.id, summary]));
+    return [cartSummary, ...otherIds.flatMap(id => summariesById.get(id) ?? [])];
+  },
+);
+
+/** Returns the requisition if it is the cart or the one that `viewRequisition` last loaded. */
+export function selectRequisitionById(state: RootState, id: string): Requisition | null {
+  const { cart, viewedRequisition } = state.requisitions;
+  return [cart, viewedRequisition].find(requisition => requisition?.id === id) ?? null;
+}
+
 export const selectSortedLines = createSelector([selectLines, selectLineOrder], sortLines);
 export const selectItemCodes = createSelector([selectLines], listItemCodes);
 

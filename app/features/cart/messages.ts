@@ -1,6 +1,7 @@
 import { describeQuantityError } from '@forepeak/domain/quantityErrors';
 import type { LineRuleError, LineWarning } from '@forepeak/domain/requisition/lines';
 import {
+  type ItemText,
   type LineContent,
   MAX_LINE_COUNT,
   PRIORITY_LABELS,
@@ -48,5 +49,13 @@ export function describeLineDetails(
     line.maker,
     line.partNumber && `P/N ${line.partNumber}`,
     line.remark,
+  ]);
+}
+
+/** Returns the code, maker, part number and remark. */
+export function describeItemText(text: ItemText): string {
+  return joinDetails([
+    text.itemCode ?? 'No IMPA code',
+    describeLineDetails({ ...text, remainingOnBoard: null }, String),
   ]);
 }

@@ -1,4 +1,6 @@
 import {
+  type ExportFileName,
+  type ExportTitle,
   getExportFileName,
   parseExportFileName,
   XLSX_MIME_TYPE,
@@ -7,12 +9,9 @@ import {
 import type { FileSystem, Services } from '@app/services/types';
 import { assertFreeSpace } from '@app/transfer/files';
 
-export interface ExportedFile {
+export interface ExportedFile extends ExportFileName {
   fileName: string;
   sizeBytes: number;
-  reference: string;
-  exportedAt: Date;
-  copyNumber: number;
 }
 
 function getFilePath(fileSystem: FileSystem, fileName: string): string {
@@ -39,6 +38,7 @@ export async function saveExportedFile(
   bytes: Uint8Array,
   reference: string,
   exportedAt: Date,
+  title?: ExportTitle,
 ): Promise<string> {
   const temporaryPath = `${fileSystem.cacheDirectory}/export.partial`;
   await assertFreeSpace(fileSystem, bytes.length);
@@ -49,6 +49,7 @@ export async function saveExportedFile(
     reference,
     exportedAt,
     entries.map(entry => entry.name),
+    title,
   );
   await fileSystem.moveFile(temporaryPath, getFilePath(fileSystem, fileName));
   return fileName;

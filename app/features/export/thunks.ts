@@ -1,9 +1,12 @@
 import type { CatalogueDb } from '@forepeak/domain/catalogue/types';
+import { buildReceiptWorkbook } from '@forepeak/domain/export/receiptWorkbook';
 import { buildWorkbook } from '@forepeak/domain/export/workbook';
+import type { Requisition } from '@forepeak/domain/requisition/schema';
 
 import { updateSettings } from '@app/data/preferences/settings';
 import { recordExport } from '@app/data/requisitions/requisitionThunks';
 import { selectCart, selectSortedLines } from '@app/data/requisitions/selectors';
+import { catchAndLog } from '@app/log/errorLog';
 import type { AppThunk } from '@app/store/types';
 
 import { saveExportedFile } from './exportedFiles';
@@ -24,8 +27,21 @@ export function exportCart(catalogueDb: CatalogueDb): AppThunk<Promise<string>> 
       exportedAt,
     );
 
-    await dispatch(recordExport(cart, exportedAt.toISOString()));
+    await catchAndLog('recordExport', dispatch(recordExport(cart, exportedAt.toISOString())));
     dispatch(updateSettings({ lastExportAt: exportedAt.toISOString() }));
     return fileName;
+  };
+}
+
+/** Saves the deliveries of `requisition` like `exportCart`. */
+export function exportReceipt(
+  requisition: Requisition,
+  catalogueDb: CatalogueDb,
+): AppThunk<Promise<string>> {
+  return async (_dispatch, _getState, { services: { fileSystem } }) => {
+    const exportedAt = new Date();
+    const { notice } = await catalogueDb.getInfo();
+    const bytes = await buildReceiptWorkbook(requisition, exportedAt, notice);
+    return saveExportedFile(fileSystem, bytes, requisition.header.reference, exportedAt, 'Receipt');
   };
 }

@@ -30,6 +30,7 @@ it('avoids existing names in any letter case', () => {
 
 it('parses the parts of a name', () => {
   expect(parseExportFileName('Requisition_A_1_20270203-0905_2.xlsx')).toEqual({
+    isReceipt: false,
     reference: 'A_1',
     exportedAt: EXPORTED_AT,
     copyNumber: 2,

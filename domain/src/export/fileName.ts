@@ -2,7 +2,11 @@ import dayjs from 'dayjs';
 
 export const XLSX_MIME_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 
+/** The first word of the file's name, and the name of its sheet. */
+export type ExportTitle = 'Requisition' | 'Receipt';
+
 export interface ExportFileName {
+  isReceipt: boolean;
   /** As the name spells it: `001-2027` for `001/2027`, and `untitled` for none. */
   reference: string;
   /** Local time, to the minute. */
@@ -12,7 +16,7 @@ export interface ExportFileName {
 }
 
 const TIMESTAMP_FORMAT = 'YYYYMMDD-HHmm';
-const FILE_NAME = /^Requisition_(.+)_(\d{8}-\d{4})(?:_(\d+))?\.xlsx$/;
+const FILE_NAME = /^(?:Requisition|Receipt)_(.+)_(\d{8}-\d{4})(?:_(\d+))?\.xlsx$/;
 /** Reserved by a file system or in a file URL, invisible, or half of a surrogate pair. */
 const UNSAFE_CHARACTER = /[<>:"/\\|?*#%\p{Cc}\p{Cf}\p{Cs}\p{Cn}]/gu;
 
@@ -26,10 +30,11 @@ export function getExportFileName(
   reference: string,
   exportedAt: Date,
   existingFileNames: string[],
+  title: ExportTitle = 'Requisition',
 ): string {
   const safeReference = reference.replace(/\s+/g, ' ').trim().replace(UNSAFE_CHARACTER, '-');
   const timestamp = dayjs(exportedAt).format(TIMESTAMP_FORMAT);
-  const baseName = `Requisition_${safeReference || 'untitled'}_${timestamp}`;
+  const baseName = `${title}_${safeReference || 'untitled'}_${timestamp}`;
   const existingKeys = new Set(existingFileNames.map(getComparisonKey));
 
   let fileName = `${baseName}.xlsx`;
@@ -46,5 +51,10 @@ export function parseExportFileName(fileName: string): ExportFileName | null {
 
   const exportedAt = dayjs(timestamp.replace(/(....)(..)(..)-(..)(..)/, '$1-$2-$3 $4:$5'));
   if (!timestamp.startsWith(exportedAt.format('YYYYMMDD'))) return null;
-  return { reference, exportedAt: exportedAt.toDate(), copyNumber: Number(copyNumber) };
+  return {
+    isReceipt: fileName.startsWith('Receipt'),
+    reference,
+    exportedAt: exportedAt.toDate(),
+    copyNumber: Number(copyNumber),
+  };
 }

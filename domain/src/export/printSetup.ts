@@ -11,6 +11,54 @@ const MAX_FOOTER_LENGTH = 255;
 /** The size comes first, so that a digit at the start of the text is not read as part of it. */
 const FONT_CODES = '&9&"Arial,Regular"';
 
+const MARGIN_INCHES = { left: 0.4, right: 0.4, top: 0.75, bottom: 0.85, header: 0.4, footer: 0.35 };
+const A4_INCHES = { shortSide: 8.27, longSide: 11.69 };
+const POINTS_PER_INCH = 72;
+/** The narrowest that a column width unit prints. Wider columns scale down, so more rows fit. */
+const POINTS_PER_WIDTH_UNIT = 5.25;
+/** Leaves room for printers' rounding of row heights, so that no automatic break comes first. */
+const PAGE_FILL_RATIO = 0.95;
+
+/** Returns a lower estimate of the sum of row heights that one page holds, in points. */
+export function getPageCapacity(sheetWidth: number): number {
+  const { shortSide, longSide } = A4_INCHES;
+  const { left, right, top, bottom } = MARGIN_INCHES;
+  const isLandscape = sheetWidth > MAX_PORTRAIT_WIDTH;
+  const width = ((isLandscape ? longSide : shortSide) - left - right) * POINTS_PER_INCH;
+  const height = ((isLandscape ? shortSide : longSide) - top - bottom) * POINTS_PER_INCH;
+  const scale = Math.min(1, width / (sheetWidth * POINTS_PER_WIDTH_UNIT));
+  return (height / scale) * PAGE_FILL_RATIO;
+}
+
+interface Pagination {
+  rowHeights: number[];
+  /** The height of the heading row, which every later page repeats. */
+  headingHeight: number;
+  /** The number of rows at the end that must share a page. */
+  keptRowCount: number;
+  pageCapacity: number;
+}
+
+/** Returns the numbers of the rows that end a page. A workbook cannot say "keep together". */
+export function listPageBreaks({
+  rowHeights,
+  headingHeight,
+  keptRowCount,
+  pageCapacity,
+}: Pagination): number[] {
+  const keptHeight = rowHeights.slice(-keptRowCount).reduce((sum, height) => sum + height, 0);
+  const rowNumbers: number[] = [];
+  let pageHeight = 0;
+  [...rowHeights.slice(0, -keptRowCount), keptHeight].forEach((height, index) => {
+    if (pageHeight + height > pageCapacity) {
+      rowNumbers.push(index);
+      pageHeight = headingHeight;
+    }
+    pageHeight += height;
+  });
+  return rowNumbers;
+}
+
 export function getPageSetup(sheetWidth: number, headingRowNumber: number): Partial<PageSetup> {
   return {
     paperSize: A4_PAPER_SIZE,
@@ -20,7 +68,7 @@ export function getPageSetup(sheetWidth: number, headingRowNumber: number): Part
     fitToHeight: 0,
     horizontalCentered: true,
     printTitlesRow: `${headingRowNumber}:${headingRowNumber}`,
-    margins: { left: 0.4, right: 0.4, top: 0.75, bottom: 0.85, header: 0.4, footer: 0.35 },
+    margins: MARGIN_INCHES,
   };
 }
 
@@ -37,10 +85,11 @@ function formatFooter(notice: string): string {
 
 /** Every printed page names its requisition and its number, and carries the catalogue's notice. */
 export function getHeaderFooter(
+  sheetTitle: string,
   header: RequisitionHeader,
   notice: string | null,
 ): Partial<HeaderFooter> {
-  const title = ['Requisition', header.vesselName, header.reference]
+  const title = [sheetTitle, header.vesselName, header.reference]
     .map(escapeMarginText)
     .filter(text => text !== '')
     .join(' · ');

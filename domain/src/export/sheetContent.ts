@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 
 import {
   DEPARTMENT_LABELS,
+  type ItemText,
   type LineContent,
   PRIORITY_LABELS,
   type RequisitionHeader,
@@ -22,12 +23,16 @@ export interface LineColumn<Line = LineContent> {
   getValue: (line: Line, index: number) => SheetValue;
 }
 
-const STANDARD_COLUMNS: LineColumn[] = [
+export const ITEM_COLUMNS: LineColumn<ItemText>[] = [
   // The first column also holds the labels of the header rows.
   { heading: 'No', width: 14, alignment: 'center', getValue: (_, index) => index + 1 },
   { heading: 'IMPA Code', width: 12, alignment: 'center', getValue: line => line.itemCode ?? '' },
   { heading: 'Description', width: 52, alignment: 'left', getValue: line => line.nameSnapshot },
   { heading: 'Unit', width: 8, alignment: 'center', getValue: line => line.unitSnapshot },
+];
+
+const STANDARD_COLUMNS: LineColumn[] = [
+  ...ITEM_COLUMNS,
   { heading: 'Quantity', width: 12, alignment: 'right', getValue: line => line.quantity },
   { heading: 'Remark', width: 27, alignment: 'left', getValue: line => line.remark },
 ];

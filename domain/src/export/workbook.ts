@@ -3,7 +3,8 @@ import type { Border, Row, Style, Worksheet } from 'exceljs';
 import type { LineContent, RequisitionHeader } from '../requisition/schema';
 import { loadExcelJs } from '../table/loadExcelJs';
 import { countWrappedLines, escapeCellText, normalizeCellText } from './cellText';
-import { getHeaderFooter, getPageSetup } from './printSetup';
+import type { ExportTitle } from './fileName';
+import { getHeaderFooter, getPageCapacity, getPageSetup, listPageBreaks } from './printSetup';
 import {
   type LabelledValue,
   type LineColumn,
@@ -38,6 +39,8 @@ const SIGNATURE_HEIGHT_POINTS = 36;
 const MAX_LINES_PER_ROW = 29;
 /** Taller frozen rows would leave no room to scroll on a laptop's screen. */
 const MAX_FROZEN_HEIGHT_POINTS = 330;
+/** The extent of a page break. The default of exceljs is beyond Excel's last column. */
+const MAX_COLUMN_COUNT = 16_384;
 
 /** Keeps a cell as text even after someone edits it, so that `=1+1` and `000101` stay as typed. */
 const TEXT_FORMAT = '@';
@@ -158,13 +161,36 @@ function addSignatureRow(sheet: Worksheet, { label, value }: LabelledValue): voi
   row.height = Math.max(row.height, SIGNATURE_HEIGHT_POINTS);
 }
 
-/** Returns the bytes of the .xlsx file that goes to the purchasing office. */
-export async function buildWorkbook({
+/** Sets every page break, so that the signatures share a page with the last line. */
+function addPageBreaks(sheet: Worksheet, headingRow: Row, lastLineRowNumber: number): void {
+  const rows = sheet.getRows(1, sheet.rowCount) ?? [];
+  listPageBreaks({
+    rowHeights: rows.map(row => row.height ?? sheet.properties.defaultRowHeight),
+    headingHeight: headingRow.height,
+    keptRowCount: sheet.rowCount - lastLineRowNumber + 1,
+    pageCapacity: getPageCapacity(getWidth(sheet, 1, sheet.columns.length)),
+  }).forEach(rowNumber => sheet.getRow(rowNumber).addPageBreak(0, MAX_COLUMN_COUNT));
+}
+
+interface FormContent<Line> extends Omit<WorkbookContent, 'lines'> {
+  title: ExportTitle;
+  headerValues: LabelledValue[];
+  columns: LineColumn<Line>[];
+  lines: Line[];
+  signatories: LabelledValue[];
+}
+
+/** Builds a printable sheet of header rows, a table and signature rows. */
+export async function buildFormWorkbook<Line>({
+  title,
   header,
+  headerValues,
+  columns,
   lines,
+  signatories,
   exportedAt,
   notice,
-}: WorkbookContent): Promise<Uint8Array> {
+}: FormContent<Line>): Promise<Uint8Array> {
   const { Workbook } = loadExcelJs();
   const workbook = new Workbook();
   workbook.creator = 'Forepeak';
@@ -172,16 +198,17 @@ export async function buildWorkbook({
   workbook.created = exportedAt;
   workbook.modified = exportedAt;
 
-  const columns = listLineColumns(lines);
-  const sheet = workbook.addWorksheet('Requisition');
+  const sheet = workbook.addWorksheet(title);
   sheet.columns = columns.map(({ width }) => ({ width }));
 
-  const headerRows = listHeaderValues(header, exportedAt).map(value => addHeaderRow(sheet, value));
+  const headerRows = headerValues.map(value => addHeaderRow(sheet, value));
   sheet.addRow([]);
   const headingRow = addHeadingRow(sheet, columns);
   addLineRows(sheet, columns, lines);
+  const lastLineRowNumber = sheet.rowCount;
   sheet.addRow([]);
-  listSignatories(header).forEach(signatory => addSignatureRow(sheet, signatory));
+  signatories.forEach(signatory => addSignatureRow(sheet, signatory));
+  if (signatories.length > 0) addPageBreaks(sheet, headingRow, lastLineRowNumber);
 
   const frozenHeight = headerRows.reduce((height, row) => height + row.height, headingRow.height);
   sheet.views = [
@@ -190,6 +217,17 @@ export async function buildWorkbook({
       : { state: 'normal', showGridLines: false },
   ];
   sheet.pageSetup = getPageSetup(getWidth(sheet, 1, columns.length), headingRow.number);
-  sheet.headerFooter = getHeaderFooter(header, notice);
+  sheet.headerFooter = getHeaderFooter(title, header, notice);
   return new Uint8Array(await workbook.xlsx.writeBuffer());
+}
+
+/** Returns the bytes of the .xlsx file that goes to the purchasing office. */
+export function buildWorkbook(content: WorkbookContent): Promise<Uint8Array> {
+  return buildFormWorkbook({
+    ...content,
+    title: 'Requisition',
+    headerValues: listHeaderValues(content.header, content.exportedAt),
+    columns: listLineColumns(content.lines),
+    signatories: listSignatories(content.header),
+  });
 }

@@ -35,6 +35,12 @@ export function createRequisition(
     updatedAt: createdAt,
     exportedAt: null,
     isChangedSinceExport: false,
+    exportSequence: 0,
+    orders: [],
+    deliveryTimes: [],
+    shortageSourceId: null,
+    originalId: null,
+    restoreKey: null,
   };
 }
 

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
 export const MAX_LINE_COUNT = 999;
+export const MAX_DELIVERY_COUNT = 20;
+export const MAX_DELIVERY_NOTE_LENGTH = 120;
 
 /**
  * Limits of typed text, in UTF-16 code units as `TextInput.maxLength` counts them. The schemas below
@@ -40,6 +42,10 @@ export const PRIORITY_LABELS: Record<Priority, string> = {
   critical: 'Critical',
 };
 
+export function isUrgent(priority: Priority | null): priority is 'urgent' | 'critical' {
+  return priority === 'urgent' || priority === 'critical';
+}
+
 /** An optional text field is the empty string when it is not filled. */
 export const requisitionHeaderSchema = z.object({
   vesselName: z.string(),
@@ -78,6 +84,26 @@ const cartLineSchema = lineContentSchema.extend({
 });
 export type CartLine = z.infer<typeof cartLineSchema>;
 
+/** The fields of a line that say what is ordered. */
+export const itemTextSchema = lineContentSchema.omit({ quantity: true, remainingOnBoard: true });
+export type ItemText = z.infer<typeof itemTextSchema>;
+
+/** What the last export ordered of one line, and what has arrived. */
+const orderRecordSchema = z.object({
+  /** The id of the line. */
+  id: z.uuid(),
+  /** 0 if the line has deliveries but a later export left it out. */
+  quantity: z.number().nonnegative(),
+  /** The line's text as exported. Null while the line still holds it, so that it is stored once. */
+  detachedText: itemTextSchema.nullable(),
+  /** By index in `deliveryTimes`. Null or absent if the line was not checked in that delivery. */
+  receivedQuantities: z.array(z.number().nonnegative().nullable()),
+  note: z.string(),
+  /** The quantity that each deleted reorder had exported, by its id. */
+  deletedReorders: z.record(z.uuid(), z.number().positive()),
+});
+export type OrderRecord = z.infer<typeof orderRecordSchema>;
+
 export const requisitionSchema = z.object({
   id: z.uuid(),
   header: requisitionHeaderSchema,
@@ -88,5 +114,17 @@ export const requisitionSchema = z.object({
   exportedAt: z.iso.datetime().nullable(),
   /** Stored, not derived from the two times, because a ship's clocks are often set back. */
   isChangedSinceExport: z.boolean(),
+  /** Orders exports: `exportedAt` in milliseconds, raised above every earlier export. 0 for a draft. */
+  exportSequence: z.number(),
+  /** In the order exported. */
+  orders: z.array(orderRecordSchema),
+  /** When each delivery was entered, in the order entered. */
+  deliveryTimes: z.array(z.iso.datetime()),
+  /** The requisition whose shortages this one orders. */
+  shortageSourceId: z.uuid().nullable(),
+  /** Set on a copy that a restore added beside a different version of the same requisition. */
+  originalId: z.uuid().nullable(),
+  /** Identifies the backup entry that this was restored from, so that it is not restored again. */
+  restoreKey: z.uuid().nullable(),
 });
 export type Requisition = z.infer<typeof requisitionSchema>;

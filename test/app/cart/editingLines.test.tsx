@@ -154,12 +154,12 @@ async function clearCart(confirmLabel) {
   await screen.findByText('The cart is empty');
 }
 
-it('removes the approval together with the cleared lines', async () => {
+it('keeps the header when the cart is cleared', async () => {
   await launchWithCart(createTestRequisition(createLines(2), { approvedBy: 'Master' }));
 
   await clearCart('Remove 2 lines');
 
-  expect(screen.queryByText('Approved by Master')).not.toBeOnTheScreen();
+  expect(screen.getByText('Approved by Master')).toBeOnTheScreen();
 });
 
 it('resets the filter when the cart is cleared', async () => {

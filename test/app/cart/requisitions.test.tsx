@@ -24,7 +24,7 @@ it('lists the reference, department, line count and times of each requisition', 
 
   expect(
     await screen.findByLabelText(
-      /^U7, Engine · 2 lines, Changed \d Jan 2027, \d\d:\d\d, Not exported$/,
+      /^U7, Engine · 2 lines, Changed \d Jan 2027, \d\d:\d\d, Draft$/,
     ),
   ).toBeOnTheScreen();
 });

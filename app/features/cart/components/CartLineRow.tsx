@@ -13,6 +13,7 @@ import { useQuantityFormatter } from '@app/hooks/useQuantityFormatter';
 import type { TabNavigation } from '@app/navigation/types';
 import { useAppSelector } from '@app/store/hooks';
 import { joinLabelParts } from '@app/text/format';
+import { useIsLargeText } from '@app/theme/metrics';
 
 import { useLineDeletion } from '../hooks/useLineDeletion';
 import { describeLineDetails, describeLineWarning } from '../messages';
@@ -31,7 +32,8 @@ export const CartLineRow = memo(function CartLineRow({
 }: CartLineRowProps): ReactNode {
   const navigation = useNavigation<TabNavigation>();
   const formatWithUnit = useQuantityFormatter();
-  const { deleteLine } = useLineDeletion();
+  const { deleteLines } = useLineDeletion();
+  const isLargeText = useIsLargeText();
   const line = useAppSelector(state => selectLineById(state, lineId));
   if (!line) return null;
 
@@ -42,7 +44,7 @@ export const CartLineRow = memo(function CartLineRow({
   const detailsText = describeLineDetails(line, stock => formatWithUnit(stock, line.unitSnapshot));
 
   return (
-    <SwipeToDelete rowKey={lineId} onDelete={() => deleteLine(line)}>
+    <SwipeToDelete rowKey={lineId} onDelete={() => deleteLines([line])}>
       <RowFrame
         aria-label={joinLabelParts([
           line.nameSnapshot,
@@ -53,21 +55,24 @@ export const CartLineRow = memo(function CartLineRow({
         ])}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={event =>
-          event.nativeEvent.actionName === 'delete' && deleteLine(line)
+          event.nativeEvent.actionName === 'delete' && deleteLines([line])
         }
         onPress={() => navigation.navigate('LineEditor', { lineId })}
       >
-        <AppText>{line.nameSnapshot}</AppText>
-        <View style={styles.figures}>
-          <AppText variant="code" color="secondaryText">
-            {codeText}
+        <View style={!isLargeText && styles.columns}>
+          <AppText variant="subhead" style={!isLargeText && styles.name}>
+            <AppText variant="code" color="secondaryText">
+              {codeText}
+            </AppText>
+            {'  '}
+            <AppText variant="subhead">{line.nameSnapshot}</AppText>
           </AppText>
-          <AppText variant="strong" color="primary">
+          <AppText variant="strong" color="primary" style={!isLargeText && styles.quantity}>
             {quantityText}
           </AppText>
         </View>
         {detailsText !== '' && (
-          <AppText variant="subhead" color="secondaryText">
+          <AppText variant="footnote" color="secondaryText">
             {detailsText}
           </AppText>
         )}
@@ -78,11 +83,7 @@ export const CartLineRow = memo(function CartLineRow({
 });
 
 const styles = StyleSheet.create({
-  figures: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: 12,
-  },
+  columns: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  name: { flex: 1 },
+  quantity: { maxWidth: '40%', textAlign: 'right' },
 });

@@ -2,29 +2,44 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatCount } from '@forepeak/domain/counts';
-import { type Department, DEPARTMENT_LABELS } from '@forepeak/domain/requisition/schema';
+import { type RequisitionStatus, STATUS_LABELS } from '@forepeak/domain/requisition/deliveries';
+import { DEPARTMENT_LABELS, isUrgent, PRIORITY_LABELS } from '@forepeak/domain/requisition/schema';
 import type { RequisitionSummary } from '@forepeak/domain/requisition/summary';
 
 import { AppText } from '@app/components/AppText/AppText';
-import { Badge } from '@app/components/Badge/Badge';
+import { Badge, type BadgeProps } from '@app/components/Badge/Badge';
 import { IconButton } from '@app/components/IconButton/IconButton';
-import { IconTile, type IconTileProps } from '@app/components/IconTile/IconTile';
+import { IconTile } from '@app/components/IconTile/IconTile';
 import { RowFrame } from '@app/components/RowFrame/RowFrame';
 import { formatDateTime, joinDetails, joinLabelParts } from '@app/text/format';
 import { getRequisitionName } from '@app/text/requisitionName';
 
-const DEPARTMENT_TILES: Record<Department, IconTileProps> = {
-  deck: { icon: 'anchor', color: 'navy' },
-  engine: { icon: 'engine', color: 'orange' },
-  galley: { icon: 'silverware-fork-knife', color: 'green' },
-  cabin: { icon: 'bed', color: 'indigo' },
-  other: { icon: 'clipboard-text', color: 'gray' },
+import { DEPARTMENT_TILES } from '../departments';
+
+const STATUS_TONES: Record<RequisitionStatus, BadgeProps['tone']> = {
+  draft: 'neutral',
+  exported: 'primary',
+  partlyReceived: 'warning',
+  received: 'success',
 };
+
+function listBadges({
+  status,
+  header: { priority },
+  isChangedSinceExport,
+  originalId,
+}: RequisitionSummary): BadgeProps[] {
+  const badges: BadgeProps[] = [{ label: STATUS_LABELS[status], tone: STATUS_TONES[status] }];
+  if (isUrgent(priority)) badges.push({ label: PRIORITY_LABELS[priority], tone: 'danger' });
+  if (isChangedSinceExport) badges.push({ label: 'Changed since export', tone: 'warning' });
+  if (originalId !== null) badges.push({ label: 'Restored copy', tone: 'neutral' });
+  return badges;
+}
 
 interface RequisitionRowProps {
   requisition: RequisitionSummary;
-  onOpen: () => void;
-  onShowMenu: () => void;
+  onOpen?: () => void;
+  onShowMenu?: () => void;
 }
 
 export function RequisitionRow({
@@ -32,46 +47,47 @@ export function RequisitionRow({
   onOpen,
   onShowMenu,
 }: RequisitionRowProps): ReactNode {
-  const { header, lineCount, updatedAt, exportedAt, isChangedSinceExport } = requisition;
+  const { header, lineCount, updatedAt, exportedAt } = requisition;
   const title = header.reference || 'Untitled';
   const summary = joinDetails([
     header.vesselName,
     DEPARTMENT_LABELS[header.department],
     formatCount(lineCount, 'line'),
   ]);
-  const times = [
-    `Changed ${formatDateTime(updatedAt)}`,
-    exportedAt ? `Exported ${formatDateTime(exportedAt)}` : 'Not exported',
-  ];
-  const warning = isChangedSinceExport && 'Changed since export';
+  const time = exportedAt
+    ? `Exported ${formatDateTime(exportedAt)}`
+    : `Changed ${formatDateTime(updatedAt)}`;
+  const badges = listBadges(requisition);
 
   return (
     <RowFrame
-      aria-label={joinLabelParts([title, summary, ...times, warning])}
+      aria-label={joinLabelParts([title, summary, time, ...badges.map(badge => badge.label)])}
       leading={<IconTile {...DEPARTMENT_TILES[header.department]} />}
       trailingButton={
-        <IconButton
-          icon="dots-horizontal"
-          label={`Actions for ${getRequisitionName(header)}`}
-          onPress={onShowMenu}
-        />
+        onShowMenu && (
+          <IconButton
+            icon="dots-horizontal"
+            label={`Actions for ${getRequisitionName(header)}`}
+            onPress={onShowMenu}
+          />
+        )
       }
       onPress={onOpen}
     >
       <AppText variant="strong">{title}</AppText>
       <AppText variant="subhead">{summary}</AppText>
       <AppText variant="footnote" color="secondaryText">
-        {times.join('\n')}
+        {time}
       </AppText>
-      {warning && (
-        <View style={styles.warning}>
-          <Badge tone="warning" label={warning} />
-        </View>
-      )}
+      <View style={styles.badges}>
+        {badges.map(badge => (
+          <Badge key={badge.label} {...badge} />
+        ))}
+      </View>
     </RowFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  warning: { marginTop: 2 },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 2 },
 });

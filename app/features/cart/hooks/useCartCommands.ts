@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { formatCount } from '@forepeak/domain/counts';
-
 import { type MenuOption, useActionSheets } from '@app/components/ActionSheet/useActionSheets';
 import type { IconTileProps } from '@app/components/IconTile/IconTile';
 import { selectLineCount } from '@app/data/requisitions/selectors';
-import { clearCart, setLineOrder } from '@app/data/requisitions/slice';
+import { setLineOrder } from '@app/data/requisitions/slice';
 import type { TabNavigation } from '@app/navigation/types';
 import { useAppDispatch, useAppSelector } from '@app/store/hooks';
+
+import { useBulkEdits } from './useBulkEdits';
 
 interface CartCommands {
   /** Listed below the lines, and in the menu for a long cart. */
@@ -19,10 +19,16 @@ interface CartCommands {
 export function useCartCommands(): CartCommands {
   const dispatch = useAppDispatch();
   const navigation = useNavigation<TabNavigation>();
-  const { showMenu, requestConfirmation } = useActionSheets();
+  const { showMenu } = useActionSheets();
+  const { clearCart, orderFromHistory } = useBulkEdits();
   const lineCount = useAppSelector(selectLineCount);
 
   const commands: CartCommands['commands'] = [
+    {
+      label: 'Order from history',
+      tile: { icon: 'history', color: 'indigo' },
+      onSelect: orderFromHistory,
+    },
     {
       label: 'Add non-catalogue item',
       tile: { icon: 'playlist-plus', color: 'green' },
@@ -45,18 +51,8 @@ export function useCartCommands(): CartCommands {
     },
   ];
 
-  async function confirmAndClearCart(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: 'Clear the cart?',
-      message:
-        'The vessel, reference, department and note are kept. To keep the lines too, start a new requisition instead.',
-      confirmLabel: `Remove ${formatCount(lineCount, 'line')}`,
-    });
-    if (isConfirmed) dispatch(clearCart());
-  }
-
   function showCartMenu(): void {
-    const clearOption = { label: 'Clear cart', isDestructive: true, onSelect: confirmAndClearCart };
+    const clearOption = { label: 'Clear cart', isDestructive: true, onSelect: clearCart };
     showMenu({ options: lineCount > 0 ? [...commands, clearOption] : commands });
   }
 

@@ -1,21 +1,26 @@
+import { formatCount } from '@forepeak/domain/counts';
 import type { CartLine } from '@forepeak/domain/requisition/schema';
 
 import { useActionSheets } from '@app/components/ActionSheet/useActionSheets';
-import { useSnackbar } from '@app/components/Snackbar/Snackbar';
+import { type SnackbarMessage, useSnackbar } from '@app/components/Snackbar/Snackbar';
 import {
-  deleteCartLine,
+  deleteCartLines,
   type DeletedLine,
-  restoreCartLine,
+  restoreCartLines,
 } from '@app/data/requisitions/lineThunks';
 import { useAppDispatch } from '@app/store/hooks';
 
 import { describeLineRuleError } from '../messages';
 
 interface LineDeletion {
-  /** Deletes at once and offers Undo. */
-  deleteLine: (line: CartLine) => void;
+  /** Deletes at once. Undo restores every line deleted since the message appeared. */
+  deleteLines: (lines: CartLine[]) => void;
   /** For a quantity of 0. Resolves to whether the user confirmed. */
   confirmAndDeleteLine: (line: CartLine) => Promise<boolean>;
+}
+
+interface DeletionMessage extends SnackbarMessage {
+  deletedLines?: DeletedLine[];
 }
 
 export function useLineDeletion(): LineDeletion {
@@ -23,17 +28,28 @@ export function useLineDeletion(): LineDeletion {
   const showSnackbar = useSnackbar();
   const { requestConfirmation } = useActionSheets();
 
-  function undoDeletion(deletedLine: DeletedLine): void {
-    const error = dispatch(restoreCartLine(deletedLine));
+  function undoDeletion(deletedLines: DeletedLine[]): void {
+    const error = dispatch(restoreCartLines(deletedLines));
     if (error) showSnackbar({ text: describeLineRuleError(error) });
   }
 
-  function deleteLine(line: CartLine): void {
-    const deletedLine = dispatch(deleteCartLine(line.id));
-    if (!deletedLine) return;
-    showSnackbar({
-      text: `Deleted: ${line.nameSnapshot}`,
-      action: { label: 'Undo', onPress: () => undoDeletion(deletedLine) },
+  function deleteLines(lines: CartLine[]): void {
+    const newDeletedLines = dispatch(deleteCartLines(lines.map(line => line.id)));
+    const [firstDeletion] = newDeletedLines;
+    if (!firstDeletion) return;
+
+    showSnackbar((shownMessage: DeletionMessage | null): DeletionMessage => {
+      const deletedLines = [...(shownMessage?.deletedLines ?? []), ...newDeletedLines].filter(
+        ({ requisitionId }) => requisitionId === firstDeletion.requisitionId,
+      );
+      return {
+        text:
+          deletedLines.length === 1
+            ? `Deleted: ${firstDeletion.line.nameSnapshot}`
+            : `Deleted ${formatCount(deletedLines.length, 'line')}`,
+        action: { label: 'Undo', onPress: () => undoDeletion(deletedLines) },
+        deletedLines,
+      };
     });
   }
 
@@ -43,9 +59,9 @@ export function useLineDeletion(): LineDeletion {
       message: 'A quantity of 0 removes the line from the cart.',
       confirmLabel: 'Remove line',
     });
-    if (isConfirmed) deleteLine(line);
+    if (isConfirmed) deleteLines([line]);
     return isConfirmed;
   }
 
-  return { deleteLine, confirmAndDeleteLine };
+  return { deleteLines, confirmAndDeleteLine };
 }

@@ -1,23 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { formatCount } from '@forepeak/domain/counts';
 import type { RequisitionSummary } from '@forepeak/domain/requisition/summary';
 
 import { useActionSheets } from '@app/components/ActionSheet/useActionSheets';
 import { useCloseScreen } from '@app/components/Screen/useCloseScreen';
 import { useSnackbar } from '@app/components/Snackbar/Snackbar';
-import { useCatalogueDb } from '@app/data/catalogue/hooks';
 import {
   deleteRequisition,
   openRequisition,
-  repeatRequisition,
-  startRequisition,
+  startEmptyRequisition,
 } from '@app/data/requisitions/requisitionThunks';
 import { useTapGuard } from '@app/hooks/useTapGuard';
 import { logError } from '@app/log/errorLog';
+import type { TabNavigation } from '@app/navigation/types';
 import { useAppDispatch } from '@app/store/hooks';
 import { getRequisitionName } from '@app/text/requisitionName';
 
+import { useRepeatOrder } from './useRepeatOrder';
+
 interface RequisitionCommands {
-  startEmptyRequisition: () => void;
+  startNewRequisition: () => void;
   switchToRequisition: (requisition: RequisitionSummary) => void;
   showRequisitionMenu: (requisition: RequisitionSummary) => void;
 }
@@ -26,7 +29,8 @@ interface RequisitionCommands {
 export function useRequisitionCommands(): RequisitionCommands {
   const dispatch = useAppDispatch();
   const { guardTap } = useTapGuard();
-  const catalogueDb = useCatalogueDb();
+  const navigation = useNavigation<TabNavigation>();
+  const repeatOrder = useRepeatOrder();
   const closeScreen = useCloseScreen();
   const showSnackbar = useSnackbar();
   const { showMenu, requestConfirmation } = useActionSheets();
@@ -36,8 +40,8 @@ export function useRequisitionCommands(): RequisitionCommands {
     closeScreen();
   }
 
-  function startEmptyRequisition(): void {
-    dispatch(startRequisition({ header: {}, lines: [] }));
+  function startNewRequisition(): void {
+    dispatch(startEmptyRequisition());
     returnToCart('New requisition started');
   }
 
@@ -46,43 +50,45 @@ export function useRequisitionCommands(): RequisitionCommands {
     else showSnackbar({ text: 'This requisition could not be read. Try again.' });
   }
 
-  async function repeatOrder({ id }: RequisitionSummary): Promise<void> {
-    try {
-      const warningCount = await dispatch(repeatRequisition(id, catalogueDb));
-      returnToCart(
-        warningCount === 0
-          ? 'Copied to a new requisition'
-          : `Copied. The catalogue has changed for ${formatCount(warningCount, 'line')}.`,
-      );
-    } catch (error) {
-      logError('repeatRequisition', error);
-      showSnackbar({ text: 'The requisition could not be copied. Try again.' });
-    }
-  }
-
-  async function confirmAndDelete({ id, header, lineCount }: RequisitionSummary): Promise<void> {
+  async function confirmAndDelete({
+    id,
+    header,
+    lineCount,
+    status,
+  }: RequisitionSummary): Promise<void> {
+    const historyNote = status === 'draft' ? '' : ' Its deliveries and order history go with it.';
     const isConfirmed = await requestConfirmation({
       title: `Delete ${getRequisitionName(header)}?`,
-      message: `It has ${formatCount(lineCount, 'line')}. This cannot be undone. Exported files are kept.`,
+      message: `It has ${formatCount(lineCount, 'line')}.${historyNote} This cannot be undone. Exported files are kept.`,
       confirmLabel: 'Delete requisition',
     });
     if (!isConfirmed) return;
-    await dispatch(deleteRequisition(id));
-    showSnackbar({ text: 'Requisition deleted' });
+    try {
+      await dispatch(deleteRequisition(id));
+      showSnackbar({ text: 'Requisition deleted' });
+    } catch (error) {
+      logError('deleteRequisition', error);
+      showSnackbar({ text: 'The requisition could not be deleted. Try again.' });
+    }
   }
 
   function showRequisitionMenu(requisition: RequisitionSummary): void {
+    const receiveOption = {
+      label: 'Receive stores',
+      onSelect: () => navigation.navigate('Delivery', { requisitionId: requisition.id }),
+    };
     showMenu({
       title: getRequisitionName(requisition.header),
       options: [
-        { label: 'Order again', onSelect: () => repeatOrder(requisition) },
+        ...(requisition.status === 'draft' ? [] : [receiveOption]),
+        { label: 'Order again', onSelect: () => repeatOrder(requisition.id, closeScreen) },
         { label: 'Delete', isDestructive: true, onSelect: () => confirmAndDelete(requisition) },
       ],
     });
   }
 
   return {
-    startEmptyRequisition: () => guardTap(startEmptyRequisition),
+    startNewRequisition: () => guardTap(startNewRequisition),
     switchToRequisition: requisition => guardTap(() => switchToRequisition(requisition)),
     showRequisitionMenu,
   };

@@ -11,24 +11,27 @@ import { GroupedList, type RowGroup } from '@app/components/GroupedList/GroupedL
 import { IconTile } from '@app/components/IconTile/IconTile';
 import { ListGroup } from '@app/components/ListGroup/ListGroup';
 import { ListRow } from '@app/components/ListRow/ListRow';
+import { PageNote } from '@app/components/PageNote/PageNote';
 import { Screen } from '@app/components/Screen/Screen';
 import { SearchField } from '@app/components/SearchField/SearchField';
 import { useItemLookup } from '@app/data/catalogue/hooks';
 import {
+  selectCart,
   selectItemCodes,
   selectLineCount,
   selectLineOrder,
   selectLines,
   selectSortedLines,
 } from '@app/data/requisitions/selectors';
-import { ExportButton } from '@app/features/export/components/ExportButton';
 import { createOpenTabAction } from '@app/navigation/tabRoutes';
 import type { TabScreenProps } from '@app/navigation/types';
 import { useAppSelector } from '@app/store/hooks';
 
+import { CartFooter } from '../components/CartFooter';
 import { CartLineRow } from '../components/CartLineRow';
 import { CartNoticeBanner } from '../components/CartNoticeBanner';
 import { HeaderSummary } from '../components/HeaderSummary';
+import { useBulkEdits } from '../hooks/useBulkEdits';
 import { useCartCommands } from '../hooks/useCartCommands';
 import { useLineFilter } from '../hooks/useLineFilter';
 
@@ -38,6 +41,8 @@ const LINE_ORDER_LABELS = { added: 'Sort: as added', code: 'Sort: by code' };
 export function CartScreen({ navigation }: TabScreenProps<'Cart'>): ReactNode {
   const [filterText, setFilterText] = useLineFilter();
   const { commands, showCartMenu, showSortMenu } = useCartCommands();
+  const { editQuantities } = useBulkEdits();
+  const cartId = useAppSelector(state => selectCart(state).id);
   const lineCount = useAppSelector(selectLineCount);
   const lineOrder = useAppSelector(selectLineOrder);
   const lineIds = useAppSelector(
@@ -50,18 +55,18 @@ export function CartScreen({ navigation }: TabScreenProps<'Cart'>): ReactNode {
   );
   const isFiltering = filterText !== '';
 
+  const hasFilterField = lineCount >= MIN_FILTERABLE_LINE_COUNT || isFiltering;
+  const sortAction =
+    lineCount > 1 ? { label: LINE_ORDER_LABELS[lineOrder], onPress: showSortMenu } : undefined;
+  const lineCountText = formatCount(lineCount, 'line');
+
+  // The filter field holds the count and the sort button, which saves a row.
+  const unfilteredTitle = hasFilterField ? undefined : lineCountText;
   const lineGroup: RowGroup<string> = {
     key: 'lines',
-    title: isFiltering
-      ? `${lineIds.length} of ${formatCount(lineCount, 'line')}`
-      : formatCount(lineCount, 'line'),
-    subtitle:
-      warningCount > 0
-        ? `The catalogue has changed for ${formatCount(warningCount, 'line')}.`
-        : undefined,
+    title: isFiltering ? `${lineIds.length} of ${lineCountText}` : unfilteredTitle,
     hasLargeTitle: true,
-    action:
-      lineCount > 1 ? { label: LINE_ORDER_LABELS[lineOrder], onPress: showSortMenu } : undefined,
+    action: hasFilterField ? undefined : sortAction,
     rows: lineIds,
     footer: isFiltering
       ? 'The export includes every line, whatever the filter.'
@@ -71,8 +76,18 @@ export function CartScreen({ navigation }: TabScreenProps<'Cart'>): ReactNode {
   const header = (
     <>
       <CartNoticeBanner />
-      {(lineCount >= MIN_FILTERABLE_LINE_COUNT || isFiltering) && (
-        <SearchField label="Filter lines" value={filterText} onChangeText={setFilterText} />
+      <HeaderSummary />
+      {hasFilterField && (
+        <SearchField
+          label="Filter lines"
+          placeholder={`Filter ${lineCountText}`}
+          value={filterText}
+          onChangeText={setFilterText}
+          action={sortAction}
+        />
+      )}
+      {warningCount > 0 && (
+        <PageNote text={`The catalogue has changed for ${formatCount(warningCount, 'line')}.`} />
       )}
       {lineCount === 0 && (
         <EmptyState
@@ -97,39 +112,36 @@ export function CartScreen({ navigation }: TabScreenProps<'Cart'>): ReactNode {
           message="Clear the filter to see every line."
         />
       )}
-      {lineCount > 0 && !isFiltering && <HeaderSummary />}
     </>
   );
 
   const footer = (
-    <>
-      <ListGroup>
-        {commands.map(({ label, tile, onSelect }) => (
-          <ListRow
-            key={label}
-            hasChevron
-            title={label}
-            leading={<IconTile {...tile} />}
-            onPress={onSelect}
-          />
-        ))}
-      </ListGroup>
-      {lineCount === 0 && <HeaderSummary />}
-    </>
+    <ListGroup>
+      {commands.map(({ label, tile, onSelect }) => (
+        <ListRow
+          key={label}
+          hasChevron
+          title={label}
+          leading={<IconTile {...tile} />}
+          onPress={onSelect}
+        />
+      ))}
+    </ListGroup>
   );
 
   return (
     <Screen
       title="Cart"
-      hasLargeTitle
       actions={[
         { label: 'Requisitions', onPress: () => navigation.navigate('Requisitions') },
         { label: 'More actions', icon: 'dots-horizontal-circle-outline', onPress: showCartMenu },
       ]}
-      footer={<ExportButton />}
+      // The key drops the export error of the previous requisition.
+      footer={<CartFooter key={cartId} onEditQuantities={editQuantities} />}
     >
       <GroupedList
         header={header}
+        scrollResetKey={cartId}
         groups={[lineGroup]}
         getRowKey={lineId => lineId}
         renderRow={lineId => <CartLineRow lineId={lineId} itemLookup={itemLookup} />}

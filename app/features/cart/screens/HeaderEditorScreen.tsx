@@ -3,8 +3,6 @@ import { type Control, Controller, useForm } from 'react-hook-form';
 
 import { parseImoNumber } from '@forepeak/domain/requisition/imoNumber';
 import {
-  DEPARTMENT_LABELS,
-  DEPARTMENTS,
   MAX_TEXT_LENGTHS,
   PRIORITIES,
   PRIORITY_LABELS,
@@ -22,10 +20,10 @@ import { selectHeader } from '@app/data/requisitions/selectors';
 import { changeCart } from '@app/data/requisitions/slice';
 import { useAppDispatch, useAppSelector } from '@app/store/hooks';
 
+import { DEPARTMENT_OPTIONS } from '../departments';
 import { IMO_NUMBER_FIELD, VESSEL_NAME_FIELD } from '../vesselFields';
 
 const NO_PRIORITY = 'none';
-const DEPARTMENT_OPTIONS = DEPARTMENTS.map(value => ({ value, label: DEPARTMENT_LABELS[value] }));
 const PRIORITY_OPTIONS = [
   { value: NO_PRIORITY, label: 'Not set' } as const,
   ...PRIORITIES.map(value => ({ value, label: PRIORITY_LABELS[value] })),

@@ -33,7 +33,7 @@ export function LineEditorScreen({ route }: RootScreenProps<'LineEditor'>): Reac
   const dispatch = useAppDispatch();
   const { decimalSeparator } = useServices().config;
   const showSnackbar = useSnackbar();
-  const { deleteLine, confirmAndDeleteLine } = useLineDeletion();
+  const { deleteLines, confirmAndDeleteLine } = useLineDeletion();
   const targetName = useAppSelector(selectTargetName);
   const storedLine = useAppSelector(state => (lineId ? selectLineById(state, lineId) : undefined));
   // A deleted line stays on screen while the modal closes.
@@ -61,14 +61,20 @@ export function LineEditorScreen({ route }: RootScreenProps<'LineEditor'>): Reac
       form={form}
       isNew={!lineId}
       onSave={saveLine}
-      deleteAction={storedLine && { label: 'Delete line', onDelete: () => deleteLine(storedLine) }}
+      deleteAction={
+        storedLine && { label: 'Delete line', onDelete: () => deleteLines([storedLine]) }
+      }
     >
       {line.itemCode === null ? (
         <NonCatalogueFields control={form.control} />
       ) : (
         <CatalogueLineSummary itemCode={line.itemCode} form={form} />
       )}
-      <QuantityField control={form.control} allowsZero={lineId !== undefined} />
+      <QuantityField
+        control={form.control}
+        autoFocus={lineId !== undefined}
+        allowsZero={lineId !== undefined}
+      />
       <OptionalLineFields
         control={form.control}
         hasMakerFields={line.itemCode === null || line.maker !== '' || line.partNumber !== ''}

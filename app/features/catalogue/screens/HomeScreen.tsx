@@ -12,6 +12,7 @@ import { SearchFieldButton } from '@app/components/SearchField/SearchField';
 import { useCatalogueQuery } from '@app/data/catalogue/hooks';
 import { loadHome } from '@app/data/catalogue/queries';
 import { selectInstalledRelease } from '@app/data/catalogue/slice';
+import { OpenRequisitionGroup } from '@app/features/cart/components/OpenRequisitionGroup';
 import { createOpenTabAction } from '@app/navigation/tabRoutes';
 import type { TabScreenProps } from '@app/navigation/types';
 import { useAppSelector } from '@app/store/hooks';
@@ -42,6 +43,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactNode {
       ) : (
         <QueryFallback query={query} />
       )}
+      <OpenRequisitionGroup />
     </>
   );
 

@@ -96,7 +96,11 @@ export function ExportedFilesScreen(): ReactNode {
           <ListRow
             leading={<IconTile icon="file-table" color="green" />}
             title={file.copyNumber > 1 ? `${file.reference} (${file.copyNumber})` : file.reference}
-            subtitle={joinDetails([formatDateTime(file.exportedAt), formatBytes(file.sizeBytes)])}
+            subtitle={joinDetails([
+              file.isReceipt && 'Receipt',
+              formatDateTime(file.exportedAt),
+              formatBytes(file.sizeBytes),
+            ])}
             trailing={<Icon name="dots-horizontal" color="primary" />}
             onPress={() => showFileMenu(file)}
           />
