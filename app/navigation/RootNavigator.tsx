@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { HAS_NATIVE_HEADER } from '@app/components/Screen/ScreenHeader';
 import { selectCatalogueStatus } from '@app/data/catalogue/slice';
+import { RestoreScreen } from '@app/features/backup/screens/RestoreScreen';
 import { AddQuantityScreen } from '@app/features/cart/screens/AddQuantityScreen';
 import { CartQuantitiesScreen } from '@app/features/cart/screens/CartQuantitiesScreen';
 import { HeaderEditorScreen } from '@app/features/cart/screens/HeaderEditorScreen';
@@ -49,6 +50,7 @@ export function RootNavigator(): ReactNode {
               <Stack.Screen name="CartQuantities" component={CartQuantitiesScreen} />
               <Stack.Screen name="OrderFromHistory" component={OrderFromHistoryScreen} />
               <Stack.Screen name="Delivery" component={DeliveryScreen} />
+              <Stack.Screen name="Restore" component={RestoreScreen} />
               <Stack.Screen name="ImportFile" component={ImportFileScreen} />
               <Stack.Screen name="PasteList" component={PasteListScreen} />
               <Stack.Screen name="ImportReport" component={ImportReportScreen} />

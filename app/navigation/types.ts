@@ -34,6 +34,7 @@ export type RootStackParamList = {
   OrderFromHistory: undefined;
   Delivery: { requisitionId: string };
   DeliveryNote: { requisitionId: string; orderIndex: number; lineName: string; note: string };
+  Restore: undefined;
   ImportFile: undefined;
   PasteList: undefined;
   ImportReport: undefined;

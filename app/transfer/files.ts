@@ -1,7 +1,7 @@
 import type { RemoteFile } from '@forepeak/domain/release';
 
 import { catchAndLog } from '@app/log/errorLog';
-import type { FileSystem } from '@app/services/types';
+import type { FileSystem, PickedDocument } from '@app/services/types';
 
 import { TransferError } from './transferError';
 
@@ -53,6 +53,24 @@ export async function verifyFile(
 /** Removes a path that is no longer needed. It never rejects, so it cannot replace a result. */
 export async function discardPath(fileSystem: FileSystem, path: string): Promise<void> {
   await catchAndLog('removePath', fileSystem.removePath(path));
+}
+
+/** Reads a copy of the document with `readFile`, unless `assertSize` throws. */
+export async function readPickedFile<Content>(
+  fileSystem: FileSystem,
+  pickedDocument: PickedDocument,
+  assertSize: (sizeBytes: number | null) => void,
+  readFile: (filePath: string) => Promise<Content>,
+): Promise<Content> {
+  assertSize(pickedDocument.sizeBytes);
+  const copyPath = await pickedDocument.copyToCache();
+  try {
+    // The document's provider may have reported no size.
+    assertSize(await fileSystem.getFileSize(copyPath));
+    return await readFile(copyPath);
+  } finally {
+    await discardPath(fileSystem, copyPath);
+  }
 }
 
 export async function removeEntriesExcept(

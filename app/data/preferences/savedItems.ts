@@ -26,6 +26,9 @@ export const savedItemsSlice = createSlice({
     clearRecentItems(state) {
       state.recentCodes = [];
     },
+    addFavourites(state, action: PayloadAction<string[]>) {
+      state.favouriteCodes = [...new Set([...state.favouriteCodes, ...action.payload])];
+    },
     toggleFavourite(state, { payload: toggledCode }: PayloadAction<string>) {
       state.favouriteCodes = state.favouriteCodes.includes(toggledCode)
         ? state.favouriteCodes.filter(code => code !== toggledCode)
@@ -38,7 +41,8 @@ export const savedItemsSlice = createSlice({
   },
 });
 
-export const { clearRecentItems, recordViewedItem, toggleFavourite } = savedItemsSlice.actions;
+export const { addFavourites, clearRecentItems, recordViewedItem, toggleFavourite } =
+  savedItemsSlice.actions;
 export const { selectIsFavourite, selectSavedItems } = savedItemsSlice.selectors;
 
 export const persistedSavedItems = createPersistedState({

@@ -7,6 +7,7 @@ import { ListRow } from '@app/components/ListRow/ListRow';
 import { Screen } from '@app/components/Screen/Screen';
 import { ScreenScrollView } from '@app/components/Screen/ScreenScrollView';
 import { selectSettings } from '@app/data/preferences/settings';
+import { BackupGroup } from '@app/features/backup/components/BackupGroup';
 import { CatalogueSettings } from '@app/features/download/components/CatalogueSettings';
 import { DeleteCatalogueGroup } from '@app/features/download/components/DeleteCatalogueGroup';
 import { useErrorLogSharing } from '@app/hooks/useErrorLogSharing';
@@ -43,6 +44,7 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>): Reac
             onPress={() => navigation.navigate('OfflineImages')}
           />
         </ListGroup>
+        <BackupGroup />
         <CatalogueSettings />
         <ListGroup
           title="About"
