@@ -23,9 +23,7 @@ it('lists the reference, department, line count and times of each requisition', 
   await openRequisitions();
 
   expect(
-    await screen.findByLabelText(
-      /^U7, Engine · 2 lines, Changed \d Jan 2027, \d\d:\d\d, Draft$/,
-    ),
+    await screen.findByLabelText(/^U7, Engine · 2 lines, Changed \d Jan 2027, \d\d:\d\d, Draft$/),
   ).toBeOnTheScreen();
 });
 
