@@ -3,7 +3,7 @@ import { TERM_PUNCTUATION } from '../search/indexFormat';
 /** The database's `PRAGMA application_id`: "FPK1" in ASCII. */
 export const CATALOGUE_APPLICATION_ID = 0x46504b31;
 
-/** A change here or in the tokenizer's output needs a new `CATALOGUE_SCHEMA_VERSION`. */
+/** Every released app must open this, so add only optional tables and further index terms. */
 export const CATALOGUE_SCHEMA_SQL = `
 CREATE TABLE info (item_count INTEGER NOT NULL, notice TEXT);
 
