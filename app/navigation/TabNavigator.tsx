@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import {
   type BottomTabNavigationOptions,
   createBottomTabNavigator,
@@ -12,6 +12,7 @@ import { selectLineCount } from '@app/data/requisitions/selectors';
 import { useAppSelector } from '@app/store/hooks';
 import { useThemeColors } from '@app/theme/colors';
 
+import { DoubleTapBlocker } from './DoubleTapBlocker';
 import { TabStack } from './TabStack';
 import type { TabParamList } from './types';
 
@@ -40,6 +41,15 @@ function createTabOptions(
   };
 }
 
+function renderLayout({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <>
+      {children}
+      <DoubleTapBlocker />
+    </>
+  );
+}
+
 export function TabNavigator(): ReactNode {
   const colors = useThemeColors();
   const bottomInset = useSafeAreaInsets().bottom;
@@ -47,6 +57,7 @@ export function TabNavigator(): ReactNode {
 
   return (
     <Tabs.Navigator
+      layout={renderLayout}
       screenOptions={{
         headerShown: false,
         tabBarAllowFontScaling: false,

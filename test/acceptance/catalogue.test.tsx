@@ -21,7 +21,7 @@ it('check 5: every result for two description words contains both as prefixes', 
   await searchCatalogue('forged lift');
   await screen.findByRole('heading', { name: 'Found in description' });
 
-  const resultTexts = listVisibleCodes()
+  const resultTexts = [...new Set(listVisibleCodes())]
     .map(code => TEST_ITEMS.find(item => item.code === code))
     .map(item => `${item.name} ${item.description}`);
   expect(resultTexts).toHaveLength(3);

@@ -1,6 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
-import { LARGE_SHACKLE, SHACKLE } from '@test/factories/items';
+import { LARGE_SHACKLE, ONIONS, SHACKLE } from '@test/factories/items';
 import { launchWithCatalogue } from '@test/support/app';
 import { enterText, pressButton } from '@test/support/interactions';
 import { listItemRowLabels, listVisibleCodes, matchRow, openItem } from '@test/support/userFlows';
@@ -10,6 +10,10 @@ async function openBowShackles() {
   await pressButton('Shackles, 2304 · 2 subsections · 3 items');
   await pressButton('Bow shackles, 230410–230411 · 2 items');
   await screen.findByRole('heading', { name: 'Bow shackles' });
+}
+
+function findAncestorWithProp({ parent }, propName) {
+  return parent.props[propName] ? parent : findAncestorWithProp(parent, propName);
 }
 
 it('shows the version, date and notice of the release on Home', async () => {
@@ -75,6 +79,46 @@ it('opens another size from the same subsection', async () => {
 
   expect(await screen.findByRole('heading', { name: LARGE_SHACKLE.name })).toBeOnTheScreen();
   expect(listVisibleCodes()).toEqual([SHACKLE.code]);
+});
+
+it('states the shared words of an item list once, and what differs in each row', async () => {
+  await launchWithCatalogue();
+
+  await openBowShackles();
+
+  expect(screen.getByRole('heading', { name: 'Bow shackle, galvanised' })).toBeOnTheScreen();
+  expect(screen.getByText('22 mm')).toBeOnTheScreen();
+});
+
+it.each([
+  ['Other sizes', 'Onions, red, fresh, 10 kg'],
+  ['Also in this subsection', 'Leeks, fresh'],
+])('uses the heading "%s" for a sibling named %s', async (heading, name) => {
+  await launchWithCatalogue({ items: [ONIONS, { ...ONIONS, code: '000141', name }] });
+
+  await openItem(ONIONS);
+
+  expect(screen.getByRole('heading', { name: heading })).toBeOnTheScreen();
+});
+
+it.each([
+  [0, 1],
+  [200, 2],
+])('at a scroll offset of %i, names the item %i times', async (y, expectedCount) => {
+  await launchWithCatalogue();
+  await openItem(SHACKLE);
+  const heading = screen.getByRole('heading', { name: SHACKLE.name });
+  await fireEvent(findAncestorWithProp(heading, 'onLayout'), 'layout', { nativeEvent: { layout: { height: 120 } } });
+
+  await fireEvent.scroll(findAncestorWithProp(heading, 'onScroll'), {
+    nativeEvent: {
+      contentOffset: { x: 0, y },
+      contentSize: { width: 400, height: 2000 },
+      layoutMeasurement: { width: 400, height: 900 },
+    },
+  });
+
+  expect(screen.getAllByText(SHACKLE.name)).toHaveLength(expectedCount);
 });
 
 it('copies the code', async () => {

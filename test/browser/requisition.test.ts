@@ -67,6 +67,22 @@ it('keeps the catalogue and the cart across a reload', async () => {
   expect(await phone.getButton(/^Polypropylene rope/).innerText()).toContain('220 MTR');
 });
 
+it('does not pass a double tap in the quantity sheet to the tab below', async () => {
+  const { page, phone } = await openInstalledApp();
+  await page.clock.install({ time: 0 });
+  await phone.searchCatalogue(ROPE.code);
+  const { x, y, width } = await page.getByLabel(/^Cart tab/).boundingBox();
+  await phone.pressButton(`Add ${ROPE.code} to cart`);
+  await phone.getButton('Add to cart').waitFor();
+  await page.clock.pauseAt(600_000);
+
+  await page.touchscreen.tap(x + width / 2, y + 10);
+  await phone.getButton('Add to cart').waitFor({ state: 'hidden' });
+  await page.touchscreen.tap(x + width / 2, y + 10);
+
+  expect(await page.getByLabel('Search tab').getAttribute('aria-selected')).toBe('true');
+});
+
 async function deleteFirstLineBySwipe() {
   const { page, phone } = await openInstalledApp();
   await phone.addItem(ROPE.code, '220');

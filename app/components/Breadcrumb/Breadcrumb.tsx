@@ -7,14 +7,14 @@ import { Touchable } from '@app/components/Touchable/Touchable';
 import { CONTENT_COLUMN, CORNER_RADIUS, MIN_TOUCH_SIZE, useIsLargeText } from '@app/theme/metrics';
 
 /** A label of up to this many characters keeps its width, and longer ones share the rest. */
-const MAX_UNWRAPPED_LENGTH = 11;
+const MAX_UNTRUNCATED_LENGTH = 11;
 
 export interface BreadcrumbLink {
   label: string;
   onPress: () => void;
 }
 
-/** The whole path, from the top level down. Long labels wrap side by side, or stack at large text. */
+/** The path from the top level down, on one line. Only large text makes its links stack. */
 export function Breadcrumb({ links }: { links: BreadcrumbLink[] }): ReactNode {
   const isLargeText = useIsLargeText();
   return (
@@ -24,10 +24,10 @@ export function Breadcrumb({ links }: { links: BreadcrumbLink[] }): ReactNode {
           key={index}
           aria-label={`Go to ${label}`}
           onPress={onPress}
-          style={[styles.link, label.length > MAX_UNWRAPPED_LENGTH && styles.longLink]}
+          style={[styles.link, label.length > MAX_UNTRUNCATED_LENGTH && styles.longLink]}
         >
           {index > 0 && <Icon name="chevron-right" size={14} />}
-          <AppText variant="footnote" color="primary" style={styles.label}>
+          <AppText variant="footnote" color="primary" numberOfLines={1} style={styles.label}>
             {label}
           </AppText>
         </Touchable>
@@ -48,5 +48,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   longLink: { flexShrink: 1, minWidth: 88 },
-  label: { flexShrink: 1, paddingLeft: 4, paddingRight: 2, lineHeight: 16 },
+  label: { flexShrink: 1, paddingLeft: 4, paddingRight: 2 },
 });

@@ -6,7 +6,7 @@ import { FilterChip } from './FilterChip';
 const meta = {
   title: 'FilterChip',
   component: FilterChip,
-  args: { label: 'Only Hand Tools', isSelected: false, onPress: action('onPress') },
+  args: { label: 'Hand Tools', resultCount: 1204, isSelected: false, onPress: action('onPress') },
 } satisfies Meta<typeof FilterChip>;
 export default meta;
 

@@ -1,50 +1,76 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { formatCount, formatInteger } from '@forepeak/domain/counts';
+
 import { AppText } from '@app/components/AppText/AppText';
 import { Icon } from '@app/components/Icon/Icon';
 import { Touchable } from '@app/components/Touchable/Touchable';
+import { joinLabelParts } from '@app/text/format';
 import { useThemeColors } from '@app/theme/colors';
-import { CONTENT_COLUMN, MIN_TOUCH_SIZE } from '@app/theme/metrics';
+import { CORNER_RADIUS, MIN_TOUCH_SIZE } from '@app/theme/metrics';
 
 interface FilterChipProps {
   label: string;
+  /** The number of results that the filter leaves. */
+  resultCount: number;
   isSelected: boolean;
   onPress: () => void;
 }
 
-export function FilterChip({ label, isSelected, onPress }: FilterChipProps): ReactNode {
+/** A grey outline when off, and filled with a check mark when on. */
+export function FilterChip({
+  label,
+  resultCount,
+  isSelected,
+  onPress,
+}: FilterChipProps): ReactNode {
   const colors = useThemeColors();
-  const contentColor = isSelected ? 'onPrimary' : 'primary';
+  const chipColors = isSelected
+    ? { backgroundColor: colors.primary, borderColor: colors.primary }
+    : { borderColor: colors.separator };
   return (
-    <View style={styles.column}>
-      <Touchable
-        role="checkbox"
-        aria-label={label}
-        aria-checked={isSelected}
-        onPress={onPress}
-        style={[styles.chip, { backgroundColor: isSelected ? colors.primary : colors.surface }]}
-      >
-        <Icon name={isSelected ? 'check' : 'filter-variant'} size={18} color={contentColor} />
-        <AppText variant="subhead" color={contentColor} style={styles.label}>
+    <Touchable
+      role="checkbox"
+      aria-label={joinLabelParts([label, formatCount(resultCount, 'result')])}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={styles.target}
+    >
+      <View style={[styles.chip, chipColors]}>
+        {isSelected && <Icon name="check" size={18} color="onPrimary" />}
+        <AppText
+          variant="subhead"
+          color={isSelected ? 'onPrimary' : 'text'}
+          numberOfLines={1}
+          style={styles.label}
+        >
           {label}
         </AppText>
-      </Touchable>
-    </View>
+        <AppText variant="label" color={isSelected ? 'onPrimary' : 'secondaryText'}>
+          {formatInteger(resultCount)}
+        </AppText>
+      </View>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  column: { ...CONTENT_COLUMN, alignItems: 'flex-start', paddingBottom: 8 },
+  target: {
+    justifyContent: 'center',
+    minHeight: MIN_TOUCH_SIZE,
+    padding: 4,
+    borderRadius: CORNER_RADIUS,
+    overflow: 'hidden',
+  },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    maxWidth: '100%',
-    minHeight: MIN_TOUCH_SIZE,
-    paddingHorizontal: 14,
-    borderRadius: MIN_TOUCH_SIZE / 2,
-    overflow: 'hidden',
+    minHeight: 34,
+    paddingHorizontal: 10,
+    borderRadius: 8,
+    borderWidth: 1,
   },
-  label: { flexShrink: 1 },
+  label: { maxWidth: 190 },
 });

@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useCallback, useEffect, useMemo, useRef } from 'react';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 
 import { GroupCard } from '@app/components/ListGroup/GroupCard';
 import { GroupFooter } from '@app/components/ListGroup/GroupFooter';
@@ -27,6 +27,7 @@ interface GroupedListProps<Row> {
   renderRow: (row: Row) => ReactNode;
   header?: ReactElement | null;
   footer?: ReactElement | null;
+  onScroll?: FlashListProps<Row>['onScroll'];
   /** The list scrolls to the top when this value changes. */
   scrollResetKey?: string;
   /** The list scrolls this row into view when the object changes, and when the list shrinks. */
@@ -59,6 +60,7 @@ export function GroupedList<Row>({
   renderRow,
   header,
   footer,
+  onScroll,
   scrollResetKey,
   revealedRow,
 }: GroupedListProps<Row>): ReactNode {
@@ -93,6 +95,7 @@ export function GroupedList<Row>({
     <FlashList
       {...SCREEN_SCROLL_PROPS}
       ref={listRef}
+      onScroll={onScroll}
       data={cells}
       renderItem={renderCell}
       keyExtractor={cell => cell.key}

@@ -2,6 +2,7 @@ import type {
   CatalogueDb,
   CatalogueInfo,
   Category,
+  Illustrated,
   ItemDetail,
   ItemSummary,
   Section,
@@ -14,13 +15,13 @@ import type { ItemLookup } from '@forepeak/domain/requisition/lines';
 
 interface CategoryContents {
   category: Category;
-  sections: Section[];
+  sections: Illustrated<Section>[];
 }
 
 interface SectionContents {
   category: Category;
   section: Section;
-  subsections: Subsection[];
+  subsections: Illustrated<Subsection>[];
 }
 
 interface SubsectionContents {
@@ -40,9 +41,9 @@ export async function loadHome(
   return { ...info, categories };
 }
 
-export async function loadCategory(
+async function loadCategory(
   catalogueDb: CatalogueDb,
-  categoryId: string | null,
+  categoryId: string,
 ): Promise<Category | null> {
   const categories = await catalogueDb.listCategories();
   return categories.find(({ id }) => id === categoryId) ?? null;
@@ -88,11 +89,9 @@ export async function loadSubsectionContents(
 export async function loadItemWithSiblings(
   catalogueDb: CatalogueDb,
   code: string,
-): Promise<{ item: ItemDetail; siblingItems: ItemSummary[] } | null> {
+): Promise<{ item: ItemDetail; subsectionItems: ItemSummary[] } | null> {
   const item = await catalogueDb.getItemDetail(code);
-  if (!item) return null;
-  const subsectionItems = await catalogueDb.listItems(item.subsection.id);
-  return { item, siblingItems: subsectionItems.filter(sibling => sibling.code !== code) };
+  return item && { item, subsectionItems: await catalogueDb.listItems(item.subsection.id) };
 }
 
 export async function loadItemLookup(

@@ -1,28 +1,19 @@
-import type {
-  CatalogueDb,
-  FuzzyMatchResult,
-  Item,
-  MatchResult,
-} from '@forepeak/domain/catalogue/types';
+import type { CatalogueDb, Category, Item, SearchResult } from '@forepeak/domain/catalogue/types';
 import { getQueryTerms } from '@forepeak/domain/search/highlight';
 
 import type { SavedItems } from '@app/data/preferences/savedItems';
 
 export const SEARCH_DELAY_MS = 250;
 
-export interface SearchRequest {
+interface SearchRequest {
   query: string;
   categoryId?: string;
-  /** Fuzzy matches are also loaded, whatever this says, when there is no match. */
-  includesFuzzyMatches: boolean;
 }
 
-export interface SearchResults extends MatchResult {
+export interface SearchResults extends SearchResult {
   request: SearchRequest;
   terms: string[];
-  /** The descriptions of the description-only matches, by code. */
-  descriptions: Map<string, string>;
-  fuzzyResult: FuzzyMatchResult | null;
+  categories: Category[];
 }
 
 /** Returns null for an empty query. */
@@ -30,15 +21,14 @@ export async function loadSearchResults(
   catalogueDb: CatalogueDb,
   request: SearchRequest,
 ): Promise<SearchResults | null> {
-  const { query, categoryId, includesFuzzyMatches } = request;
+  const { query, categoryId } = request;
   if (query === '') return null;
 
-  const { matches, isTruncated, descriptions, closeMatches } = await catalogueDb.searchItems(
-    query,
-    { categoryId },
-  );
-  const fuzzyResult = includesFuzzyMatches || matches.length === 0 ? closeMatches : null;
-  return { request, matches, isTruncated, terms: getQueryTerms(query), descriptions, fuzzyResult };
+  const [result, categories] = await Promise.all([
+    catalogueDb.searchItems(query, { categoryId }),
+    catalogueDb.listCategories(),
+  ]);
+  return { ...result, request, terms: getQueryTerms(query), categories };
 }
 
 export async function loadSavedItems(

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { foldMatches, splitFamilyNames } from './families';
+import { foldMatches, groupByProduct, preventSizeBreaks, splitFamilyNames } from './families';
 import type { SearchMatch } from './types';
 
 describe('splitFamilyNames', () => {
@@ -66,5 +66,26 @@ describe('foldMatches', () => {
     { kind: 'description' },
   ])('starts a new group at %j', difference => {
     expect(foldMatches([match, { ...match, ...difference }])).toHaveLength(2);
+  });
+});
+
+describe('groupByProduct', () => {
+  it('separates a product with several sizes from the items around it', () => {
+    const nameGroups = [
+      ['Twine', 'Yarn'],
+      ['Cord 2mm', 'Cord 4mm', 'Cord 6mm', 'Cord 8mm'],
+      ['Fid'],
+    ];
+    const items = nameGroups
+      .flat()
+      .map((name, index) => ({ code: `21010${index}`, name, unit: 'PCS', imageKeys: [] }));
+
+    expect(groupByProduct(items).map(group => group.map(({ name }) => name))).toEqual(nameGroups);
+  });
+});
+
+describe('preventSizeBreaks', () => {
+  it('joins only the words of a size', () => {
+    expect(preventSizeBreaks('Long bend 1 1/2" steel')).toBe('Long bend 1\u00a01/2" steel');
   });
 });

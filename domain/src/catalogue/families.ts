@@ -1,6 +1,8 @@
 import { isClothingSize } from '../search/clothingSizes';
 import { getSizeUnit } from '../search/sizeUnits';
-import type { SearchMatch } from './types';
+import type { ItemSummary, SearchMatch } from './types';
+
+export type Run<Value> = [Value, ...Value[]];
 
 export interface FamilyNames {
   /** The words that every name starts or ends with. May be empty. */
@@ -11,6 +13,7 @@ export interface FamilyNames {
   isOneProduct: boolean;
 }
 
+const MIN_GROUPED_SIZE_COUNT = 4;
 const SIZE_WORD = /^(?:size|small|medium|large|dia|diam|no|[sml])$/;
 
 /** Returns whether `word` continues the size that `part` ends with: `10 mm`, `M8 x 40`, `1 1/2`. */
@@ -75,15 +78,38 @@ export function splitFamilyNames(names: string[]): FamilyNames {
   };
 }
 
-/** Groups consecutive sizes of one product. The groups, concatenated, are `matches`. */
-export function foldMatches(matches: SearchMatch[]): SearchMatch[][] {
-  const groups: SearchMatch[][] = [];
-  let previousKey = '';
-  for (const match of matches) {
-    const key = `${match.kind} ${match.familyId} ${getProductKey(match.name)}`;
-    if (key === previousKey) groups[groups.length - 1]?.push(match);
-    else groups.push([match]);
+function groupConsecutive<Value>(values: Value[], getKey: (value: Value) => unknown): Run<Value>[] {
+  const runs: Run<Value>[] = [];
+  let previousKey: unknown;
+  for (const value of values) {
+    const key = getKey(value);
+    const lastRun = runs[runs.length - 1];
+    if (lastRun && key === previousKey) lastRun.push(value);
+    else runs.push([value]);
     previousKey = key;
   }
-  return groups;
+  return runs;
+}
+
+/** Groups consecutive sizes of one product. The groups, concatenated, are `matches`. */
+export function foldMatches(matches: SearchMatch[]): Run<SearchMatch>[] {
+  return groupConsecutive(
+    matches,
+    ({ kind, familyId, name }) => `${kind} ${familyId} ${getProductKey(name)}`,
+  );
+}
+
+/** Gives each product with several sizes a group, and keeps the items between those together. */
+export function groupByProduct(items: ItemSummary[]): ItemSummary[][] {
+  const products = groupConsecutive(items, ({ name }) => getProductKey(name));
+  return groupConsecutive(products, sizes =>
+    sizes.length >= MIN_GROUPED_SIZE_COUNT ? sizes[0].code : null,
+  ).map(group => group.flat());
+}
+
+/** Puts no-break spaces inside each size, so that `1 1/2"` never wraps to a line of `1/2"`. */
+export function preventSizeBreaks(name: string): string {
+  return splitIntoParts(name)
+    .map(part => part.replace(/ /g, '\u00a0'))
+    .join(' ');
 }

@@ -73,6 +73,45 @@ it('removes the line when its quantity is updated to 0 and confirmed', async () 
   expect(await screen.findByLabelText('Cart tab, 0 lines')).toBeOnTheScreen();
 });
 
+it('steps from the quantity in the cart', async () => {
+  await launchWithShackles({ quantity: 6 });
+  await openItem(SHACKLE);
+
+  await pressButton('Increase quantity');
+  await pressButton('Update quantity');
+
+  expect(screen.getByText('In cart: 7 PCS')).toBeOnTheScreen();
+});
+
+it('states the total that adding would give', async () => {
+  await launchWithShackles({ quantity: 6 });
+  await openItem(SHACKLE);
+
+  await enterText('Quantity', '4');
+
+  expect(screen.getByText('Adding makes 10 PCS')).toBeOnTheScreen();
+});
+
+it('does not start from a cart quantity that is in another unit', async () => {
+  await launchWithShackles({ quantity: 6, unitSnapshot: 'BOX' });
+
+  await openItem(SHACKLE);
+
+  expect(screen.getByLabelText('Quantity')).toHaveDisplayValue('1');
+});
+
+it('resets the field after a quantity of 0 has removed the line', async () => {
+  await launchWithShackles();
+  await openItem(SHACKLE);
+
+  await enterText('Quantity', '0');
+  await pressButton('Update quantity');
+  await chooseAction('Remove line');
+
+  await screen.findByLabelText('Cart tab, 0 lines');
+  expect(screen.getByLabelText('Quantity')).toHaveDisplayValue('1');
+});
+
 it('does not add to a line that is in another unit', async () => {
   await launchWithShackles({ unitSnapshot: 'BOX' });
 
@@ -120,6 +159,7 @@ it('requires a description for a non-catalogue line', async () => {
 it('restores the earlier quantity on Undo', async () => {
   await launchWithShackles({ quantity: 24 });
   await openItem(SHACKLE);
+  await enterText('Quantity', '1');
   await pressButton('Update quantity');
   await screen.findByText('Changed from 24 PCS to 1 PCS');
 

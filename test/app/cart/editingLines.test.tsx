@@ -112,6 +112,20 @@ it('filters a long cart', async () => {
   expect(listVisibleCodes()).toEqual([ROPE.code]);
 });
 
+it.each([
+  ['m6', 'Washer M6'],
+  ['batteries', 'Battery, 9 V'],
+])('filters by %s as search does', async (query, nameSnapshot) => {
+  await launchWithLines([
+    ...createLines(9).map(line => ({ ...line, nameSnapshot: 'Metal pin, 6 x 16mm' })),
+    createLine(ROPE, { nameSnapshot }),
+  ]);
+
+  await enterText('Filter lines', query);
+
+  expect(listVisibleCodes()).toEqual([ROPE.code]);
+});
+
 it('flags a missing code and a changed unit, but no non-catalogue line', async () => {
   await launchWithLines([
     ...createLines(1),

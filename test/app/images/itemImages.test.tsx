@@ -1,7 +1,7 @@
 import { readdirSync, writeFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { GLOVES, ONIONS, ROPE, SHACKLE } from '@test/factories/items';
 import { relaunchApp, setIsConnected } from '@test/support/app';
@@ -132,6 +132,18 @@ describe('list rows', () => {
 
     expect(screen.queryByTestId('cached-image')).toBeNull();
     expect(getImageRequests(backend)).toEqual([]);
+  });
+
+  it.each([
+    ['section', ['Rope & Hawsers']],
+    ['subsection', ['Rope & Hawsers', 'Fibre ropes']],
+  ])('show a cached image for a %s', async (level, parentNames) => {
+    await launchWithCachedRope();
+
+    for (const name of parentNames) await pressButton(matchRow(name));
+
+    const row = await screen.findByRole('button', { name: matchRow(ROPE[level]) });
+    expect(await within(row).findByTestId('cached-image')).toBeOnTheScreen();
   });
 
   it('show a cached image', async () => {

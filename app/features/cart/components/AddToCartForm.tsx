@@ -1,11 +1,12 @@
 import { type ReactNode, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import type { ItemSummary } from '@forepeak/domain/catalogue/types';
-import { parseQuantity } from '@forepeak/domain/quantities';
+import { addQuantities, formatQuantity, parseQuantity } from '@forepeak/domain/quantities';
 import { describeQuantityError } from '@forepeak/domain/quantityErrors';
 import { createItemLine } from '@forepeak/domain/requisition/lines';
 import { type CartLine, MAX_TEXT_LENGTHS } from '@forepeak/domain/requisition/schema';
+import { areUnitsEqual } from '@forepeak/domain/units';
 
 import { AppText } from '@app/components/AppText/AppText';
 import { AppTextInput } from '@app/components/AppTextInput/AppTextInput';
@@ -44,10 +45,17 @@ export function AddToCartForm({
   const { guardTap } = useTapGuard();
   const cartLine = useAppSelector(state => selectLineByCode(state, item.code));
   const targetName = useAppSelector(selectTargetName);
-  const [quantityText, setQuantityText] = useState('1');
+  const [typedText, setTypedText] = useState('');
+  const [isEdited, setIsEdited] = useState(false);
   const [remark, setRemark] = useState('');
   const [ruleMessage, setRuleMessage] = useState<string | null>(null);
 
+  // Until it is edited, the field shows the cart's quantity, so that the stepper starts from it.
+  const cartQuantity =
+    cartLine && areUnitsEqual(cartLine.unitSnapshot, item.unit) ? cartLine.quantity : null;
+  const quantityText = isEdited
+    ? typedText
+    : formatQuantity(cartQuantity ?? 1, config.decimalSeparator);
   const { quantity, error } = parseQuantity(quantityText, item.unit, config.decimalSeparator);
   const isRemoval = cartLine !== undefined && error === 'zero';
   const status = joinDetails([
@@ -56,8 +64,14 @@ export function AddToCartForm({
   ]);
 
   function changeQuantityText(text: string): void {
-    setQuantityText(text);
+    setTypedText(text);
+    setIsEdited(true);
     setRuleMessage(null);
+  }
+
+  function finishEditing(): void {
+    setIsEdited(false);
+    onDone?.();
   }
 
   function applyChange(change: LineThunk, confirmation: SnackbarMessage): void {
@@ -69,8 +83,8 @@ export function AddToCartForm({
       Keyboard.dismiss();
       haptics.playTick();
       showSnackbar(confirmation);
-      onDone?.();
-    }, quantityText);
+      finishEditing();
+    }, typedText);
   }
 
   function addItem(): void {
@@ -82,7 +96,7 @@ export function AddToCartForm({
 
   async function updateQuantity(line: CartLine): Promise<void> {
     if (quantity === null) {
-      if (await confirmAndDeleteLine(line)) onDone?.();
+      if (await confirmAndDeleteLine(line)) finishEditing();
       return;
     }
     // The quantity was typed beside the catalogue's current unit, so the snapshots follow it.
@@ -96,9 +110,16 @@ export function AddToCartForm({
   return (
     <>
       {status !== '' && (
-        <AppText variant="code" color={cartLine ? 'success' : 'secondaryText'}>
-          {status}
-        </AppText>
+        <View style={styles.status}>
+          <AppText variant="code" color={cartLine ? 'success' : 'secondaryText'}>
+            {status}
+          </AppText>
+          {cartQuantity !== null && quantity !== null && (
+            <AppText variant="subhead" color="secondaryText">
+              Adding makes {formatWithUnit(addQuantities(cartQuantity, quantity), item.unit)}
+            </AppText>
+          )}
+        </View>
       )}
       <QuantityStepper
         value={quantityText}
@@ -123,14 +144,22 @@ export function AddToCartForm({
       <ButtonRow>
         {cartLine && (
           <Button
-            variant="tonal"
             label="Update quantity"
             isDisabled={error !== null && !isRemoval}
             onPress={() => updateQuantity(cartLine)}
           />
         )}
-        <Button label="Add to cart" isDisabled={error !== null} onPress={addItem} />
+        <Button
+          variant={cartLine && 'tonal'}
+          label="Add to cart"
+          isDisabled={error !== null}
+          onPress={addItem}
+        />
       </ButtonRow>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  status: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 8 },
+});

@@ -2,8 +2,8 @@ import { memo, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 
+import { preventSizeBreaks } from '@forepeak/domain/catalogue/families';
 import type { ItemSummary } from '@forepeak/domain/catalogue/types';
-import { getExcerpt, splitHighlightedText } from '@forepeak/domain/search/highlight';
 
 import { AppText } from '@app/components/AppText/AppText';
 import { Badge } from '@app/components/Badge/Badge';
@@ -18,23 +18,28 @@ import type { TabNavigation } from '@app/navigation/types';
 import { useAppSelector } from '@app/store/hooks';
 import { joinDetails, joinLabelParts } from '@app/text/format';
 
+import { MatchExcerpt } from './MatchExcerpt';
+
 export interface ItemRowProps {
   item: ItemSummary;
+  /** Replaces the name, if the rest of it is stated above the row. */
+  differingText?: string;
   /** The search terms to show in bold. */
   terms?: string[];
   /** The description, if the item matched through it. The row shows an excerpt. */
   matchedDescription?: string;
+  /** Labels an item that lacks a typed word. */
+  isCloseMatch?: boolean;
 }
 
-/** The excerpt explains the match, so it shows the terms that `name` lacks. */
-function listUnmatchedTerms(name: string, terms: string[]): string[] {
-  return terms.filter(term => !splitHighlightedText(name, [term]).some(({ isMatch }) => isMatch));
-}
+const CLOSE_MATCH_LABEL = 'Close match';
 
 export const ItemRow = memo(function ItemRow({
   item,
+  differingText,
   terms,
   matchedDescription,
+  isCloseMatch = false,
 }: ItemRowProps): ReactNode {
   const { code, name, unit } = item;
   const navigation = useNavigation<TabNavigation>();
@@ -51,7 +56,7 @@ export const ItemRow = memo(function ItemRow({
 
   return (
     <RowFrame
-      aria-label={joinLabelParts([name, code, unit, cartLabel])}
+      aria-label={joinLabelParts([name, code, unit, isCloseMatch && CLOSE_MATCH_LABEL, cartLabel])}
       onPress={openItem}
       leading={cachedImageKey && <RowThumbnail imageKey={cachedImageKey} />}
       trailingButton={
@@ -63,30 +68,33 @@ export const ItemRow = memo(function ItemRow({
         />
       }
     >
-      <HighlightedText text={name} terms={terms} />
-      {matchedDescription && terms ? (
+      {differingText ? (
+        <AppText variant="strong">{preventSizeBreaks(differingText)}</AppText>
+      ) : (
+        // Search results are smaller, so that six long names fit on the screen.
         <HighlightedText
-          variant="subhead"
-          color="secondaryText"
-          text={getExcerpt(matchedDescription, listUnmatchedTerms(name, terms))}
+          variant={terms ? 'subhead' : 'body'}
+          text={preventSizeBreaks(name)}
           terms={terms}
         />
-      ) : null}
+      )}
+      <MatchExcerpt name={name} description={matchedDescription} terms={terms} />
       <View style={styles.details}>
         <AppText variant="code" color="secondaryText">
           {joinDetails([code, unit])}
         </AppText>
+        {isCloseMatch && <Badge tone="warning" label={CLOSE_MATCH_LABEL} />}
         {cartLabel && <Badge tone="success" label={cartLabel} />}
       </View>
     </RowFrame>
   );
 });
 
-export function renderItemRow(item: ItemSummary): ReactNode {
-  return <ItemRow item={item} />;
+export function renderItemRow(row: ItemRowProps): ReactNode {
+  return <ItemRow {...row} />;
 }
 
-export function getItemKey(item: ItemSummary): string {
+export function getItemKey({ item }: ItemRowProps): string {
   return item.code;
 }
 

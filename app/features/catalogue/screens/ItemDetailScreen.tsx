@@ -1,6 +1,12 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
+import { View } from 'react-native';
 
-import { GroupedList } from '@app/components/GroupedList/GroupedList';
+import { splitFamilyNames } from '@forepeak/domain/catalogue/families';
+import type { ItemSummary } from '@forepeak/domain/catalogue/types';
+
+import { AppText } from '@app/components/AppText/AppText';
+import { GroupedList, type RowGroup } from '@app/components/GroupedList/GroupedList';
+import { GroupHeader } from '@app/components/ListGroup/GroupHeader';
 import { QueryFallback } from '@app/components/QueryFallback/QueryFallback';
 import { Screen } from '@app/components/Screen/Screen';
 import type { HeaderAction } from '@app/components/Screen/ScreenHeader';
@@ -17,8 +23,27 @@ import type { TabScreenProps } from '@app/navigation/types';
 import { useAppDispatch, useAppSelector } from '@app/store/hooks';
 
 import { ItemFacts } from '../components/ItemFacts';
-import { getItemKey, renderItemRow } from '../components/ItemRow';
+import { getItemKey, type ItemRowProps, renderItemRow } from '../components/ItemRow';
 import { LevelHeading } from '../components/LevelHeading';
+import { createItemGroups } from '../itemGroups';
+
+/** The distance from the bottom of the heading to the middle of the name's last line. */
+const NAME_BOTTOM_INSET = 28;
+
+function listSiblings(
+  subsectionItems: ItemSummary[],
+  code: string | undefined,
+): { title?: string; groups: RowGroup<ItemRowProps>[] } {
+  if (subsectionItems.length < 2) return { groups: [] };
+  const { isOneProduct } = splitFamilyNames(subsectionItems.map(({ name }) => name));
+  return {
+    title: isOneProduct ? 'Other sizes' : 'Also in this subsection',
+    groups: createItemGroups(subsectionItems).map(group => ({
+      ...group,
+      rows: group.rows.filter(({ item }) => item.code !== code),
+    })),
+  };
+}
 
 /** Opening another size changes this route's `code`, so that Back still returns to the list. */
 export function ItemDetailScreen({ route }: TabScreenProps<'ItemDetail'>): ReactNode {
@@ -26,7 +51,13 @@ export function ItemDetailScreen({ route }: TabScreenProps<'ItemDetail'>): React
   const dispatch = useAppDispatch();
   const isFavourite = useAppSelector(state => selectIsFavourite(state, code));
   const query = useCatalogueQuery(loadItemWithSiblings, code);
-  const { item, siblingItems = [] } = query.data ?? {};
+  const { item, subsectionItems } = query.data ?? {};
+  const siblings = useMemo(
+    () => listSiblings(subsectionItems ?? [], item?.code),
+    [subsectionItems, item],
+  );
+  const nameOffsetRef = useRef(Infinity);
+  const [isNameHidden, setIsNameHidden] = useState(false);
 
   useEffect(() => {
     dispatch(recordViewedItem(code));
@@ -40,33 +71,44 @@ export function ItemDetailScreen({ route }: TabScreenProps<'ItemDetail'>): React
 
   const header = item ? (
     <>
-      <LevelHeading
-        name={item.name}
-        category={item.category}
-        section={item.section}
-        subsection={item.subsection}
-      />
+      <View
+        onLayout={({ nativeEvent }) => {
+          nameOffsetRef.current = nativeEvent.layout.height - NAME_BOTTOM_INSET;
+        }}
+      >
+        <LevelHeading
+          name={item.name}
+          category={item.category}
+          section={item.section}
+          subsection={item.subsection}
+        />
+      </View>
       <ItemImages title={item.name} imageKeys={item.imageKeys} />
       <ItemFacts item={item} />
+      <GroupHeader hasLargeTitle title={siblings.title} />
     </>
   ) : (
     <QueryFallback query={query} />
   );
 
+  const footer = item && (
+    <>
+      {isNameHidden && <AppText variant="label">{item.name}</AppText>}
+      <AddToCartForm key={item.code} item={item} />
+    </>
+  );
+
   return (
-    <Screen
-      title={`Item ${code}`}
-      actions={[favouriteAction]}
-      footer={item && <AddToCartForm key={item.code} item={item} />}
-    >
+    <Screen title={`Item ${code}`} actions={[favouriteAction]} footer={footer}>
       <GroupedList
         header={header}
-        groups={[
-          { key: 'siblings', title: 'Other sizes', hasLargeTitle: true, rows: siblingItems },
-        ]}
+        groups={siblings.groups}
         getRowKey={getItemKey}
         renderRow={renderItemRow}
         scrollResetKey={item?.code}
+        onScroll={({ nativeEvent }) =>
+          setIsNameHidden(nativeEvent.contentOffset.y > nameOffsetRef.current)
+        }
       />
     </Screen>
   );

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 
 import { GroupedList } from '@app/components/GroupedList/GroupedList';
 import { QueryFallback } from '@app/components/QueryFallback/QueryFallback';
@@ -9,11 +9,13 @@ import type { TabScreenProps } from '@app/navigation/types';
 
 import { getItemKey, renderItemRow } from '../components/ItemRow';
 import { LevelHeading } from '../components/LevelHeading';
+import { createItemGroups } from '../itemGroups';
 import { listSubsectionDetails } from '../subsectionDetails';
 
 export function ItemListScreen({ route }: TabScreenProps<'ItemList'>): ReactNode {
   const query = useCatalogueQuery(loadSubsectionContents, route.params.id);
-  const { category, section, subsection, items = [] } = query.data ?? {};
+  const { category, section, subsection, items } = query.data ?? {};
+  const groups = useMemo(() => createItemGroups(items ?? []), [items]);
 
   return (
     <Screen title="Items">
@@ -30,7 +32,7 @@ export function ItemListScreen({ route }: TabScreenProps<'ItemList'>): ReactNode
             <QueryFallback query={query} />
           )
         }
-        groups={[{ key: 'items', rows: items }]}
+        groups={groups}
         getRowKey={getItemKey}
         renderRow={renderItemRow}
       />

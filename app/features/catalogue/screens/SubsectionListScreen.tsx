@@ -2,16 +2,14 @@ import type { ReactNode } from 'react';
 
 import { formatCount } from '@forepeak/domain/counts';
 
-import { GroupedList } from '@app/components/GroupedList/GroupedList';
-import { ListRow } from '@app/components/ListRow/ListRow';
 import { QueryFallback } from '@app/components/QueryFallback/QueryFallback';
 import { Screen } from '@app/components/Screen/Screen';
 import { useCatalogueQuery } from '@app/data/catalogue/hooks';
 import { loadSectionContents } from '@app/data/catalogue/queries';
 import type { TabScreenProps } from '@app/navigation/types';
-import { joinDetails } from '@app/text/format';
 
 import { LevelHeading } from '../components/LevelHeading';
+import { LevelList } from '../components/LevelList';
 import { listSubsectionDetails } from '../subsectionDetails';
 
 export function SubsectionListScreen({
@@ -23,7 +21,7 @@ export function SubsectionListScreen({
 
   return (
     <Screen title={`Section ${route.params.id}`}>
-      <GroupedList
+      <LevelList
         header={
           section ? (
             <LevelHeading
@@ -38,16 +36,9 @@ export function SubsectionListScreen({
             <QueryFallback query={query} />
           )
         }
-        groups={[{ key: 'subsections', rows: subsections }]}
-        getRowKey={subsection => subsection.id}
-        renderRow={subsection => (
-          <ListRow
-            hasChevron
-            title={subsection.name}
-            subtitle={joinDetails(listSubsectionDetails(subsection))}
-            onPress={() => navigation.navigate('ItemList', { id: subsection.id })}
-          />
-        )}
+        levels={subsections}
+        listDetails={listSubsectionDetails}
+        onOpen={id => navigation.navigate('ItemList', { id })}
       />
     </Screen>
   );

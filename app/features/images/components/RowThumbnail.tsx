@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Icon } from '@app/components/Icon/Icon';
 import { useThemeColors } from '@app/theme/colors';
 
 import { CachedImage } from './CachedImage';
@@ -14,9 +15,17 @@ const THUMBNAIL_SIZE = 44;
 export const RowThumbnail = memo(function RowThumbnail({
   imageKey,
 }: {
-  imageKey: string;
+  /** Null shows a placeholder. */
+  imageKey: string | null;
 }): ReactNode {
   const colors = useThemeColors();
+  if (!imageKey) {
+    return (
+      <View style={[styles.frame, styles.placeholder, { borderColor: colors.separator }]}>
+        <Icon name="image-outline" size={20} color="separator" />
+      </View>
+    );
+  }
   const frameColors = { backgroundColor: colors.imageBackground, borderColor: colors.separator };
   return (
     <View style={[styles.frame, frameColors]}>
@@ -33,4 +42,5 @@ const styles = StyleSheet.create({
     borderWidth: StyleSheet.hairlineWidth,
     overflow: 'hidden',
   },
+  placeholder: { alignItems: 'center', justifyContent: 'center' },
 });

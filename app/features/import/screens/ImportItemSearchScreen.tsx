@@ -28,7 +28,7 @@ export function ImportItemSearchScreen({ route }: RootScreenProps<'ImportItemSea
 
   const defaultQuery = (line.description || line.codeText).slice(0, MAX_QUERY_LENGTH);
   const query = useDebouncedValue(text.trim() || defaultQuery, SEARCH_DELAY_MS);
-  const request = useMemo(() => ({ query, includesFuzzyMatches: true }), [query]);
+  const request = useMemo(() => ({ query }), [query]);
   const results = useCatalogueQuery(loadSearchResults, request);
   const groups = results.data ? createResultGroups(results.data) : [];
   const isLoaded = results.data !== undefined;

@@ -38,9 +38,14 @@ export function SavedItemList(): ReactNode {
             accessibilityLabel: 'Clear recently viewed',
             onPress: () => dispatch(clearRecentItems()),
           },
-          rows: recentItems,
+          rows: recentItems.map(item => ({ item })),
         },
-        { key: 'favourites', title: 'Favourites', hasLargeTitle: true, rows: favouriteItems },
+        {
+          key: 'favourites',
+          title: 'Favourites',
+          hasLargeTitle: true,
+          rows: favouriteItems.map(item => ({ item })),
+        },
       ]}
       getRowKey={getItemKey}
       renderRow={renderItemRow}

@@ -1,85 +1,100 @@
-import { memo, type ReactNode } from 'react';
+import { memo, type ReactNode, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 
-import { formatCount } from '@forepeak/domain/counts';
-import { MAX_MATCH_COUNT } from '@forepeak/domain/search/limits';
+import { foldMatches } from '@forepeak/domain/catalogue/families';
 
-import { EmptyState } from '@app/components/EmptyState/EmptyState';
 import { GroupedList } from '@app/components/GroupedList/GroupedList';
 import { ListGroup } from '@app/components/ListGroup/ListGroup';
 import { CommandRow } from '@app/components/ListRow/CommandRow';
-import { PageNote } from '@app/components/PageNote/PageNote';
 import { ItemRow } from '@app/features/catalogue/components/ItemRow';
 import type { TabNavigation } from '@app/navigation/types';
+import { PAGE_MARGIN } from '@app/theme/metrics';
 
 import type { SearchResults } from '../queries';
-import { createResultGroups, hasOnlyDescriptionMatches } from '../resultGroups';
+import { createResultGroups } from '../resultGroups';
+import { createSizeRows, type ResultRow } from '../sizeRows';
+import { ResultSummary } from './ResultSummary';
+import { SizesRow } from './SizesRow';
 
-interface SearchResultListProps {
-  results: SearchResults;
-  onShowFuzzyMatches: (query: string) => void;
+/** What the user has opened in one list of results. */
+interface Expansion {
+  showsCloseMatches: boolean;
+  toggledCodes: string[];
 }
 
-function describeMatchCount({ matches, isTruncated }: SearchResults): string {
-  if (isTruncated) return `First ${MAX_MATCH_COUNT} results. Refine search to see the rest.`;
-  return matches.length > 0 ? formatCount(matches.length, 'result') : 'No exact results';
+const INITIAL_EXPANSION: Expansion = { showsCloseMatches: false, toggledCodes: [] };
+
+function getRowKey(row: ResultRow): string {
+  return 'item' in row ? row.item.code : `sizes:${row.sizes[0].code}`;
 }
 
 /** Memoised, so that typing does not render the previous results again. */
 export const SearchResultList = memo(function SearchResultList({
   results,
-  onShowFuzzyMatches,
-}: SearchResultListProps): ReactNode {
+}: {
+  results: SearchResults;
+}): ReactNode {
   const navigation = useNavigation<TabNavigation>();
-  const { request, matches, fuzzyResult } = results;
-  const isEmpty = matches.length === 0 && !fuzzyResult?.items.length;
+  const { request, matches } = results;
+  const foldedMatches = useMemo(() => foldMatches(matches), [matches]);
+  const [expansion, setExpansion] = useState({ ...INITIAL_EXPANSION, request });
+  if (expansion.request !== request) setExpansion({ ...INITIAL_EXPANSION, request });
+  const { showsCloseMatches, toggledCodes } = expansion;
 
-  const header = isEmpty ? (
-    <EmptyState
-      icon="magnify-close"
-      title="Nothing found"
-      message={
-        request.categoryId
-          ? 'Try other words, or turn off the category filter.'
-          : 'Try fewer or other words, or add it without a code.'
-      }
-    />
-  ) : (
-    <PageNote text={describeMatchCount(results)} />
-  );
+  const groups = createResultGroups(results, showsCloseMatches ? 'first' : 'hidden').map(group => {
+    const foldedRows = foldedMatches
+      .filter(([match]) => match.kind === group.key)
+      .flatMap(sizes => createSizeRows(sizes, results, toggledCodes));
+    return foldedRows.length > 0 ? { ...group, rows: foldedRows } : group;
+  });
 
-  const nextStep = (
-    <ListGroup title={!isEmpty && fuzzyResult?.items.length === 0 ? 'No close matches' : undefined}>
-      {fuzzyResult ? (
-        <CommandRow
-          icon="playlist-plus"
-          title="Add non-catalogue item"
-          onPress={() => navigation.navigate('LineEditor', { description: request.query })}
-        />
-      ) : (
-        <CommandRow
-          icon="approximately-equal"
-          title="Show close matches"
-          onPress={() => onShowFuzzyMatches(request.query)}
-        />
-      )}
-    </ListGroup>
-  );
-  const isNextStepFirst = !fuzzyResult && hasOnlyDescriptionMatches(matches);
+  function toggleSizes(code: string): void {
+    setExpansion({
+      ...expansion,
+      toggledCodes: toggledCodes.includes(code)
+        ? toggledCodes.filter(toggledCode => toggledCode !== code)
+        : [...toggledCodes, code],
+    });
+  }
+
+  function renderRow(row: ResultRow): ReactNode {
+    if ('sizes' in row) return <SizesRow {...row} onPress={() => toggleSizes(row.sizes[0].code)} />;
+    return (
+      <View style={row.differingText !== undefined && styles.size}>
+        <ItemRow {...row} />
+      </View>
+    );
+  }
 
   return (
     <GroupedList
       header={
-        <>
-          {header}
-          {isNextStepFirst && nextStep}
-        </>
+        <ResultSummary
+          results={results}
+          showsCloseMatches={showsCloseMatches}
+          onToggleCloseMatches={() =>
+            setExpansion({ ...expansion, showsCloseMatches: !showsCloseMatches })
+          }
+        />
       }
-      groups={createResultGroups(results)}
-      getRowKey={row => row.item.code}
-      renderRow={row => <ItemRow {...row} />}
-      footer={isNextStepFirst ? null : nextStep}
+      groups={groups}
+      getRowKey={getRowKey}
+      renderRow={renderRow}
+      footer={
+        <ListGroup>
+          <CommandRow
+            icon="playlist-plus"
+            title="Add non-catalogue item"
+            onPress={() => navigation.navigate('LineEditor', { description: request.query })}
+          />
+        </ListGroup>
+      }
       scrollResetKey={`${request.categoryId}:${request.query}`}
     />
   );
+});
+
+const styles = StyleSheet.create({
+  size: { paddingLeft: PAGE_MARGIN },
 });

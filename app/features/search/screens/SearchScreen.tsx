@@ -3,7 +3,6 @@ import { type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
 import { MAX_QUERY_LENGTH } from '@forepeak/domain/search/limits';
 
 import type { TextInputHandle } from '@app/components/AppTextInput/AppTextInput';
-import { FilterChip } from '@app/components/FilterChip/FilterChip';
 import { QueryFallback } from '@app/components/QueryFallback/QueryFallback';
 import { Screen } from '@app/components/Screen/Screen';
 import { SearchField } from '@app/components/SearchField/SearchField';
@@ -11,9 +10,9 @@ import { useCatalogueQuery } from '@app/data/catalogue/hooks';
 import { useDebouncedValue } from '@app/hooks/useDebouncedValue';
 import type { TabScreenProps } from '@app/navigation/types';
 
+import { CategoryChips } from '../components/CategoryChips';
 import { SavedItemList } from '../components/SavedItemList';
 import { SearchResultList } from '../components/SearchResultList';
-import { useBrowsedCategory } from '../hooks/useBrowsedCategory';
 import { loadSearchResults, SEARCH_DELAY_MS } from '../queries';
 
 /** A tab's native view is attached after its render, and a detached input cannot take focus. */
@@ -22,17 +21,10 @@ const FOCUS_DELAY_MS = 100;
 export function SearchScreen({ navigation, route }: TabScreenProps<'Search'>): ReactNode {
   const inputRef = useRef<TextInputHandle>(null);
   const [text, setText] = useState('');
-  const [selectedCategoryId, setSelectedCategoryId] = useState<string>();
-  const [fuzzyQuery, setFuzzyQuery] = useState<string>();
-  const browsedCategory = useBrowsedCategory();
+  const [categoryId, setCategoryId] = useState<string>();
 
   const query = useDebouncedValue(text.trim(), SEARCH_DELAY_MS);
-  const categoryId = selectedCategoryId === browsedCategory?.id ? selectedCategoryId : undefined;
-  const includesFuzzyMatches = fuzzyQuery === query;
-  const request = useMemo(
-    () => ({ query, categoryId, includesFuzzyMatches }),
-    [query, categoryId, includesFuzzyMatches],
-  );
+  const request = useMemo(() => ({ query, categoryId }), [query, categoryId]);
   const results = useCatalogueQuery(loadSearchResults, request);
 
   const shouldFocus = route.params?.shouldFocus;
@@ -45,10 +37,23 @@ export function SearchScreen({ navigation, route }: TabScreenProps<'Search'>): R
     return () => clearTimeout(timer);
   }, [navigation, shouldFocus]);
 
+  /** The category filter belongs to one search, so clearing or replacing the text turns it off. */
+  function changeText(nextText: string): void {
+    const isRefinement =
+      nextText !== '' && (nextText.startsWith(text) || text.startsWith(nextText));
+    if (!isRefinement) setCategoryId(undefined);
+    setText(nextText);
+  }
+
   function renderContent(): ReactNode {
     if (text.trim() === '' || results.data === null) return <SavedItemList />;
     if (!results.data) return <QueryFallback query={results} />;
-    return <SearchResultList results={results.data} onShowFuzzyMatches={setFuzzyQuery} />;
+    return (
+      <>
+        <CategoryChips results={results.data} onSelect={setCategoryId} />
+        <SearchResultList results={results.data} />
+      </>
+    );
   }
 
   return (
@@ -60,16 +65,9 @@ export function SearchScreen({ navigation, route }: TabScreenProps<'Search'>): R
         maxLength={MAX_QUERY_LENGTH}
         selectsOnFocus
         value={text}
-        onChangeText={setText}
+        onChangeText={changeText}
         onClear={() => inputRef.current?.focus()}
       />
-      {browsedCategory && (
-        <FilterChip
-          label={`Only ${browsedCategory.name}`}
-          isSelected={categoryId !== undefined}
-          onPress={() => setSelectedCategoryId(categoryId ? undefined : browsedCategory.id)}
-        />
-      )}
       {renderContent()}
     </Screen>
   );

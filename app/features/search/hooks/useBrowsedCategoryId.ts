@@ -1,15 +1,12 @@
 import { useCallback, useState } from 'react';
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 
-import type { Category } from '@forepeak/domain/catalogue/types';
 import { getCategoryId } from '@forepeak/domain/codes';
 
-import { useCatalogueQuery } from '@app/data/catalogue/hooks';
-import { loadCategory } from '@app/data/catalogue/queries';
 import { getBrowsedId } from '@app/navigation/tabRoutes';
 
 /** Returns the category that the Catalogue tab was in when this screen last gained focus. */
-export function useBrowsedCategory(): Category | null {
+export function useBrowsedCategoryId(): string | null {
   const navigation = useNavigation();
   const [categoryId, setCategoryId] = useState<string | null>(null);
 
@@ -23,5 +20,5 @@ export function useBrowsedCategory(): Category | null {
     }, [navigation]),
   );
 
-  return useCatalogueQuery(loadCategory, categoryId).data ?? null;
+  return categoryId;
 }
