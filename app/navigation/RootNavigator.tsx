@@ -14,6 +14,7 @@ import { DeliveryNoteScreen } from '@app/features/delivery/screens/DeliveryNoteS
 import { DeliveryScreen } from '@app/features/delivery/screens/DeliveryScreen';
 import { DownloadScreen } from '@app/features/download/screens/DownloadScreen';
 import { ImageViewerScreen } from '@app/features/images/screens/ImageViewerScreen';
+import { ImportColumnsScreen } from '@app/features/import/screens/ImportColumnsScreen';
 import { ImportFileScreen } from '@app/features/import/screens/ImportFileScreen';
 import { ImportItemSearchScreen } from '@app/features/import/screens/ImportItemSearchScreen';
 import { ImportLineScreen } from '@app/features/import/screens/ImportLineScreen';
@@ -53,6 +54,7 @@ export function RootNavigator(): ReactNode {
               <Stack.Screen name="Restore" component={RestoreScreen} />
               <Stack.Screen name="ImportFile" component={ImportFileScreen} />
               <Stack.Screen name="PasteList" component={PasteListScreen} />
+              <Stack.Screen name="ImportColumns" component={ImportColumnsScreen} />
               <Stack.Screen name="ImportReport" component={ImportReportScreen} />
             </Stack.Group>
             <Stack.Group screenOptions={{ presentation: 'modal' }}>

@@ -1,6 +1,10 @@
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { CheckedLine } from '@forepeak/domain/check/types';
+
+import type { PickedDocument } from '@app/services/types';
+
 /** The screens inside the tabs. Each tab's stack has its own first screen and shares the rest. */
 export type TabStackParamList = {
   Home: undefined;
@@ -35,11 +39,13 @@ export type RootStackParamList = {
   Delivery: { requisitionId: string };
   DeliveryNote: { requisitionId: string; orderIndex: number; lineName: string; note: string };
   Restore: undefined;
-  ImportFile: undefined;
+  /** With `document`, the check starts at once, without the picker. */
+  ImportFile: { document: PickedDocument } | undefined;
   PasteList: undefined;
+  ImportColumns: { reason: string } | undefined;
   ImportReport: undefined;
-  ImportLine: { lineId: number };
-  ImportItemSearch: { lineId: number };
+  ImportLine: { line: CheckedLine };
+  ImportItemSearch: { line: CheckedLine };
   ImageViewer: { title: string; imageKeys: string[]; initialIndex: number };
 };
 

@@ -7,6 +7,7 @@ import { persistedImages } from '@app/data/images/slice';
 import { watchInstalledCatalogue } from '@app/data/images/thunks';
 import { createPersistence } from '@app/data/persistence/persistence';
 import { setHasFailedWrites } from '@app/data/persistence/slice';
+import { persistedColumnChoices } from '@app/data/preferences/columnChoices';
 import { persistedSavedItems } from '@app/data/preferences/savedItems';
 import { persistedSettings } from '@app/data/preferences/settings';
 import { persistedCart } from '@app/data/requisitions/persistedCart';
@@ -27,6 +28,7 @@ export interface AppData {
 const PERSISTED_STATES = [
   persistedSettings,
   persistedSavedItems,
+  persistedColumnChoices,
   persistedCatalogueMeta,
   persistedImages,
   persistedRequisitionIndex,

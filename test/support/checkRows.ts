@@ -1,10 +1,11 @@
 import type { CatalogueDb } from '@forepeak/domain/catalogue/types';
-import { readRequisitionText } from '@forepeak/domain/check/readRequisition';
 import { checkRequisition } from '@forepeak/domain/check/report';
 import type { CheckReport } from '@forepeak/domain/check/types';
 
 import { ONIONS, TEST_ITEMS } from '@test/factories/items';
 import { createInMemoryCatalogueDb } from '@test/fakes/inMemoryCatalogueDb';
+
+import { readRequisitionText } from './readRequisition';
 
 const PACKED_AND_COLOURED_ITEMS = [
   { code: '190310', name: 'Deck socks', unit: 'DOZ' },

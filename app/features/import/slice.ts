@@ -1,63 +1,50 @@
-import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { fixLines, omitLines, restoreLines } from '@forepeak/domain/check/reportChanges';
-import type { CheckedLine, CheckReport, LineChange } from '@forepeak/domain/check/types';
+import type { TableChoice } from '@forepeak/domain/check/columnChoice';
+import type { CheckReport } from '@forepeak/domain/check/types';
+
+import type { OpenedSource } from './readSource';
 
 /** The list under review. It is never stored. */
 interface ImportState {
-  /** Null for a pasted list. */
-  fileName: string | null;
-  /** The lines before any fix. */
-  originalLines: CheckedLine[];
+  source: OpenedSource | null;
+  /** Undefined unless the user has chosen columns for this source. */
+  tableChoices?: TableChoice[];
+  /** The report before any fix. */
+  originalReport: CheckReport;
   report: CheckReport;
 }
 
-const initialState: ImportState = {
-  fileName: null,
-  originalLines: [],
-  report: {
-    header: {},
-    lines: [],
-    possibleLines: [],
-    omittedLines: [],
-    skippedRows: [],
-    warnings: [],
-  },
+type Review = Pick<ImportState, 'source' | 'tableChoices'> & { report?: CheckReport };
+
+const EMPTY_REPORT: CheckReport = {
+  header: {},
+  lines: [],
+  possibleLines: [],
+  omittedLines: [],
+  skippedRows: [],
+  warnings: [],
 };
 
-// The reducers read `current(state)`, because a draft would create a proxy for every line.
+const initialState: ImportState = {
+  source: null,
+  originalReport: EMPTY_REPORT,
+  report: EMPTY_REPORT,
+};
+
 export const importSlice = createSlice({
   name: 'import',
   initialState,
   reducers: {
-    startReview: (
-      _state,
-      { payload }: PayloadAction<Pick<ImportState, 'fileName' | 'report'>>,
-    ) => ({
-      ...payload,
-      originalLines: [...payload.report.lines, ...payload.report.possibleLines],
-    }),
-    fixReportLine(state, { payload }: PayloadAction<LineChange>) {
-      state.report = fixLines(current(state).report, [payload]);
+    /** The payload has no report while the source's columns are not known. */
+    startReview(_state, { payload }: PayloadAction<Review>) {
+      const { report = EMPTY_REPORT } = payload;
+      return { ...payload, originalReport: report, report };
     },
-    omitReportLine(state, { payload: line }: PayloadAction<CheckedLine>) {
-      state.report = omitLines(current(state).report, [line]);
-    },
-    keepLinesWithoutCode(state, { payload: lines }: PayloadAction<CheckedLine[]>) {
-      const changes = lines.map(line => ({ lineId: line.id, fix: { item: null } }));
-      state.report = fixLines(current(state).report, changes);
-    },
-    /** Reverts fixed or omitted lines to the earlier versions in the payload. */
-    restoreReportLines(state, { payload: lines }: PayloadAction<CheckedLine[]>) {
-      state.report = restoreLines(current(state).report, lines);
+    setReport(state, action: PayloadAction<CheckReport>) {
+      state.report = action.payload;
     },
   },
 });
 
-export const {
-  fixReportLine,
-  keepLinesWithoutCode,
-  omitReportLine,
-  restoreReportLines,
-  startReview,
-} = importSlice.actions;
+export const { setReport, startReview } = importSlice.actions;

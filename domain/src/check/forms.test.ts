@@ -1,6 +1,5 @@
 import { createWorkbookFile } from '@test/factories/spreadsheets';
-
-import { readRequisitionFile, readRequisitionText } from './readRequisition';
+import { readRequisitionFile, readRequisitionText } from '@test/support/readRequisition';
 
 const SHACKLES = { code: '230410', quantity: 8, unit: 'PCS' };
 const HOOKS = { code: '230510', quantity: 3, unit: 'PCS' };
@@ -187,8 +186,8 @@ describe("a company's own code", () => {
 
 describe('a workbook form', () => {
   it.each([
-    ['Hidden', { hidden: true }],
-    ['Struck through', { font: { strike: true } }],
+    ['hidden', { hidden: true }],
+    ['struck through', { font: { strike: true } }],
   ])('leaves out a row as "%s", with a line to restore', async (cause, rowProperties) => {
     const source = await readSheet(FORM_ROWS, sheet =>
       Object.assign(sheet.getRow(3), rowProperties),
@@ -196,7 +195,7 @@ describe('a workbook form', () => {
 
     expect(source).toMatchObject({
       lines: [SHACKLES],
-      skippedRows: [{ rowNumber: 3, text: `${cause}: 230510 · Hook · PCS · 3`, line: HOOKS }],
+      skippedRows: [{ rowNumber: 3, line: { ...HOOKS, skipReason: `The row is ${cause}.` } }],
     });
   });
 
@@ -205,7 +204,7 @@ describe('a workbook form', () => {
       sheet.getRow(2).hidden = true;
     });
 
-    await expect(reading).rejects.toThrow('row 2 was left out. Hidden');
+    await expect(reading).rejects.toThrow(/row 2 was left out.*is hidden/);
   });
 
   it('ignores the struck part of a corrected quantity', async () => {

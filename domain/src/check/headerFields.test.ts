@@ -1,4 +1,4 @@
-import { readRequisitionText } from './readRequisition';
+import { readRequisitionText } from '@test/support/readRequisition';
 
 function readTitleRow(titleRow) {
   return readRequisitionText(`${titleRow}\nIMPA;Qty\n230410;1`);

@@ -9,6 +9,8 @@ import type { CheckedLine, CheckReport } from './types';
 export interface ImportDraft extends RequisitionDraft {
   /** The report's lines that are not in `lines`: unfixed ones, and those past the line limit. */
   excludedLines: CheckedLine[];
+  /** The rows that may be items, and that the user has neither put back nor left out. */
+  possibleItemCount: number;
   /** Sentences for users about shortened text and the line limit. */
   warnings: string[];
 }
@@ -67,6 +69,7 @@ export function createImportDraft(report: CheckReport): ImportDraft {
     header,
     lines: groups.slice(0, MAX_LINE_COUNT).map(group => mergeGroup(group, warnings)),
     excludedLines: [...report.lines.filter(line => !line.isImportable), ...surplusLines],
+    possibleItemCount: report.possibleLines.length,
     warnings,
   };
 }

@@ -1,7 +1,6 @@
 import { checkRows, getCheckCatalogue } from '@test/support/checkRows';
 
-import { findItemMatches, findLineMatches, listSureMatchChanges } from './itemMatches';
-import { fixLines } from './reportChanges';
+import { findItemMatches, findLineMatches } from './itemMatches';
 
 it.each([
   ['bow shackle 22mm', '230411'],
@@ -25,15 +24,20 @@ it.each(['bow shackle', 'bow shackle 32 mm', 'hard hat', 'red hard hat', 'latch'
   },
 );
 
-it('accepts only the sure matches of lines without an item', async () => {
-  const report = await checkRows(
-    'red onions 5 kg',
-    'bow shackle 2 pcs',
-    '230410 leather gloves x 2',
-  );
-  const matches = await findLineMatches(report.lines, await getCheckCatalogue());
+it('searches only for the lines that lack a fitting item', async () => {
+  const { lines } = await checkRows('red onions 5 kg', '230410 bow shackle x 2');
 
-  const { lines } = fixLines(report, listSureMatchChanges(report.lines, matches));
+  const matches = await findLineMatches(lines, await getCheckCatalogue());
 
-  expect(lines.map(line => line.code)).toEqual(['000140', null, '230410']);
+  expect([...matches.keys()]).toEqual(['red onions']);
+});
+
+it('runs no search after an abort', async () => {
+  const { lines } = await checkRows('red onions 5 kg');
+
+  const matches = await findLineMatches(lines, await getCheckCatalogue(), {
+    signal: AbortSignal.abort(),
+  });
+
+  expect(matches.size).toBe(0);
 });

@@ -5,7 +5,7 @@ import {
   listUnlistedTerms,
   parseTerms,
 } from './descriptionTerms';
-import type { CheckedLine, LineChange, SourceLine } from './types';
+import type { CheckedLine, SourceLine } from './types';
 
 export interface ItemMatches {
   /** At most three, the best first. */
@@ -14,12 +14,12 @@ export interface ItemMatches {
   isSure: boolean;
 }
 
-export type MatchesByLineId = Partial<Record<number, ItemMatches>>;
+export type MatchesByDescription = Map<string, ItemMatches>;
 
 const CANDIDATE_COUNT = 3;
 const COMPARED_ITEM_COUNT = 20;
 
-function needsItemMatches({ item, description, mismatch }: CheckedLine): boolean {
+export function needsItemMatches({ item, description, mismatch }: CheckedLine): boolean {
   return description !== '' && (item === null || mismatch?.fittingItem === null);
 }
 
@@ -64,31 +64,23 @@ export async function findItemMatches(
   return { candidates: rankedItems.slice(0, CANDIDATE_COUNT), isSure: sureItem !== undefined };
 }
 
-/** Runs one search for each distinct description that lacks a fitting item. */
+/**
+ * Runs one search for each description that lacks a fitting item and is not in `cache`, which it fills.
+ * After an abort, it returns the matches found so far.
+ */
 export async function findLineMatches(
   lines: CheckedLine[],
   catalogue: CatalogueDb,
-): Promise<MatchesByLineId> {
-  const matchesByDescription = new Map<string, ItemMatches>();
-  const matchesByLineId: MatchesByLineId = {};
-  for (const line of lines.filter(needsItemMatches)) {
-    const matches =
-      matchesByDescription.get(line.description) ?? (await findItemMatches(line, catalogue));
-    matchesByDescription.set(line.description, matches);
-    matchesByLineId[line.id] = matches;
+  {
+    cache = new Map(),
+    signal,
+  }: { cache?: MatchesByDescription; signal?: { aborted: boolean } } = {},
+): Promise<MatchesByDescription> {
+  for (const line of lines) {
+    if (signal?.aborted) break;
+    if (needsItemMatches(line) && !cache.has(line.description)) {
+      cache.set(line.description, await findItemMatches(line, catalogue));
+    }
   }
-  return matchesByLineId;
-}
-
-/** Returns the changes of "Accept all sure matches". It never replaces an item that a code names. */
-export function listSureMatchChanges(
-  lines: CheckedLine[],
-  matchesByLineId: MatchesByLineId,
-): LineChange[] {
-  return lines.flatMap(line => {
-    const matches = matchesByLineId[line.id];
-    return !line.item && matches?.isSure
-      ? { lineId: line.id, fix: { item: matches.candidates[0] } }
-      : [];
-  });
+  return new Map(cache);
 }

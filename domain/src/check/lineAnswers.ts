@@ -1,17 +1,28 @@
 import type { ItemSummary } from '../catalogue/types';
 import { roundQuantity, validateQuantity } from '../quantities';
 import { areUnitsEqual, isWholeCountUnit } from '../units';
+import type { MatchesByDescription } from './itemMatches';
 import { findPackSize } from './packSizes';
-import type { CheckedLine, LineChange, LineFix, QuantityReading } from './types';
+import type { CheckedLine, LineFix, QuantityReading } from './types';
 import { convertQuantity } from './unitConversion';
 
 /** A fix that takes one tap. */
 export interface LineAnswer {
-  kind: 'fittingItem' | 'confirmItem' | 'conversion' | 'keepNumber' | 'reading' | 'separateLine';
+  kind:
+    | 'fittingItem'
+    | 'sureMatch'
+    | 'closeMatch'
+    | 'confirmItem'
+    | 'conversion'
+    | 'keepNumber'
+    | 'reading'
+    | 'separateLine';
   /** For users: `Order 240 PRS`. */
   title: string;
   /** For users: `20 doz × 12 = 240 PRS`. */
   detail: string;
+  /** The sum of a unit conversion that comes with an item. */
+  sum?: string;
   fix: LineFix;
 }
 
@@ -23,11 +34,6 @@ function createQuantityAnswers(
 ): LineAnswer[] {
   if (validateQuantity(fix.quantity, fix.unit)) return [];
   return [{ kind, title: `Order ${fix.quantity} ${fix.unit}`.trim(), detail, fix }];
-}
-
-function createItemAnswer(kind: 'fittingItem' | 'confirmItem', item: ItemSummary): LineAnswer {
-  const verb = kind === 'fittingItem' ? 'Use' : 'Keep';
-  return { kind, title: `${verb} ${item.code}`, detail: item.name, fix: { item } };
 }
 
 /** A pair of gloves is two pieces and a pair of scissors is one, so this factor is only a reading. */
@@ -77,6 +83,32 @@ function listUnitAnswers(line: CheckedLine, quantity: number, item: ItemSummary)
   ];
 }
 
+function createItemAnswer(
+  kind: LineAnswer['kind'],
+  line: CheckedLine,
+  item: ItemSummary,
+): LineAnswer {
+  const conversion =
+    line.quantity === null || line.unit === '' || areUnitsEqual(line.unit, item.unit)
+      ? undefined
+      : listUnitAnswers(line, line.quantity, item).find(answer => answer.kind === 'conversion');
+  return {
+    kind,
+    title: `${kind === 'confirmItem' ? 'Keep' : 'Use'} ${item.code}`,
+    detail: `${item.name} (${item.unit})`,
+    sum: conversion?.detail,
+    fix: { item, ...conversion?.fix },
+  };
+}
+
+function listMatchAnswers(line: CheckedLine, matches?: MatchesByDescription): LineAnswer[] {
+  const { candidates = [], isSure = false } = matches?.get(line.description) ?? {};
+  return candidates
+    .slice(0, isSure ? 1 : undefined)
+    .filter(item => item.code !== line.item?.code)
+    .map(item => createItemAnswer(isSure ? 'sureMatch' : 'closeMatch', line, item));
+}
+
 /** `1,200` is 1200 or 1.2. */
 function listSeparatorReadings({
   quantityText,
@@ -105,30 +137,35 @@ function listReadingAnswers(line: CheckedLine): LineAnswer[] {
 }
 
 /** Returns the answers to the question that the line's status asks, the likeliest first. */
-export function listAnswers(line: CheckedLine): LineAnswer[] {
+export function listAnswers(line: CheckedLine, matches?: MatchesByDescription): LineAnswer[] {
   const { item, mismatch, quantity, status } = line;
-  if (line.isImportable || status === 'unknownCode') return [];
-  if (item && mismatch) {
-    const fittingAnswers = mismatch.fittingItem
-      ? [createItemAnswer('fittingItem', mismatch.fittingItem)]
-      : [];
-    return [...fittingAnswers, createItemAnswer('confirmItem', item)];
+  if (!item) {
+    // A reading changes the description, so it is chosen before the item.
+    const readingAnswers = status === 'noCode' ? listReadingAnswers(line) : [];
+    return readingAnswers.length > 0 ? readingAnswers : listMatchAnswers(line, matches);
+  }
+  if (line.isImportable) return [];
+  if (mismatch) {
+    const otherItemAnswers = mismatch.fittingItem
+      ? [createItemAnswer('fittingItem', line, mismatch.fittingItem)]
+      : listMatchAnswers(line, matches);
+    return [...otherItemAnswers, createItemAnswer('confirmItem', line, item)];
   }
   if (status === 'duplicate') {
     const detail = 'Its code moves to the remark';
-    return [
-      { kind: 'separateLine', title: 'Keep as a separate line', detail, fix: { item: null } },
-    ];
+    return [{ kind: 'separateLine', title: 'Keep separate', detail, fix: { item: null } }];
   }
   if (quantity === null) return listReadingAnswers(line);
-  return item && status === 'unitMismatch' ? listUnitAnswers(line, quantity, item) : [];
+  return status === 'unitMismatch' ? listUnitAnswers(line, quantity, item) : [];
 }
 
-/** Returns the changes that convert every line whose unit has a known factor. */
-export function listConversionChanges(lines: CheckedLine[]): LineChange[] {
-  return lines.flatMap(line =>
-    listAnswers(line)
-      .filter(answer => answer.kind === 'conversion')
-      .map(({ fix }) => ({ lineId: line.id, fix })),
-  );
+/** Returns a line's proposed corrections as text, for a reader who cannot tap them. */
+export function listCorrections(line: CheckedLine, matches: MatchesByDescription): string[] {
+  return listAnswers(line, matches)
+    .filter(answer => answer.kind !== 'confirmItem')
+    .map(({ kind, title, detail, sum, fix }) => {
+      const text =
+        kind === 'closeMatch' ? `Close match: ${fix.item?.code} ${detail}` : `${title}: ${detail}`;
+      return sum ? `${text}, ${sum}` : text;
+    });
 }

@@ -8,6 +8,7 @@ import {
   FIRST_SHEET_PATH,
 } from '@test/factories/spreadsheets';
 import { createInMemoryCatalogueDb } from '@test/fakes/inMemoryCatalogueDb';
+import { readRequisitionFile } from '@test/support/readRequisition';
 
 import { normalizeCellText } from '../export/cellText';
 import { buildWorkbook } from '../export/workbook';
@@ -21,7 +22,6 @@ import { readItemList } from '../table/itemList';
 import { TableError } from '../table/tableError';
 import { isWholeCountUnit } from '../units';
 import { createImportDraft } from './importDraft';
-import { readRequisitionFile } from './readRequisition';
 import { checkRequisition } from './report';
 
 const MISLEADING_TEXTS = [

@@ -1,6 +1,5 @@
 import { createWorkbookFile } from '@test/factories/spreadsheets';
-
-import { readRequisitionFile, readRequisitionText } from './readRequisition';
+import { readRequisitionFile, readRequisitionText } from '@test/support/readRequisition';
 
 function readRows(...rows) {
   return readRequisitionText(rows.join('\n'));

@@ -12,31 +12,26 @@ import { TableError } from '../table/tableError';
 import { getChoiceError, type ReadOptions } from './columnChoice';
 import { type HeaderEntry, listHeaderEntries, parseHeaderEntries } from './headerFields';
 import { readMessage } from './message/readMessage';
-import {
-  openRequisitionFile,
-  openRequisitionText,
-  type RequisitionDocument,
-} from './requisitionDocument';
+import type { RequisitionDocument } from './requisitionDocument';
 import { type ResolvedTable, resolveTables } from './requisitionTables';
 import { describeUncertainColumns, hasItemColumn } from './tableColumns';
 import { readTableLines } from './tableLines';
 import type { ClassifiedRows, SourceRequisition } from './types';
 
 // The app loads the whole reader on first use, through this module.
-export { openRequisitionFile, openRequisitionText };
+export { openRequisitionFile, openRequisitionText } from './requisitionDocument';
 export { previewTables } from './tablePreview';
 
 export type ReadResult =
   { status: 'read'; source: SourceRequisition } | { status: 'needsColumns'; reason: string };
 
-const HEADER_ROW_HINT = 'Head the columns "IMPA Code", "Description", "Unit" and "Quantity".';
 const MAX_TITLE_ROW_COUNT = 100;
 
 function createNoItemsError(blocks: ClassifiedRows[], warnings: string[]): TableError {
   const [skippedRow] = blocks.flatMap(block => block.skippedRows ?? []);
-  const hint = `Write one item a line, as in "190210 x 24", or use a table. ${HEADER_ROW_HINT}`;
+  const hint = 'Write one item a line, as in "190210 x 24", or use a table.';
   const cause = skippedRow
-    ? `${formatRowLocation(skippedRow)} was left out. ${skippedRow.text}`
+    ? `${formatRowLocation(skippedRow)} was left out: "${skippedRow.text}". ${skippedRow.line?.skipReason ?? hint}`
     : (warnings[warnings.length - 1] ?? hint);
   return new TableError(`No items were found. ${cause}`);
 }
@@ -111,7 +106,7 @@ function readTables(document: RequisitionDocument, options: ReadOptions): ReadRe
       ...unreadSheets.map(({ name }) => `No lines were read from sheet "${name}", which ${cause}.`),
     ],
   );
-  return { status: 'read', source };
+  return { status: 'read', source: { ...source, formatNote: document.formatNote } };
 }
 
 /** Reads the lines of a document. It can be called again with other options. Throws `TableError`. */
@@ -122,24 +117,4 @@ export function readRequisition(
   if (document.typedText === null || options.tables) return readTables(document, options);
   const typedRows = readMessage(document.typedText);
   return { status: 'read', source: assembleRequisition([typedRows], document.warnings) };
-}
-
-function readWithoutQuestions(document: RequisitionDocument): SourceRequisition {
-  const result = readRequisition(document);
-  if (result.status === 'needsColumns') throw new TableError(`${result.reason} ${HEADER_ROW_HINT}`);
-  return result.source;
-}
-
-/** Reads pasted text for a caller that cannot ask the user. Throws `TableError`. */
-export function readRequisitionText(text: string): SourceRequisition {
-  return readWithoutQuestions(openRequisitionText(text));
-}
-
-/** Reads a file for a caller that cannot ask the user. Rejects with `TableError`. */
-export async function readRequisitionFile(bytes: Uint8Array): Promise<SourceRequisition> {
-  const result = openRequisitionFile(bytes);
-  if (result.status === 'needsEncoding') {
-    throw new TableError(`${result.reason} Open it and save it as "CSV UTF-8".`);
-  }
-  return readWithoutQuestions(result.document);
 }

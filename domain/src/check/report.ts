@@ -85,3 +85,8 @@ export function groupLinesByStatus(lines: CheckedLine[]): StatusGroup[] {
 export function formatOriginalText({ originalCells }: SourceLine): string {
   return originalCells.filter(text => text !== '').join(' · ');
 }
+
+/** Returns a sentence for users that says why one of a report's `possibleLines` was left out. */
+export function getSkipReason(line: SourceLine): string {
+  return line.skipReason ?? 'It is not clear whether this row orders an item.';
+}

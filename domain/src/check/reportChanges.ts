@@ -100,7 +100,7 @@ export function omitLines(report: CheckReport, lines: CheckedLine[]): CheckRepor
   };
 }
 
-/** Puts back omitted or possible lines, and reverts fixed lines to the earlier versions in `lines`. */
+/** Puts back omitted or possible lines, and replaces other lines with their versions in `lines`. */
 export function restoreLines(report: CheckReport, lines: CheckedLine[]): CheckReport {
   return {
     ...report,
@@ -108,4 +108,10 @@ export function restoreLines(report: CheckReport, lines: CheckedLine[]): CheckRe
     possibleLines: excludeLines(report.possibleLines, lines),
     omittedLines: excludeLines(report.omittedLines, lines),
   };
+}
+
+/** Returns the line that `fix` would make of `line`, which may be newer than the report's version. */
+export function previewFix(report: CheckReport, line: CheckedLine, fix: LineFix): CheckedLine {
+  const { lines } = restoreLines(report, [{ ...line, ...applyFix(line, fix) }]);
+  return lines.find(({ id }) => id === line.id) ?? line;
 }

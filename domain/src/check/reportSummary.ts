@@ -1,4 +1,4 @@
-import { formatCount, formatInteger } from '../counts';
+import { formatCount, formatInteger, inflectNoun } from '../counts';
 import { MAX_LINE_COUNT } from '../requisition/schema';
 import type { CheckedLine, CheckReport } from './types';
 
@@ -15,6 +15,7 @@ export interface ReportSummary {
   surplusCount: number;
   omittedCount: number;
   possibleItemCount: number;
+  warningCount: number;
   /** True if a line is not `ok`, or a skipped row may be an item. */
   needsAttention: boolean;
 }
@@ -27,6 +28,7 @@ export function summarizeReport({
   lines,
   omittedLines,
   possibleLines,
+  warnings,
 }: CheckReport): ReportSummary {
   const okCount = lines.filter(line => line.status === 'ok').length;
   const uncodedCount = lines.filter(line => line.status === 'noCode' && line.isImportable).length;
@@ -39,6 +41,7 @@ export function summarizeReport({
     surplusCount: Math.max(0, okCount + uncodedCount - MAX_LINE_COUNT),
     omittedCount: omittedLines.length,
     possibleItemCount: possibleLines.length,
+    warningCount: warnings.length,
     needsAttention: okCount < lines.length || possibleLines.length > 0,
   };
 }
@@ -55,6 +58,7 @@ export function describeSummary(summary: ReportSummary): string {
       summary.possibleItemCount,
       summary.possibleItemCount === 1 ? 'more may be an item' : 'more may be items',
     ],
+    [summary.warningCount, inflectNoun(summary.warningCount, 'warning')],
   ];
   const findings = counts
     .filter(([count]) => count > 0)

@@ -17,7 +17,7 @@ import type { Table } from '../table/table';
 import { parseAlignedText } from './alignedText';
 import { findHeadedTables, findUnknownHeaderRow, listCandidateTables } from './requisitionTables';
 
-/** A parsed file or pasted text. It can be large, so keep it out of the store and of route parameters. */
+/** A parsed file or pasted text. */
 export interface RequisitionDocument {
   /** The visible sheets that have rows. */
   sheets: Sheet[];
@@ -25,6 +25,7 @@ export interface RequisitionDocument {
   /** The text of a typed list, which is read as such unless the user chooses columns. */
   typedText: string | null;
   warnings: string[];
+  formatNote?: string;
 }
 
 export type OpenResult =
@@ -35,6 +36,7 @@ export type OpenResult =
 const MIN_UNHEADED_COLUMN_COUNT = 3;
 const CODE_WITH_TEXT = /^\d{6} \S/;
 const MIN_SENTENCE_WORD_COUNT = 3;
+const TEXT_FORMAT_NOTE = 'Text cannot show hidden or struck-through rows, so every row was read.';
 
 function createDocument(
   sheets: Sheet[],
@@ -92,8 +94,11 @@ export function openRequisitionText(text: string): RequisitionDocument {
   assertWithinLimit(REQUISITION_LIMITS, 'fileBytes', text.length);
   const sheet = parseDelimitedText(text, REQUISITION_LIMITS, matchHeading);
   const tables = findHeadedTables(sheet);
-  if (tables.some(table => !hasSentenceAsHeader(table, text))) return createDocument([sheet]);
-  if (tables.length === 0 && isCellGrid(sheet, text)) return createDocument([sheet]);
+  const isTable =
+    tables.length > 0
+      ? tables.some(table => !hasSentenceAsHeader(table, text))
+      : isCellGrid(sheet, text);
+  if (isTable) return { ...createDocument([sheet]), formatNote: TEXT_FORMAT_NOTE };
 
   assertTypedTextLimits(text);
   const alignedSheet = parseAlignedText(text);

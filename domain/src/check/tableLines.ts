@@ -121,9 +121,9 @@ function mergeLines(group: LineGroup): SourceLine {
   return line;
 }
 
-function createSkippedRow(row: Row, line: SourceLine, textPrefix = ''): SkippedRow {
+function createSkippedRow(row: Row, line: SourceLine): SkippedRow {
   const { sheetName, rowNumber } = line;
-  return { sheetName, rowNumber, text: textPrefix + formatRowText(row), line };
+  return { sheetName, rowNumber, text: formatRowText(row), line };
 }
 
 export function readTableLines(table: Table): ClassifiedRows {
@@ -141,9 +141,8 @@ export function readTableLines(table: Table): ClassifiedRows {
     if (isExcludedRow(row)) {
       // A form is often filtered to its ordered items, and the other rows need no mention.
       if (!BLANK_VALUE.test(line.quantityText)) {
-        skippedRows.push(
-          createSkippedRow(row, line, row.isHidden ? 'Hidden: ' : 'Struck through: '),
-        );
+        const skipReason = row.isHidden ? 'The row is hidden.' : 'The row is struck through.';
+        skippedRows.push(createSkippedRow(row, { ...line, skipReason }));
       }
       openGroup = undefined;
     } else if (openGroup && hasText && isContinuationRow(table, row, openGroup)) {

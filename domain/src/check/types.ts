@@ -36,6 +36,8 @@ export interface SourceLine extends RowLocation {
   readings?: QuantityReading[];
   /** True if a message gives the quantity with no unit, `x` or label, so that it may be a size. */
   isBareNumber?: boolean;
+  /** A sentence for users, if the row was left out although it reads as an item. */
+  skipReason?: string;
   remark: string;
   remainingOnBoard: number | null;
   maker: string;
@@ -66,6 +68,8 @@ export interface SourceRequisition {
   skippedRows: SkippedRow[];
   /** Sentences for users about the sheets, columns, rows and header values that were not read. */
   warnings: string[];
+  /** A sentence for users about what the source's format cannot show. */
+  formatNote?: string;
 }
 
 export type LineStatus =

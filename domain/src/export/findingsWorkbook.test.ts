@@ -5,7 +5,7 @@ import { fixLines, omitLines } from '../check/reportChanges';
 import { buildFindingsWorkbook } from './findingsWorkbook';
 
 async function readFindingRows(originalReport, report = originalReport) {
-  const bytes = await buildFindingsWorkbook({ originalReport, report, matchesByLineId: {} });
+  const bytes = await buildFindingsWorkbook({ originalReport, report, matches: new Map() });
   return (await readWorkbookRows(bytes)).slice(1);
 }
 
@@ -17,7 +17,7 @@ it('lists each original row with its finding and correction', async () => {
       'Row 1',
       '190210 20 doz',
       "The catalogue's unit is PRS, not doz.",
-      'Order 240 PRS (20 doz × 12 = 240 PRS)',
+      'Order 240 PRS: 20 doz × 12 = 240 PRS',
     ],
     ['Row 2', 'wire brush', 'It is not clear whether this row orders an item.', null],
     ['Row 3', '230410 x 6', 'OK', null],

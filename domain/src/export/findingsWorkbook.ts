@@ -1,6 +1,6 @@
-import { listCorrections } from '../check/corrections';
-import type { MatchesByLineId } from '../check/itemMatches';
-import { formatOriginalText } from '../check/report';
+import type { MatchesByDescription } from '../check/itemMatches';
+import { listCorrections } from '../check/lineAnswers';
+import { formatOriginalText, getSkipReason } from '../check/report';
 import type { CheckedLine, CheckReport } from '../check/types';
 import { loadExcelJs } from '../table/loadExcelJs';
 import { formatRowLocation } from '../table/sheet';
@@ -13,7 +13,7 @@ export interface FindingsContent {
   originalReport: CheckReport;
   /** That report with the user's changes, which take the place of Forepeak's proposals. */
   report: CheckReport;
-  matchesByLineId: MatchesByLineId;
+  matches: MatchesByDescription;
 }
 
 interface Finding {
@@ -65,14 +65,12 @@ function listUserChanges(originalLine: CheckedLine, line: CheckedLine | undefine
     : [];
 }
 
-function listFindings({ originalReport, report, matchesByLineId }: FindingsContent): Finding[] {
+function listFindings({ originalReport, report, matches }: FindingsContent): Finding[] {
   const linesById = new Map(
     [...report.lines, ...report.possibleLines].map(line => [line.id, line]),
   );
   const createFinding = (originalLine: CheckedLine, reason: string): Finding => {
     const line = linesById.get(originalLine.id);
-    // The matches may date from before the user chose an item.
-    const matches = line?.item && !line.mismatch ? undefined : matchesByLineId[originalLine.id];
     const corrections = [
       ...listUserChanges(originalLine, line),
       ...(line ? listCorrections(line, matches) : []),
@@ -85,9 +83,7 @@ function listFindings({ originalReport, report, matchesByLineId }: FindingsConte
   };
   const findings = [
     ...originalReport.lines.map(line => createFinding(line, line.reason)),
-    ...originalReport.possibleLines.map(line =>
-      createFinding(line, 'It is not clear whether this row orders an item.'),
-    ),
+    ...originalReport.possibleLines.map(line => createFinding(line, getSkipReason(line))),
   ];
   const sheetNames = [...new Set(findings.map(({ line }) => line.sheetName))];
   return findings.sort(

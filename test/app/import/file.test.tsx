@@ -5,6 +5,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { REQUISITION_LIMITS } from '@forepeak/domain/table/limits';
 
+import { createSheetJsFile } from '@test/factories/spreadsheets';
 import { doubleTap, pressButton } from '@test/support/interactions';
 import type { TestDevice } from '@test/support/testDevice';
 
@@ -29,7 +30,6 @@ function overridePickedDocument({ services: { documentPicker } }: TestDevice, fi
 it.each([
   ['an empty file', '', /is empty\. Save or download it again/],
   ['a corrupt .xls file', XLS_FILE, /is damaged.*save it as "Excel Workbook/],
-  ['text that is not UTF-8', Uint8Array.of(0x41, 0xe9, 0x41), /save it as .*"CSV UTF-8"/],
   ['a table without items', HEADINGS, /No items were found\. Write one item a line/],
 ])('shows the cause and the next step when it rejects %s', async (_, content, expectedMessage) => {
   await pickFile(await launchOnCart(), content);
@@ -142,4 +142,38 @@ it('opens no report if the user goes back while the file is read', async () => {
   });
 
   expect(screen.getByText('The cart is empty')).toBeOnTheScreen();
+});
+
+describe('text that is not UTF-8', () => {
+  /** "Скоба" in windows-1251. */
+  const CYRILLIC_FILE = Buffer.from(`${HEADINGS}\n230410,\xd1\xea\xee\xe1\xe0,PCS,4`, 'latin1');
+
+  it('is previewed in each encoding', async () => {
+    await pickFile(await launchOnCart(), CYRILLIC_FILE);
+
+    expect(await screen.findByRole('button', { name: 'Cyrillic, 230410,Скоба,PCS,4' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Western European, 230410,Ñêîáà,PCS,4' })).toBeOnTheScreen();
+  });
+
+  it('is read in the chosen encoding', async () => {
+    await pickFile(await launchOnCart(), CYRILLIC_FILE);
+
+    await pressButton(/^Cyrillic/);
+
+    expect(await screen.findByLabelText(/^Row 2, /)).toHaveTextContent(/230410 · Скоба/);
+  });
+});
+
+it.each(['xlsx', 'xlsm', 'xls', 'ods'] as const)('checks an .%s workbook', async bookType => {
+  const rows = VALID_FILE.split('\n').map(row => row.split(','));
+
+  await pickFile(await launchOnCart(), createSheetJsFile(bookType, rows));
+
+  expect(await screen.findByRole('heading', { name: '1 line, nothing to fix' })).toBeOnTheScreen();
+});
+
+it('says that a text file cannot show hidden or struck-through rows', async () => {
+  await pickFile(await launchOnCart(), VALID_FILE);
+
+  expect(await screen.findByText(/cannot show hidden or struck-through rows/)).toBeOnTheScreen();
 });

@@ -140,6 +140,15 @@ describe('choosing an item with another unit', () => {
     expect(await screen.findByLabelText('Quantity')).toHaveDisplayValue('');
   });
 
+  it('restores the line on Cancel', async () => {
+    await launchWithReport('210399,Polypropylene rope,COIL,2');
+    await pressButton(/^Use 210330/);
+
+    await goBack();
+
+    expect(listGroupCounts()).toEqual(['Unknown code: 1']);
+  });
+
   it('also asks if the file states no unit', async () => {
     await launchWithOpenLine('210330,Rope,,200');
 
@@ -219,7 +228,6 @@ describe('leaving out and undoing', () => {
     await pressButton(/^Row 2, .*Changed/);
 
     await pressButton('Undo my changes');
-    await saveForm();
 
     await expectImportedRows(`${SHACKLE.name}, 230410, 4 PCS`);
   });

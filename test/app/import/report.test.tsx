@@ -64,11 +64,11 @@ it('shows every line again when the filtered lines are fixed', async () => {
   expect(screen.getAllByLabelText(/^Row \d+, /).length).toBe(2);
 });
 
-it("shows the file's description beside the catalogue's name", async () => {
-  await launchWithReport('230410,Schäkel 16,PCS,4');
+it("shows the original row beside the catalogue's name", async () => {
+  await launchWithReport('230410,Shackle 16,PCS,4,for the crane');
 
-  expect(screen.getByText('Schäkel 16')).toBeOnTheScreen();
-  expect(screen.getByText(`Catalogue: ${SHACKLE.name}`)).toBeOnTheScreen();
+  expect(screen.getByText('230410 · Shackle 16 · PCS · 4 · for the crane')).toBeOnTheScreen();
+  expect(screen.getByText(SHACKLE.name)).toBeOnTheScreen();
 });
 
 it('reports a code whose leading zeros were restored', async () => {
@@ -91,7 +91,7 @@ it('shows a header value that it could not read', async () => {
   await pickFile(await launchOnCart(), `Required by:,next port\n${HEADINGS}\n230410,Shackle,PCS,4`);
 
   expect(await screen.findByText(/next port/)).toBeOnTheScreen();
-  expect(listGroupCounts()).toContain('Warning: 1');
+  expect(screen.getByRole('heading', { name: '1 line: 1 warning' })).toBeOnTheScreen();
 });
 
 it('lists the rows that are not items', async () => {

@@ -12,23 +12,16 @@ interface ItemChoiceRowProps {
   item: ItemSummary;
   /** The search terms to show in bold. */
   terms?: string[];
-  /** Shown above the name. */
-  caption?: string;
   onSelect: (item: ItemSummary) => void;
 }
 
 /** A catalogue item that one tap gives to a line. */
-export function ItemChoiceRow({ item, terms, caption, onSelect }: ItemChoiceRowProps): ReactNode {
+export function ItemChoiceRow({ item, terms, onSelect }: ItemChoiceRowProps): ReactNode {
   return (
     <RowFrame
       aria-label={joinLabelParts([`Use ${item.code}`, item.name, item.unit])}
       onPress={() => onSelect(item)}
     >
-      {caption ? (
-        <AppText variant="label" color="primary">
-          {caption}
-        </AppText>
-      ) : null}
       <HighlightedText text={item.name} terms={terms} />
       <View style={styles.lastLine}>
         <AppText variant="code" color="secondaryText">

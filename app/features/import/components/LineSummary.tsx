@@ -2,36 +2,46 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { CheckedLine } from '@forepeak/domain/check/types';
+import { getQueryTerms } from '@forepeak/domain/search/highlight';
 
 import { AppText } from '@app/components/AppText/AppText';
+import { HighlightedText } from '@app/components/HighlightedText/HighlightedText';
 import { useServices } from '@app/services/ServicesContext';
 import { useAppSelector } from '@app/store/hooks';
-import { joinDetails } from '@app/text/format';
 
-import { describeLineCode, describeLineName, describeLineQuantity } from '../messages';
+import {
+  describeLineCode,
+  describeLineName,
+  describeLineQuantity,
+  describeOriginalText,
+} from '../messages';
 import { selectLineLocation } from '../selectors';
 
-/** A line's description, code, location and quantity, as the content of a `RowFrame`. */
-export function LineSummary({
-  line,
-  subtitle,
-}: {
-  line: CheckedLine;
-  subtitle: string;
-}): ReactNode {
+/**
+ * What the sender wrote, and the item and quantity that it is read as, for a `RowFrame`. The words
+ * in which they differ are bold.
+ */
+export function LineSummary({ line }: { line: CheckedLine }): ReactNode {
   const { decimalSeparator } = useServices().config;
   const location = useAppSelector(state => selectLineLocation(state, line));
   return (
     <>
-      <AppText>{describeLineName(line)}</AppText>
-      {subtitle !== '' && (
-        <AppText variant="subhead" color="secondaryText">
-          {subtitle}
-        </AppText>
-      )}
+      <AppText variant="subhead" color="secondaryText">
+        {`${location}: `}
+        <HighlightedText
+          variant="subhead"
+          color="secondaryText"
+          text={describeOriginalText(line)}
+          terms={line.mismatch?.listedWords.flatMap(getQueryTerms)}
+        />
+      </AppText>
+      <HighlightedText
+        text={describeLineName(line)}
+        terms={line.mismatch?.catalogueWords.flatMap(getQueryTerms)}
+      />
       <View style={styles.figures}>
         <AppText variant="code" color="secondaryText" style={styles.code}>
-          {joinDetails([describeLineCode(line), location])}
+          {describeLineCode(line)}
         </AppText>
         <AppText variant="strong">{describeLineQuantity(line, decimalSeparator)}</AppText>
       </View>

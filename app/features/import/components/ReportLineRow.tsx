@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 
-import type { CheckedLine } from '@forepeak/domain/check/types';
+import type { MatchesByDescription } from '@forepeak/domain/check/itemMatches';
+import { listAnswers } from '@forepeak/domain/check/lineAnswers';
+import type { CheckedLine, LineFix } from '@forepeak/domain/check/types';
 
 import { AppText } from '@app/components/AppText/AppText';
 import { Badge } from '@app/components/Badge/Badge';
@@ -10,54 +12,61 @@ import { useServices } from '@app/services/ServicesContext';
 import { useAppSelector } from '@app/store/hooks';
 import { joinLabelParts } from '@app/text/format';
 
-import type { LineCommands } from '../hooks/useLineCommands';
-import { describeLineCode, describeLineName, describeLineQuantity } from '../messages';
+import {
+  describeLineCode,
+  describeLineName,
+  describeLineQuantity,
+  describeOriginalText,
+} from '../messages';
 import { getLineTone } from '../reportGroups';
 import { selectIsLineChanged, selectLineLocation } from '../selectors';
-import { BestSuggestion } from './BestSuggestion';
+import { AnswerRow } from './AnswerRow';
 import { LineSummary } from './LineSummary';
 
 interface ReportLineRowProps {
   line: CheckedLine;
-  commands: LineCommands;
+  matches: MatchesByDescription;
+  onAnswer: (fix: LineFix) => void;
+  onPress?: () => void;
 }
 
-export function ReportLineRow({ line, commands }: ReportLineRowProps): ReactNode {
+/** A line, its finding and the likely answers, in the report and on the line's own screen. */
+export function ReportLineRow({ line, matches, onAnswer, onPress }: ReportLineRowProps): ReactNode {
   const { decimalSeparator } = useServices().config;
   const location = useAppSelector(state => selectLineLocation(state, line));
   const isChanged = useAppSelector(state => selectIsLineChanged(state, line));
-  const name = describeLineName(line);
-  const catalogueName = line.item && line.item.name !== name ? `Catalogue: ${line.item.name}` : '';
+  // The summary already says "No code".
+  const reason = line.status === 'noCode' && line.isImportable ? '' : line.reason;
+  const answers = listAnswers(line, matches).map(({ title, detail, sum, fix }) => ({
+    title,
+    detail,
+    sum,
+    onPress: () => onAnswer(fix),
+  }));
 
   return (
-    <>
+    <AnswerRow answers={answers}>
       <RowFrame
         aria-label={joinLabelParts([
           location,
-          name,
-          catalogueName,
+          describeLineName(line),
           describeLineCode(line),
           describeLineQuantity(line, decimalSeparator),
           isChanged && 'Changed',
-          line.reason,
+          reason,
+          `Original: ${describeOriginalText(line)}`,
         ])}
-        trailing={<Icon name="chevron-right" size={22} />}
-        onPress={() => commands.openLine(line)}
+        trailing={onPress && <Icon name="chevron-right" size={22} />}
+        onPress={onPress}
       >
-        <LineSummary line={line} subtitle={catalogueName} />
-        {line.reason !== '' && (
+        <LineSummary line={line} />
+        {reason !== '' && (
           <AppText variant="subhead" color={getLineTone(line)}>
-            {line.reason}
+            {reason}
           </AppText>
         )}
         {isChanged && <Badge tone="primary" label="Changed" />}
       </RowFrame>
-      {line.item === null && (
-        <BestSuggestion
-          description={line.description}
-          onSelect={item => commands.chooseFix(line, { item })}
-        />
-      )}
-    </>
+    </AnswerRow>
   );
 }

@@ -1,27 +1,38 @@
 import { useNavigation } from '@react-navigation/native';
 
-import type { CheckedLine, LineFix } from '@forepeak/domain/check/types';
+import {
+  fixLines,
+  omitLines,
+  previewFix,
+  restoreLines,
+} from '@forepeak/domain/check/reportChanges';
+import type { CheckedLine, CheckReport, LineFix } from '@forepeak/domain/check/types';
 import { formatCount } from '@forepeak/domain/counts';
 
 import { useSnackbar } from '@app/components/Snackbar/Snackbar';
 import { useTapGuard } from '@app/hooks/useTapGuard';
 import type { RootNavigation } from '@app/navigation/types';
 import { useServices } from '@app/services/ServicesContext';
-import { useAppDispatch } from '@app/store/hooks';
+import { useAppDispatch, useAppSelector } from '@app/store/hooks';
 
 import { describeLineQuantity } from '../messages';
-import { keepLinesWithoutCode, omitReportLine, restoreReportLines } from '../slice';
-import { applyLineFix } from '../thunks';
+import type { BulkFix } from '../reportGroups';
+import { selectReport } from '../selectors';
+import { setReport } from '../slice';
 
 export interface LineCommands {
   openLine: (line: CheckedLine) => void;
-  /** Returns to the report if the line is now importable, and otherwise shows its next finding. */
+  /**
+   * Changes the report if `fix` makes the line importable. Otherwise the line's screen asks the next
+   * question about the fixed line, and its Cancel discards `fix`.
+   */
   saveFix: (line: CheckedLine, fix: LineFix) => void;
   /** `saveFix` for a row that is tapped. Another row takes its position, so a second tap is ignored. */
   chooseFix: (line: CheckedLine, fix: LineFix) => void;
-  keepWithoutCode: (lines: CheckedLine[]) => void;
+  applyBulkFix: (bulkFix: BulkFix) => void;
   omitLine: (line: CheckedLine) => void;
-  restoreLine: (earlierLine: CheckedLine) => void;
+  /** Puts back a line that was left out, or reverts a line to an earlier version. */
+  restoreLine: (line: CheckedLine) => void;
 }
 
 /**
@@ -34,49 +45,51 @@ export function useLineCommands(onClose?: () => void): LineCommands {
   const showSnackbar = useSnackbar();
   const { guardTap } = useTapGuard();
   const { decimalSeparator } = useServices().config;
+  const report = useAppSelector(selectReport);
 
   function openLine(line: CheckedLine): void {
     showSnackbar(null);
-    navigation.navigate('ImportLine', { lineId: line.id }, { pop: true });
+    navigation.navigate('ImportLine', { line }, { pop: true });
   }
 
-  function returnToReport(text: string, earlierLines: CheckedLine[]): void {
-    const action = { label: 'Undo', onPress: () => dispatch(restoreReportLines(earlierLines)) };
-    showSnackbar({ text, action });
+  function changeReport(changedReport: CheckReport, text: string): void {
+    dispatch(setReport(changedReport));
+    showSnackbar({ text, action: { label: 'Undo', onPress: () => dispatch(setReport(report)) } });
     onClose?.();
     navigation.popTo('ImportReport');
   }
 
   function saveFix(line: CheckedLine, fix: LineFix): void {
-    const fixedLine = dispatch(applyLineFix(line.id, fix));
+    const fixedLine = previewFix(report, line, fix);
     if (!fixedLine.isImportable) {
-      openLine(line);
+      openLine(fixedLine);
       return;
     }
     const quantityText = describeLineQuantity(fixedLine, decimalSeparator);
     const itemText = fixedLine.item ? `of ${fixedLine.item.code}` : 'without a code';
-    returnToReport(`Row ${line.rowNumber}: ${quantityText} ${itemText}`, [line]);
+    changeReport(
+      restoreLines(report, [fixedLine]),
+      `Row ${line.rowNumber}: ${quantityText} ${itemText}`,
+    );
   }
 
-  function keepWithoutCode(lines: CheckedLine[]): void {
-    dispatch(keepLinesWithoutCode(lines));
-    returnToReport(`${formatCount(lines.length, 'line')} kept without a code`, lines);
+  function applyBulkFix({ changes, resultText }: BulkFix): void {
+    changeReport(fixLines(report, changes), `${formatCount(changes.length, 'line')} ${resultText}`);
   }
 
   function omitLine(line: CheckedLine): void {
-    dispatch(omitReportLine(line));
-    returnToReport(`Row ${line.rowNumber} left out`, [line]);
+    changeReport(omitLines(report, [line]), `Row ${line.rowNumber} left out`);
   }
 
-  function restoreLine(earlierLine: CheckedLine): void {
-    dispatch(restoreReportLines([earlierLine]));
+  function restoreLine(line: CheckedLine): void {
+    changeReport(restoreLines(report, [line]), `Row ${line.rowNumber} put back`);
   }
 
   return {
-    openLine,
+    openLine: line => guardTap(() => openLine(line)),
     saveFix: (line, fix) => guardTap(() => saveFix(line, fix)),
     chooseFix: (line, fix) => guardTap(() => saveFix(line, fix), 'row'),
-    keepWithoutCode: lines => guardTap(() => keepWithoutCode(lines), 'row'),
+    applyBulkFix: bulkFix => guardTap(() => applyBulkFix(bulkFix), 'row'),
     omitLine: line => guardTap(() => omitLine(line), 'row'),
     restoreLine: line => guardTap(() => restoreLine(line), 'row'),
   };

@@ -1,50 +1,71 @@
 import { useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 
+import { createSavedChoices, type TablePreview } from '@forepeak/domain/check/columnChoice';
 import { checkRequisition } from '@forepeak/domain/check/report';
-import type { SourceRequisition } from '@forepeak/domain/check/types';
 import { TableError } from '@forepeak/domain/table/tableError';
 
 import { useCatalogueDb } from '@app/data/catalogue/hooks';
+import { saveColumnChoices, selectColumnChoices } from '@app/data/preferences/columnChoices';
 import { useTapGuard } from '@app/hooks/useTapGuard';
 import { logError } from '@app/log/errorLog';
 import type { RootNavigation } from '@app/navigation/types';
-import { useAppDispatch } from '@app/store/hooks';
+import { useAppDispatch, useAppSelector } from '@app/store/hooks';
 import { describeFailure } from '@app/transfer/failureMessages';
 import { getFailure } from '@app/transfer/transferError';
 
+import type { OpenedSource } from '../readSource';
 import { startReview } from '../slice';
 
-/** Resolves to null if the user cancels. */
-export type SourceReader = () => Promise<{
-  fileName: string | null;
-  source: SourceRequisition;
-} | null>;
+/** Resolves to null if there is nothing to check yet. */
+type SourceOpener = () => Promise<OpenedSource | null>;
 
 interface SourceCheck {
   isChecking: boolean;
   errorMessage: string | null;
-  /** Reads the source, checks it against the catalogue and opens the report. */
-  checkSource: (readSource: SourceReader) => void;
+  /**
+   * Checks a source against the catalogue and opens its report, or else asks for its columns.
+   * `tables` is the user's answer.
+   */
+  checkSource: (openSource: SourceOpener, tables?: TablePreview[]) => void;
 }
 
 export function useSourceCheck(): SourceCheck {
   const dispatch = useAppDispatch();
   const navigation = useNavigation<RootNavigation>();
   const catalogueDb = useCatalogueDb();
+  const savedChoices = useAppSelector(selectColumnChoices);
   const { isRunning, guardTap } = useTapGuard();
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
-  async function openReport(readSource: SourceReader): Promise<void> {
+  async function openReport(source: OpenedSource, tables?: TablePreview[]): Promise<void> {
+    const result = source.readRequisition({ tables, savedChoices });
+    const report =
+      result.status === 'read' ? await checkRequisition(result.source, catalogueDb) : undefined;
+    // The user may have gone back while a large file was read.
+    if (!navigation.isFocused()) return;
+
+    if (result.status === 'needsColumns') {
+      if (tables) throw new TableError(result.reason);
+      dispatch(startReview({ source }));
+      navigation.navigate('ImportColumns', { reason: result.reason });
+      return;
+    }
+    dispatch(startReview({ source, tableChoices: tables, report }));
+    if (tables) {
+      dispatch(saveColumnChoices(createSavedChoices(tables)));
+      // Without a report below it, "Choose columns" is replaced by one.
+      navigation.popTo('ImportReport');
+    } else {
+      navigation.navigate('ImportReport');
+    }
+  }
+
+  async function runCheck(openSource: SourceOpener, tables?: TablePreview[]): Promise<void> {
     setErrorMessage(null);
     try {
-      const result = await readSource();
-      if (!result) return;
-      const report = await checkRequisition(result.source, catalogueDb);
-      // The user may have gone back while a large file was read.
-      if (!navigation.isFocused()) return;
-      dispatch(startReview({ fileName: result.fileName, report }));
-      navigation.navigate('ImportReport');
+      const source = await openSource();
+      if (source) await openReport(source, tables);
     } catch (error) {
       logError('checkSource', error);
       setErrorMessage(
@@ -56,6 +77,6 @@ export function useSourceCheck(): SourceCheck {
   return {
     isChecking: isRunning,
     errorMessage,
-    checkSource: readSource => guardTap(() => openReport(readSource)),
+    checkSource: (openSource, tables) => guardTap(() => runCheck(openSource, tables)),
   };
 }

@@ -13,18 +13,16 @@ import { loadSearchResults, SEARCH_DELAY_MS } from '@app/features/search/queries
 import { createResultGroups } from '@app/features/search/resultGroups';
 import { useDebouncedValue } from '@app/hooks/useDebouncedValue';
 import type { RootScreenProps } from '@app/navigation/types';
-import { useAppSelector } from '@app/store/hooks';
-import { joinDetails } from '@app/text/format';
 
 import { ItemChoiceRow } from '../components/ItemChoiceRow';
 import { useLineCommands } from '../hooks/useLineCommands';
-import { selectReportLine } from '../selectors';
+import { describeOriginalText } from '../messages';
 
 /** Finds another item for a line. Until the user types, it searches for the line's description. */
 export function ImportItemSearchScreen({ route }: RootScreenProps<'ImportItemSearch'>): ReactNode {
   const [text, setText] = useState('');
   const { chooseFix } = useLineCommands();
-  const line = useAppSelector(state => selectReportLine(state, route.params.lineId));
+  const { line } = route.params;
 
   const defaultQuery = (line.description || line.codeText).slice(0, MAX_QUERY_LENGTH);
   const query = useDebouncedValue(text.trim() || defaultQuery, SEARCH_DELAY_MS);
@@ -35,9 +33,7 @@ export function ImportItemSearchScreen({ route }: RootScreenProps<'ImportItemSea
 
   const header = (
     <>
-      <PageNote
-        text={joinDetails([`For row ${line.rowNumber}`, line.codeText, line.description])}
-      />
+      <PageNote text={`For row ${line.rowNumber}: ${describeOriginalText(line)}`} />
       {!isLoaded && <QueryFallback query={results} />}
       {isLoaded && groups.every(group => group.rows.length === 0) && (
         <EmptyState

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
 
 import { GroupedList } from '@app/components/GroupedList/GroupedList';
 import { ListGroup } from '@app/components/ListGroup/ListGroup';
@@ -7,23 +7,32 @@ import { ListRow } from '@app/components/ListRow/ListRow';
 import { useDiscardGuard } from '@app/components/ModalForm/useDiscardGuard';
 import { Screen } from '@app/components/Screen/Screen';
 import { useSnackbar } from '@app/components/Snackbar/Snackbar';
+import type { RootScreenProps } from '@app/navigation/types';
 import { useAppSelector } from '@app/store/hooks';
 
 import { GroupFilters } from '../components/GroupFilters';
-import { ImportButton } from '../components/ImportButton';
-import { OmittedLineRow } from '../components/OmittedLineRow';
+import { MatchStatus } from '../components/MatchStatus';
+import { ReportFooter } from '../components/ReportFooter';
 import { ReportLineRow } from '../components/ReportLineRow';
 import { ReportSummary } from '../components/ReportSummary';
+import { SkippedLineRow } from '../components/SkippedLineRow';
 import { useLineCommands } from '../hooks/useLineCommands';
-import type { ReportRow } from '../reportGroups';
-import { selectHasChanges, selectReport, selectReportGroups } from '../selectors';
+import { useLineMatches } from '../hooks/useLineMatches';
+import { shortenText } from '../messages';
+import { createReportGroups, type ReportRow } from '../reportGroups';
+import { selectDraft, selectHasChanges, selectReport } from '../selectors';
 
-export function ImportReportScreen(): ReactNode {
+export function ImportReportScreen({ navigation }: RootScreenProps<'ImportReport'>): ReactNode {
   const [selectedKey, setSelectedKey] = useState<string>();
   const showSnackbar = useSnackbar();
   const commands = useLineCommands();
-  const { lines } = useAppSelector(selectReport);
-  const groups = useAppSelector(selectReportGroups);
+  const report = useAppSelector(selectReport);
+  const draft = useAppSelector(selectDraft);
+  const { matches, ...matchStatus } = useLineMatches(report.lines);
+  const groups = useMemo(
+    () => createReportGroups(report, draft, matches),
+    [report, draft, matches],
+  );
   const releaseGuard = useDiscardGuard(useAppSelector(selectHasChanges));
 
   // Undo must not outlive the report that it would change.
@@ -36,37 +45,61 @@ export function ImportReportScreen(): ReactNode {
   // Fixing the last line of the selected group ends the filter.
   if (selectedKey && !selectedGroup) setSelectedKey(undefined);
 
-  const keepAllAction = {
-    label: 'Keep without codes',
-    accessibilityLabel: 'Keep all as non-catalogue items',
-    onPress: () => commands.keepWithoutCode(lines.filter(line => line.status === 'unknownCode')),
-  };
   const visibleGroups = (selectedGroup ? [selectedGroup] : groups).map(
-    ({ tone, status, ...group }) => ({
+    ({ tone, bulkFix, ...group }) => ({
       ...group,
       hasLargeTitle: true,
-      action: status === 'unknownCode' ? keepAllAction : undefined,
+      action: bulkFix && {
+        label: bulkFix.label,
+        accessibilityLabel: bulkFix.accessibilityLabel,
+        isEmphasized: tone === 'primary',
+        onPress: () => commands.applyBulkFix(bulkFix),
+      },
     }),
   );
+
+  function openColumns(): void {
+    showSnackbar(null);
+    navigation.navigate('ImportColumns');
+  }
 
   function renderRow(row: ReportRow): ReactNode {
     switch (row.kind) {
       case 'line':
-        return <ReportLineRow line={row.line} commands={commands} />;
+        return (
+          <ReportLineRow
+            line={row.line}
+            matches={matches}
+            onAnswer={fix => commands.chooseFix(row.line, fix)}
+            onPress={() => commands.openLine(row.line)}
+          />
+        );
+      case 'possibleLine':
+        return (
+          <SkippedLineRow
+            line={row.line}
+            onRestore={commands.restoreLine}
+            onOmit={commands.omitLine}
+          />
+        );
       case 'omittedLine':
-        return <OmittedLineRow line={row.line} onRestore={commands.restoreLine} />;
+        return <SkippedLineRow line={row.line} onRestore={commands.restoreLine} />;
       case 'note':
-        return <ListRow title={row.text} subtitle={row.location} />;
+        return <ListRow title={shortenText(row.text)} subtitle={row.location} />;
     }
   }
 
   return (
-    <Screen title="Check and import" footer={<ImportButton onImported={releaseGuard} />}>
+    <Screen
+      title="Check and import"
+      footer={<ReportFooter matches={matches} onImported={releaseGuard} />}
+    >
       <GroupedList
         header={
           <>
-            <ReportSummary />
+            <ReportSummary onChooseColumns={openColumns} />
             <GroupFilters groups={groups} selectedKey={selectedKey} onSelect={setSelectedKey} />
+            <MatchStatus {...matchStatus} />
           </>
         }
         groups={visibleGroups}

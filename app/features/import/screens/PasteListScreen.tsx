@@ -16,7 +16,7 @@ import { catchAndLog } from '@app/log/errorLog';
 import { useServices } from '@app/services/ServicesContext';
 
 import { useSourceCheck } from '../hooks/useSourceCheck';
-import { readPastedText } from '../readSource';
+import { openPastedText } from '../readSource';
 
 const EXAMPLE_LIST = '190210 x 24\n21.03.30 rope 50 mtr\nbow shackle 16 mm 4 pcs';
 
@@ -47,7 +47,7 @@ export function PasteListScreen(): ReactNode {
 
   function checkList(): void {
     Keyboard.dismiss();
-    checkSource(async () => ({ fileName: null, source: await readPastedText(text) }));
+    checkSource(() => openPastedText(text));
   }
 
   return (
@@ -75,7 +75,7 @@ export function PasteListScreen(): ReactNode {
             isEmphasized: true,
             onPress: () => guardTap(appendClipboardText, 'paste'),
           }}
-          footer="One item a line, with its code or name and the quantity. Cells copied from Excel work too: include the row of headings."
+          footer="One item a line, with its code or name and the quantity. Cells copied from Excel work too."
         >
           <RowFrame>
             <AppTextInput

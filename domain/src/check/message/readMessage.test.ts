@@ -1,4 +1,4 @@
-import { readRequisitionText } from '../readRequisition';
+import { readRequisitionText } from '@test/support/readRequisition';
 
 it.each([
   ['230410 x 6', '230410', 6, '', ''],

@@ -16,6 +16,7 @@ interface MessageItem {
   row: MessageRow;
   phrases: Phrase[];
   kind: ItemKind;
+  skipReason?: string;
 }
 
 /** A mail's header or a signature's contact details, whose numbers are not codes. */
@@ -26,6 +27,7 @@ const SIGN_OFF =
   /^(?:(?:thanks|thank you)(?: and| &)? )?(?:(?:best|kind|warm) )?(?:regards|b?rgds|br|sincerely)\b/i;
 const ADDRESS = /\b(?:road|rd|street|avenue|ave|boulevard|building)\b/i;
 const STRUCK_TEXT = /(?:^|\s)~[^~]+~/;
+const EARLIER_MAIL_REASON = 'The row is quoted from an earlier message.';
 
 function classifyItem(row: MessageRow, phrases: Phrase[], isSignature: boolean): ItemKind {
   const code = phrases.find(phrase => phrase.kind === 'code');
@@ -58,13 +60,18 @@ function classifyItem(row: MessageRow, phrases: Phrase[], isSignature: boolean):
     : 'other';
 }
 
+function findSkipReason(row: MessageRow, otherListHeading: string): string | undefined {
+  if (otherListHeading !== '') return `The row is listed under "${otherListHeading}".`;
+  return STRUCK_TEXT.test(row.text) ? 'The row is struck through.' : undefined;
+}
+
 /** Items that are struck through, or quoted or forwarded beside newer ones, are only possible lines. */
 function classifyItems(rows: MessageRow[]): MessageItem[] {
   const items: MessageItem[] = [];
   let hasLine = false;
   let isSignature = false;
   let isEarlierMail = false;
-  let isOtherList = false;
+  let otherListHeading = '';
   for (const row of rows) {
     if (EARLIER_MAIL_START.test(row.text)) {
       isSignature = false;
@@ -73,12 +80,20 @@ function classifyItems(rows: MessageRow[]): MessageItem[] {
     isSignature = !row.isChatMessage && (isSignature || SIGN_OFF.test(row.text));
     // `Please cancel:` and `On board:` apply until the next heading.
     if (row.text.endsWith(':')) {
-      isOtherList = row.phrases.some(({ tokens }) => hasKind(tokens[0], 'doubt', 'stockWord'));
+      const isOtherList = row.phrases.some(({ tokens }) =>
+        hasKind(tokens[0], 'doubt', 'stockWord'),
+      );
+      otherListHeading = isOtherList ? row.text : '';
     }
-    const isExcluded = isEarlierMail || isOtherList || STRUCK_TEXT.test(row.text);
+    const skipReason = isEarlierMail ? EARLIER_MAIL_REASON : findSkipReason(row, otherListHeading);
     for (const phrases of splitItems(row.phrases)) {
       const kind = classifyItem(row, phrases, isSignature);
-      items.push({ row, phrases, kind: kind === 'line' && isExcluded ? 'possibleLine' : kind });
+      items.push({
+        row,
+        phrases,
+        kind: kind === 'line' && skipReason ? 'possibleLine' : kind,
+        skipReason,
+      });
       hasLine ||= kind === 'line';
     }
     assertWithinLimit(REQUISITION_LIMITS, 'rowCount', items.length);
@@ -87,7 +102,9 @@ function classifyItems(rows: MessageRow[]): MessageItem[] {
   const isQuoted = (item: MessageItem): boolean => item.row.originalText.startsWith('>');
   if (items.every(item => item.kind !== 'line' || isQuoted(item))) return items;
   return items.map(item =>
-    item.kind === 'line' && isQuoted(item) ? { ...item, kind: 'possibleLine' } : item,
+    item.kind === 'line' && isQuoted(item)
+      ? { ...item, kind: 'possibleLine', skipReason: EARLIER_MAIL_REASON }
+      : item,
   );
 }
 
@@ -130,7 +147,10 @@ export function readMessage(text: string): ClassifiedRows {
   const readLines = (kind: ItemKind): SourceLine[] =>
     items
       .filter(item => item.kind === kind)
-      .map(item => readItemLine(item.row, item.phrases, decimalSeparator));
+      .map(({ row, phrases, skipReason }) => ({
+        ...readItemLine(row, phrases, decimalSeparator),
+        skipReason,
+      }));
   // A note that may be an item is also the requisition's note.
   const itemRows = new Set(
     items

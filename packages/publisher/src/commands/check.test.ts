@@ -56,14 +56,16 @@ it('exits with 1 and prints a report when a line needs attention', async () => {
   expect(status).toBe(1);
   expect(stdout.trimEnd().split('\n')).toEqual([
     'Unknown code (1)',
-    '  Row 3: 23041 | Shackle | 4 pcs',
+    '  Row 3: 23041 · Shackle · pcs · 4',
+'      Read as 4 pcs of Shackle',
     '      "23041" is not a six-digit code.',
     '      Close match: 230410 Bow shackle (PCS)',
     '',
     'OK (1)',
-    '  Row 2: 140 (read as 000140) | Onions | 2 kg',
-    '      Catalogue: Red onions (KG)',
+    '  Row 2: 140 · Onions · kg · 2',
+    '      Read as 2 kg of 000140 Red onions (KG)',
     '',
+    'Text cannot show hidden or struck-through rows, so every row was read.',
     'Lines that need attention: 1 of 2.',
   ]);
 });

@@ -1,6 +1,10 @@
-import { listCorrections } from '@forepeak/domain/check/corrections';
-import type { ItemMatches, MatchesByLineId } from '@forepeak/domain/check/itemMatches';
-import { formatOriginalText, groupLinesByStatus } from '@forepeak/domain/check/report';
+import type { MatchesByDescription } from '@forepeak/domain/check/itemMatches';
+import { listCorrections } from '@forepeak/domain/check/lineAnswers';
+import {
+  formatOriginalText,
+  getSkipReason,
+  groupLinesByStatus,
+} from '@forepeak/domain/check/report';
 import { summarizeReport } from '@forepeak/domain/check/reportSummary';
 import type { CheckedLine, CheckReport } from '@forepeak/domain/check/types';
 import { formatRowLocation } from '@forepeak/domain/table/sheet';
@@ -22,7 +26,7 @@ export function listDiagnostics(report: CheckReport, isJson: boolean): string[] 
     ...report.skippedRows.map(row => `${formatRowLocation(row)} is not an item: ${row.text}`),
     ...report.possibleLines.map(
       line =>
-        `${formatRowLocation(line)} may be an item, and was left out: ${formatOriginalText(line)}`,
+        `${formatRowLocation(line)} may be an item, and was left out: ${formatOriginalText(line)} (${getSkipReason(line)})`,
     ),
     ...explainedLines.map(line => `${formatRowLocation(line)}: ${line.reason}`),
   ].map(replaceControlCharacters);
@@ -39,34 +43,29 @@ export function formatJsonReport(report: CheckReport): string {
   return JSON.stringify({ lines });
 }
 
-function describeLine(line: CheckedLine, matches?: ItemMatches): string[] {
-  const code = line.hasRestoredZeros
-    ? `${line.codeText} (read as ${line.code})`
-    : getShownCode(line);
+function describeLine(line: CheckedLine, matches: MatchesByDescription): string[] {
   const quantityText = `${line.quantity ?? '?'} ${line.unit}`.trim();
-  const details = [
-    line.item && `Catalogue: ${line.item.name} (${line.item.unit})`,
-    ...listCorrections(line, matches),
-  ];
+  const itemText = line.item ? `${line.item.code} ${line.item.name} (${line.item.unit})` : line.description || line.codeText;
+  const details = [`Read as ${quantityText} of ${itemText}`, line.reason, ...listCorrections(line, matches)];
   return [
-    `  ${formatRowLocation(line)}: ${[code, line.description, quantityText].filter(Boolean).join(' | ')}`,
-    ...[line.reason, ...details].filter(Boolean).map(detail => `      ${detail}`),
+    `  ${formatRowLocation(line)}: ${formatOriginalText(line)}`,
+    ...details.filter(Boolean).map(detail => `      ${detail}`),
   ];
 }
 
-export function formatTextReport(report: CheckReport, matchesByLineId: MatchesByLineId): string {
+export function formatTextReport(report: CheckReport, matches: MatchesByDescription): string {
   const { vesselName, reference, department } = report.header;
   const title = [vesselName, reference, department].filter(Boolean).join(' | ');
   const outputLines = title === '' ? [] : [title, ''];
   for (const group of groupLinesByStatus(report.lines)) {
     outputLines.push(`${group.title} (${group.lines.length})`);
-    for (const line of group.lines)
-      outputLines.push(...describeLine(line, matchesByLineId[line.id]));
+    for (const line of group.lines) outputLines.push(...describeLine(line, matches));
     outputLines.push('');
   }
   const { lineCount, unfixedCount, reviewCount, uncodedCount, possibleItemCount } =
     summarizeReport(report);
   const flaggedCount = unfixedCount + reviewCount + uncodedCount;
+  if (report.formatNote) outputLines.push(report.formatNote);
   outputLines.push(`Lines that need attention: ${flaggedCount} of ${lineCount}.`);
   if (possibleItemCount > 0) outputLines.push(`Possible items left out: ${possibleItemCount}.`);
   return outputLines.map(replaceControlCharacters).join('\n');
