@@ -48,6 +48,7 @@ const DATA_ORDER = [
   'preferences',
   'catalogue',
   'images',
+  'archives',
   'requisitions',
 ];
 const FEATURE_ORDER = [

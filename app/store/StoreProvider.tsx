@@ -2,6 +2,7 @@ import { type ReactNode, useCallback, useEffect } from 'react';
 import { Provider } from 'react-redux';
 
 import { FailureView } from '@app/components/ErrorBoundary/FailureView';
+import { removeStaleArchives } from '@app/data/archives/archiveDirectories';
 import { closeCatalogue, loadCatalogue } from '@app/data/catalogue/thunks';
 import { ImagesContext } from '@app/data/images/ImagesContext';
 import { useAsyncResult } from '@app/hooks/useAsyncResult';
@@ -12,6 +13,7 @@ import { type AppData, createStore } from './createStore';
 /** Opens the catalogue and resumes any download. Returns the function that stops both. */
 function startBackgroundWork({ store, imageServices: { cache, services } }: AppData): () => void {
   void store.dispatch(loadCatalogue());
+  void store.dispatch(removeStaleArchives());
   // Timers stop in the background, where the system may end the app.
   const subscription = services.appState.addEventListener('change', () => void cache.flushIndex());
   return () => {

@@ -48,7 +48,11 @@ export async function createStore(services: Services): Promise<AppData> {
     persistence: createPersistence(services.keyValueStorage, hasFailedWrites =>
       store.dispatch(setHasFailedWrites(hasFailedWrites)),
     ),
-    taskRunners: { catalogue: createTaskRunner(), images: createTaskRunner() },
+    taskRunners: {
+      catalogue: createTaskRunner(),
+      images: createTaskRunner(),
+      archives: createTaskRunner(),
+    },
     historyQueue: pLimit(1),
   };
   const listener = createListenerMiddleware<RootState, AppDispatch, ThunkDependencies>({

@@ -19,7 +19,7 @@ export interface ThunkDependencies {
   persistence: Persistence;
   imageServices: ImageServices;
   /** Each runs the downloads and every other change to the same files. */
-  taskRunners: Record<DownloadName, TaskRunner>;
+  taskRunners: Record<DownloadName | 'archives', TaskRunner>;
   /** Runs one update of the order history at a time. */
   historyQueue: LimitFunction;
 }

@@ -38,6 +38,21 @@ export function describeFailure(failure: TransferFailure): FailureText {
         title: 'Checksum mismatch',
         message: 'The download was damaged, so it was deleted. Retry downloads it from the start.',
       };
+    case 'unusablePatch':
+      return {
+        title: 'The small update did not work',
+        message: 'Your catalogue is unchanged. You can download the whole catalogue instead.',
+      };
+    case 'releaseChanged':
+      return {
+        title: 'The update has changed',
+        message: 'Nothing was installed. Look at the new version and size before you download it.',
+      };
+    case 'releaseWithdrawn':
+      return {
+        title: 'The update was withdrawn',
+        message: 'Your office no longer offers it. Go on using the installed catalogue.',
+      };
     case 'insufficientSpace':
       return {
         title: 'Not enough space',
@@ -61,12 +76,12 @@ export function describeFailure(failure: TransferFailure): FailureText {
     case 'corruptArchive':
       return {
         title: 'The file is damaged',
-        message: 'It did not pass the checksum test. Copy the file to this device again.',
+        message: 'It may have been only partly copied. Copy the file to this device again.',
       };
     case 'oversizedArchive':
       return {
         title: 'The file is too large',
-        message: `A catalogue is at most ${formatWholeMegabytes(MAX_DATABASE_BYTES)}. Check that you chose the right file.`,
+        message: `A catalogue file is at most ${formatWholeMegabytes(MAX_DATABASE_BYTES)}. Check that you chose the right file.`,
       };
     case 'unknown':
       return {

@@ -73,6 +73,21 @@ export async function readPickedFile<Content>(
   }
 }
 
+/** Runs `operation` with `directory` empty, and removes the directory afterwards. */
+export async function runInEmptyDirectory<Result>(
+  fileSystem: FileSystem,
+  directory: string,
+  operation: (directory: string) => Promise<Result>,
+): Promise<Result> {
+  await fileSystem.removePath(directory);
+  await fileSystem.createDirectory(directory);
+  try {
+    return await operation(directory);
+  } finally {
+    await discardPath(fileSystem, directory);
+  }
+}
+
 export async function removeEntriesExcept(
   fileSystem: FileSystem,
   directory: string,

@@ -173,7 +173,7 @@ describe('online', () => {
 
   it('resumes the partial image archive at its byte offset', async () => {
     const { device, backend } = await launchWithVersion1Data();
-    // The update would end the image job of the installed catalogue.
+    // Otherwise the update would replace the catalogue meanwhile.
     await openSettings();
     await pressButton('Cancel');
     await setIsConnected(device, true);

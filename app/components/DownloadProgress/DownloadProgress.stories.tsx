@@ -8,7 +8,7 @@ const meta = {
   component: DownloadProgress,
   args: {
     status: { state: 'downloading', progress: 960_000, lastError: null, isRetryScheduled: false },
-    total: 2_400_000,
+    total: { sizeBytes: 2_400_000 },
     onCancel: action('onCancel'),
   },
 } satisfies Meta<typeof DownloadProgress>;

@@ -1,11 +1,9 @@
-import type { Release } from '@forepeak/domain/release';
+import type { Release, RemoteFile } from '@forepeak/domain/release';
 
 import type { FileSystem } from '@app/services/types';
 import type { TransferServices } from '@app/transfer/catalogueApi';
 import { type FileDigest, hasDigest, removeEntriesExcept } from '@app/transfer/files';
 import { createResumableDownloads, type ResumableDownloads } from '@app/transfer/resumableDownload';
-
-import { getTransferredFile } from './catalogueMeta';
 
 const DOWNLOADS_DIRECTORY_NAME = 'downloads';
 
@@ -13,11 +11,19 @@ export function getCatalogueDirectory(fileSystem: FileSystem): string {
   return `${fileSystem.dataDirectory}/catalogue`;
 }
 
-function getDatabaseName({ sha256 }: FileDigest): string {
+/** Holds a downloaded archive or patch while it is turned into a database. */
+export function getStagingDirectory(fileSystem: FileSystem): string {
+  return `${getCatalogueDirectory(fileSystem)}/staging`;
+}
+
+function getDatabaseName({ sha256 }: Pick<FileDigest, 'sha256'>): string {
   return `${sha256}.sqlite`;
 }
 
-export function getDatabasePath(fileSystem: FileSystem, database: FileDigest): string {
+export function getDatabasePath(
+  fileSystem: FileSystem,
+  database: Pick<FileDigest, 'sha256'>,
+): string {
   return `${getCatalogueDirectory(fileSystem)}/${getDatabaseName(database)}`;
 }
 
@@ -57,19 +63,19 @@ export async function findFile(
   return null;
 }
 
-/** Keeps only the installed database and the files of `pendingRelease`. */
+/** Keeps only the installed database and the database and download of `pendingRelease`. */
 export async function removeStaleFiles(
   services: TransferServices,
   installedDatabase: FileDigest | null,
   pendingRelease: Release | null,
+  pendingFile: RemoteFile | null,
 ): Promise<void> {
   const { fileSystem } = services;
   const keptDatabases = [installedDatabase, pendingRelease].filter(database => database !== null);
   const keptNames = keptDatabases.map(getDatabaseName);
-  if (pendingRelease) {
+  if (pendingFile) {
     keptNames.push(DOWNLOADS_DIRECTORY_NAME);
-    const keptFiles = [getTransferredFile(pendingRelease)];
-    await createCatalogueDownloads(services).removeDownloadsExcept(keptFiles);
+    await createCatalogueDownloads(services).removeDownloadsExcept([pendingFile]);
   }
   await removeEntriesExcept(fileSystem, getCatalogueDirectory(fileSystem), keptNames);
 }

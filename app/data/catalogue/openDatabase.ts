@@ -14,7 +14,7 @@ const SCHEMA_VERSION_SQL = 'SELECT user_version AS schemaVersion FROM pragma_use
 export async function openDatabase(
   sqlDriver: SqlDriver,
   databasePath: string,
-  onQueryError: () => void,
+  onQueryError?: () => void,
 ): Promise<CatalogueDb> {
   const connection = await sqlDriver.openReadOnly(databasePath);
   try {
@@ -30,7 +30,7 @@ export async function openDatabase(
       try {
         return await connection.queryRows<Row>(sql, parameters);
       } catch (error) {
-        onQueryError();
+        onQueryError?.();
         throw error;
       }
     },

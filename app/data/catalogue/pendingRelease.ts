@@ -1,6 +1,11 @@
 import { shallowEqual } from 'react-redux';
 
-import { isNewerRelease, type Release } from '@forepeak/domain/release';
+import {
+  isNewerRelease,
+  type PatchArchive,
+  type Release,
+  type RemoteFile,
+} from '@forepeak/domain/release';
 
 import {
   selectCatalogueDownload,
@@ -12,14 +17,35 @@ import { catchAndLog } from '@app/log/errorLog';
 import type { AppThunk, RootState } from '@app/store/types';
 import { isDownloadActive } from '@app/transfer/downloadStatus';
 
-import { CATALOGUE_META_ENTRY, type CatalogueMeta, getTransferredFile } from './catalogueMeta';
+import { CATALOGUE_META_ENTRY, type CatalogueMeta, getFullDownload } from './catalogueMeta';
+import { findPatch } from './cataloguePatch';
 import { getBytesDone } from './downloadDatabase';
-import { selectInstalledRelease, selectPendingRelease, setPendingRelease } from './slice';
+import {
+  selectAcceptedUpdate,
+  selectInstalledRelease,
+  selectPendingRelease,
+  selectUnusablePatchSha256,
+  setAcceptedUpdate,
+  setPendingRelease,
+  setUnusablePatchSha256,
+} from './slice';
+
+/** Returns the patch from the installed database to `release`, unless it has proved unusable. */
+export function selectPatch(state: RootState, release: Release): PatchArchive | null {
+  const installedRelease = selectInstalledRelease(state);
+  const patch = installedRelease && findPatch(release, installedRelease);
+  return patch?.sha256 === selectUnusablePatchSha256(state) ? null : patch;
+}
+
+/** Returns the file to transfer for the pending release. */
+export function selectPendingFile(state: RootState): RemoteFile | null {
+  const release = selectPendingRelease(state);
+  return release && (selectPatch(state, release) ?? getFullDownload(release));
+}
 
 export function selectHasAllBytes(state: RootState): boolean {
-  const release = selectPendingRelease(state);
-  const { progress } = selectCatalogueDownload(state);
-  return release !== null && progress >= getTransferredFile(release).sizeBytes;
+  const file = selectPendingFile(state);
+  return file !== null && selectCatalogueDownload(state).progress >= file.sizeBytes;
 }
 
 /** Returns whether the download is active, or has stopped before its last byte. */
@@ -35,7 +61,10 @@ export function offerRelease(release: Release | null): AppThunk<Promise<void>> {
     const isNewer = release && (!installedRelease || isNewerRelease(release, installedRelease));
     // A download resumes from its files, so this figure is only displayed.
     const bytesDone = isNewer
-      ? await catchAndLog('getBytesDone', getBytesDone(services, release))
+      ? await catchAndLog(
+          'getBytesDone',
+          getBytesDone(services, release, selectPatch(getState(), release)),
+        )
       : 0;
     dispatch(setDownloadProgress({ name: 'catalogue', progress: bytesDone ?? 0 }));
     dispatch(setPendingRelease(isNewer ? release : null));
@@ -49,13 +78,22 @@ export function refreshPendingRelease(): AppThunk<Promise<void>> {
 
 function selectCatalogueMeta(rootState: RootState): CatalogueMeta {
   const { state, progress, lastError } = selectCatalogueDownload(rootState);
-  return { release: selectPendingRelease(rootState), state, bytesDone: progress, lastError };
+  return {
+    release: selectPendingRelease(rootState),
+    state,
+    bytesDone: progress,
+    lastError,
+    acceptedUpdate: selectAcceptedUpdate(rootState),
+    unusablePatchSha256: selectUnusablePatchSha256(rootState),
+  };
 }
 
 function restoreCatalogueMeta(meta: CatalogueMeta): AppThunk {
   return dispatch => {
     const state = meta.release && isDownloadActive(meta) ? 'downloading' : 'none';
     dispatch(setPendingRelease(meta.release));
+    dispatch(setAcceptedUpdate(meta.acceptedUpdate));
+    dispatch(setUnusablePatchSha256(meta.unusablePatchSha256));
     dispatch(setDownloadState({ name: 'catalogue', state }));
   };
 }

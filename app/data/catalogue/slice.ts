@@ -3,7 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { CatalogueDb } from '@forepeak/domain/catalogue/types';
 import type { Release } from '@forepeak/domain/release';
 
-import type { InstalledRelease } from './catalogueMeta';
+import type { AcceptedUpdate, InstalledRelease } from './catalogueMeta';
 
 export interface InstalledCatalogue {
   release: InstalledRelease;
@@ -13,20 +13,33 @@ export interface InstalledCatalogue {
 
 export type CatalogueStatus = 'loading' | 'open' | 'absent' | 'corrupt' | 'outdated' | 'unreadable';
 
+interface FileInstall {
+  /** Null while the file is extracted and verified. */
+  imagePercent: number | null;
+}
+
 interface CatalogueState {
   status: CatalogueStatus;
   /** Null unless `status` is `open`. */
   installed: InstalledCatalogue | null;
   /** The release that is on offer or in progress. It never affects the installed catalogue. */
   pendingRelease: Release | null;
-  isInstallingFile: boolean;
+  acceptedUpdate: AcceptedUpdate | null;
+  unusablePatchSha256: string | null;
+  /** The answer to the last update check. Null while a check runs, and after it has failed. */
+  checkedRelease: Release | null;
+  /** Null unless a file is being installed. */
+  fileInstall: FileInstall | null;
 }
 
 const initialState: CatalogueState = {
   status: 'loading',
   installed: null,
   pendingRelease: null,
-  isInstallingFile: false,
+  acceptedUpdate: null,
+  unusablePatchSha256: null,
+  checkedRelease: null,
+  fileInstall: null,
 };
 
 export const catalogueSlice = createSlice({
@@ -43,8 +56,17 @@ export const catalogueSlice = createSlice({
     setPendingRelease(state, action: PayloadAction<Release | null>) {
       state.pendingRelease = action.payload;
     },
-    setIsInstallingFile(state, action: PayloadAction<boolean>) {
-      state.isInstallingFile = action.payload;
+    setAcceptedUpdate(state, action: PayloadAction<AcceptedUpdate | null>) {
+      state.acceptedUpdate = action.payload;
+    },
+    setUnusablePatchSha256(state, action: PayloadAction<string | null>) {
+      state.unusablePatchSha256 = action.payload;
+    },
+    setCheckedRelease(state, action: PayloadAction<Release | null>) {
+      state.checkedRelease = action.payload;
+    },
+    setFileInstall(state, action: PayloadAction<FileInstall | null>) {
+      state.fileInstall = action.payload;
     },
   },
   selectors: {
@@ -52,16 +74,30 @@ export const catalogueSlice = createSlice({
     selectCatalogueDb: state => state.installed?.database ?? null,
     selectInstalledRelease: state => state.installed?.release ?? null,
     selectPendingRelease: state => state.pendingRelease,
-    selectIsInstallingFile: state => state.isInstallingFile,
+    selectAcceptedUpdate: state => state.acceptedUpdate,
+    selectUnusablePatchSha256: state => state.unusablePatchSha256,
+    selectCheckedRelease: state => state.checkedRelease,
+    selectFileInstall: state => state.fileInstall,
+    selectIsInstallingFile: state => state.fileInstall !== null,
   },
 });
 
-export const { setInstalledCatalogue, setIsInstallingFile, setPendingRelease } =
-  catalogueSlice.actions;
 export const {
+  setInstalledCatalogue,
+  setPendingRelease,
+  setAcceptedUpdate,
+  setUnusablePatchSha256,
+  setCheckedRelease,
+  setFileInstall,
+} = catalogueSlice.actions;
+export const {
+  selectAcceptedUpdate,
   selectCatalogueDb,
   selectCatalogueStatus,
+  selectCheckedRelease,
+  selectFileInstall,
   selectInstalledRelease,
   selectIsInstallingFile,
   selectPendingRelease,
+  selectUnusablePatchSha256,
 } = catalogueSlice.selectors;

@@ -2,25 +2,35 @@ import type { ArchiveManifest, Release } from '@forepeak/domain/release';
 
 import { selectCatalogueDownload, setDownloadState } from '@app/data/downloads/slice';
 import { type AttemptOptions, runDownload, stopDownload } from '@app/data/downloads/thunks';
-import { catchAndLog } from '@app/log/errorLog';
-import type { PickedDocument } from '@app/services/types';
-import type { AppThunk } from '@app/store/types';
+import { catchAndLog, logError } from '@app/log/errorLog';
+import type { AppThunk, RootState } from '@app/store/types';
 import { createCatalogueApi } from '@app/transfer/catalogueApi';
 import { isDownloadActive, isDownloadRunning } from '@app/transfer/downloadStatus';
+import { getFailure, isNetworkFailure, TransferError } from '@app/transfer/transferError';
 
-import { storePickedArchive } from './catalogueArchive';
-import { removeStaleFiles } from './catalogueFiles';
+import { removeStaleFiles, storeDatabase } from './catalogueFiles';
 import { INSTALLED_RELEASE_ENTRY } from './catalogueMeta';
 import { downloadDatabase } from './downloadDatabase';
 import { installRelease, openInstalledCatalogue, replaceCatalogue } from './installedCatalogue';
-import { offerRelease, refreshPendingRelease, selectHasAllBytes } from './pendingRelease';
 import {
+  offerRelease,
+  refreshPendingRelease,
+  selectHasAllBytes,
+  selectPatch,
+  selectPendingFile,
+} from './pendingRelease';
+import {
+  selectAcceptedUpdate,
   selectCatalogueStatus,
   selectInstalledRelease,
   selectIsInstallingFile,
   selectPendingRelease,
-  setIsInstallingFile,
+  setAcceptedUpdate,
+  setCheckedRelease,
+  setUnusablePatchSha256,
 } from './slice';
+
+const CONFIRMATION_LIFETIME_MS = 10 * 60_000;
 
 /** It never rejects, because the next launch tries again. */
 function cleanUpFiles(): AppThunk<Promise<void>> {
@@ -30,39 +40,93 @@ function cleanUpFiles(): AppThunk<Promise<void>> {
     if (status === 'unreadable' || status === 'outdated') return;
     await catchAndLog(
       'removeStaleFiles',
-      removeStaleFiles(services, selectInstalledRelease(state), selectPendingRelease(state)),
+      removeStaleFiles(
+        services,
+        selectInstalledRelease(state),
+        selectPendingRelease(state),
+        selectPendingFile(state),
+      ),
     );
   };
 }
 
 function fetchLatestRelease(signal: AbortSignal): AppThunk<Promise<Release>> {
-  return async (dispatch, _getState, { services }) => {
+  return async (dispatch, getState, { services }) => {
+    dispatch(setCheckedRelease(null));
     const release = await createCatalogueApi(services).getLatestRelease(signal);
     await dispatch(offerRelease(release));
     signal.throwIfAborted();
+    if (selectInstalledRelease(getState())) dispatch(setCheckedRelease(release));
     return release;
   };
 }
 
+/** Throws unless the pending release has the version, and at most the size, that the user accepted. */
+function assertUpdateAccepted(state: RootState): void {
+  const accepted = selectAcceptedUpdate(state);
+  const version = selectPendingRelease(state)?.version;
+  const file = selectPendingFile(state);
+  if (!file) throw new TransferError('releaseWithdrawn', 'the latest release is not newer');
+  if (!accepted || version !== accepted.version || file.sizeBytes > accepted.sizeBytes) {
+    const message = `expected ${JSON.stringify(accepted)}, got ${version} of ${file.sizeBytes} bytes`;
+    throw new TransferError('releaseChanged', message);
+  }
+}
+
+/** Requests the latest release again, because an offer may be weeks old. */
+function confirmPendingRelease(
+  signal: AbortSignal,
+  canInstallOffline: boolean,
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const isUpdate = selectInstalledRelease(getState()) !== null;
+    if (canInstallOffline && !isUpdate) return;
+    try {
+      await dispatch(fetchLatestRelease(signal));
+    } catch (error) {
+      if (!canInstallOffline || !isNetworkFailure(getFailure(error))) throw error;
+      logError('confirmPendingRelease', error);
+    }
+    if (isUpdate) assertUpdateAccepted(getState());
+  };
+}
+
+function installPendingRelease(options: AttemptOptions): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { services }) => {
+    const release = selectPendingRelease(getState());
+    if (!release) return;
+    const patch = selectPatch(getState(), release);
+    try {
+      await downloadDatabase(services, release, patch, options);
+      options.signal.throwIfAborted();
+      await dispatch(installRelease(release));
+    } catch (error) {
+      const isPatchUnusable = getFailure(error).reason === 'unusablePatch';
+      if (patch && isPatchUnusable) dispatch(setUnusablePatchSha256(patch.sha256));
+      throw error;
+    } finally {
+      await dispatch(refreshPendingRelease());
+    }
+    await dispatch(cleanUpFiles());
+  };
+}
+
 function downloadCatalogue(): AppThunk {
-  return (dispatch, getState, { services }) => {
+  return (dispatch, getState) => {
     // A complete download is installed without the network, unless this app cannot read it.
     const { lastError } = selectCatalogueDownload(getState());
-    let isReleaseKnown = selectHasAllBytes(getState()) && lastError?.reason !== 'unsupportedSchema';
+    const canInstallOffline =
+      selectHasAllBytes(getState()) && lastError?.reason !== 'unsupportedSchema';
+    let nextConfirmationTimeMs = 0;
 
     async function attemptDownload(options: AttemptOptions): Promise<void> {
-      if (!isReleaseKnown) await dispatch(fetchLatestRelease(options.signal));
-      isReleaseKnown = true;
-      const release = selectPendingRelease(getState());
-      if (!release) return;
-      try {
-        await downloadDatabase(services, release, options);
-        options.signal.throwIfAborted();
-        await dispatch(installRelease(release));
-      } finally {
-        await dispatch(refreshPendingRelease());
+      if (Date.now() >= nextConfirmationTimeMs) {
+        await dispatch(confirmPendingRelease(options.signal, canInstallOffline));
+        // A first download finishes its release. An update may be withdrawn while it waits for the link.
+        const isUpdate = selectInstalledRelease(getState()) !== null;
+        nextConfirmationTimeMs = isUpdate ? Date.now() + CONFIRMATION_LIFETIME_MS : Infinity;
       }
-      await dispatch(cleanUpFiles());
+      await dispatch(installPendingRelease(options));
     }
 
     void dispatch(runDownload('catalogue', attemptDownload));
@@ -109,34 +173,48 @@ export function checkLatestRelease(): AppThunk<Promise<Release | null>> {
   };
 }
 
-/** Starts, resumes or retries. It does nothing while the download is running. */
+/** Starts, resumes or retries the offer on screen. It does nothing while the download is running. */
 export function startCatalogueDownload(): AppThunk {
   return (dispatch, getState) => {
-    if (!isDownloadRunning(selectCatalogueDownload(getState()))) dispatch(downloadCatalogue());
+    const state = getState();
+    if (isDownloadRunning(selectCatalogueDownload(state))) return;
+    const release = selectPendingRelease(state);
+    const file = selectPendingFile(state);
+    if (selectInstalledRelease(state) && release && file) {
+      dispatch(setAcceptedUpdate({ version: release.version, sizeBytes: file.sizeBytes }));
+    }
+    dispatch(downloadCatalogue());
   };
 }
 
-/** Returns the installed release, or null if `confirmInstall` declined it. */
-export function installFile(
-  pickedDocument: PickedDocument,
-  confirmInstall: (manifest: ArchiveManifest) => Promise<boolean>,
-): AppThunk<Promise<ArchiveManifest | null>> {
-  return (dispatch, getState, { services, taskRunners }) => {
+/** Keeps the offer and the downloaded bytes, and clears any failure. */
+export function cancelCatalogueDownload(): AppThunk {
+  return dispatch => {
     dispatch(stopDownload('catalogue'));
-    dispatch(setIsInstallingFile(true));
+    dispatch(setAcceptedUpdate(null));
+  };
+}
+
+/** Cancels any download, and swaps in the verified database at `filePath`. */
+export function installDatabaseFile(
+  filePath: string,
+  manifest: ArchiveManifest,
+): AppThunk<Promise<void>> {
+  return (dispatch, getState, { services, taskRunners }) => {
+    dispatch(cancelCatalogueDownload());
     return taskRunners.catalogue.replaceTask(async () => {
       try {
-        const manifest = await storePickedArchive(services, pickedDocument);
-        if (!(await confirmInstall(manifest))) return null;
-        // The image archives belong to the database, so a reinstall of the same one keeps them.
-        const previous = selectInstalledRelease(getState());
-        const isSameDatabase = previous?.sha256 === manifest.sha256;
-        await dispatch(installRelease(isSameDatabase ? { ...previous, ...manifest } : manifest));
+        await storeDatabase(services.fileSystem, filePath, manifest);
+        // The image archives belong to the database, so a known release with the same one has them.
+        const knownReleases = [
+          selectPendingRelease(getState()),
+          selectInstalledRelease(getState()),
+        ];
+        const knownRelease = knownReleases.find(release => release?.sha256 === manifest.sha256);
+        await dispatch(installRelease({ ...knownRelease, ...manifest }));
         await dispatch(refreshPendingRelease());
-        return manifest;
       } finally {
         await dispatch(cleanUpFiles());
-        dispatch(setIsInstallingFile(false));
       }
     });
   };
@@ -144,7 +222,7 @@ export function installFile(
 
 export function deleteCatalogue(): AppThunk<Promise<void>> {
   return (dispatch, _getState, { persistence, taskRunners }) => {
-    dispatch(stopDownload('catalogue'));
+    dispatch(cancelCatalogueDownload());
     return taskRunners.catalogue.replaceTask(async () => {
       await persistence.writeValue(INSTALLED_RELEASE_ENTRY, null);
       dispatch(replaceCatalogue('absent'));

@@ -3,7 +3,7 @@ import type { ImageArchive } from '@forepeak/domain/release';
 
 import type { ImageServices } from './imageServices';
 
-interface CategoryKeys {
+export interface CategoryKeys {
   id: string;
   name: string;
   imageKeys: string[];
@@ -19,7 +19,8 @@ export interface CategoryImages extends CategoryKeys {
 /** Listing the keys scans every item, and a download asks again after each category. */
 const categoryKeysByDatabase = new WeakMap<CatalogueDb, CategoryKeys[]>();
 
-async function queryCategoryKeys(database: CatalogueDb): Promise<CategoryKeys[]> {
+/** Returns the categories that have images. */
+export async function queryCategoryKeys(database: CatalogueDb): Promise<CategoryKeys[]> {
   const categories = await database.listCategories();
   const categoryKeys = await Promise.all(
     categories.map(async ({ id, name }) => ({

@@ -1,6 +1,6 @@
 import type { ImageArchive } from '@forepeak/domain/release';
 
-import { assertFreeSpace, discardPath } from '@app/transfer/files';
+import { assertFreeSpace, runInEmptyDirectory } from '@app/transfer/files';
 import type { DownloadOptions } from '@app/transfer/resumableDownload';
 
 import type { ImageServices } from './imageServices';
@@ -18,18 +18,14 @@ export async function downloadArchive(
   const archivePath = await archiveDownloads.downloadFile(archive, options);
 
   const outputDirectory = `${fileSystem.dataDirectory}/image-extraction`;
-  await fileSystem.removePath(outputDirectory);
-  await assertFreeSpace(fileSystem, archive.extractedBytes);
-  await fileSystem.createDirectory(outputDirectory);
-  try {
+  await runInEmptyDirectory(fileSystem, outputDirectory, async () => {
+    await assertFreeSpace(fileSystem, archive.extractedBytes);
     await zipArchiver.extractArchive(archivePath, outputDirectory);
     const expectedKeys = new Set(imageKeys);
     for (const { name } of await fileSystem.listDirectory(outputDirectory)) {
       options.signal.throwIfAborted();
       if (expectedKeys.has(name)) await cache.addFile(name, `${outputDirectory}/${name}`);
     }
-  } finally {
-    await discardPath(fileSystem, outputDirectory);
-  }
+  });
   await archiveDownloads.removeDownload(archive);
 }

@@ -3,10 +3,11 @@ import pMap from 'p-map';
 import { assertFreeSpace } from '@app/transfer/files';
 import { getFailure, TransferError } from '@app/transfer/transferError';
 
+import type { CategoryChoice } from './categoryChoice';
 import type { CategoryImages } from './categoryImages';
 import { downloadArchive } from './downloadArchive';
 import type { CategoryPlan, DownloadSize } from './downloadPlan';
-import { getRetainedPlans, planCategory, sumDownloadSizes, sumValues } from './downloadPlan';
+import { getChosenPlans, planCategory, sumDownloadSizes, sumValues } from './downloadPlan';
 import type { ImageServices } from './imageServices';
 
 /** Hides the latency of a satellite link. */
@@ -17,7 +18,7 @@ const MAX_UNAVAILABLE_COUNT = 20;
 interface CategoryDownloadOptions {
   /** One for every category that has images. */
   plans: CategoryPlan[];
-  selectedIds: string[];
+  choice: CategoryChoice;
   signal: AbortSignal;
   /** Called only when data has arrived. */
   onProgress(remainingSize: DownloadSize): void;
@@ -36,14 +37,14 @@ function getRequiredFreeBytes(plans: CategoryPlan[]): number {
   return sumValues(plans.map(plan => plan.missingBytes)) + Math.max(0, ...temporaryBytes);
 }
 
-/** Makes one attempt to cache every image of the selected categories. A later one continues it. */
+/** Makes one attempt to cache every image of the chosen categories. A later one continues it. */
 export async function downloadCategories(
   imageServices: ImageServices,
-  { plans, selectedIds, signal, onProgress, onCategoryEnd }: CategoryDownloadOptions,
+  { plans, choice, signal, onProgress, onCategoryEnd }: CategoryDownloadOptions,
 ): Promise<void> {
   const { services, cache, archiveDownloads, loadImage } = imageServices;
-  const retainedPlans = getRetainedPlans(plans, selectedIds);
-  const pendingPlans = retainedPlans.filter(plan => plan.imageCount > 0);
+  const chosenPlans = getChosenPlans(plans, choice);
+  const pendingPlans = chosenPlans.filter(plan => plan.imageCount > 0);
   const unavailableErrors: unknown[] = [];
   const retainedKeys = new Set<string>();
   let retainedBytes = 0;
@@ -122,7 +123,7 @@ export async function downloadCategories(
 
   await archiveDownloads.removeDownloadsExcept(plans.flatMap(plan => plan.archive ?? []));
   await assertFreeSpace(services.fileSystem, getRequiredFreeBytes(pendingPlans));
-  for (const { category } of retainedPlans) retainImages(category.imageKeys);
+  for (const { category } of chosenPlans) retainImages(category.imageKeys);
   for (const [index, { category }] of pendingPlans.entries()) {
     await downloadCategory(category, sumDownloadSizes(pendingPlans.slice(index + 1)));
     await onCategoryEnd?.();

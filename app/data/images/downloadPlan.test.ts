@@ -1,5 +1,5 @@
 import type { CategoryImages } from './categoryImages';
-import { getRequiredCacheBytes, getRetainedPlans, planCategory } from './downloadPlan';
+import { getRequiredCacheBytes, planCategory } from './downloadPlan';
 
 const IMAGE_BYTES = 10_000;
 
@@ -70,7 +70,7 @@ describe('getRequiredCacheBytes', () => {
     expect(getRequiredCacheBytes(plans.slice(1), cache)).toBe(3 * IMAGE_BYTES);
   });
 
-  it('counts complete categories beside the selected ones', () => {
-    expect(getRequiredCacheBytes(getRetainedPlans(plans, ['21']), cache)).toBe(3 * IMAGE_BYTES);
+  it('counts cached images beside the missing ones', () => {
+    expect(getRequiredCacheBytes(plans.slice(0, 2), cache)).toBe(3 * IMAGE_BYTES);
   });
 });

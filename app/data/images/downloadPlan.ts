@@ -1,10 +1,11 @@
 import type { ImageArchive } from '@forepeak/domain/release';
 
 import type { ImageCache } from './cache/imageCache';
+import { type CategoryChoice, isChosen } from './categoryChoice';
 import type { CategoryImages } from './categoryImages';
 
 /** The headers and the TLS and TCP framing of one request and its response. */
-const REQUEST_OVERHEAD_BYTES = 700;
+export const REQUEST_OVERHEAD_BYTES = 700;
 
 type CacheLookup = Pick<ImageCache, 'hasImage' | 'getImageBytes'>;
 
@@ -54,9 +55,16 @@ export function sumDownloadSizes(sizes: DownloadSize[]): DownloadSize {
   };
 }
 
-/** Returns the plans whose images a download must not evict: the selected and the complete ones. */
-export function getRetainedPlans(plans: CategoryPlan[], selectedIds: string[]): CategoryPlan[] {
-  return plans.filter(plan => plan.imageCount === 0 || selectedIds.includes(plan.category.id));
+export function getChosenPlans(plans: CategoryPlan[], choice: CategoryChoice): CategoryPlan[] {
+  return plans.filter(plan => isChosen(choice, plan.category.id));
+}
+
+/** An image that categories share counts once. */
+export function countImages(plans: CategoryPlan[]): { totalCount: number; missingCount: number } {
+  return {
+    totalCount: new Set(plans.flatMap(plan => plan.category.imageKeys)).size,
+    missingCount: new Set(plans.flatMap(plan => plan.missingKeys)).size,
+  };
 }
 
 /** Returns the cache size that holds every image of `plans`. A shared image counts once. */

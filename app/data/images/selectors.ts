@@ -1,17 +1,16 @@
+import { createSelector } from '@reduxjs/toolkit';
+
 import type { ImageArchive } from '@forepeak/domain/release';
 
-import { selectInstalledRelease } from '@app/data/catalogue/slice';
+import { selectInstalledRelease, selectPendingRelease } from '@app/data/catalogue/slice';
 import type { RootState } from '@app/store/types';
 
-import { type ImageJob, selectStoredState } from './slice';
+import { isChoiceEmpty } from './categoryChoice';
+import { selectImageInventory, selectStoredState } from './slice';
+import { estimateUpdateImages, type UpdateImages } from './updateImages';
 
 const NO_ARCHIVES: ImageArchive[] = [];
-
-/** A job ends with its catalogue, because the user agreed to that catalogue's sizes. */
-export function selectImageJob(state: RootState): ImageJob | null {
-  const { job } = selectStoredState(state);
-  return job?.catalogueSha256 === selectInstalledRelease(state)?.sha256 ? job : null;
-}
+const NO_IMAGES: UpdateImages = { imageCount: 0, sizeBytes: 0, isUpperBound: false };
 
 /** Returns null if the catalogue came from a file and the backend has not been asked yet. */
 export function selectImageArchives(state: RootState): ImageArchive[] | null {
@@ -20,3 +19,14 @@ export function selectImageArchives(state: RootState): ImageArchive[] | null {
   if (!archiveList) return null;
   return (archiveList.sha256 === release?.sha256 && archiveList.imageArchives) || NO_ARCHIVES;
 }
+
+/** Returns the images that download after the pending update, or null if their size is unknown. */
+export const selectUpdateImages = createSelector(
+  [selectPendingRelease, selectInstalledRelease, selectImageInventory, selectStoredState],
+  (release, installedRelease, inventory, { choice, job }): UpdateImages | null => {
+    if (!release || !installedRelease || isChoiceEmpty(choice) || job?.isPaused) return NO_IMAGES;
+    if (!inventory) return null;
+    const installed = { sha256: installedRelease.sha256, plans: inventory.plans };
+    return estimateUpdateImages(release, installed, choice);
+  },
+);

@@ -1,37 +1,12 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { z } from 'zod';
 
-import { type Release, releaseSchema } from '@forepeak/domain/release';
+import type { Release } from '@forepeak/domain/release';
 
 import { createPersistedState } from '@app/data/persistence/persistedState';
 
+import type { CategoryChoice } from './categoryChoice';
 import type { CategoryPlan } from './downloadPlan';
-
-const downloadSizeSchema = z.object({
-  imageCount: z.int().nonnegative(),
-  /** Null if the backend lists no sizes. */
-  sizeBytes: z.number().nonnegative().nullable(),
-});
-
-const imageJobSchema = z.object({
-  catalogueSha256: z.string(),
-  categoryIds: z.array(z.string()),
-  /** The size that the user saw before starting. */
-  totalSize: downloadSizeSchema,
-  isPaused: z.boolean(),
-});
-/** An unfinished download of some categories' images. */
-export type ImageJob = z.infer<typeof imageJobSchema>;
-
-/** The image archives of the catalogue whose database has `sha256`. */
-const archiveListSchema = releaseSchema.pick({ sha256: true, imageArchives: true });
-
-const storedStateSchema = z.object({
-  job: imageJobSchema.nullable(),
-  /** From the backend's latest release, for a catalogue that was installed from a file. */
-  fetchedArchiveList: archiveListSchema.nullable(),
-});
-type StoredState = z.infer<typeof storedStateSchema>;
+import { type ImageJob, IMAGES_ENTRY, type StoredImagesState } from './storedState';
 
 /** What the cache held, and each category lacked, at the last `refreshImageInventory`. */
 export interface ImageInventory {
@@ -42,12 +17,12 @@ export interface ImageInventory {
 }
 
 interface ImagesState {
-  stored: StoredState;
+  stored: StoredImagesState;
   inventory: ImageInventory | null;
 }
 
 const initialState: ImagesState = {
-  stored: { job: null, fetchedArchiveList: null },
+  stored: { choice: [], isMigrationPending: false, job: null, fetchedArchiveList: null },
   inventory: null,
 };
 
@@ -55,11 +30,15 @@ export const imagesSlice = createSlice({
   name: 'images',
   initialState,
   reducers: {
-    restoreStoredState(state, action: PayloadAction<StoredState>) {
+    restoreStoredState(state, action: PayloadAction<StoredImagesState>) {
       state.stored = action.payload;
     },
     setFetchedArchiveList(state, { payload: { sha256, imageArchives } }: PayloadAction<Release>) {
       state.stored.fetchedArchiveList = { sha256, imageArchives };
+    },
+    setChoice(state, action: PayloadAction<CategoryChoice>) {
+      state.stored.choice = action.payload;
+      state.stored.isMigrationPending = false;
     },
     setJob(state, action: PayloadAction<ImageJob | null>) {
       state.stored.job = action.payload;
@@ -73,15 +52,19 @@ export const imagesSlice = createSlice({
   },
   selectors: {
     selectStoredState: state => state.stored,
+    selectCategoryChoice: state => state.stored.choice,
+    selectImageJob: state => state.stored.job,
     selectImageInventory: state => state.inventory,
   },
 });
 
-export const { pauseJob, setFetchedArchiveList, setInventory, setJob } = imagesSlice.actions;
-export const { selectImageInventory, selectStoredState } = imagesSlice.selectors;
+export const { pauseJob, setChoice, setFetchedArchiveList, setInventory, setJob } =
+  imagesSlice.actions;
+export const { selectCategoryChoice, selectImageInventory, selectImageJob, selectStoredState } =
+  imagesSlice.selectors;
 
 export const persistedImages = createPersistedState({
-  entry: { key: 'images', formatVersion: 1, schema: storedStateSchema },
+  entry: IMAGES_ENTRY,
   selectValue: selectStoredState,
   restoreValue: imagesSlice.actions.restoreStoredState,
 });

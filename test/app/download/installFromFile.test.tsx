@@ -10,12 +10,13 @@ import { launchApp, relaunchApp, setIsConnected } from '@test/support/app';
 import { createTemporaryDirectory } from '@test/support/cleanup';
 import { chooseAction, pressButton } from '@test/support/interactions';
 import { startTestBackend } from '@test/support/testBackend';
-import { createTestDevice, type TestDevice } from '@test/support/testDevice';
+import { createTestDevice } from '@test/support/testDevice';
 
 import {
   expectHomeScreen,
   expectOnlyDatabase,
   getArchivePath,
+  installFile,
   launchFirstRun,
   launchOnSettings,
   setUnknownUserVersion,
@@ -25,11 +26,6 @@ function writeTemporaryFile(bytes: Uint8Array) {
   const filePath = `${createTemporaryDirectory()}/catalogue.zip`;
   writeFileSync(filePath, bytes);
   return filePath;
-}
-
-async function installFile(device: TestDevice, filePath: string) {
-  device.pickedFilePath = filePath;
-  await pressButton('Install from file');
 }
 
 /** `editDatabase` changes the bytes in place, and returns the changes to the manifest. */
@@ -95,10 +91,10 @@ it('opens the installed file after a relaunch', async () => {
 });
 
 it.each<[string, string, (archive: Buffer) => Uint8Array]>([
-  ['an empty file', 'Not a catalogue file', () => new Uint8Array()],
+  ['an empty file', 'The file is damaged', () => new Uint8Array()],
   ['a text file', 'Not a catalogue file', () => strToU8('code,name,unit')],
   ['another zip', 'Not a catalogue file', () => zipSync({ 'photo.jpg': new Uint8Array(10) })],
-  ['a truncated archive', 'Not a catalogue file', archive => archive.subarray(0, 500)],
+  ['a truncated archive', 'The file is damaged', archive => archive.subarray(0, 500)],
   ['a damaged database', 'The file is damaged', archive => editArchive(archive, damageDatabase)],
   [
     'an unknown schemaVersion',
@@ -143,6 +139,19 @@ it('requests the release again for a download after the installed file was delet
   await pressButton('Download');
 
   expect(await screen.findByText('No connection')).toBeOnTheScreen();
+});
+
+it('does not pause a download that is waiting for the link when a wrong file is picked', async () => {
+  const { device } = await launchFirstRun();
+  await setIsConnected(device, false);
+  await pressButton('Download');
+  await screen.findByText('Waiting for a connection');
+  await installFile(device, writeTemporaryFile(strToU8('code,name,unit')));
+  await screen.findByText('Not a catalogue file');
+
+  await setIsConnected(device, true);
+
+  await expectHomeScreen();
 });
 
 it('rejects an oversized file', async () => {

@@ -8,7 +8,7 @@ import type { Release } from '@forepeak/domain/release';
 import { getReleaseFilePath } from '@forepeak/publisher/releases/latestCatalogue';
 
 import { getCatalogueDirectory } from '@app/data/catalogue/catalogueFiles';
-import { getTransferredFile } from '@app/data/catalogue/catalogueMeta';
+import { getFullDownload } from '@app/data/catalogue/catalogueMeta';
 import type { DevBackend, LoggedRequest } from '@dev/backend/devBackend';
 import type { Faults } from '@dev/backend/faults';
 import { launchApp, launchWithCatalogue, setIsConnected } from '@test/support/app';
@@ -21,7 +21,7 @@ export const FIRST_RETRY_DELAY_MS = 2_000;
 /** The offset of `PRAGMA user_version` in a SQLite file's header. */
 const USER_VERSION_OFFSET = 60;
 
-interface Session {
+export interface Session {
   backend: TestBackend;
   device: TestDevice;
 }
@@ -35,11 +35,11 @@ export function getSentFileBytes(backend: DevBackend): number {
 }
 
 export function getArchiveBytes(release: Release, fraction = 1): number {
-  return Math.ceil(getTransferredFile(release).sizeBytes * fraction);
+  return Math.ceil(getFullDownload(release).sizeBytes * fraction);
 }
 
 export function getArchivePath(backend: TestBackend, release: Release): string {
-  return getReleaseFilePath(backend.releasesDirectory, getTransferredFile(release).url);
+  return getReleaseFilePath(backend.releasesDirectory, getFullDownload(release).url);
 }
 
 export function listCatalogueFiles(device: TestDevice): string[] {
@@ -73,13 +73,18 @@ export async function launchFirstRun(faults: Faults = {}): Promise<Session> {
 /** Presses `buttonName`, and lets the download stall at 40%. Later requests have no fault. */
 export async function downloadFortyPercent(
   backend: TestBackend,
-  release = backend.firstRelease,
+  file = getFullDownload(backend.firstRelease),
   buttonName: string | RegExp = 'Download',
 ): Promise<void> {
-  backend.setFaults({ stallAfterBytes: getArchiveBytes(release, 0.4), filesOnly: true });
+  backend.setFaults({ stallAfterBytes: Math.ceil(0.4 * file.sizeBytes), filesOnly: true });
   await pressButton(buttonName);
   await screen.findByText('40%');
   backend.setFaults({});
+}
+
+export async function installFile(device: TestDevice, filePath: string): Promise<void> {
+  device.pickedFilePath = filePath;
+  await pressButton('Install from file');
 }
 
 export async function openSettings(): Promise<void> {

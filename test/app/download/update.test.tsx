@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { GLOVES, ROPE, SHACKLE } from '@test/factories/items';
+import { ROPE, SHACKLE } from '@test/factories/items';
 import { relaunchApp, setIsConnected } from '@test/support/app';
 import {
   chooseAction,
@@ -13,22 +13,11 @@ import { addItem, matchRow, searchCatalogue } from '@test/support/userFlows';
 import {
   downloadFortyPercent,
   expectOnlyDatabase,
-  getArchiveBytes,
   getFileRequests,
   getSentFileBytes,
   launchOnSettings,
 } from './support';
-
-const UPDATE = { version: '2027.2', items: [GLOVES, { ...ROPE, unit: 'C/L' }] };
-const UP_TO_DATE_TEXT = 'The catalogue is up to date';
-
-async function launchWithOfferedUpdate() {
-  const { backend, device } = await launchOnSettings();
-  const release = await backend.publishRelease(UPDATE);
-  await pressButton('Check for update');
-  await screen.findByText('Download update');
-  return { backend, device, release };
-}
+import { launchWithOfferedUpdate, OFFER_ROW, UP_TO_DATE_TEXT, UPDATE } from './updateFlows';
 
 it('does not report the catalogue as up to date before a check', async () => {
   await launchOnSettings();
@@ -57,7 +46,7 @@ it('shows "No connection" for a check while offline', async () => {
 it('installs an update, and removes the old database', async () => {
   const { device, release } = await launchWithOfferedUpdate();
 
-  await pressButton(matchRow('Download update'));
+  await pressButton(OFFER_ROW);
 
   expect(await screen.findByText(UP_TO_DATE_TEXT)).toBeOnTheScreen();
   expect(screen.getByText('2027.2')).toBeOnTheScreen();
@@ -71,7 +60,7 @@ it('flags the lines of an open cart whose item was removed or has another unit',
   await openTab('Cart');
   await openTab('Catalogue');
 
-  await pressButton(matchRow('Download update'));
+  await pressButton(OFFER_ROW);
   await openTab('Cart');
 
   expect(await screen.findByLabelText(/^Bow shackle.*Not in current catalogue$/)).toBeOnTheScreen();
@@ -79,8 +68,8 @@ it('flags the lines of an open cart whose item was removed or has another unit',
 });
 
 it('keeps the installed catalogue usable while an update downloads', async () => {
-  const { backend, release } = await launchWithOfferedUpdate();
-  await downloadFortyPercent(backend, release, matchRow('Download update'));
+  const { backend, patch } = await launchWithOfferedUpdate();
+  await downloadFortyPercent(backend, patch, OFFER_ROW);
 
   await searchCatalogue(SHACKLE.code);
 
@@ -88,22 +77,22 @@ it('keeps the installed catalogue usable while an update downloads', async () =>
 });
 
 it('resumes a killed update at the next launch', async () => {
-  const { backend, device, release } = await launchWithOfferedUpdate();
-  await downloadFortyPercent(backend, release, matchRow('Download update'));
+  const { backend, device, patch } = await launchWithOfferedUpdate();
+  await downloadFortyPercent(backend, patch, OFFER_ROW);
 
   await relaunchApp(device);
 
   expect(await screen.findByText(/^Version 2027\.2/)).toBeOnTheScreen();
-  expect(getSentFileBytes(backend)).toBe(getArchiveBytes(release));
+  expect(getSentFileBytes(backend)).toBe(patch.sizeBytes);
 });
 
 it('keeps the installed catalogue if an update fails its checksum', async () => {
   const { backend, device } = await launchOnSettings();
   await backend.publishRelease(UPDATE);
-  backend.setFaults({ wrongChecksum: true });
+  backend.setFaults({ wrongChecksum: true, requiredFieldsOnly: true });
   await pressButton('Check for update');
 
-  await pressButton(matchRow('Download update'));
+  await pressButton(OFFER_ROW);
   await screen.findByText('Checksum mismatch');
   await relaunchApp(device);
 

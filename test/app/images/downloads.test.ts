@@ -38,6 +38,7 @@ async function startBackend() {
   }: DeviceOptions = {}) {
     const imageServices = createImageServices(services, capacityBytes);
     addCleanupTask(() => imageServices.cache.flushIndex());
+    const chosenIds: string[] = [];
 
     async function downloadCategory(categoryId: string, signal = new AbortController().signal) {
       const categories = await loadCategoryImages(
@@ -45,10 +46,11 @@ async function startBackend() {
         database,
         hasArchiveList ? archives : [],
       );
+      chosenIds.push(categoryId);
       const onProgress = () => undefined;
       await downloadCategories(imageServices, {
         plans: categories.map(category => planCategory(category, imageServices.cache)),
-        selectedIds: [categoryId],
+        choice: chosenIds,
         signal,
         onProgress,
       });
@@ -133,7 +135,7 @@ describe('a category', () => {
     expect(await listMissingKeys(RIGGING_ID)).toEqual([diagramKeys[0]]);
   });
 
-  it('evicts a browsed image before an older one of a complete category', async () => {
+  it('evicts a browsed image before an older one of a chosen category', async () => {
     const { openDevice, diagramKeys, backend } = await startBackend();
     const ropeArchive = backend.firstRelease.imageArchives!.find(
       archive => archive.categoryId === ROPE_ID,

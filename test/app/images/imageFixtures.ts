@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { readdirSync } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
 
 import sharp from 'sharp';
@@ -39,6 +40,13 @@ export async function createIllustratedRelease(
     { ...LARGE_SHACKLE, image: largeShackleImages },
   ];
   return { items, imagesDirectory };
+}
+
+/** Returns the first release's archive with images, which its manifest does not list. */
+export function getArchiveWithImagesPath({ releasesDirectory, firstRelease }: TestBackend): string {
+  const directory = `${releasesDirectory}/catalogue`;
+  const prefix = `forepeak-with-images-${firstRelease.version}-`;
+  return `${directory}/${readdirSync(directory).find(name => name.startsWith(prefix))}`;
 }
 
 export function getImageRequests(backend: TestBackend): TestBackend['requests'] {

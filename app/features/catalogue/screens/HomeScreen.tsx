@@ -13,6 +13,7 @@ import { useCatalogueQuery } from '@app/data/catalogue/hooks';
 import { loadHome } from '@app/data/catalogue/queries';
 import { selectInstalledRelease } from '@app/data/catalogue/slice';
 import { OpenRequisitionGroup } from '@app/features/cart/components/OpenRequisitionGroup';
+import { BackgroundDownloadBar } from '@app/features/download/components/BackgroundDownloadBar';
 import { createOpenTabAction } from '@app/navigation/tabRoutes';
 import type { TabScreenProps } from '@app/navigation/types';
 import { useAppSelector } from '@app/store/hooks';
@@ -76,6 +77,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactNode {
           />
         )}
       />
+      <BackgroundDownloadBar />
     </Screen>
   );
 }

@@ -2,18 +2,16 @@ import type { ReactNode } from 'react';
 
 import { DownloadProgress } from '@app/components/DownloadProgress/DownloadProgress';
 import { FailureBanner } from '@app/components/FailureBanner/FailureBanner';
-import { getTransferredFile } from '@app/data/catalogue/catalogueMeta';
-import { selectIsDownloadUnfinished } from '@app/data/catalogue/pendingRelease';
-import { selectPendingRelease } from '@app/data/catalogue/slice';
+import { selectIsDownloadUnfinished, selectPendingFile } from '@app/data/catalogue/pendingRelease';
+import { cancelCatalogueDownload } from '@app/data/catalogue/thunks';
 import { selectCatalogueDownload } from '@app/data/downloads/slice';
-import { stopDownload } from '@app/data/downloads/thunks';
 import { useAppDispatch, useAppSelector } from '@app/store/hooks';
 
-/** The failure and the progress of a first download or an update. */
+/** The failure and the progress of the first download. */
 export function CatalogueProgress(): ReactNode {
   const dispatch = useAppDispatch();
   const status = useAppSelector(selectCatalogueDownload);
-  const release = useAppSelector(selectPendingRelease);
+  const file = useAppSelector(selectPendingFile);
   const isUnfinished = useAppSelector(selectIsDownloadUnfinished);
 
   return (
@@ -22,8 +20,8 @@ export function CatalogueProgress(): ReactNode {
       {isUnfinished && (
         <DownloadProgress
           status={status}
-          total={release && getTransferredFile(release).sizeBytes}
-          onCancel={() => dispatch(stopDownload('catalogue'))}
+          total={file}
+          onCancel={() => dispatch(cancelCatalogueDownload())}
         />
       )}
     </>

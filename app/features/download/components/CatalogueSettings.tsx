@@ -8,6 +8,7 @@ import { useAppSelector } from '@app/store/hooks';
 import { formatBytes, formatDate } from '@app/text/format';
 
 import { InstallFromFileGroup } from './InstallFromFileGroup';
+import { SendCatalogueGroup } from './SendCatalogueGroup';
 import { UpdateGroup } from './UpdateGroup';
 
 /** The catalogue's groups on the Settings screen. */
@@ -17,6 +18,7 @@ export function CatalogueSettings(): ReactNode {
 
   return (
     <>
+      <UpdateGroup />
       <ListGroup title="Installed catalogue">
         <ListRow
           leading={<IconTile icon="book-open-variant" color="blue" />}
@@ -34,8 +36,8 @@ export function CatalogueSettings(): ReactNode {
           detail={formatBytes(release.sizeBytes)}
         />
       </ListGroup>
-      <UpdateGroup />
       <InstallFromFileGroup />
+      <SendCatalogueGroup />
     </>
   );
 }

@@ -4,7 +4,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { IconTile } from '@app/components/IconTile/IconTile';
 import { ListGroup } from '@app/components/ListGroup/ListGroup';
 import { ListRow } from '@app/components/ListRow/ListRow';
-import { getTransferredFile } from '@app/data/catalogue/catalogueMeta';
+import { getFullDownload } from '@app/data/catalogue/catalogueMeta';
 import { selectPendingRelease } from '@app/data/catalogue/slice';
 import { checkLatestRelease } from '@app/data/catalogue/thunks';
 import { selectCatalogueDownload } from '@app/data/downloads/slice';
@@ -15,19 +15,17 @@ import { useAppDispatch, useAppSelector } from '@app/store/hooks';
 import { formatBytes, formatDate, joinDetails } from '@app/text/format';
 import { createRetryTrigger } from '@app/transfer/retryTrigger';
 
+import { useRetryTrigger } from '../hooks/useRetryTrigger';
+
 const UNKNOWN_SIZE = 'Not known yet';
 
 /** Asks for the release once, and again after a failure when the connection may have returned. */
 function useHasReleaseCheckFailed(): boolean {
-  const services = useServices();
   const dispatch = useAppDispatch();
   const { hasFailed, reloadData } = useAsyncResult(
     useCallback(() => dispatch(checkLatestRelease()), [dispatch]),
   );
-  useEffect(
-    () => (hasFailed ? createRetryTrigger(services)(reloadData) : undefined),
-    [services, hasFailed, reloadData],
-  );
+  useRetryTrigger(() => hasFailed && reloadData());
   return hasFailed;
 }
 
@@ -64,7 +62,7 @@ export function SizesGroup(): ReactNode {
       <ListRow
         leading={<IconTile icon="download" color="blue" />}
         title="Download size"
-        detail={release ? formatBytes(getTransferredFile(release).sizeBytes) : UNKNOWN_SIZE}
+        detail={release ? formatBytes(getFullDownload(release).sizeBytes) : UNKNOWN_SIZE}
       />
       <ListRow
         leading={<IconTile icon="database" color="indigo" />}

@@ -1,49 +1,49 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
-import { isNewerRelease, type Release } from '@forepeak/domain/release';
+import { isNewerRelease } from '@forepeak/domain/release';
 
 import { ActionRow } from '@app/components/ActionRow/ActionRow';
 import { FailureBanner } from '@app/components/FailureBanner/FailureBanner';
 import { ListGroup } from '@app/components/ListGroup/ListGroup';
-import { getTransferredFile } from '@app/data/catalogue/catalogueMeta';
-import { selectHasAllBytes } from '@app/data/catalogue/pendingRelease';
 import {
+  selectCheckedRelease,
   selectInstalledRelease,
   selectIsInstallingFile,
-  selectPendingRelease,
 } from '@app/data/catalogue/slice';
 import { checkLatestRelease, startCatalogueDownload } from '@app/data/catalogue/thunks';
 import { selectCatalogueDownload } from '@app/data/downloads/slice';
+import { useDebouncedValue } from '@app/hooks/useDebouncedValue';
 import { useReportedTask } from '@app/hooks/useReportedTask';
 import { useAppDispatch, useAppSelector } from '@app/store/hooks';
-import { formatBytes, formatDate, joinDetails } from '@app/text/format';
 import { isDownloadActive, isDownloadRunning } from '@app/transfer/downloadStatus';
+import { isNetworkFailure } from '@app/transfer/transferError';
 
-import { selectStartLabel } from '../downloadText';
-import { CatalogueProgress } from './CatalogueProgress';
+import { selectOfferText, selectStartLabel } from '../downloadText';
+import { useRetryTrigger } from '../hooks/useRetryTrigger';
+
+const CHECK_LIFETIME_MS = 60_000;
+
+/** True only briefly after an answer of the backend, because Settings can stay open for weeks. */
+function useIsUpToDate(): boolean {
+  const installedRelease = useAppSelector(selectInstalledRelease);
+  const checkedRelease = useAppSelector(selectCheckedRelease);
+  const expiredRelease = useDebouncedValue(checkedRelease, CHECK_LIFETIME_MS);
+  if (!installedRelease || !checkedRelease || checkedRelease === expiredRelease) return false;
+  return !isNewerRelease(checkedRelease, installedRelease);
+}
 
 export function UpdateGroup(): ReactNode {
   const dispatch = useAppDispatch();
   const { isRunning, failure, clearFailure, startTask } = useReportedTask('checkForUpdate');
   const status = useAppSelector(selectCatalogueDownload);
-  const installedRelease = useAppSelector(selectInstalledRelease);
-  const release = useAppSelector(selectPendingRelease);
-  const hasAllBytes = useAppSelector(selectHasAllBytes);
   const isInstallingFile = useAppSelector(selectIsInstallingFile);
+  const offerText = useAppSelector(selectOfferText);
   const startLabel = useAppSelector(state => selectStartLabel(state, 'Download update'));
+  const isUpToDate = useIsUpToDate();
 
-  // An answer from before this screen was opened may be weeks old, so it is not in the store.
-  const [latestRelease, setLatestRelease] = useState<Release | null>(null);
-  const isUpToDate =
-    latestRelease &&
-    installedRelease &&
-    !release &&
-    !isNewerRelease(latestRelease, installedRelease);
-
-  async function checkForUpdate(): Promise<void> {
-    setLatestRelease(null);
-    setLatestRelease(await dispatch(checkLatestRelease()));
-  }
+  useRetryTrigger(() => {
+    if (failure && isNetworkFailure(failure)) clearFailure();
+  });
 
   function downloadUpdate(): void {
     clearFailure();
@@ -52,10 +52,11 @@ export function UpdateGroup(): ReactNode {
 
   return (
     <>
+      <FailureBanner failure={failure} />
       <ListGroup
         title="Updates"
         footer={
-          release
+          offerText
             ? 'You can go on using the catalogue while the update downloads.'
             : 'Forepeak checks for updates only when you ask.'
         }
@@ -66,26 +67,18 @@ export function UpdateGroup(): ReactNode {
           subtitle={isUpToDate ? 'The catalogue is up to date' : undefined}
           isBusy={isRunning}
           isDisabled={isDownloadActive(status) || isInstallingFile}
-          onPress={() => startTask(checkForUpdate)}
+          onPress={() => startTask(() => dispatch(checkLatestRelease()))}
         />
-        {release && (
+        {offerText ? (
           <ActionRow
             tile={{ icon: 'download', color: 'blue' }}
             title={startLabel}
-            subtitle={joinDetails([
-              `Version ${release.version}`,
-              formatDate(release.publishedAt),
-              hasAllBytes
-                ? 'Nothing to download'
-                : formatBytes(getTransferredFile(release).sizeBytes),
-            ])}
+            subtitle={offerText}
             isDisabled={isDownloadRunning(status) || isInstallingFile}
             onPress={downloadUpdate}
           />
-        )}
+        ) : null}
       </ListGroup>
-      <FailureBanner failure={failure} />
-      <CatalogueProgress />
     </>
   );
 }

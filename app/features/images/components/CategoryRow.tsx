@@ -39,19 +39,15 @@ function StatusIcon({
   isDownloading,
 }: CategoryRowProps): ReactNode {
   const colors = useThemeColors();
-  if (plan.imageCount === 0) return <Icon name="check-circle" color="success" />;
+  const isComplete = plan.imageCount === 0;
   if (isDownloading) return <ActivityIndicator aria-label="Downloading" color={colors.primary} />;
-  if (isJobRunning) return isSelected && <Icon name="clock-outline" />;
-  return isSelected ? (
-    <Icon name="checkbox-marked" color="primary" />
-  ) : (
-    <Icon name="checkbox-blank-outline" />
-  );
+  if (!isSelected) return !isJobRunning && <Icon name="checkbox-blank-outline" />;
+  if (isJobRunning && !isComplete) return <Icon name="clock-outline" />;
+  return <Icon name="checkbox-marked" color={isComplete ? 'success' : 'primary'} />;
 }
 
 export function CategoryRow(props: CategoryRowProps): ReactNode {
   const { plan, isSelected, isJobRunning, onToggle } = props;
-  const isSelectable = plan.imageCount > 0 && !isJobRunning;
   return (
     <ListRow
       role="checkbox"
@@ -64,7 +60,7 @@ export function CategoryRow(props: CategoryRowProps): ReactNode {
           <StatusIcon {...props} />
         </View>
       }
-      onPress={isSelectable ? onToggle : undefined}
+      onPress={isJobRunning ? undefined : onToggle}
     />
   );
 }

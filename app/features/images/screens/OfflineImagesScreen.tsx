@@ -1,6 +1,4 @@
-import { useCallback } from 'react';
-import { type ReactNode, useState } from 'react';
-import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 
 import { Banner } from '@app/components/Banner/Banner';
 import { EmptyState } from '@app/components/EmptyState/EmptyState';
@@ -8,12 +6,11 @@ import { GroupedList } from '@app/components/GroupedList/GroupedList';
 import { QueryFallback } from '@app/components/QueryFallback/QueryFallback';
 import { Screen } from '@app/components/Screen/Screen';
 import { selectImageDownload } from '@app/data/downloads/slice';
-import type { CategoryPlan } from '@app/data/images/downloadPlan';
-import { selectImageJob } from '@app/data/images/selectors';
-import type { ImageJob } from '@app/data/images/slice';
-import { selectImageInventory } from '@app/data/images/slice';
-import { refreshImageInventory } from '@app/data/images/thunks';
-import { useAsyncResult } from '@app/hooks/useAsyncResult';
+import { createChoice } from '@app/data/images/categoryChoice';
+import { type CategoryPlan, getChosenPlans } from '@app/data/images/downloadPlan';
+import { useInventoryRefresh } from '@app/data/images/hooks';
+import { selectCategoryChoice, selectImageInventory, selectImageJob } from '@app/data/images/slice';
+import { chooseCategories, deselectIncompleteCategories } from '@app/data/images/thunks';
 import { useAppDispatch, useAppSelector } from '@app/store/hooks';
 import { isDownloadRunning } from '@app/transfer/downloadStatus';
 
@@ -22,11 +19,23 @@ import { DownloadFooter } from '../components/DownloadFooter';
 import { JobStatus } from '../components/JobStatus';
 import { StorageGroup } from '../components/StorageGroup';
 
+function isComplete(plan: CategoryPlan): boolean {
+  return plan.imageCount === 0;
+}
+
 function getPlanKey(plan: CategoryPlan): string {
   return plan.category.id;
 }
 
-function Overview({ job, plans }: { job: ImageJob | null; plans: CategoryPlan[] }): ReactNode {
+function describeSavedChoice(chosenPlans: CategoryPlan[]): string {
+  return chosenPlans.length === 1
+    ? `Saved: ${chosenPlans[0]?.category.name}`
+    : `Saved: the ${chosenPlans.length} chosen categories`;
+}
+
+function Overview({ plans }: { plans: CategoryPlan[] }): ReactNode {
+  const job = useAppSelector(selectImageJob);
+  const chosenPlans = getChosenPlans(plans, useAppSelector(selectCategoryChoice));
   if (plans.length === 0) {
     return (
       <EmptyState
@@ -36,72 +45,62 @@ function Overview({ job, plans }: { job: ImageJob | null; plans: CategoryPlan[] 
       />
     );
   }
-  if (plans.every(plan => plan.imageCount === 0)) {
-    return (
-      <Banner
-        tone="success"
-        title="All images are saved"
-        message="They open without a connection."
-      />
-    );
-  }
-  return job && <JobStatus job={job} />;
+  if (job) return <JobStatus job={job} />;
+  if (chosenPlans.length === 0 || !chosenPlans.every(isComplete)) return null;
+  return (
+    <Banner
+      tone="success"
+      title={plans.every(isComplete) ? 'All images are saved' : describeSavedChoice(chosenPlans)}
+      message="The images open without a connection. Updates bring the new ones."
+    />
+  );
 }
 
 export function OfflineImagesScreen(): ReactNode {
   const dispatch = useAppDispatch();
-  // Opening items on another tab adds images to the cache.
-  const isFocused = useIsFocused();
-  const query = useAsyncResult(
-    useCallback(async () => isFocused && dispatch(refreshImageInventory()), [dispatch, isFocused]),
-  );
+  const query = useInventoryRefresh();
   const inventory = useAppSelector(selectImageInventory);
-  const storedJob = useAppSelector(selectImageJob);
+  const choice = useAppSelector(selectCategoryChoice);
+  const isJobRunning = useAppSelector(selectImageJob)?.isPaused === false;
   const isTransferring = useAppSelector(state => isDownloadRunning(selectImageDownload(state)));
-  /** Null until the user changes the selection of the stored job. */
-  const [editedIds, setEditedIds] = useState<string[] | null>(null);
 
   const plans = inventory?.plans ?? [];
-  const incompletePlans = plans.filter(plan => plan.imageCount > 0);
-  const incompleteIds = incompletePlans.map(getPlanKey);
-  // Opening items can complete the categories of a paused job.
-  const job = storedJob?.categoryIds.some(id => incompleteIds.includes(id)) ? storedJob : null;
-  const selectedIds = incompleteIds.filter(id => (editedIds ?? job?.categoryIds)?.includes(id));
-  const isJobRunning = job !== null && !job.isPaused;
-  const canDeselect = !isJobRunning && selectedIds.length > 0;
+  const incompletePlans = plans.filter(plan => !isComplete(plan));
+  const chosenIds = getChosenPlans(plans, choice).map(getPlanKey);
+  const [nextPlan] = getChosenPlans(incompletePlans, choice);
 
   function renderCategoryRow(plan: CategoryPlan): ReactNode {
     const categoryId = plan.category.id;
-    const isSelected = selectedIds.includes(categoryId);
-    const otherIds = selectedIds.filter(id => id !== categoryId);
+    const isSelected = chosenIds.includes(categoryId);
+    const toggledIds = isSelected
+      ? chosenIds.filter(id => id !== categoryId)
+      : [...chosenIds, categoryId];
     return (
       <CategoryRow
         plan={plan}
         isSelected={isSelected}
         isJobRunning={isJobRunning}
-        isDownloading={isTransferring && categoryId === selectedIds[0]}
-        onToggle={() => setEditedIds(isSelected ? otherIds : [...otherIds, categoryId])}
+        isDownloading={isTransferring && plan === nextPlan}
+        onToggle={() => dispatch(chooseCategories(createChoice(toggledIds, plans.length)))}
       />
     );
   }
 
+  const selectionAction =
+    chosenIds.length < plans.length
+      ? { label: 'Select all', onPress: () => dispatch(chooseCategories('all')) }
+      : { label: 'Deselect all', onPress: () => dispatch(deselectIncompleteCategories()) };
+
   const header = inventory ? (
     <>
-      <Overview job={job} plans={plans} />
+      <Overview plans={plans} />
       <StorageGroup inventory={inventory} />
     </>
   ) : (
     <QueryFallback query={query} />
   );
 
-  const footer = incompletePlans.length > 0 && !isTransferring && (
-    <DownloadFooter
-      plans={plans}
-      selectedIds={selectedIds}
-      resumableJob={editedIds ? null : job}
-      onStart={() => setEditedIds(null)}
-    />
-  );
+  const footer = incompletePlans.length > 0 && !isTransferring && <DownloadFooter plans={plans} />;
 
   return (
     <Screen title="Offline images" footer={footer}>
@@ -112,16 +111,15 @@ export function OfflineImagesScreen(): ReactNode {
             key: 'incomplete',
             title: 'To download',
             hasLargeTitle: true,
-            action: canDeselect
-              ? { label: 'Deselect all', onPress: () => setEditedIds([]) }
-              : undefined,
+            action: isJobRunning ? undefined : selectionAction,
             rows: incompletePlans,
           },
           {
             key: 'complete',
             title: 'Available offline',
             hasLargeTitle: true,
-            rows: plans.filter(plan => plan.imageCount === 0),
+            rows: plans.filter(isComplete),
+            footer: 'Updates bring new images for the ticked categories only.',
           },
         ]}
         getRowKey={getPlanKey}

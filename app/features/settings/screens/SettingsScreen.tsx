@@ -8,8 +8,10 @@ import { Screen } from '@app/components/Screen/Screen';
 import { ScreenScrollView } from '@app/components/Screen/ScreenScrollView';
 import { selectSettings } from '@app/data/preferences/settings';
 import { BackupGroup } from '@app/features/backup/components/BackupGroup';
+import { BackgroundDownloadBar } from '@app/features/download/components/BackgroundDownloadBar';
 import { CatalogueSettings } from '@app/features/download/components/CatalogueSettings';
 import { DeleteCatalogueGroup } from '@app/features/download/components/DeleteCatalogueGroup';
+import { OfflineImagesRow } from '@app/features/images/components/OfflineImagesRow';
 import { useErrorLogSharing } from '@app/hooks/useErrorLogSharing';
 import type { TabScreenProps } from '@app/navigation/types';
 import { useServices } from '@app/services/ServicesContext';
@@ -36,13 +38,7 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>): Reac
             subtitle={vesselText || 'Not set'}
             onPress={() => navigation.navigate('VesselEditor')}
           />
-          <ListRow
-            hasChevron
-            leading={<IconTile icon="image-multiple" color="teal" />}
-            title="Offline images"
-            subtitle="Take the pictures to sea"
-            onPress={() => navigation.navigate('OfflineImages')}
-          />
+          <OfflineImagesRow onPress={() => navigation.navigate('OfflineImages')} />
         </ListGroup>
         <BackupGroup />
         <CatalogueSettings />
@@ -64,6 +60,7 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>): Reac
         </ListGroup>
         <DeleteCatalogueGroup />
       </ScreenScrollView>
+      <BackgroundDownloadBar />
     </Screen>
   );
 }

@@ -3,31 +3,30 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@app/components/AppText/AppText';
 import { ProgressBar } from '@app/components/ProgressBar/ProgressBar';
-import { RowFrame } from '@app/components/RowFrame/RowFrame';
 
-interface ProgressRowProps {
+interface ProgressSummaryProps {
   /** The current step, such as "Downloading". It also labels the bar. */
   label: string;
   fraction: number;
-  detail: string;
+  detail?: string;
 }
 
-/** A row for a `ListGroup`, with a progress bar, the percentage and `detail`. */
-export function ProgressRow({ label, fraction, detail }: ProgressRowProps): ReactNode {
+/** A progress bar between its label and percentage, and any `detail`. */
+export function ProgressSummary({ label, fraction, detail }: ProgressSummaryProps): ReactNode {
   const percent = Math.min(100, Math.floor(100 * fraction));
   return (
-    <RowFrame>
-      <View style={styles.content}>
-        <View style={styles.heading}>
-          <AppText variant="strong">{label}</AppText>
-          <AppText variant="strong" style={styles.figures}>{`${percent}%`}</AppText>
-        </View>
-        <ProgressBar label={label} percent={percent} />
+    <View style={styles.content}>
+      <View style={styles.heading}>
+        <AppText variant="strong">{label}</AppText>
+        <AppText variant="strong" style={styles.figures}>{`${percent}%`}</AppText>
+      </View>
+      <ProgressBar label={label} percent={percent} />
+      {detail ? (
         <AppText variant="subhead" color="secondaryText" style={styles.figures}>
           {detail}
         </AppText>
-      </View>
-    </RowFrame>
+      ) : null}
+    </View>
   );
 }
 
