@@ -53,6 +53,13 @@ it('requests the URL with the given headers into the destination', () => {
   ]);
 });
 
+it('sets a native timeout that allows a second address on Android, and never expires first on iOS', () => {
+  startDownload();
+
+  const [options] = blobUtilModule.fetchBlob.mock.lastCall;
+  expect(options.timeout).toBe(Platform.select({ android: 10_000, ios: 86_400_000 }));
+});
+
 it('reports the response with lower-case header names', () => {
   const download = startDownload();
 

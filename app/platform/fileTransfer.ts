@@ -7,8 +7,10 @@ import BlobUtil, {
 
 import type { FileTransfer, TransferRequest } from '@app/services/types';
 
-/** The library's timeout of 60 s cannot be disabled on iOS, only extended. */
-const NATIVE_TIMEOUT_MS = 24 * 60 * 60 * 1000;
+/** On Android, `timeout` limits connecting to one address, after which OkHttp tries the next. */
+const ANDROID_CONNECT_TIMEOUT_MS = 10_000;
+/** On iOS, `timeout` limits idle time. It cannot be disabled, only extended. */
+const IOS_IDLE_TIMEOUT_MS = 24 * 60 * 60 * 1000;
 
 /** Adds the members that the library's type declarations omit. */
 interface DownloadTask extends StatefulPromise<FetchBlobResponse> {
@@ -26,7 +28,8 @@ async function downloadToFile(request: TransferRequest): Promise<void> {
   const { url, headers, destinationPath, signal } = request;
   signal.throwIfAborted();
 
-  const client = BlobUtil.config({ path: destinationPath, timeout: NATIVE_TIMEOUT_MS });
+  const timeout = Platform.OS === 'android' ? ANDROID_CONNECT_TIMEOUT_MS : IOS_IDLE_TIMEOUT_MS;
+  const client = BlobUtil.config({ path: destinationPath, timeout });
   const task = client.fetch('GET', url, headers) as DownloadTask;
   const cancelTask = (): void => void task.cancel();
 

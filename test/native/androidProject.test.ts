@@ -4,6 +4,7 @@ import path from 'node:path';
 import { listLinkedPackages, readProjectFile, resolveProjectPath } from './project';
 
 const RESOURCE_DIRECTORY = 'android/app/src/main/res';
+const SOURCE_DIRECTORY = 'android/app/src/main/java/app/forepeak';
 
 const manifest = readProjectFile('android/app/src/main/AndroidManifest.xml');
 const buildScript = readProjectFile('android/app/build.gradle');
@@ -50,6 +51,12 @@ it('turns backups off', () => {
 
 it('lets the build type decide whether cleartext is allowed', () => {
   expect(manifest).toContain('android:usesCleartextTraffic="${usesCleartextTraffic}"');
+});
+
+it('pings HTTP/2 connections, so that a retry does not reuse a dead one', () => {
+  expect(readProjectFile(SOURCE_DIRECTORY, 'MainApplication.kt')).toContain(
+    '.pingInterval(30, TimeUnit.SECONDS)',
+  );
 });
 
 it('reads its version from package.json', () => {
