@@ -101,6 +101,12 @@ it('registers the fonts of the icon library', () => {
   expect(infoPlist.UIAppFonts).toEqual(readdirSync(resolveProjectPath(fontDirectory)));
 });
 
+it('patches blob-util to a serial delegate queue, so that a body is complete when it resolves', () => {
+  const sourcePath = 'node_modules/react-native-blob-util/ios/ReactNativeBlobUtilNetwork.mm';
+
+  expect(readProjectFile(sourcePath)).toContain('maxConcurrentOperationCount = 1;');
+});
+
 it('shows the documents directory in the Files app', () => {
   expect(infoPlist).toMatchObject({
     LSSupportsOpeningDocumentsInPlace: true,
