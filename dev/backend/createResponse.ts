@@ -17,7 +17,7 @@ const LOGIN_PAGE =
   '<form><input name="voucher"><button>Sign in</button></form>';
 
 export function isManifestRequest(request: IncomingMessage): boolean {
-  return request.url?.split('?')[0] === '/catalogue/latest';
+  return /\/catalogue\/latest(\?|$)/.test(request.url ?? '');
 }
 
 function createTextResponse(status: number, contentType: string, text: string): BackendResponse {

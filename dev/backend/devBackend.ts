@@ -28,7 +28,7 @@ const BROWSER_HEADERS = {
 
 export interface LoggedRequest {
   method: string;
-  /** The path and the query. */
+  /** The path after the base path, and the query. */
   url: string;
   headers: IncomingHttpHeaders;
   /** The response's body bytes sent so far. */
@@ -48,6 +48,7 @@ export interface DevBackend {
 
 interface DevBackendOptions {
   releasesDirectory: string;
+  basePath?: string;
   /** Defaults to a free port. */
   port?: number;
   host?: string;
@@ -65,8 +66,8 @@ function sendJson(response: ServerResponse, status: number, value: unknown): voi
 
 /** Starts the real server behind a proxy that logs requests and injects faults. */
 export async function startDevBackend(options: DevBackendOptions): Promise<DevBackend> {
-  const { releasesDirectory, port = 0, host = LOOPBACK_HOST } = options;
-  const server = createServer({ releasesDirectory });
+  const { releasesDirectory, basePath = '', port = 0, host = LOOPBACK_HOST } = options;
+  const server = createServer({ releasesDirectory, basePath });
   const serverUrl = await server.listen({ host: LOOPBACK_HOST, port: 0 });
   const requests: LoggedRequest[] = [];
   let activeFaults: Faults = {};
@@ -84,7 +85,8 @@ export async function startDevBackend(options: DevBackendOptions): Promise<DevBa
   }
 
   async function handleRequest(request: IncomingMessage, response: ServerResponse): Promise<void> {
-    const { method = 'GET', url = '/', headers } = request;
+    const { method = 'GET', headers } = request;
+    const url = (request.url ?? '/').replace(basePath, '');
     if (method === 'OPTIONS') return sendJson(response, 200, {});
     if (url === FAULTS_PATH) return handleFaultsRequest(request, response);
 
@@ -125,7 +127,7 @@ export async function startDevBackend(options: DevBackendOptions): Promise<DevBa
   }
 
   return {
-    url: `http://${host}:${(proxy.address() as AddressInfo).port}`,
+    url: `http://${host}:${(proxy.address() as AddressInfo).port}${basePath}`,
     requests,
     setFaults: faults => {
       activeFaults = faultsSchema.parse(faults);

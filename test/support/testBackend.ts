@@ -13,6 +13,9 @@ import { addCleanupTask, createTemporaryDirectory } from './cleanup';
 
 const COLUMNS = ['code', 'name', 'unit', 'description', 'section', 'subsection', 'image'];
 
+/** A deployment serves under a secret path, so every App test does too. */
+const BASE_PATH = '/4f1c9a7e';
+
 export interface ReleaseOptions {
   items?: TestItem[];
   version?: string;
@@ -51,7 +54,7 @@ export async function startTestBackend(
   }
 
   const firstRelease = await publishRelease(firstReleaseOptions);
-  const backend = await startDevBackend({ releasesDirectory });
+  const backend = await startDevBackend({ releasesDirectory, basePath: BASE_PATH });
   addCleanupTask(() => backend.close());
   return { ...backend, releasesDirectory, firstRelease, publishRelease };
 }

@@ -141,3 +141,31 @@ it.each([`/${ARCHIVE_PATH}`, '/missing'])(
     expect(logText).not.toContain('192.0.2.');
   },
 );
+
+describe('with a base path', () => {
+  const BASE_PATH = '/4f1c9a7e';
+
+  beforeEach(() => {
+    writeReleaseFile('latest.json', '{}');
+    writeReleaseFile(IMAGE_PATH, '<svg/>');
+    const logStream = { write: line => (logText += line) };
+    server = createServer({ releasesDirectory, basePath: BASE_PATH, logStream });
+  });
+
+  describe.each(['catalogue/latest', ARCHIVE_PATH, IMAGE_PATH])('%s', relativePath => {
+    it('is served under that path', async () => {
+      expect((await server.inject(`${BASE_PATH}/${relativePath}`)).statusCode).toBe(200);
+    });
+
+    it('is not served without it', async () => {
+      expect((await server.inject(`/${relativePath}`)).statusCode).toBe(404);
+    });
+  });
+
+  it.each(['catalogue/latest', 'missing'])('logs %s without that path', async relativePath => {
+    await server.inject(`${BASE_PATH}/${relativePath}`);
+
+    expect(logText).toContain(`"/${relativePath}"`);
+    expect(logText).not.toContain(BASE_PATH);
+  });
+});

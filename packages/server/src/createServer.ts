@@ -16,6 +16,8 @@ import { readDeliveredBytes, watchForStall } from './stalledConnections';
 
 interface ServerOptions {
   releasesDirectory: string;
+  /** Precedes every path except `/health`. It is a secret, so it is not logged. */
+  basePath?: string;
   /** Receives one line of JSON per log record. Without it, nothing is logged. */
   logStream?: { write(line: string): void };
 }
@@ -43,12 +45,18 @@ async function isRegularFile(filePath: string): Promise<boolean> {
 }
 
 /** Creates the backend. It reads `releasesDirectory` on every request and keeps no state. */
-export function createServer({ releasesDirectory, logStream }: ServerOptions): FastifyInstance {
+export function createServer({
+  releasesDirectory,
+  basePath = '',
+  logStream,
+}: ServerOptions): FastifyInstance {
   const server = Fastify({
     logger: logStream && {
       stream: logStream,
       // The default serializer logs the client's address and port.
-      serializers: { req: ({ method, url }: FastifyRequest) => ({ method, url }) },
+      serializers: {
+        req: ({ method, url }: FastifyRequest) => ({ method, url: url.replace(basePath, '') }),
+      },
     },
   });
 
@@ -66,8 +74,10 @@ export function createServer({ releasesDirectory, logStream }: ServerOptions): F
     reply.headers(SECURITY_HEADERS);
   });
 
+  // The default handler logs the whole path.
+  server.setNotFoundHandler((_request, reply) => reply.code(404).send({ error: 'Not Found' }));
   server.get('/health', { logLevel: 'warn' }, async () => ({ status: 'ok' }));
-  server.get('/catalogue/latest', (_request, reply) =>
+  server.get(`${basePath}/catalogue/latest`, (_request, reply) =>
     reply.header('cache-control', 'no-store').sendFile(LATEST_MANIFEST_FILE_NAME, {
       cacheControl: false,
       etag: false,
@@ -75,15 +85,18 @@ export function createServer({ releasesDirectory, logStream }: ServerOptions): F
     }),
   );
   for (const [directoryName, fileNamePattern] of Object.entries(FILE_NAME_PATTERNS)) {
-    server.get<{ Params: { name: string } }>(`/${directoryName}/:name`, async (request, reply) => {
-      const relativePath = `${directoryName}/${request.params.name}`;
-      const isServed =
-        fileNamePattern.test(request.params.name) &&
-        (await isRegularFile(path.join(releasesDirectory, relativePath)));
-      return isServed
-        ? reply.sendFile(relativePath, { maxAge: '1y', immutable: true })
-        : reply.callNotFound();
-    });
+    server.get<{ Params: { name: string } }>(
+      `${basePath}/${directoryName}/:name`,
+      async (request, reply) => {
+        const relativePath = `${directoryName}/${request.params.name}`;
+        const isServed =
+          fileNamePattern.test(request.params.name) &&
+          (await isRegularFile(path.join(releasesDirectory, relativePath)));
+        return isServed
+          ? reply.sendFile(relativePath, { maxAge: '1y', immutable: true })
+          : reply.callNotFound();
+      },
+    );
   }
 
   return server;

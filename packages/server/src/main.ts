@@ -7,8 +7,8 @@ import { readServerConfig } from './serverConfig';
 const SHUTDOWN_GRACE_PERIOD_MS = 5_000;
 
 async function runServer(): Promise<void> {
-  const { releasesDirectory, host, port } = readServerConfig(process.env);
-  const server = createServer({ releasesDirectory, logStream: process.stdout });
+  const { host, port, ...serverOptions } = readServerConfig(process.env);
+  const server = createServer({ ...serverOptions, logStream: process.stdout });
   const shutdownSignal = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
   await server.listen({ host, port });
 

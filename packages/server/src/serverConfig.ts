@@ -8,15 +8,18 @@ const DEFAULT_PORT = 8080;
 
 interface ServerConfig {
   releasesDirectory: string;
+  basePath: string;
   host: string;
   port: number;
 }
+
+const BASE_PATH_PATTERN = /^(?:\/[\w-]+)*$/;
 
 const portSchema = z.coerce.number().int().min(0).max(65_535);
 
 /** Reads the server's settings. An empty variable counts as unset. */
 export function readServerConfig(environment: Record<string, string | undefined>): ServerConfig {
-  const { RELEASES_DIRECTORY, HOST, PORT, INIT_CWD } = environment;
+  const { RELEASES_DIRECTORY, BASE_PATH = '', HOST, PORT, INIT_CWD } = environment;
   if (!RELEASES_DIRECTORY) {
     throw new Error('RELEASES_DIRECTORY must name the directory that `catalogue publish` writes.');
   }
@@ -27,8 +30,14 @@ export function readServerConfig(environment: Record<string, string | undefined>
     throw new Error(`RELEASES_DIRECTORY is not a directory: ${releasesDirectory}`);
   }
 
+  if (!BASE_PATH_PATTERN.test(BASE_PATH)) {
+    throw new Error(
+      'BASE_PATH must be "/" followed by letters, digits, "-" or "_", with no "/" at the end.',
+    );
+  }
+
   const port = portSchema.safeParse(PORT || DEFAULT_PORT);
   if (!port.success) throw new Error(`PORT must be an integer from 0 to 65535, got "${PORT}".`);
 
-  return { releasesDirectory, host: HOST || DEFAULT_HOST, port: port.data };
+  return { releasesDirectory, basePath: BASE_PATH, host: HOST || DEFAULT_HOST, port: port.data };
 }
