@@ -12,6 +12,10 @@ import { SCREEN_SCROLL_PROPS } from './scrollProps';
 /** The height of one line of error text below the focused field. */
 const FIELD_MARGIN = 44;
 
+function isMeasurable(target: FocusEvent['target']): target is HostInstance {
+  return typeof target === 'object' && target !== null && 'measureLayout' in target;
+}
+
 /** Keeps the focused field in view when the keyboard shrinks the screen, which iOS does not do. */
 export function ScreenScrollView({ children }: { children: ReactNode }): ReactNode {
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
@@ -32,8 +36,8 @@ export function ScreenScrollView({ children }: { children: ReactNode }): ReactNo
     revealFocusedField();
   }
 
-  function handleFocus(event: FocusEvent): void {
-    focusedFieldRef.current = event.target as HostInstance;
+  function handleFocus({ target }: FocusEvent): void {
+    focusedFieldRef.current = isMeasurable(target) ? target : null;
     revealFocusedField();
   }
 
