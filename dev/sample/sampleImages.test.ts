@@ -4,6 +4,8 @@ import path from 'node:path';
 
 import sharp from 'sharp';
 
+import { isSupportedSvg } from '@forepeak/domain/diagrams/svgSubset';
+
 import { DIAGRAMS_DIRECTORY, writeSampleImages } from './sampleImages';
 import { createSampleRows } from './sampleItemList';
 
@@ -37,14 +39,12 @@ describe('diagrams', () => {
     expect(new Set(await readdir(DIAGRAMS_DIRECTORY))).toEqual(new Set(usedFileNames));
   });
 
-  it('use only elements that react-native-svg draws', async () => {
+  it('are all in the supported subset of SVG', async () => {
     const fileNames = await readdir(DIAGRAMS_DIRECTORY);
     const diagrams = await Promise.all(
       fileNames.map(name => readFile(path.join(DIAGRAMS_DIRECTORY, name), 'utf8')),
     );
 
-    const elementNames = new Set(diagrams.join('').match(/(?<=<)\w+/g));
-
-    expect(elementNames).toEqual(new Set(['svg', 'g', 'path', 'rect', 'circle', 'text']));
+    expect(diagrams.filter(diagram => !isSupportedSvg(diagram))).toEqual([]);
   });
 });

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import type { ImageProps } from 'expo-image';
 
 import { DiagramView } from '../diagrams/DiagramView';
-import { isDiagramKey } from '../diagrams/useDiagram';
 import type { CatalogueImage } from '../hooks/useCatalogueImage';
 import { CachedImage } from './CachedImage';
 
@@ -11,9 +10,9 @@ interface ImageContentProps extends Pick<ImageProps, 'allowDownscaling' | 'onLoa
   image: CatalogueImage;
 }
 
-/** Fills its parent with a diagram or a raster image. The expo-image props apply to the latter. */
+/** Fills its parent with a diagram, or else with expo-image, which also decodes unsupported SVG. */
 export function ImageContent({ image, ...imageProps }: ImageContentProps): ReactNode {
   const { imageKey, diagram, reportDecodeFailure } = image;
-  if (isDiagramKey(imageKey)) return diagram && <DiagramView diagram={diagram} />;
+  if (diagram !== null) return diagram && <DiagramView diagram={diagram} />;
   return <CachedImage {...imageProps} imageKey={imageKey} onError={reportDecodeFailure} />;
 }

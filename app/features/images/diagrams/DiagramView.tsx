@@ -14,16 +14,19 @@ export const DiagramView = memo(function DiagramView({
   diagram: { ast, viewBox },
   transform,
 }: DiagramViewProps): ReactNode {
+  // `Svg` would apply the root's `style` to its native view, so a group takes these attributes.
+  const { x, y, width, height, viewBox: viewBoxText, ...presentation } = ast.props;
   return (
     <Svg
-      {...ast.props}
       testID="diagram"
       width="100%"
       height="100%"
       viewBox={`${viewBox.x} ${viewBox.y} ${viewBox.width} ${viewBox.height}`}
       preserveAspectRatio="xMidYMid meet"
     >
-      <G transform={transform}>{ast.children}</G>
+      <G {...presentation} transform={transform}>
+        {ast.children}
+      </G>
     </Svg>
   );
 });

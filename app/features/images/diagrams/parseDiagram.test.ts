@@ -29,3 +29,15 @@ it.each(['<svg></svg>', '<svg width="100%" height="100%"></svg>', '<svg viewBox=
     expect(() => parseDiagram(xml)).toThrow('neither a viewBox nor an absolute width and height');
   },
 );
+
+it('decodes the entities of a text', () => {
+  const { ast } = parseDiagram(
+    '<svg viewBox="0 0 9 9"><text>&#216; 1/2&quot; &amp;lt;</text></svg>',
+  );
+
+  expect(ast.children[0].props.children).toEqual(['Ø 1/2" &lt;']);
+});
+
+it('returns null for an SVG outside the supported subset', () => {
+  expect(parseDiagram('<svg viewBox="0 0 9 9"><text font-size="medium">A</text></svg>')).toBeNull();
+});

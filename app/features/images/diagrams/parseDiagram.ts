@@ -1,5 +1,8 @@
-import { type JsxAST, parse } from 'react-native-svg';
+import { decodeXML } from 'entities';
+import { type JsxAST, parse, type XmlAST } from 'react-native-svg';
 import { inlineStyles } from 'react-native-svg/css';
+
+import { isSupportedSvg } from '@forepeak/domain/diagrams/svgSubset';
 
 import type { Point, Size } from '../viewer/zoom';
 
@@ -38,9 +41,21 @@ function parseViewBox({ viewBox, width, height }: JsxAST['props']): Diagram['vie
   };
 }
 
-/** Parses an SVG and applies its `<style>` rules. Throws if it is malformed or has no size. */
-export function parseDiagram(xml: string): Diagram {
-  const ast = parse(xml, inlineStyles);
+/** react-native-svg would draw entities and indentation literally. */
+function decodeTexts(element: XmlAST): XmlAST {
+  const children = element.children.map(child =>
+    typeof child === 'string' ? decodeXML(child.replace(/\s+/g, ' ')) : decodeTexts(child),
+  );
+  return { ...element, children };
+}
+
+/**
+ * Parses an SVG and applies its `<style>` rules. Returns null if react-native-svg must not draw it.
+ * Throws if it is malformed or has no size.
+ */
+export function parseDiagram(xml: string): Diagram | null {
+  if (!isSupportedSvg(xml)) return null;
+  const ast = parse(xml, root => decodeTexts(inlineStyles(root)));
   if (!ast) throw new Error('xml has no root element');
   const viewBox = parseViewBox(ast.props);
   if (!(viewBox.width > 0 && viewBox.height > 0)) {

@@ -10,13 +10,13 @@ export function isDiagramKey(imageKey: string): boolean {
   return imageKey.endsWith('.svg');
 }
 
-/** Reads and parses a cached SVG. The result is null while `imageKey` is null. */
-export function useDiagram(imageKey: string | null): AsyncResult<Diagram | null> {
+/** Reads and parses a cached SVG. The result is null if it is unsupported, and undefined without a key. */
+export function useDiagram(imageKey: string | null): AsyncResult<Diagram | null | undefined> {
   const { fileSystem } = useServices();
   const { cache } = useImageServices();
 
   const loadDiagram = useCallback(async () => {
-    if (imageKey === null) return null;
+    if (imageKey === null) return undefined;
     const xml = await fileSystem.readText(cache.getFilePath(imageKey));
     // The CSS parser is too slow to evaluate at launch.
     const { parseDiagram } = await import('./parseDiagram');

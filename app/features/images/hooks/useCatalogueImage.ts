@@ -13,8 +13,8 @@ export type ImageStatus = ImageRequestStatus | 'unreadable' | 'ready';
 export interface CatalogueImage {
   imageKey: string;
   status: ImageStatus;
-  /** Null for a raster image, and until an SVG is parsed. */
-  diagram: Diagram | null;
+  /** Undefined until an SVG is parsed. Null for a raster image or an unsupported SVG. */
+  diagram: Diagram | null | undefined;
   retryDownload: () => void;
   reportDecodeFailure: () => void;
 }
@@ -42,7 +42,7 @@ export function useCatalogueImage(imageKey: string): CatalogueImage {
   return {
     imageKey,
     status: isCached ? cachedStatus : download.status,
-    diagram: diagram.data ?? null,
+    diagram: isDiagramKey(imageKey) ? diagram.data : null,
     retryDownload: download.retryDownload,
     reportDecodeFailure: () => setHasDecodeFailed(true),
   };

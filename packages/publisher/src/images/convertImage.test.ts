@@ -66,14 +66,28 @@ describe('a raster image', () => {
 describe('an SVG', () => {
   it.each([
     '<circle r="1"/>',
-    '<g id="a"/><use x:href="#a" fill="url(#a)"/>',
-    '<style>.a { fill: url("#a") }</style>',
-    '<image href="data:image/png;base64,AAAA"/>',
+    '<style>.a { fill: red }</style>',
     '<text>See href="https://example.com" or url(a), onload=1</text>',
   ])('is kept unchanged with %s', async content => {
     expect(await convertImage(createSvg(content))).toEqual({
       bytes: createSvg(content),
       extension: 'svg',
+    });
+  });
+
+  it.each([
+    '<marker id="a" orient="auto-start-reverse"/><path d="M0 0A4 4 0 0 1 8 0" marker-end="url(#a)"/>',
+    '<text y="8" style="font-size: medium">A</text>',
+    '<g id="a"/><use x:href="#a" fill="url(#a)"/>',
+    '<style>.a { fill: url("#a") }</style>',
+    '<image href="data:image/png;base64,AAAA"/>',
+  ])('becomes opaque WebP of 2,048 pixels with %s', async content => {
+    const { bytes } = await convertImage(createSvg(content));
+
+    expect(await sharp(bytes).metadata()).toMatchObject({
+      format: 'webp',
+      width: 2048,
+      hasAlpha: false,
     });
   });
 
