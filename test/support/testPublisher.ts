@@ -24,6 +24,8 @@ interface TestPublisher {
   publishRows(rows: string[], options?: Partial<PublishOptions>): Promise<PublishResult>;
   /** Returns the images directory. */
   writeImages(contentsByName: Record<string, string>): string;
+  /** Writes an input file, and returns its path. */
+  writeFile(name: string, content: string | Uint8Array): string;
   getFilePath(file: { url: string }): string;
   readFile(file: { url: string }): Buffer;
   readItems(): Promise<Item[]>;
@@ -60,6 +62,10 @@ export function createTestPublisher(): TestPublisher {
         writeFileSync(path.join(imagesDirectory, name), content);
       }
       return imagesDirectory;
+    },
+    writeFile(name, content) {
+      writeFileSync(path.join(directory, name), content);
+      return path.join(directory, name);
     },
     getFilePath: ({ url }) => getReleaseFilePath(releasesDirectory, url),
     readFile: ({ url }) => readFileSync(getReleaseFilePath(releasesDirectory, url)),

@@ -4,6 +4,7 @@ import { findFuzzyMatches } from '../search/findFuzzyMatches';
 import { findMatches, readMatchCriteria } from '../search/findMatches';
 import type { SearchContext } from '../search/searchContext';
 import { searchItems } from '../search/searchItems';
+import { addOptionalTables, type BaseCatalogueDb } from './optionalTables';
 import {
   CODE_RANGE_SQL,
   formatCodeSql,
@@ -123,22 +124,8 @@ async function readVerifiedInfo(connection: SqlConnection): Promise<CatalogueInf
   return { itemCount: info.itemCount, notice: info.notice };
 }
 
-/**
- * Takes ownership of `connection`. Rejects and closes it if the database is not a catalogue of
- * `CATALOGUE_SCHEMA_VERSION`.
- */
-export async function openCatalogueDb(connection: SqlConnection): Promise<CatalogueDb> {
-  let info: CatalogueInfo;
-  let context: SearchContext;
-  try {
-    info = await readVerifiedInfo(connection);
-    const familyCodes = await queryJsonValues<number>(connection, FAMILY_CODES_SQL);
-    context = { connection, itemCount: info.itemCount, familyCodes };
-  } catch (error) {
-    await connection.close();
-    throw error;
-  }
-
+function createBaseCatalogueDb(info: CatalogueInfo, context: SearchContext): BaseCatalogueDb {
+  const { connection } = context;
   return {
     getInfo: async () => info,
     listCategories: () => queryJsonValues(connection, CATEGORIES_SQL),
@@ -166,4 +153,20 @@ export async function openCatalogueDb(connection: SqlConnection): Promise<Catalo
     findFuzzyMatches: (query, options) => findFuzzyMatches(context, query, options),
     close: () => connection.close(),
   };
+}
+
+/**
+ * Takes ownership of `connection`. Rejects and closes it if the database is not a catalogue of
+ * `CATALOGUE_SCHEMA_VERSION`.
+ */
+export async function openCatalogueDb(connection: SqlConnection): Promise<CatalogueDb> {
+  try {
+    const info = await readVerifiedInfo(connection);
+    const familyCodes = await queryJsonValues<number>(connection, FAMILY_CODES_SQL);
+    const context = { connection, itemCount: info.itemCount, familyCodes };
+    return await addOptionalTables(connection, createBaseCatalogueDb(info, context));
+  } catch (error) {
+    await connection.close();
+    throw error;
+  }
 }

@@ -29,8 +29,17 @@ export interface Subsection {
 /** A section or subsection with the first few distinct images of its items. */
 export type Illustrated<Group> = Group & { imageKeys: string[] };
 
+/** What a fleet's office can add to an item. Each is absent if the item has none. */
+export interface ItemAnnotations {
+  /** The name in the crew's language. It is never exported. */
+  localName?: string;
+  warning?: string;
+  /** The code of the item to order instead. That item exists, and is not replaced itself. */
+  replacedBy?: string;
+}
+
 /** The fields of an item that a list row needs. */
-export interface ItemSummary {
+export interface ItemSummary extends ItemAnnotations {
   code: string;
   name: string;
   unit: string;
@@ -53,9 +62,16 @@ export interface CatalogueInfo {
   notice: string | null;
 }
 
+/** An .xlsx file with placeholders, for `fillForm`. */
+export interface CompanyForm {
+  fileName: string;
+  bytes: Uint8Array;
+}
+
 /** Everything that the publisher writes to a database. Each array is in code order. */
 export interface CatalogueContent {
   notice: string | null;
+  form?: CompanyForm | null;
   categories: Category[];
   sections: Section[];
   subsections: Subsection[];
@@ -137,6 +153,7 @@ export interface NameRangeQuery {
 
 export interface CatalogueDb {
   getInfo(): Promise<CatalogueInfo>;
+  getCompanyForm(): Promise<CompanyForm | null>;
   listCategories(): Promise<Category[]>;
   listSections(categoryId: string): Promise<Illustrated<Section>[]>;
   listSubsections(sectionId: string): Promise<Illustrated<Subsection>[]>;

@@ -1,4 +1,5 @@
 import { CODE_LABEL } from '../codes';
+import { splitAppendedDetails } from '../form/appendedDetails';
 import { joinTexts } from '../joinTexts';
 import { type DecimalSeparator, MAX_QUANTITY } from '../quantities';
 import { readCodeCell } from '../table/codeCell';
@@ -109,7 +110,7 @@ function readStock(
 
 function readLine(context: TableContext, row: Row): SourceLine {
   const { table } = context;
-  const description = readDescription(table, row);
+  const { description, ...appended } = splitAppendedDetails(readDescription(table, row));
   const { codeText, companyCode } = readCodeTexts(context, row, description);
   const { code, hasRestoredZeros } = readCodeCell(codeText);
   const quantityCell = getCell(table, row, 'quantity');
@@ -133,10 +134,12 @@ function readLine(context: TableContext, row: Row): SourceLine {
     quantity,
     quantityError,
     unit,
-    remark: appendText(getJoinedText(table, row, 'remark'), stock.remark),
-    remainingOnBoard: stock.remainingOnBoard,
-    maker: getJoinedText(table, row, 'maker'),
-    partNumber: appendText(getJoinedText(table, row, 'partNumber'), companyCode),
+    remark: [getJoinedText(table, row, 'remark'), appended.remark, stock.remark].reduce(appendText),
+    remainingOnBoard: stock.remainingOnBoard ?? appended.remainingOnBoard,
+    maker: appendText(getJoinedText(table, row, 'maker'), appended.maker),
+    partNumber: [getJoinedText(table, row, 'partNumber'), appended.partNumber, companyCode].reduce(
+      appendText,
+    ),
   };
 }
 

@@ -1,5 +1,6 @@
 import type { SqlConnection } from '../catalogue/sqlConnection';
 import { DESCRIPTION_MARKER, MAX_RARE_POSTING_COUNT, PREFIX_MARKER } from './indexFormat';
+import { splitUnspacedText } from './localNameTerms';
 import { getQueryReadings, WHOLE_TERM_MARKER } from './queryTerms';
 
 /** FTS5 expressions for the items that have every token of a query. */
@@ -28,7 +29,7 @@ export async function readMatchExpressions(
   connection: SqlConnection,
   query: string,
 ): Promise<MatchExpressions | null> {
-  const readings = getQueryReadings(query);
+  const readings = [...new Set([query, splitUnspacedText(query)])].flatMap(getQueryReadings);
   if (readings.length === 0) return null;
 
   const prefixes = [...new Set(readings.flat())].flatMap(term => [term, DESCRIPTION_MARKER + term]);

@@ -1,3 +1,4 @@
+import type { ItemAnnotations } from '../catalogue/types';
 import { isKnownUnit } from '../units';
 
 const QUANTITY = '(?:qty|qtty|qnty|qnt|quan|quant|quantity|quantities)';
@@ -50,7 +51,7 @@ const HEADING_PATTERNS = {
 };
 
 /** `companyCode` is a code column besides the one that is read for IMPA codes. */
-export type Field = keyof typeof HEADING_PATTERNS | 'companyCode';
+export type Field = keyof typeof HEADING_PATTERNS | 'companyCode' | keyof ItemAnnotations;
 
 export interface HeadingMatch {
   field: Field;

@@ -7,8 +7,8 @@ import { readItemList } from './itemList';
 
 it('reads every field', async () => {
   const file = createTextFile(
-    'Image,Unit,Name,Description,Code,Category,Section,Sub-section',
-    'a.png; b c.svg,Pcs.,Bow shackle,Forged,23 04 10,Rigging,Shackles,Bow shackles',
+    'Image,Unit,Name,Description,Code,Category,Section,Sub-section,local_name,Warning,Replaced by',
+    'a.png; b c.svg,Pcs.,Bow shackle,Forged,23 04 10,Rigging,Shackles,Bow shackles,弓形卸扣,Not certified,23.04.11',
   );
 
   expect(await readItemList(file)).toEqual([
@@ -24,6 +24,9 @@ it('reads every field', async () => {
       section: 'Shackles',
       subsection: 'Bow shackles',
       imageNames: ['a.png', 'b c.svg'],
+      localName: '弓形卸扣',
+      warning: 'Not certified',
+      replacedBy: '230411',
       isHidden: false,
       isStruck: false,
     },

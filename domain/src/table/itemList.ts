@@ -5,7 +5,13 @@ import { parseDelimitedText } from './delimitedText';
 import { ENCODING_OPTION_HINT } from './encodings';
 import { readFileContent } from './fileContent';
 import { findTables } from './findTables';
-import { type Field, type HeadingMatcher, matchHeading, normalizeHeading } from './headings';
+import {
+  type Field,
+  type HeadingMatch,
+  type HeadingMatcher,
+  matchHeading,
+  normalizeHeading,
+} from './headings';
 import { assertWithinLimit, ITEM_LIST_LIMITS } from './limits';
 import { formatRowLocation, type Row, type RowLocation, type Sheet } from './sheet';
 import {
@@ -34,6 +40,9 @@ export const ITEM_FIELDS = [
   'section',
   'subsection',
   'image',
+  'localName',
+  'warning',
+  'replacedBy',
 ] as const;
 export type ItemField = (typeof ITEM_FIELDS)[number];
 
@@ -45,6 +54,8 @@ export interface ItemListOptions {
   encoding?: string;
   /** Receives a sentence if the file's format conceals which text is hidden or struck through. */
   onWarning?: (warning: string) => void;
+  /** Receives the heading of each filled column that no field takes. */
+  onUnreadColumn?: (heading: string) => void;
 }
 
 /** A text field is the empty string if its cell is empty or its column is absent. */
@@ -59,6 +70,10 @@ export interface ItemListRow extends RowLocation {
   section: string;
   subsection: string;
   imageNames: string[];
+  localName: string;
+  warning: string;
+  /** A code, or the cell's text if that spells none. */
+  replacedBy: string;
   /** True if the row is hidden, filtered out or on a hidden sheet. */
   isHidden: boolean;
   /** True if most of the row is struck through. In other rows, struck text counts as empty. */
@@ -70,14 +85,24 @@ const NO_BREAK_SPACE = /[\xa0\u202f]/g;
 const MISSING_VALUE = /^(?:#N\/A|#[A-Z/0]+[!?]|NULL)$/;
 const COLUMN_OPTION_HINT = 'Name other headings with --column FIELD=HEADER.';
 
+/** The normalised headings that only an item list has. */
+const ANNOTATION_HEADINGS = new Map<string, HeadingMatch>([
+  ['localname', { field: 'localName', rank: 0 }],
+  ['warning', { field: 'warning', rank: 0 }],
+  ['warnings', { field: 'warning', rank: 0 }],
+  ['replacedby', { field: 'replacedBy', rank: 0 }],
+]);
+
 function createHeadingMatcher(columns: ColumnHeadings): HeadingMatcher {
   const namedFields = new Map<string, ItemField>();
   for (const field of ITEM_FIELDS) {
     if (columns[field]) namedFields.set(normalizeHeading(columns[field]), field);
   }
   return heading => {
-    const field = namedFields.get(normalizeHeading(heading));
-    return field ? { field, rank: -1 } : matchHeading(heading);
+    const normalizedHeading = normalizeHeading(heading);
+    const field = namedFields.get(normalizedHeading);
+    if (field) return { field, rank: -1 };
+    return ANNOTATION_HEADINGS.get(normalizedHeading) ?? matchHeading(heading);
   };
 }
 
@@ -143,6 +168,7 @@ function readItemRow(table: Table, row: Row, isSheetHidden: boolean): ItemListRo
   const getText = (field: Field): string => normalizeItemText(getCell(table, row, field).text);
   // A "Group" or "Section" column often holds the number instead of the name.
   const getGroupName = (field: ItemField): string => getText(field).replace(/^[\d .-]+$/, '');
+  const replacedBy = getText('replacedBy');
   const [name = '', ...details] = ITEM_TEXT_FIELDS.filter(field => hasColumn(table, field)).map(
     getText,
   );
@@ -158,6 +184,9 @@ function readItemRow(table: Table, row: Row, isSheetHidden: boolean): ItemListRo
     section: getGroupName('section'),
     subsection: getGroupName('subsection'),
     imageNames: splitImageNames(getText('image')),
+    localName: getText('localName'),
+    warning: getText('warning'),
+    replacedBy: replacedBy && (readCodeCell(replacedBy).code ?? replacedBy),
     isHidden: isSheetHidden || row.isHidden === true,
     isStruck: row.isStruck === true,
   };
@@ -175,6 +204,14 @@ function readItemRows(table: Table, isSheetHidden: boolean): ItemListRow[] {
     assertAlignedRow(table, row);
     return itemRow;
   });
+}
+
+function listUnreadHeadings({ headings, columnIndexes, rows }: Table): string[] {
+  const readIndexes = [...ITEM_FIELDS, ...ITEM_TEXT_FIELDS].map(field => columnIndexes[field]?.[0]);
+  return headings.filter(
+    (heading, index) =>
+      heading !== '' && !readIndexes.includes(index) && rows.some(row => row.cells[index]?.text),
+  );
 }
 
 function readSheets(
@@ -221,6 +258,9 @@ export async function readItemList(
   const itemTables = tables.filter(table => !findMissingField(table));
   if (itemTables.length === 0) throw createMissingColumnError(tables[0]);
   assertWithinLimit(ITEM_LIST_LIMITS, 'rowCount', countRows(itemTables));
+  for (const heading of new Set(itemTables.flatMap(listUnreadHeadings))) {
+    options.onUnreadColumn?.(heading);
+  }
   const hiddenSheetNames = new Set(sheets.filter(sheet => sheet.isHidden).map(sheet => sheet.name));
   return itemTables.flatMap(table => readItemRows(table, hiddenSheetNames.has(table.sheetName)));
 }

@@ -1,8 +1,10 @@
 import { Command, CommanderError } from 'commander';
 
+import { FormError } from '@forepeak/domain/form/formError';
 import { TableError } from '@forepeak/domain/table/tableError';
 
 import { createCheckCommand } from './commands/check';
+import { createPreviewFormCommand } from './commands/previewForm';
 import { createPublishCommand } from './commands/publish';
 import { createSearchCommand } from './commands/search';
 import { PublishError } from './publishError';
@@ -14,16 +16,20 @@ function createProgram(): Command {
   const program = new Command('catalogue')
     .description('Publish a Forepeak catalogue, search it, and check requisitions against it.')
     .exitOverride();
-  for (const command of [createPublishCommand(), createSearchCommand(), createCheckCommand()]) {
-    program.addCommand(command.copyInheritedSettings(program));
-  }
+  const commands = [
+    createPublishCommand(),
+    createPreviewFormCommand(),
+    createSearchCommand(),
+    createCheckCommand(),
+  ];
+  for (const command of commands) program.addCommand(command.copyInheritedSettings(program));
   return program;
 }
 
 /** Invalid input and failed system calls need only their message. Any other error is a bug. */
 function isExpectedError(error: unknown): error is Error {
   const isSystemError = error instanceof Error && 'syscall' in error;
-  return isSystemError || error instanceof PublishError || error instanceof TableError;
+  return isSystemError || [PublishError, TableError, FormError].some(type => error instanceof type);
 }
 
 function reportFailure(error: unknown): void {

@@ -4,6 +4,7 @@ import { CATALOGUE_SCHEMA_VERSION, type Release } from '@forepeak/domain/release
 
 import { groupBy } from './collections';
 import { buildDatabase } from './database/buildDatabase';
+import { loadForm } from './form/loadForm';
 import { buildCatalogueContent } from './hierarchy/buildCatalogueContent';
 import { compareItems, type ItemChanges } from './items/compareItems';
 import { readSource, type SourceReport } from './items/readSource';
@@ -27,6 +28,7 @@ export interface ReleaseReport extends SourceReport, CarriedOptions {
   changes: ItemChanges | null;
   /** The result of `listExcessiveRemovals`. */
   excessiveRemovals: string[];
+  formWarnings: string[];
 }
 
 interface ReleasePlan {
@@ -47,7 +49,10 @@ function groupImageKeysByCategory(items: Item[]): Map<string, Set<string>> {
 }
 
 /** An unreadable release can be replaced, but nothing can be compared with it or carried over. */
-function assertIndependentOfRelease(unreadableRelease: Release, options: PublishOptions): void {
+function assertIndependentOfRelease(
+  unreadableRelease: Release,
+  options: PublishOptions & Partial<CarriedOptions>,
+): void {
   const requiredFlags = [
     ...(options.allowRemovals ? [] : ['--allow-removals']),
     ...listOmittedOptions(options).map(name => `--${name} or --no-${name}`),
@@ -63,7 +68,7 @@ export function assertRemovalsAllowed(report: ReleaseReport, options: PublishOpt
   if (options.allowRemovals || report.excessiveRemovals.length === 0) return;
   throw new PublishError(
     [
-      `Version ${report.version} would remove over ${MAX_REMOVED_PERCENT}% of the items or images ` +
+      `Version ${report.version} would remove over ${MAX_REMOVED_PERCENT}% of the items, images, local names or warnings ` +
         `of version ${report.previousRelease?.version}:`,
       ...report.excessiveRemovals.map(removal => `  ${removal}`),
       'Nothing was published. Check the item list and --images-directory; --dry-run lists every ' +
@@ -74,7 +79,10 @@ export function assertRemovalsAllowed(report: ReleaseReport, options: PublishOpt
 
 /** Builds a release in memory and compares it with the previous one. It writes nothing. */
 export async function planRelease(rawOptions: PublishOptions): Promise<ReleasePlan> {
-  const options = parsePublishOptions(rawOptions);
+  const { formFile, ...textOptions } = parsePublishOptions(rawOptions);
+  const { form, warnings: formWarnings } =
+    typeof formFile === 'string' ? await loadForm(formFile) : { form: formFile, warnings: [] };
+  const options = { ...textOptions, form };
   const { releasesDirectory, version } = options;
   const previousRelease = await readPreviousRelease(releasesDirectory);
   const source = await readSource(options);
@@ -84,7 +92,7 @@ export async function planRelease(rawOptions: PublishOptions): Promise<ReleasePl
     previousRelease && (await readPublishedContent(releasesDirectory, previousRelease));
   const carriedOptions = resolveCarriedOptions(options, previous?.carriedOptions);
   const catalogue = buildCatalogueContent(source.items, carriedOptions.notice);
-  const database = buildDatabase(catalogue);
+  const database = buildDatabase({ ...catalogue, form: carriedOptions.form });
   const sha256 = computeSha256(database);
   if (previousRelease && !previous && sha256 !== previousRelease.sha256) {
     assertIndependentOfRelease(previousRelease, options);
@@ -112,6 +120,7 @@ export async function planRelease(rawOptions: PublishOptions): Promise<ReleasePl
       version,
       previousRelease,
       changes,
+      formWarnings,
       excessiveRemovals: changes
         ? listExcessiveRemovals(previous.items, catalogue.items, changes)
         : [],

@@ -12,12 +12,14 @@ export type PublishProgress =
   | { stage: 'images'; completedCount: number; totalCount: number };
 
 export interface PublishOptions
-  extends Pick<ItemListOptions, 'columns' | 'encoding'>, Partial<CarriedOptions> {
+  extends Pick<ItemListOptions, 'columns' | 'encoding'>, Partial<Pick<CarriedOptions, 'notice'>> {
   itemsFile: string;
   version: string;
   releasesDirectory: string;
   /** Without it, the list's image column is ignored. */
   imagesDirectory?: string;
+  /** The company form. Null removes it, and by default the previous release's is kept. */
+  formFile?: string | null;
   skipInvalid?: boolean;
   allowRemovals?: boolean;
   /** An ISO 8601 date or time. Defaults to now. */
@@ -43,6 +45,9 @@ function parseNotice(text: string): string {
 export function parsePublishOptions(options: PublishOptions): PublishOptions {
   const version = options.version.trim();
   assertValidVersion(version);
+  if (options.formFile?.trim() === '') {
+    throw new PublishError('--form is empty. To publish without a form, pass --no-form.');
+  }
   const notice = typeof options.notice === 'string' ? parseNotice(options.notice) : options.notice;
   return { ...options, version, notice };
 }

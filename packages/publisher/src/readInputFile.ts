@@ -4,10 +4,17 @@ import { assertWithinLimit, type TableLimits } from '@forepeak/domain/table/limi
 
 import { PublishError } from './publishError';
 
-/** Rejects a file over `limits.fileBytes` before reading it into memory. */
-export async function readInputFile(filePath: string, limits: TableLimits): Promise<Buffer> {
+/** `assertSize` can reject the file before it is read into memory. */
+export async function readLimitedFile(
+  filePath: string,
+  assertSize: (sizeBytes: number) => void,
+): Promise<Buffer> {
   const fileStats = await stat(filePath);
   if (fileStats.isDirectory()) throw new PublishError(`${filePath} is a directory, not a file.`);
-  assertWithinLimit(limits, 'fileBytes', fileStats.size);
+  assertSize(fileStats.size);
   return readFile(filePath);
+}
+
+export function readInputFile(filePath: string, limits: TableLimits): Promise<Buffer> {
+  return readLimitedFile(filePath, sizeBytes => assertWithinLimit(limits, 'fileBytes', sizeBytes));
 }

@@ -8,7 +8,9 @@ export function createColumnOptionParser<Field extends string>(
 ): (text: string, columnNames?: ColumnNames<Field>) => ColumnNames<Field> {
   return (text, columnNames = {}) => {
     const [fieldText = '', ...nameParts] = text.split('=');
-    const field = fields.find(candidate => candidate === fieldText.trim().toLowerCase());
+    const field = fields.find(
+      candidate => candidate.toLowerCase() === fieldText.trim().toLowerCase(),
+    );
     const name = nameParts.join('=').trim();
     if (!field || name === '') {
       throw new InvalidArgumentError(

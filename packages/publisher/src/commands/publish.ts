@@ -20,10 +20,14 @@ const STAGE_MESSAGES = {
 
 type Columns = PublishOptions['columns'];
 
-interface PublishCommandOptions extends Omit<PublishOptions, 'itemsFile' | 'columns' | 'notice'> {
+interface PublishCommandOptions extends Omit<
+  PublishOptions,
+  'itemsFile' | 'columns' | 'notice' | 'formFile'
+> {
   column?: Columns;
-  /** Commander gives false for `--no-notice`. */
+  /** Commander gives false for `--no-notice` and `--no-form`. */
   notice?: string | false;
+  form?: string | false;
   dryRun?: boolean;
 }
 
@@ -45,12 +49,13 @@ function printReport(report: ReleaseReport, summaryLines: string[]): void {
 }
 
 async function runPublish(itemsFile: string, commandOptions: PublishCommandOptions): Promise<void> {
-  const { column: columns, notice, dryRun, ...otherOptions } = commandOptions;
+  const { column: columns, notice, form, dryRun, ...otherOptions } = commandOptions;
   const options: PublishOptions = {
     ...otherOptions,
     itemsFile,
     columns,
     notice: notice === false ? null : notice,
+    formFile: form === false ? null : form,
     onProgress: printProgress,
   };
 
@@ -77,6 +82,11 @@ export function createPublishCommand(): Command {
     )
     .option('--no-notice', 'remove the notice of the previous release')
     .option(
+      '--form <file>',
+      'the company form for exports; by default, that of the previous release',
+    )
+    .option('--no-form', 'remove the form of the previous release')
+    .option(
       '--column <field=header>',
       'the header of a column; repeatable',
       createColumnOptionParser(ITEM_FIELDS),
@@ -85,7 +95,7 @@ export function createPublishCommand(): Command {
     .option('--skip-invalid', 'publish the valid rows, keeping the first of each code')
     .option(
       '--allow-removals',
-      `publish even if over ${MAX_REMOVED_PERCENT}% of the items or images are removed`,
+      `publish even if over ${MAX_REMOVED_PERCENT}% of the items, images, local names or warnings are removed`,
     )
     .option('--dry-run', 'run every check and list the changes, but write nothing')
     .action(runPublish);

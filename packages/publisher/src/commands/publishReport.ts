@@ -1,5 +1,6 @@
 import type { Item } from '@forepeak/domain/catalogue/types';
 import { formatCount } from '@forepeak/domain/counts';
+import { quoteHeadings } from '@forepeak/domain/table/table';
 
 import type { ChangedItem } from '../items/compareItems';
 import { formatRowError, formatRowRanges } from '../items/rowErrors';
@@ -15,6 +16,9 @@ function formatChangedItem({ previousItem, item, fields }: ChangedItem): string 
     unit: `unit ${previousItem.unit} -> ${item.unit}`,
     description: 'description',
     imageKeys: 'images',
+    localName: 'local name',
+    warning: item.warning ? `warning "${item.warning}"` : 'warning removed',
+    replacedBy: item.replacedBy ? `replaced by ${item.replacedBy}` : 'no longer replaced',
   };
   return `${formatItem(item)} (${fields.map(field => fieldChanges[field]).join('; ')})`;
 }
@@ -39,7 +43,14 @@ export function listWarningLines(report: ReleaseReport): string[] {
     report;
   const imageErrors = report.images?.errors ?? [];
   return [
+    ...report.formWarnings,
     ...report.fileWarnings,
+    ...(report.unreadHeadings.length > 0
+      ? [
+          `Columns that were not read: ${quoteHeadings(report.unreadHeadings)}. ` +
+            'To read one, pass --column FIELD=HEADER.',
+        ]
+      : []),
     ...(report.struckRows.length > 0
       ? [
           `Left out ${formatCount(report.struckRows.length, 'struck-through row')}:`,

@@ -31,20 +31,25 @@ function formatImageTotals(report: ImageReport): string {
   );
 }
 
+function formatCounts(countsByNoun: Record<string, number>): string {
+  return Object.entries(countsByNoun)
+    .filter(([, count]) => count > 0)
+    .map(([noun, count]) => formatCount(count, noun))
+    .join(', ');
+}
+
 /** Repeats the counts of the warnings, because the list of changes can scroll them out of view. */
 function formatWarningCounts(report: ReleaseReport): string {
-  const countsByNoun = {
+  return formatCounts({
+    'form warning': report.formWarnings.length,
+    'unread column': report.unreadHeadings.length,
     'file format warning': report.fileWarnings.length,
     'struck-through row': report.struckRows.length,
     'skipped row': report.skippedRows.length,
     'missing image': report.images?.errors.length ?? 0,
     'ignored image cell': report.ignoredImageItemCount,
     'unknown unit': report.itemCountsByUnknownUnit.size,
-  };
-  return Object.entries(countsByNoun)
-    .filter(([, count]) => count > 0)
-    .map(([noun, count]) => formatCount(count, noun))
-    .join(', ');
+  });
 }
 
 function formatPatchSize({ release, previousRelease }: PublishResult): string | undefined {
@@ -65,6 +70,12 @@ function listContentLines(report: ReleaseReport): string[] {
     ...listLabelledLines({
       Warnings: formatWarningCounts(report),
       Notice: report.notice,
+      Form: report.form && `${report.form.fileName}, ${formatSize(report.form.bytes.length)}`,
+      Items: formatCounts({
+        'local name': report.annotationCounts.localName,
+        warning: report.annotationCounts.warning,
+        replacement: report.annotationCounts.replacedBy,
+      }),
       Images: report.images && formatImageTotals(report.images),
     }),
   ];

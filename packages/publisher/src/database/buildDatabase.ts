@@ -1,5 +1,12 @@
 import Database from 'better-sqlite3';
 
+import {
+  ANNOTATION_COLUMNS_SQL,
+  ANNOTATION_FIELDS,
+  ANNOTATION_TABLES,
+  FORM_COLUMNS_SQL,
+  FORM_TABLE,
+} from '@forepeak/domain/catalogue/optionalTables';
 import { CATALOGUE_APPLICATION_ID, CATALOGUE_SCHEMA_SQL } from '@forepeak/domain/catalogue/schema';
 import type { CatalogueContent, Item } from '@forepeak/domain/catalogue/types';
 import { PAGE_SIZE_BYTES } from '@forepeak/domain/patch/cellPointers';
@@ -41,6 +48,21 @@ function writeItems(database: Database.Database, items: Item[]): void {
   }
 }
 
+/** Creates only the tables that have rows, so a catalogue without any is no larger for them. */
+function writeOptionalTables(database: Database.Database, { items, form }: CatalogueContent): void {
+  for (const field of ANNOTATION_FIELDS) {
+    const annotatedItems = items.filter(item => item[field]);
+    if (annotatedItems.length === 0) continue;
+    database.exec(`CREATE TABLE ${ANNOTATION_TABLES[field]} ${ANNOTATION_COLUMNS_SQL}`);
+    const insertText = database.prepare(`INSERT INTO ${ANNOTATION_TABLES[field]} VALUES (?, ?)`);
+    for (const item of annotatedItems) insertText.run(Number(item.code), item[field]);
+  }
+  if (form) {
+    database.exec(`CREATE TABLE ${FORM_TABLE} ${FORM_COLUMNS_SQL}`);
+    database.prepare(`INSERT INTO ${FORM_TABLE} VALUES (?, ?)`).run(form.fileName, form.bytes);
+  }
+}
+
 /** Returns the bytes of a catalogue database. The same `content` gives the same bytes. */
 export function buildDatabase(content: CatalogueContent): Buffer {
   // An empty name gives a temporary database. Unlike `:memory:`, it spills to disk when it is large.
@@ -57,6 +79,7 @@ export function buildDatabase(content: CatalogueContent): Buffer {
       writeHierarchy(database, content);
       writeItems(database, content.items);
       writeSearchIndex(database, content.items);
+      writeOptionalTables(database, content);
     })();
     // Drops free pages and makes each table contiguous, which also compresses better.
     database.exec('VACUUM');

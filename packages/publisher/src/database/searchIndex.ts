@@ -9,6 +9,7 @@ import {
   MAX_RARE_POSTING_COUNT,
   PREFIX_MARKER,
 } from '@forepeak/domain/search/indexFormat';
+import { getLocalNameTerms } from '@forepeak/domain/search/localNameTerms';
 
 /** A common prefix with more completions is indexed as a term. A lower value trades size for speed. */
 const MAX_COMPLETION_COUNT = 48;
@@ -29,6 +30,12 @@ interface IndexDocument {
   descriptionEntries: TermEntry[];
 }
 
+/** A local name is indexed as a part of the name, so one query can mix both languages. */
+function getNameTerms({ name, localName }: Item): string[] {
+  const terms = getDocumentTerms(name);
+  return localName ? [...new Set([...terms, ...getLocalNameTerms(localName)])] : terms;
+}
+
 function tokenizeItems(items: Item[]): { documents: IndexDocument[]; entries: TermEntry[] } {
   const entriesByTerm = new Map<string, TermEntry>();
   const entriesByDescription = new Map<string, TermEntry[]>();
@@ -42,8 +49,9 @@ function tokenizeItems(items: Item[]): { documents: IndexDocument[]; entries: Te
     return entry;
   }
 
-  const documents = items.map(({ code, name, description }) => {
-    const nameEntries = getDocumentTerms(name).map(getEntry);
+  const documents = items.map(item => {
+    const { code, description } = item;
+    const nameEntries = getNameTerms(item).map(getEntry);
     const descriptionEntries =
       entriesByDescription.get(description) ??
       getDocumentTerms(description).map(term => getEntry(DESCRIPTION_MARKER + term));

@@ -1,8 +1,9 @@
+import { ANNOTATION_FIELDS } from '@forepeak/domain/catalogue/optionalTables';
 import type { CatalogueDb, Item } from '@forepeak/domain/catalogue/types';
 import { formatCode } from '@forepeak/domain/codes';
 
 const CODES_PER_SECTION = 100;
-const COMPARED_FIELDS = ['name', 'unit', 'description', 'imageKeys'] as const;
+const COMPARED_FIELDS = ['name', 'unit', 'description', 'imageKeys', ...ANNOTATION_FIELDS] as const;
 
 export interface ChangedItem {
   previousItem: Item;

@@ -1,3 +1,5 @@
+import { ANNOTATION_FIELDS } from '@forepeak/domain/catalogue/optionalTables';
+import type { ItemAnnotations } from '@forepeak/domain/catalogue/types';
 import { formatCount } from '@forepeak/domain/counts';
 import { readItemList } from '@forepeak/domain/table/itemList';
 import { ITEM_LIST_LIMITS } from '@forepeak/domain/table/limits';
@@ -15,7 +17,10 @@ import { validateRows } from './validateRows';
 
 export interface SourceReport {
   itemCount: number;
+  /** The number of items that have each annotation. */
+  annotationCounts: Record<keyof ItemAnnotations, number>;
   fileWarnings: string[];
+  unreadHeadings: string[];
   /** They are not published. Hidden rows are, because a filter is not a decision to withdraw them. */
   struckRows: RowLocation[];
   skippedRows: RowError[];
@@ -47,10 +52,12 @@ export async function readSource(options: PublishOptions): Promise<Source> {
   onProgress?.({ stage: 'reading' });
   const listBytes = await readInputFile(itemsFile, ITEM_LIST_LIMITS);
   const fileWarnings: string[] = [];
+  const unreadHeadings: string[] = [];
   const rows = await readItemList(listBytes, {
     columns,
     encoding,
     onWarning: warning => fileWarnings.push(warning),
+    onUnreadColumn: heading => unreadHeadings.push(heading),
   });
   const { validRows, invalidRows, struckRows, mergedDuplicateCount } = validateRows(rows);
   if (invalidRows.length > 0 && !options.skipInvalid) {
@@ -69,15 +76,33 @@ export async function readSource(options: PublishOptions): Promise<Source> {
       })
     : null;
 
+  const annotationCounts = { localName: 0, warning: 0, replacedBy: 0 };
   const items = validRows.map(row => {
     const { code, name, description, unit, category, section, subsection } = row;
     const imageKeys = images?.getImageKeys(row) ?? [];
-    return { code, name, description, unit, imageKeys, category, section, subsection };
+    const item: SourceItem = {
+      code,
+      name,
+      description,
+      unit,
+      imageKeys,
+      category,
+      section,
+      subsection,
+    };
+    for (const field of ANNOTATION_FIELDS) {
+      if (row[field] === '') continue;
+      item[field] = row[field];
+      annotationCounts[field] += 1;
+    }
+    return item;
   });
   const unitCounts = [...countValues(items.map(item => item.unit))];
   const report = {
     itemCount: items.length,
+    annotationCounts,
     fileWarnings,
+    unreadHeadings,
     struckRows,
     skippedRows: invalidRows,
     mergedDuplicateCount,

@@ -1,4 +1,4 @@
-import type { Item } from '@forepeak/domain/catalogue/types';
+import type { Item, ItemAnnotations } from '@forepeak/domain/catalogue/types';
 import { formatCount, formatInteger } from '@forepeak/domain/counts';
 
 import type { ItemChanges } from './compareItems';
@@ -27,6 +27,11 @@ export function listExcessiveRemovals(
     imageKey => !imageKeys.has(imageKey),
   );
 
+  const countLosses = (field: keyof ItemAnnotations): { count: number; totalCount: number } => ({
+    count: changed.filter(({ item, previousItem }) => previousItem[field] && !item[field]).length,
+    totalCount: previousItems.filter(item => item[field]).length,
+  });
+
   const removals = [
     { prefix: '', noun: 'item', count: removed.length, totalCount: previousItems.length },
     {
@@ -41,6 +46,9 @@ export function listExcessiveRemovals(
       count: removedImageKeys.length,
       totalCount: collectImageKeys(previousItems).size,
     },
+    { prefix: '', noun: 'local name', ...countLosses('localName') },
+    { prefix: '', noun: 'warning', ...countLosses('warning') },
+    { prefix: '', noun: 'replacement', ...countLosses('replacedBy') },
   ];
   return removals
     .filter(({ count, totalCount }) => count * 100 > totalCount * MAX_REMOVED_PERCENT)

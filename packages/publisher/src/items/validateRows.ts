@@ -25,6 +25,9 @@ const MAX_FIELD_LENGTHS = {
   category: 200,
   section: 200,
   subsection: 200,
+  localName: MAX_TEXT_LENGTHS.description,
+  warning: 200,
+  replacedBy: 200,
 };
 
 type TextField = keyof typeof MAX_FIELD_LENGTHS;
@@ -79,6 +82,20 @@ function findConflict(row: ValidRow, firstRow: ValidRow): string | undefined {
   return `code ${row.code} is already listed with a different ${differingFields.join(' and ')} (${firstLocation})`;
 }
 
+/** One tap must lead to an item that can be ordered, so a replacement is not replaced in turn. */
+function findReplacementError(
+  { code, replacedBy }: ValidRow,
+  rowsByCode: Map<string, ValidRow>,
+): string | undefined {
+  if (replacedBy === '') return undefined;
+  if (replacedBy === code) return `item ${code} is replaced by itself`;
+  const replacement = rowsByCode.get(replacedBy);
+  if (!replacement)
+    return `item ${code} is replaced by "${replacedBy}", which is not a code in the list`;
+  if (replacement.replacedBy === '') return undefined;
+  return `item ${code} is replaced by ${replacedBy}, which is itself replaced by ${replacement.replacedBy}`;
+}
+
 export function validateRows(rows: ItemListRow[]): ValidationResult {
   const rowsByCode = new Map<string, ValidRow>();
   const invalidRows: RowError[] = [];
@@ -96,6 +113,15 @@ export function validateRows(rows: ItemListRow[]): ValidationResult {
     if (message) invalidRows.push({ row, message });
     else if (firstRow) mergedDuplicateCount += 1;
     else rowsByCode.set(row.code, row);
+  }
+
+  const replacementErrors = [...rowsByCode.values()].flatMap(row => {
+    const message = findReplacementError(row, rowsByCode);
+    return message ? { row, message } : [];
+  });
+  for (const error of replacementErrors) {
+    invalidRows.push(error);
+    rowsByCode.delete(error.row.code);
   }
 
   const struckRows = rows.filter(row => row.isStruck);

@@ -1,4 +1,4 @@
-import type { CatalogueDb } from '@forepeak/domain/catalogue/types';
+import type { CatalogueDb, CompanyForm } from '@forepeak/domain/catalogue/types';
 
 /**
  * The options that a release takes from the previous one when they are omitted. Null means that the
@@ -6,21 +6,22 @@ import type { CatalogueDb } from '@forepeak/domain/catalogue/types';
  */
 export interface CarriedOptions {
   notice: string | null;
+  form: CompanyForm | null;
 }
 
-const FIRST_RELEASE_OPTIONS: CarriedOptions = { notice: null };
+const FIRST_RELEASE_OPTIONS: CarriedOptions = { notice: null, form: null };
 
 export async function readCarriedOptions(catalogue: CatalogueDb): Promise<CarriedOptions> {
   const { notice } = await catalogue.getInfo();
-  return { notice };
+  return { notice, form: await catalogue.getCompanyForm() };
 }
 
 export function resolveCarriedOptions(
   givenOptions: Partial<CarriedOptions>,
   previousOptions = FIRST_RELEASE_OPTIONS,
 ): CarriedOptions {
-  const { notice = previousOptions.notice } = givenOptions;
-  return { notice };
+  const { notice = previousOptions.notice, form = previousOptions.form } = givenOptions;
+  return { notice, form };
 }
 
 export function listOmittedOptions(givenOptions: Partial<CarriedOptions>): string[] {
