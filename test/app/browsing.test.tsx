@@ -108,7 +108,9 @@ it.each([
   await launchWithCatalogue();
   await openItem(SHACKLE);
   const heading = screen.getByRole('heading', { name: SHACKLE.name });
-  await fireEvent(findAncestorWithProp(heading, 'onLayout'), 'layout', { nativeEvent: { layout: { height: 120 } } });
+  await fireEvent(findAncestorWithProp(heading, 'onLayout'), 'layout', {
+    nativeEvent: { layout: { height: 120 } },
+  });
 
   await fireEvent.scroll(findAncestorWithProp(heading, 'onScroll'), {
     nativeEvent: {

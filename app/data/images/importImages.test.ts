@@ -32,7 +32,9 @@ async function importThreeCategories(choice: string[]) {
   store.dispatch(setChoice(choice));
 
   const counts = await store.dispatch(importImages(directory, categories, () => undefined));
-  const cachedIds = categories.filter(({ imageKeys }) => cache.hasImage(imageKeys[0]!)).map(({ id }) => id);
+  const cachedIds = categories
+    .filter(({ imageKeys }) => cache.hasImage(imageKeys[0]!))
+    .map(({ id }) => id);
   return { counts, cachedIds, choice: selectCategoryChoice(store.getState()) };
 }
 

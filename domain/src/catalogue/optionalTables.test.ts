@@ -37,8 +37,11 @@ it('has no form if the table is absent', async () => {
   expect(await catalogue.getCompanyForm()).toBeNull();
 });
 
-it.each([...Object.values(ANNOTATION_TABLES), FORM_TABLE])('does not create an empty table %s', tableName => {
-  const database = buildDatabase(buildCatalogueContent([{ ...ROPE, imageKeys: [] }], null));
+it.each([...Object.values(ANNOTATION_TABLES), FORM_TABLE])(
+  'does not create an empty table %s',
+  tableName => {
+    const database = buildDatabase(buildCatalogueContent([{ ...ROPE, imageKeys: [] }], null));
 
-  expect(database.includes(tableName)).toBe(false);
-});
+    expect(database.includes(tableName)).toBe(false);
+  },
+);

@@ -42,9 +42,7 @@ function getFormatCode(styleSheet: Element, formatId: string): string {
     ({ attribs }) => attribs.numFmtId === formatId,
   );
   if (customFormat) return getAttribute(customFormat, 'formatCode');
-  return BUILT_IN_DATE_FORMAT_ID.test(formatId)
-    ? 'd/m/y'
-    : (BUILT_IN_FORMAT_CODES[formatId] ?? '');
+  return BUILT_IN_DATE_FORMAT_ID.test(formatId) ? 'd/m/y' : (BUILT_IN_FORMAT_CODES[formatId] ?? '');
 }
 
 function getFormatKind(formatCode: string): CellStyle['formatKind'] {

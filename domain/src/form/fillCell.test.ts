@@ -1,8 +1,16 @@
-import { createExcelForm, createForm, fillTestForm, LINE_ROW, loadWorkbook } from '@test/factories/forms';
+import {
+  createExcelForm,
+  createForm,
+  fillTestForm,
+  LINE_ROW,
+  loadWorkbook,
+} from '@test/factories/forms';
 import { ONIONS } from '@test/factories/items';
 import { createLine } from '@test/factories/requisitions';
 
-const LONG_TEXT = 'Globe valve, cast steel, flanged, with class certificate, PN40, DN100. '.repeat(3);
+const LONG_TEXT = 'Globe valve, cast steel, flanged, with class certificate, PN40, DN100. '.repeat(
+  3,
+);
 
 async function fillSheet(form, lineFields = {}, header = {}) {
   const filledForm = fillTestForm(form, [createLine(ONIONS, lineFields)], header);
@@ -18,13 +26,16 @@ it.each([
   ['0 "pcs"', 2, undefined],
   ['@', 2, undefined],
   ['dd.mm.yyyy', 2, undefined],
-])('in the format %s, shows the quantity %d in the format %s', async (numFmt, quantity, expectedFormat) => {
-  const form = await createForm([LINE_ROW], sheet => (sheet.getCell('C1').numFmt = numFmt));
+])(
+  'in the format %s, shows the quantity %d in the format %s',
+  async (numFmt, quantity, expectedFormat) => {
+    const form = await createForm([LINE_ROW], sheet => (sheet.getCell('C1').numFmt = numFmt));
 
-  const cell = (await fillSheet(form, { quantity })).getCell('C1');
+    const cell = (await fillSheet(form, { quantity })).getCell('C1');
 
-  expect([cell.value, cell.numFmt]).toEqual([quantity, expectedFormat]);
-});
+    expect([cell.value, cell.numFmt]).toEqual([quantity, expectedFormat]);
+  },
+);
 
 it('shrinks a quantity that is wider than its column', async () => {
   const sheet = await fillSheet(createExcelForm(), { quantity: 123456.789 });
@@ -61,5 +72,8 @@ it('fills a placeholder that spans two fonts, and keeps the font of its label', 
   const sheet = await fillSheet(createExcelForm(), {}, { vesselName: 'Aurora' });
 
   const runs = sheet.getCell('C2').value.richText;
-  expect(runs.map(({ text, font }) => [text, font.bold])).toEqual([['Vessel: ', true], ['Aurora', undefined]]);
+  expect(runs.map(({ text, font }) => [text, font.bold])).toEqual([
+    ['Vessel: ', true],
+    ['Aurora', undefined],
+  ]);
 });

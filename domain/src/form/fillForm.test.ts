@@ -2,7 +2,15 @@ import fc from 'fast-check';
 import { unzipSync } from 'fflate';
 
 import { createSampleForm } from '@dev/sample/sampleForm';
-import { createExcelForm, createForm, fillTestForm, HEADING_ROW, LINE_ROW, loadWorkbook, readLibreOfficeForm } from '@test/factories/forms';
+import {
+  createExcelForm,
+  createForm,
+  fillTestForm,
+  HEADING_ROW,
+  LINE_ROW,
+  loadWorkbook,
+  readLibreOfficeForm,
+} from '@test/factories/forms';
 import { GLOVES, ONIONS, SHACKLE, TEST_ITEMS } from '@test/factories/items';
 import { createLine, createLines, createNonCatalogueLine } from '@test/factories/requisitions';
 import { createInMemoryCatalogueDb } from '@test/fakes/inMemoryCatalogueDb';
@@ -16,11 +24,21 @@ import { EMPTY_HEADER } from '../requisition/requisition';
 import { lineContentSchema } from '../requisition/schema';
 import { fillForm } from './fillForm';
 
-const DETAILS = { remark: 'Size 10\nfor the bosun', remainingOnBoard: 0, maker: 'Acme', partNumber: '00-17' };
+const DETAILS = {
+  remark: 'Size 10\nfor the bosun',
+  remainingOnBoard: 0,
+  maker: 'Acme',
+  partNumber: '00-17',
+};
 
 describe.each([
   { origin: 'exceljs', loadForm: createSampleForm, lineRowIndex: 10, columnIndexes: [2, 3, 5] },
-  { origin: 'LibreOffice', loadForm: readLibreOfficeForm, lineRowIndex: 5, columnIndexes: [3, 2, 1] },
+  {
+    origin: 'LibreOffice',
+    loadForm: readLibreOfficeForm,
+    lineRowIndex: 5,
+    columnIndexes: [3, 2, 1],
+  },
   { origin: 'Excel', loadForm: createExcelForm, lineRowIndex: 6, columnIndexes: [2, 4, 5] },
 ])('a form as $origin writes it', ({ loadForm, lineRowIndex, columnIndexes }) => {
   it.each([1, 60, 999])('holds %i lines, followed by its total', async lineCount => {
@@ -52,7 +70,9 @@ describe.each([
 
     const filledForm = fillTestForm(form, createLines(60));
 
-    expect(await readStyle(filledForm, lineRowIndex + 60)).toEqual(await readStyle(form, lineRowIndex + 1));
+    expect(await readStyle(filledForm, lineRowIndex + 60)).toEqual(
+      await readStyle(form, lineRowIndex + 1),
+    );
   });
 
   it('imports back with every value of its lines', async () => {
@@ -83,7 +103,10 @@ describe('values', () => {
   });
 
   it('keeps any typed text as text', async () => {
-    const form = await createForm([[...HEADING_ROW, 'Remark'], [...LINE_ROW, '{{line.remark}}']]);
+    const form = await createForm([
+      [...HEADING_ROW, 'Remark'],
+      [...LINE_ROW, '{{line.remark}}'],
+    ]);
     const fragment = fc.oneof(
       fc.constantFrom('=1+1', '{{note}}', '&amp;', '</t>', '_x0041_', '$&', '\r\n', '\0', '\ud800'),
       fc.string({ unit: 'grapheme', maxLength: 4 }),
@@ -104,7 +127,9 @@ describe('values', () => {
   it('fills several placeholders inside text', async () => {
     const form = await createForm([['{{vesselName}}, {{date}}: {{lineCount}} lines'], LINE_ROW]);
 
-    const rows = await readWorkbookRows(fillTestForm(form, createLines(2), { vesselName: 'Aurora' }));
+    const rows = await readWorkbookRows(
+      fillTestForm(form, createLines(2), { vesselName: 'Aurora' }),
+    );
 
     expect(rows[0][0]).toBe('Aurora, 08 Jan 2027: 2 lines');
   });
@@ -130,13 +155,23 @@ describe('values without a placeholder', () => {
 
     const rows = await readWorkbookRows(fillTestForm(form, [createLine(GLOVES, DETAILS)]));
 
-    expect(rows[0][0].split('\n')).toEqual([GLOVES.name, 'IMPA 190210', 'On board: 0', 'Maker: Acme', 'Part number: 00-17', 'Remark: Size 10', 'for the bosun']);
+    expect(rows[0][0].split('\n')).toEqual([
+      GLOVES.name,
+      'IMPA 190210',
+      'On board: 0',
+      'Maker: Acme',
+      'Part number: 00-17',
+      'Remark: Size 10',
+      'for the bosun',
+    ]);
   });
 
   it('appends those of the header to the note', async () => {
     const { bytes, omittedLabels } = fillForm(await createForm([['{{note}}'], LINE_ROW]), content);
 
-    expect((await readWorkbookRows(bytes))[0][0]).toBe('By barge\nDepartment: Engine; Priority: Urgent');
+    expect((await readWorkbookRows(bytes))[0][0]).toBe(
+      'By barge\nDepartment: Engine; Priority: Urgent',
+    );
     expect(omittedLabels).toEqual([]);
   });
 

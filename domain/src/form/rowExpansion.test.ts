@@ -3,7 +3,13 @@ import fc from 'fast-check';
 import { moveFormula, repeatFormula } from './rowExpansion';
 
 /** The lines take rows 10 to 14. */
-const CONTEXT = { lineSheetName: 'Order', lineRowNumber: 10, lineCount: 5, sheetName: 'Order', location: 'Cell X1' };
+const CONTEXT = {
+  lineSheetName: 'Order',
+  lineRowNumber: 10,
+  lineCount: 5,
+  sheetName: 'Order',
+  location: 'Cell X1',
+};
 
 describe('a formula outside the line row', () => {
   it.each([
@@ -17,12 +23,16 @@ describe('a formula outside the line row', () => {
     expect(moveFormula(formula, CONTEXT)).toBe(expectedFormula);
   });
 
-  it.each(['"see ""A11"" and A12"', 'LOG10(1E11)', 'Rate_A11+A11B+Größe11', "Lists!A11+'Q11 list'!A11:B12+[1]Order!A11", 'Tab11[[#This Row],[Q11]]', 'OFFSET(Lists!$A$1,0,0,9)'])(
-    '%s is unchanged',
-    formula => {
-      expect(moveFormula(formula, CONTEXT)).toBe(formula);
-    },
-  );
+  it.each([
+    '"see ""A11"" and A12"',
+    'LOG10(1E11)',
+    'Rate_A11+A11B+Größe11',
+    "Lists!A11+'Q11 list'!A11:B12+[1]Order!A11",
+    'Tab11[[#This Row],[Q11]]',
+    'OFFSET(Lists!$A$1,0,0,9)',
+  ])('%s is unchanged', formula => {
+    expect(moveFormula(formula, CONTEXT)).toBe(formula);
+  });
 
   it.each([
     ['G10*2', 'the formula uses G10'],
@@ -66,6 +76,8 @@ describe('a formula in the line row, on the third line', () => {
   });
 
   it.each(['B3', 'G11', 'Lists!A10'])('%s is rejected as ambiguous', formula => {
-    expect(() => repeatFormula(formula, 10, 2, CONTEXT)).toThrow(`Cell X1: ${formula} would point to other cells`);
+    expect(() => repeatFormula(formula, 10, 2, CONTEXT)).toThrow(
+      `Cell X1: ${formula} would point to other cells`,
+    );
   });
 });

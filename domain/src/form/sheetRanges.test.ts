@@ -1,6 +1,12 @@
 import { unzipSync } from 'fflate';
 
-import { createExcelForm, createForm, fillTestForm, HEADING_ROW, LINE_ROW } from '@test/factories/forms';
+import {
+  createExcelForm,
+  createForm,
+  fillTestForm,
+  HEADING_ROW,
+  LINE_ROW,
+} from '@test/factories/forms';
 import { createLines } from '@test/factories/requisitions';
 import { editWorkbookPart, FIRST_SHEET_PATH, readWorkbookPart } from '@test/factories/spreadsheets';
 import { readWorkbookRows } from '@test/support/readWorkbook';
@@ -53,7 +59,8 @@ describe('with three lines from row 7', () => {
   });
 
   it('keeps the fonts', () => {
-    const readFonts = bytes => /<fonts.*<\/fonts>/.exec(readWorkbookPart(bytes, 'xl/styles.xml'))[0];
+    const readFonts = bytes =>
+      /<fonts.*<\/fonts>/.exec(readWorkbookPart(bytes, 'xl/styles.xml'))[0];
 
     expect(readFonts(filledForm)).toBe(readFonts(createExcelForm()));
   });
@@ -70,7 +77,9 @@ describe('with three lines from row 7', () => {
 });
 
 it('keeps the size of a logo whose rows grow', () => {
-  const filledForm = fillTestForm(createExcelForm(), createLines(1), { vesselName: 'W'.repeat(60) });
+  const filledForm = fillTestForm(createExcelForm(), createLines(1), {
+    vesselName: 'W'.repeat(60),
+  });
 
   expect(readWorkbookPart(filledForm, DRAWING_PATH)).toMatch(
     /<xdr:oneCellAnchor>\s<xdr:from>.*\s<xdr:ext cx="762000" cy="762000"\/>/,
@@ -78,7 +87,10 @@ it('keeps the size of a logo whose rows grow', () => {
 });
 
 it('inserts the first merge at the position that the schema requires', async () => {
-  const form = await createForm([['{{note}}'], HEADING_ROW, LINE_ROW], sheet => (sheet.autoFilter = 'A2:D3'));
+  const form = await createForm(
+    [['{{note}}'], HEADING_ROW, LINE_ROW],
+    sheet => (sheet.autoFilter = 'A2:D3'),
+  );
 
   const filledForm = fillTestForm(form, createLines(2), { note: 'By barge. '.repeat(20) });
 
@@ -89,7 +101,9 @@ it('inserts the first merge at the position that the schema requires', async () 
 
 it('extends a table over the lines', async () => {
   const columns = HEADING_ROW.map(name => ({ name }));
-  const form = await createForm([], sheet => sheet.addTable({ name: 'Lines', ref: 'A1', columns, rows: [LINE_ROW] }));
+  const form = await createForm([], sheet =>
+    sheet.addTable({ name: 'Lines', ref: 'A1', columns, rows: [LINE_ROW] }),
+  );
 
   const tableXml = readWorkbookPart(fillTestForm(form, createLines(5)), 'xl/tables/table1.xml');
 

@@ -4,7 +4,11 @@ import { GLOVES, ROPE, SHACKLE } from '@test/factories/items';
 import { createInMemoryCatalogueDb } from '@test/fakes/inMemoryCatalogueDb';
 
 async function searchItems(glovesFields, query) {
-  const catalogue = await createInMemoryCatalogueDb([{ ...GLOVES, ...glovesFields }, { ...ROPE, localName: '套索手繩' }, SHACKLE]);
+  const catalogue = await createInMemoryCatalogueDb([
+    { ...GLOVES, ...glovesFields },
+    { ...ROPE, localName: '套索手繩' },
+    SHACKLE,
+  ]);
   return catalogue.searchItems(query).finally(() => catalogue.close());
 }
 
@@ -34,7 +38,10 @@ it('finds a name by any two consecutive Chinese characters', async () => {
 
   await fc.assert(
     fc.asyncProperty(text, character, character, text, async (start, first, second, end) => {
-      const { matches } = await searchItems({ localName: start + first + second + end }, first + second);
+      const { matches } = await searchItems(
+        { localName: start + first + second + end },
+        first + second,
+      );
 
       expect(matches.map(match => match.code)).toContain(GLOVES.code);
     }),

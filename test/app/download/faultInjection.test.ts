@@ -5,7 +5,11 @@ import { getReleaseFilePath } from '@forepeak/publisher/releases/latestCatalogue
 
 import { installFile } from '@app/data/archives/installFile';
 import { getDatabasePath } from '@app/data/catalogue/catalogueFiles';
-import { selectCatalogueDb, selectInstalledRelease, selectPendingRelease } from '@app/data/catalogue/slice';
+import {
+  selectCatalogueDb,
+  selectInstalledRelease,
+  selectPendingRelease,
+} from '@app/data/catalogue/slice';
 import { checkLatestRelease, startCatalogueDownload } from '@app/data/catalogue/thunks';
 import { countImages, getChosenPlans } from '@app/data/images/downloadPlan';
 import { refreshImageInventory } from '@app/data/images/inventory';
@@ -46,7 +50,8 @@ interface Scenario {
 
 function waitForDownloads(store: AppStore) {
   return new Promise<void>(resolve => {
-    const resolveIfStopped = () => !Object.values(store.getState().downloads).some(isDownloadRunning) && resolve();
+    const resolveIfStopped = () =>
+      !Object.values(store.getState().downloads).some(isDownloadRunning) && resolve();
     store.subscribe(resolveIfStopped);
     resolveIfStopped();
   });
@@ -56,7 +61,8 @@ function waitForDownloads(store: AppStore) {
 async function downloadRelease(store: AppStore) {
   for (let tapCount = 0; tapCount < MAX_TAP_COUNT; tapCount += 1) {
     const state = store.getState();
-    if (!selectInstalledRelease(state) || selectPendingRelease(state)) store.dispatch(startCatalogueDownload());
+    if (!selectInstalledRelease(state) || selectPendingRelease(state))
+      store.dispatch(startCatalogueDownload());
     else if (selectImageJob(state)) await store.dispatch(startImageJob());
     await waitForDownloads(store);
   }
@@ -77,7 +83,9 @@ async function inspectDevice(device: TestDevice) {
     const state = store.getState();
     const release = selectInstalledRelease(state);
     const plans = await store.dispatch(refreshImageInventory());
-    const { totalCount, missingCount } = countImages(getChosenPlans(plans, selectCategoryChoice(state)));
+    const { totalCount, missingCount } = countImages(
+      getChosenPlans(plans, selectCategoryChoice(state)),
+    );
     const catalogue = release && {
       version: release.version,
       sha256: await fileSystem.computeSha256(getDatabasePath(fileSystem, release)),
@@ -106,13 +114,27 @@ async function prepareFirstInstall(releaseOptions = {}): Promise<Scenario> {
   const initialDevice = createTestDevice(backend.url);
   storeRequisitions(initialDevice, CART);
   const release = backend.firstRelease;
-  return { backend, initialDevice, operateApp: downloadRelease, release, imageCount: 0, downloadedFile: release.archive, expectedCallName: 'fileTransfer.downloadToFile' };
+  return {
+    backend,
+    initialDevice,
+    operateApp: downloadRelease,
+    release,
+    imageCount: 0,
+    downloadedFile: release.archive,
+    expectedCallName: 'fileTransfer.downloadToFile',
+  };
 }
 
 async function prepareFileInstall(): Promise<Scenario> {
   const scenario = await prepareFirstInstall(await createIllustratedRelease());
   scenario.initialDevice.pickedFilePath = getArchiveWithImagesPath(scenario.backend);
-  return { ...scenario, operateApp: installPickedFile, imageCount: 6, downloadedFile: undefined, expectedCallName: 'zipArchiver.extractArchive' };
+  return {
+    ...scenario,
+    operateApp: installPickedFile,
+    imageCount: 6,
+    downloadedFile: undefined,
+    expectedCallName: 'zipArchiver.extractArchive',
+  };
 }
 
 async function offerUpdate({ backend, initialDevice }: Scenario, releaseOptions: object) {
@@ -133,8 +155,18 @@ async function prepareArchiveUpdate(): Promise<Scenario> {
 async function preparePatchUpdate(): Promise<Scenario> {
   const scenario = await prepareFileInstall();
   await runProcess(scenario.initialDevice, installPickedFile);
-  const release = await offerUpdate(scenario, await createIllustratedRelease('large.svg;added.svg'));
-  return { ...scenario, operateApp: downloadRelease, release, imageCount: 7, downloadedFile: release.patches![0], expectedCallName: 'fileSystem.appendBytes' };
+  const release = await offerUpdate(
+    scenario,
+    await createIllustratedRelease('large.svg;added.svg'),
+  );
+  return {
+    ...scenario,
+    operateApp: downloadRelease,
+    release,
+    imageCount: 7,
+    downloadedFile: release.patches![0],
+    expectedCallName: 'fileSystem.appendBytes',
+  };
 }
 
 /** A single image cannot resume, so its requests are not cut. */
@@ -168,7 +200,15 @@ describe.each([
   it.each<Fault['kind']>(['fails', 'fails after taking effect', 'is the last before a kill'])(
     'preserves a valid catalogue and the cart, and completes on Retry, whichever call %s',
     async kind => {
-      const { backend, initialDevice, operateApp, release, imageCount, downloadedFile, expectedCallName } = await prepareScenario();
+      const {
+        backend,
+        initialDevice,
+        operateApp,
+        release,
+        imageCount,
+        downloadedFile,
+        expectedCallName,
+      } = await prepareScenario();
       const { version, sha256 } = release;
       const oldCatalogue = (await inspectDevice(initialDevice)).catalogue;
       const newCatalogue = { version, sha256, itemName: SHACKLE.name, imageCount };
@@ -186,11 +226,19 @@ describe.each([
 
         // The call is compared too, so that a failure names it.
         const call = { faultyCallName, callNumber };
-        const allowedCatalogues = kind === 'is the last before a kill' ? [oldCatalogue, newCatalogue] : [newCatalogue];
-        expect(allowedCatalogues.map(catalogue => ({ call, catalogue, cart: CART }))).toContainEqual({ call, ...(await inspectDevice(device)) });
+        const allowedCatalogues =
+          kind === 'is the last before a kill' ? [oldCatalogue, newCatalogue] : [newCatalogue];
+        expect(
+          allowedCatalogues.map(catalogue => ({ call, catalogue, cart: CART })),
+        ).toContainEqual({ call, ...(await inspectDevice(device)) });
 
         await runProcess(device, operateApp);
-        expect({ call, ...(await inspectDevice(device)), files: listCatalogueFiles(device), imageFileCount: await countImageFiles(device) }).toEqual({
+        expect({
+          call,
+          ...(await inspectDevice(device)),
+          files: listCatalogueFiles(device),
+          imageFileCount: await countImageFiles(device),
+        }).toEqual({
           call,
           catalogue: newCatalogue,
           cart: CART,
@@ -200,7 +248,13 @@ describe.each([
         if (getSentCatalogueBytes(backend) > fileBytes) wastefulCallNames.add(faultyCallName);
       }
 
-      expect([...faultyCallNames]).toEqual(expect.arrayContaining([expectedCallName, 'keyValueStorage.setItem', 'sqlDriver.openReadOnly']));
+      expect([...faultyCallNames]).toEqual(
+        expect.arrayContaining([
+          expectedCallName,
+          'keyValueStorage.setItem',
+          'sqlDriver.openReadOnly',
+        ]),
+      );
       expect([...wastefulCallNames]).toEqual([]);
     },
   );

@@ -32,7 +32,8 @@ export async function runProcess<Result>(
       if (callCount !== fault?.callNumber) return runCall();
       faultyCallName = callName;
       if (fault.kind !== 'fails') await Promise.allSettled([runCall()]);
-      if (fault.kind !== 'is the last before a kill') throw new Error(`injected failure of ${callName}`);
+      if (fault.kind !== 'is the last before a kill')
+        throw new Error(`injected failure of ${callName}`);
       killProcess();
       reportKill();
       return new Promise(() => {});

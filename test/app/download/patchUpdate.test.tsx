@@ -23,7 +23,10 @@ function listRequestedFiles(backend) {
 }
 
 function writeManifest(backend, release) {
-  writeFileSync(`${backend.releasesDirectory}/${LATEST_MANIFEST_FILE_NAME}`, JSON.stringify(release));
+  writeFileSync(
+    `${backend.releasesDirectory}/${LATEST_MANIFEST_FILE_NAME}`,
+    JSON.stringify(release),
+  );
 }
 
 function getPatchPath({ backend, patch }: UpdateSession) {
@@ -92,21 +95,27 @@ it('offers the archive, and downloads nothing, if the patch was unlisted after t
 
 it.each<[string, (session: UpdateSession) => void]>([
   ['is missing', session => rmSync(getPatchPath(session))],
-  ['fails its checksum', session => writeFileSync(getPatchPath(session), readFileSync(getPatchPath(session)).reverse())],
+  [
+    'fails its checksum',
+    session => writeFileSync(getPatchPath(session), readFileSync(getPatchPath(session)).reverse()),
+  ],
   ['is not a zip', session => replacePatch(session, strToU8('not a zip'))],
   ['is malformed', session => replacePatch(session, zipDelta('?'))],
   ['yields another database', session => replacePatch(session, zipDelta('3\n3:abc0;'))],
-])('keeps the catalogue, and offers the archive without downloading it, if the patch %s', async (_state, invalidatePatch) => {
-  const session = await launchWithOfferedUpdate();
-  invalidatePatch(session);
+])(
+  'keeps the catalogue, and offers the archive without downloading it, if the patch %s',
+  async (_state, invalidatePatch) => {
+    const session = await launchWithOfferedUpdate();
+    invalidatePatch(session);
 
-  await pressButton(OFFER_ROW);
+    await pressButton(OFFER_ROW);
 
-  expect(await screen.findByText(FAILURE_TITLE)).toBeOnTheScreen();
-  expect(screen.getByText('2027.1')).toBeOnTheScreen();
-  await expectOfferedSize(session.release.archive!.sizeBytes);
-  expect(listRequestedFiles(session.backend)).toEqual([session.patch.url]);
-});
+    expect(await screen.findByText(FAILURE_TITLE)).toBeOnTheScreen();
+    expect(screen.getByText('2027.1')).toBeOnTheScreen();
+    await expectOfferedSize(session.release.archive!.sizeBytes);
+    expect(listRequestedFiles(session.backend)).toEqual([session.patch.url]);
+  },
+);
 
 it('installs the archive on request after the patch has failed', async () => {
   const { device, release } = await failPatchUpdate();

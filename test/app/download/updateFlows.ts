@@ -12,7 +12,9 @@ export const UP_TO_DATE_TEXT = 'The catalogue is up to date';
 export const OFFER_ROW = /^Download update, /;
 
 /** Leaves the app online on Settings, with `UPDATE` on offer. */
-export async function launchWithOfferedUpdate(): Promise<Session & { release: Release; patch: PatchArchive }> {
+export async function launchWithOfferedUpdate(): Promise<
+  Session & { release: Release; patch: PatchArchive }
+> {
   const { backend, device } = await launchOnSettings();
   const release = await backend.publishRelease(UPDATE);
   const patch = release.patches?.[0];

@@ -12,7 +12,13 @@ import { createTestDevice } from '@test/support/testDevice';
 import { VERSION_1_RELEASES_DIRECTORY } from '@test/support/version1Device';
 
 import { openOfflineImages } from '../images/imageFlows';
-import { expectHomeScreen, expectOnlyDatabase, getFileRequests, installFile, openSettings } from './support';
+import {
+  expectHomeScreen,
+  expectOnlyDatabase,
+  getFileRequests,
+  installFile,
+  openSettings,
+} from './support';
 import { OFFER_ROW } from './updateFlows';
 
 const HOME_TEXT = /^Version 2027\.2 .* 6 items$/;
@@ -60,7 +66,12 @@ it('is the base of a patch to a release of the current publisher', async () => {
   await expectHomeScreen();
   const itemsFile = `${createTemporaryDirectory()}/items.csv`;
   writeFileSync(itemsFile, 'code,name,unit\n230410,Bow shackle,PCS');
-  const { release } = await publishCatalogue({ itemsFile, version: '2027.3', releasesDirectory, allowRemovals: true });
+  const { release } = await publishCatalogue({
+    itemsFile,
+    version: '2027.3',
+    releasesDirectory,
+    allowRemovals: true,
+  });
   await openSettings();
   await pressButton('Check for update');
 

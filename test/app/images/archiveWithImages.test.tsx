@@ -12,7 +12,13 @@ import { openItem } from '@test/support/userFlows';
 
 import { expectHomeScreen, getArchivePath, installFile, openSettings } from '../download/support';
 import { createIllustratedRelease, getArchiveWithImagesPath } from './imageFixtures';
-import { downloadCategory, expectText, launchWithImages, openOfflineImages, ROPE_ROW } from './imageFlows';
+import {
+  downloadCategory,
+  expectText,
+  launchWithImages,
+  openOfflineImages,
+  ROPE_ROW,
+} from './imageFlows';
 
 async function publishArchive() {
   const backend = await startTestBackend(await createIllustratedRelease());
@@ -78,7 +84,10 @@ describe('Install from file', () => {
   it('saves no image if the user declines the install', async () => {
     const { backend, filePath } = await publishArchive();
     const newerRelease = await backend.publishRelease({ version: '2027.2' });
-    const device = await installOnNewDevice({ backend, filePath: getArchivePath(backend, newerRelease) });
+    const device = await installOnNewDevice({
+      backend,
+      filePath: getArchivePath(backend, newerRelease),
+    });
     await openSettings();
     await installFile(device, filePath);
 

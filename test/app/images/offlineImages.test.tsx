@@ -14,7 +14,17 @@ import { openItem } from '@test/support/userFlows';
 
 import { expectHomeScreen, FIRST_RETRY_DELAY_MS, getArchivePath } from '../download/support';
 import { createIllustratedRelease, getArchiveRequests, getImageRequests } from './imageFixtures';
-import { expectText, launchWithImages, openOfflineImages, RECEIVED_BYTES, RIGGING_ROW, ROPE_ROW, downloadCategory, startStalledDownload, toggleCategory } from './imageFlows';
+import {
+  downloadCategory,
+  expectText,
+  launchWithImages,
+  openOfflineImages,
+  RECEIVED_BYTES,
+  RIGGING_ROW,
+  ROPE_ROW,
+  startStalledDownload,
+  toggleCategory,
+} from './imageFlows';
 
 async function expectResumedArchive(backend: TestBackend) {
   await expectText('4 images saved');

@@ -44,7 +44,10 @@ it('converts all units that have a known factor, and no others', async () => {
   await pressButton('Convert all units');
   await importReport();
 
-  expect(listItemRowLabels()).toEqual([`${GLOVES.name}, 190210, 240 PRS`, `${ONIONS.name}, 000140, 0.5 KG`]);
+  expect(listItemRowLabels()).toEqual([
+    `${GLOVES.name}, 190210, 240 PRS`,
+    `${ONIONS.name}, 000140, 0.5 KG`,
+  ]);
 });
 
 it('imports the reading that the user chooses', async () => {
@@ -63,7 +66,10 @@ describe('a list without codes', () => {
     await pressButton('Accept all sure matches');
     await importReport();
 
-    expect(listItemRowLabels()).toEqual([`${GLOVES.name}, 190210, 24 PRS`, 'shackle, No IMPA code, 4 pcs']);
+    expect(listItemRowLabels()).toEqual([
+      `${GLOVES.name}, 190210, 24 PRS`,
+      'shackle, No IMPA code, 4 pcs',
+    ]);
   });
 
   it('asks again about a sure match whose unit has no known factor', async () => {
@@ -111,7 +117,12 @@ describe('sharing the findings', () => {
     await screen.findByRole('button', { name: 'Share findings', disabled: false });
 
     const rows = await readWorkbookRows(await readFile(device.sharedFiles[0]!.filePath));
-    expect(rows[1]).toEqual(['Row 1', '190210 20 doz', "The catalogue's unit is PRS, not doz.", `Order 240 PRS of 190210 ${GLOVES.name}`]);
+    expect(rows[1]).toEqual([
+      'Row 1',
+      '190210 20 doz',
+      "The catalogue's unit is PRS, not doz.",
+      `Order 240 PRS of 190210 ${GLOVES.name}`,
+    ]);
   });
 
   it('says so if the phone is full', async () => {

@@ -6,9 +6,17 @@ import { relaunchApp } from '@test/support/app';
 import { chooseAction, openTab, pressButton } from '@test/support/interactions';
 import { listItemRowLabels } from '@test/support/userFlows';
 
-import { goBack, importReport, launchOnCart, launchWithReport, listGroupCounts, pickFile } from './importFlows';
+import {
+  goBack,
+  importReport,
+  launchOnCart,
+  launchWithReport,
+  listGroupCounts,
+  pickFile,
+} from './importFlows';
 
-const FOREIGN_FILE = 'Kod,Nazwa,Jednostka,Stan,Zamówienie\n230410,Bow shackle,PCS,1,4\n190210,Gloves,PRS,3,12';
+const FOREIGN_FILE =
+  'Kod,Nazwa,Jednostka,Stan,Zamówienie\n230410,Bow shackle,PCS,1,4\n190210,Gloves,PRS,3,12';
 
 async function chooseColumn(fieldLabel: string, optionLabel: string) {
   await pressButton(new RegExp(`^${fieldLabel}, `));
@@ -28,7 +36,10 @@ it('reads the column that the user chooses', async () => {
   await chooseColumn('Quantity', 'E · Zamówienie: 4, 12');
   await importReport();
 
-  expect(listItemRowLabels()).toEqual([`${SHACKLE.name}, 230410, 4 PCS`, `${GLOVES.name}, 190210, 12 PRS`]);
+  expect(listItemRowLabels()).toEqual([
+    `${SHACKLE.name}, 230410, 4 PCS`,
+    `${GLOVES.name}, 190210, 12 PRS`,
+  ]);
 });
 
 it('remembers the choice for the same headings after a restart', async () => {
@@ -50,7 +61,9 @@ it('rejects a choice without a code or description', async () => {
 
   await chooseColumn('IMPA code', 'None');
 
-  expect(await screen.findByRole('alert')).toHaveTextContent('Choose a column for the code or the description.');
+  expect(await screen.findByRole('alert')).toHaveTextContent(
+    'Choose a column for the code or the description.',
+  );
 });
 
 it('replaces the report from which it was opened', async () => {
@@ -74,7 +87,16 @@ it("keeps the report's fixes on Back", async () => {
 });
 
 it('reads only the sheets that are ticked', async () => {
-  const content = await createWorkbookFile({ Deck: [['IMPA', 'Qty'], ['230410', 4]], 'Last year': [['IMPA', 'Qty'], ['190210', 12]] });
+  const content = await createWorkbookFile({
+    Deck: [
+      ['IMPA', 'Qty'],
+      ['230410', 4],
+    ],
+    'Last year': [
+      ['IMPA', 'Qty'],
+      ['190210', 12],
+    ],
+  });
   await pickFile(await launchOnCart(), content);
   await pressButton('Choose columns');
 

@@ -151,8 +151,12 @@ describe('text that is not UTF-8', () => {
   it('is previewed in each encoding', async () => {
     await pickFile(await launchOnCart(), CYRILLIC_FILE);
 
-    expect(await screen.findByRole('button', { name: 'Cyrillic, 230410,Скоба,PCS,4' })).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Western European, 230410,Ñêîáà,PCS,4' })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', { name: 'Cyrillic, 230410,Скоба,PCS,4' }),
+    ).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', { name: 'Western European, 230410,Ñêîáà,PCS,4' }),
+    ).toBeOnTheScreen();
   });
 
   it('is read in the chosen encoding', async () => {

@@ -15,13 +15,13 @@ import { addItem, listItemRowLabels } from '@test/support/userFlows';
 import {
   goBack,
   HEADINGS,
-  pickFile,
   importReport,
   launchOnCart,
   launchWithReport,
   listGroupCounts,
   loadStoredCart,
   openReport,
+  pickFile,
 } from './importFlows';
 
 const SHACKLE_ROW = '230410,Shackle,PCS,4';
@@ -122,7 +122,13 @@ describe('adding to the cart', () => {
 });
 
 describe("the file's header", () => {
-  const content = ['Vessel:,MV Example', 'Reference:,014/2027', 'Delivery port:,Santos', HEADINGS, SHACKLE_ROW].join('\n');
+  const content = [
+    'Vessel:,MV Example',
+    'Reference:,014/2027',
+    'Delivery port:,Santos',
+    HEADINGS,
+    SHACKLE_ROW,
+  ].join('\n');
 
   it('is copied to an unused cart', async () => {
     const device = await launchOnCart();
@@ -130,23 +136,35 @@ describe("the file's header", () => {
 
     await importReport('Add to cart');
 
-    expect((await loadStoredCart(device)).header).toMatchObject({ vesselName: 'MV Example', reference: '014/2027', deliveryPort: 'Santos' });
+    expect((await loadStoredCart(device)).header).toMatchObject({
+      vesselName: 'MV Example',
+      reference: '014/2027',
+      deliveryPort: 'Santos',
+    });
   });
 
   it('is named as not copied where it differs from that of a used cart', async () => {
-    const { device } = await launchWithCart(createTestRequisition([createLine(GLOVES)], { vesselName: 'MV Example' }));
+    const { device } = await launchWithCart(
+      createTestRequisition([createLine(GLOVES)], { vesselName: 'MV Example' }),
+    );
     await pickFile(device, content);
 
     await pressButton('Import 1 line');
 
-    expect(await readActionSheetText()).toContain('does not copy: Ref. 014/2027 · Delivery at Santos.');
+    expect(await readActionSheetText()).toContain(
+      'does not copy: Ref. 014/2027 · Delivery at Santos.',
+    );
   });
 });
 
 describe('before an import', () => {
   it.each([
     ['unfixed lines', [SHACKLE_ROW, UNKNOWN_CODE_ROW], '1 line not yet fixed will be left out.'],
-    ['a row that may be an item', [SHACKLE_ROW, '', ',wire brush'], '1 row that may order an item will be left out.'],
+    [
+      'a row that may be an item',
+      [SHACKLE_ROW, '', ',wire brush'],
+      '1 row that may order an item will be left out.',
+    ],
     [
       'text that is too long',
       [`${SHACKLE_ROW},${'x'.repeat(201)}`],

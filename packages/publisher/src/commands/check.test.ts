@@ -57,7 +57,7 @@ it('exits with 1 and prints a report when a line needs attention', async () => {
   expect(stdout.trimEnd().split('\n')).toEqual([
     'Unknown code (1)',
     '  Row 3: 23041 · Shackle · pcs · 4',
-'      Read as 4 pcs of Shackle',
+    '      Read as 4 pcs of Shackle',
     '      "23041" is not a six-digit code.',
     '      Close match: 230410 Bow shackle (PCS)',
     '',

@@ -45,8 +45,14 @@ export function formatJsonReport(report: CheckReport): string {
 
 function describeLine(line: CheckedLine, matches: MatchesByDescription): string[] {
   const quantityText = `${line.quantity ?? '?'} ${line.unit}`.trim();
-  const itemText = line.item ? `${line.item.code} ${line.item.name} (${line.item.unit})` : line.description || line.codeText;
-  const details = [`Read as ${quantityText} of ${itemText}`, line.reason, ...listCorrections(line, matches)];
+  const itemText = line.item
+    ? `${line.item.code} ${line.item.name} (${line.item.unit})`
+    : line.description || line.codeText;
+  const details = [
+    `Read as ${quantityText} of ${itemText}`,
+    line.reason,
+    ...listCorrections(line, matches),
+  ];
   return [
     `  ${formatRowLocation(line)}: ${formatOriginalText(line)}`,
     ...details.filter(Boolean).map(detail => `      ${detail}`),

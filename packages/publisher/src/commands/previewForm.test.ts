@@ -32,7 +32,9 @@ it('writes the headings and the requested number of lines', async () => {
 });
 
 it.each(['0', '1000', '1.5', 'many'])('rejects the line count %s', async lineCount => {
-  await expect(runPreviewForm(`${formFile}.filled.xlsx`, lineCount)).rejects.toThrow('from 1 to 999');
+  await expect(runPreviewForm(`${formFile}.filled.xlsx`, lineCount)).rejects.toThrow(
+    'from 1 to 999',
+  );
 });
 
 it('does not overwrite the form', async () => {

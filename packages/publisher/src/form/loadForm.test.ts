@@ -1,10 +1,9 @@
 import { existsSync } from 'node:fs';
 
-import { openLatestCatalogue } from '../releases/latestCatalogue';
-
 import { createForm, HEADING_ROW, LINE_ROW } from '@test/factories/forms';
 import { createTestPublisher, SHACKLE } from '@test/support/testPublisher';
 
+import { openLatestCatalogue } from '../releases/latestCatalogue';
 import { loadForm } from './loadForm';
 
 let publisher;
@@ -40,7 +39,9 @@ it('removes the form if the option is null', async () => {
 });
 
 it('rejects an empty option', async () => {
-  await expect(publisher.publishRows([SHACKLE], { formFile: '' })).rejects.toThrow('--form is empty');
+  await expect(publisher.publishRows([SHACKLE], { formFile: '' })).rejects.toThrow(
+    '--form is empty',
+  );
 });
 
 it('publishes nothing with a form that cannot be filled', async () => {
@@ -61,13 +62,20 @@ it('says what happens to the values that have no placeholder', async () => {
 });
 
 it('warns about a form that prints on one page', async () => {
-  const formFile = await writeForm([HEADING_ROW, LINE_ROW], sheet => (sheet.pageSetup.fitToPage = true));
+  const formFile = await writeForm(
+    [HEADING_ROW, LINE_ROW],
+    sheet => (sheet.pageSetup.fitToPage = true),
+  );
 
-  expect((await loadForm(formFile)).warnings).toContainEqual(expect.stringContaining('prints too small'));
+  expect((await loadForm(formFile)).warnings).toContainEqual(
+    expect.stringContaining('prints too small'),
+  );
 });
 
 it('warns about a form that does not import back', async () => {
   const formFile = await writeForm([['Vare', 'Enhet', 'Antall', 'Varenr'], LINE_ROW]);
 
-  expect((await loadForm(formFile)).warnings).toContainEqual(expect.stringContaining('does not import'));
+  expect((await loadForm(formFile)).warnings).toContainEqual(
+    expect.stringContaining('does not import'),
+  );
 });

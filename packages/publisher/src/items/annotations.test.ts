@@ -21,7 +21,11 @@ it('publishes the local name, the warning and the replacement', async () => {
   await publishList([HEADER_ROW, SHEET, REPLACEMENT]);
 
   const [item] = await publisher.readItems();
-  expect(item).toMatchObject({ localName: '石棉板', warning: 'Do not order', replacedBy: '810102' });
+  expect(item).toMatchObject({
+    localName: '石棉板',
+    warning: 'Do not order',
+    replacedBy: '810102',
+  });
 });
 
 it.each([
@@ -38,9 +42,13 @@ it.each([
 it('lists a new warning as a change', async () => {
   await publishList([HEADER_ROW, REPLACEMENT]);
 
-  const result = await publishList([HEADER_ROW, '810102,Aramid sheet,SHT,,Not for steam,'], { version: '2' });
+  const result = await publishList([HEADER_ROW, '810102,Aramid sheet,SHT,,Not for steam,'], {
+    version: '2',
+  });
 
-  expect(listChangeLines(result)).toEqual(['  changed  810102  Aramid sheet (warning "Not for steam")']);
+  expect(listChangeLines(result)).toEqual([
+    '  changed  810102  Aramid sheet (warning "Not for steam")',
+  ]);
 });
 
 it('rejects a list that has lost its annotations', async () => {
@@ -52,13 +60,20 @@ it('rejects a list that has lost its annotations', async () => {
 });
 
 it('names the filled columns that it did not read', async () => {
-  const result = await publishList(['code,name,unit,中文,Maker,Spare', '810102,Sheet,SHT,板,Acme,']);
+  const result = await publishList([
+    'code,name,unit,中文,Maker,Spare',
+    '810102,Sheet,SHT,板,Acme,',
+  ]);
 
-  expect(listWarningLines(result)).toEqual([expect.stringContaining('Columns that were not read: "中文", "Maker".')]);
+  expect(listWarningLines(result)).toEqual([
+    expect.stringContaining('Columns that were not read: "中文", "Maker".'),
+  ]);
 });
 
 it('reads local names from a named column', async () => {
-  await publishList(['code,name,unit,中文', '810102,Sheet,SHT,板'], { columns: { localName: '中文' } });
+  await publishList(['code,name,unit,中文', '810102,Sheet,SHT,板'], {
+    columns: { localName: '中文' },
+  });
 
   expect(await publisher.readItems()).toMatchObject([{ localName: '板' }]);
 });
