@@ -1,6 +1,5 @@
 import { once } from 'node:events';
-import { mkdirSync, symlinkSync, writeFileSync } from 'node:fs';
-import { connect } from 'node:net';
+import { mkdirSync, symlinkSync, truncateSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { addCleanupTask, createTemporaryDirectory } from '@test/support/cleanup';
@@ -86,17 +85,35 @@ describe('a release file', () => {
   });
 });
 
-it('closes a connection that has delivered nothing for five minutes', async () => {
-  await server.listen({ host: '127.0.0.1', port: 0 });
-  jest.useFakeTimers({ doNotFake: ['nextTick'] });
-  addCleanupTask(() => jest.useRealTimers());
-  const client = connect(server.server.address().port, '127.0.0.1');
-  await once(server.server, 'connection');
+describe('a download that the client does not read', () => {
+  /** More than the kernel's socket buffers hold. */
+  const FILE_BYTES = 100_000_000;
 
-  jest.advanceTimersByTime(5 * 60_000);
+  async function startDownload() {
+    truncateSync(path.join(releasesDirectory, ARCHIVE_PATH), FILE_BYTES);
+    const serverUrl = await server.listen({ host: '127.0.0.1', port: 0 });
+    addCleanupTask(() => server.server.closeAllConnections());
+    const [[socket], response] = await Promise.all([
+      once(server.server, 'connection'),
+      fetch(`${serverUrl}/${ARCHIVE_PATH}`),
+    ]);
+    return { socket, response };
+  }
 
-  await once(client, 'close');
-  expect(client.readableEnded).toBe(true);
+  it('has an inactivity timeout of five minutes', async () => {
+    const { socket } = await startDownload();
+
+    expect(socket.timeout).toBe(300_000);
+  });
+
+  it('is aborted at that timeout', async () => {
+    const { socket, response } = await startDownload();
+
+    // A fake clock does not reach the timers of Node's sockets.
+    socket.emit('timeout');
+
+    await expect(response.arrayBuffer()).rejects.toMatchObject({ name: 'TypeError' });
+  });
 });
 
 it('does not follow a symbolic link', async () => {

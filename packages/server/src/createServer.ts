@@ -12,8 +12,6 @@ import {
   RELEASE_FILES_DIRECTORY_NAME,
 } from '@forepeak/domain/release';
 
-import { readDeliveredBytes, watchForStall } from './stalledConnections';
-
 interface ServerOptions {
   releasesDirectory: string;
   /** Precedes every path except `/health`. It is a secret, so it is not logged. */
@@ -21,6 +19,13 @@ interface ServerOptions {
   /** Receives one line of JSON per log record. Without it, nothing is logged. */
   logStream?: { write(line: string): void };
 }
+
+/**
+ * A connection that transfers nothing for this long is closed; its total duration has no limit. This
+ * is much longer than the app's own timeout, because the kernel accepts data in batches, so minutes
+ * can pass between two writes to a slow link.
+ */
+const STALL_TIMEOUT_MS = 5 * 60_000;
 
 /** Keeps an SVG diagram inert if it is opened in a browser. */
 const SECURITY_HEADERS = {
@@ -51,6 +56,7 @@ export function createServer({
   logStream,
 }: ServerOptions): FastifyInstance {
   const server = Fastify({
+    connectionTimeout: STALL_TIMEOUT_MS,
     logger: logStream && {
       stream: logStream,
       // The default serializer logs the client's address and port.
@@ -58,15 +64,6 @@ export function createServer({
         req: ({ method, url }: FastifyRequest) => ({ method, url: url.replace(basePath, '') }),
       },
     },
-  });
-
-  server.server.on('connection', socket => {
-    const stopWatcher = watchForStall({
-      readProgress: () => readDeliveredBytes(socket),
-      onStall: () => socket.destroy(),
-      onError: error => server.log.error(error),
-    });
-    socket.once('close', stopWatcher);
   });
 
   server.register(fastifyStatic, { root: path.resolve(releasesDirectory), serve: false });
