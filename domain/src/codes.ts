@@ -4,6 +4,11 @@ const CATEGORY_ID_LENGTH = 2;
 
 /** What people write before a code: `IMPA`, `impa code:`, `IMPA No.`. */
 export const CODE_LABEL = /\bimpa[ -]?(?:code)? ?(?:no|nr)?(?![a-z])[ :=#.-]*/i;
+/** A code within other text: `IMPA 23 29 08`. */
+export const LABELLED_CODE = new RegExp(
+  String.raw`${CODE_LABEL.source}\d\d[ .-]?\d\d[ .-]?\d\d\b`,
+  'i',
+);
 const LEADING_CODE_LABEL = new RegExp(`^${CODE_LABEL.source}`, 'i');
 /** Zero-width and direction marks, which come with text copied from mail and web pages. */
 export const INVISIBLE_CHARACTER = /[\u200b-\u200f\u202a-\u202e\u2060]/g;

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 
+import { expect } from '@jest/globals';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { flushErrorLog } from '@app/log/errorLog';
@@ -49,7 +50,7 @@ it('shares an error of an earlier launch, without requisition text', async () =>
 
   const logText = await shareErrorLog(device);
 
-  expect(logText).toMatch(/^Forepeak 1\.2\.3\n\n\S+ exportCart Error: EIO cannot write/);
+  expect(logText).toMatch(/^Forepeak 1\.2\.3\n\n\S+ export Error: EIO cannot write/);
   expect(logText).not.toMatch(/Polypropylene|Rotterdam/);
 });
 
@@ -69,7 +70,7 @@ describe('an unknown error in the first download', () => {
   async function failDownload() {
     const { device } = await launchFirstRun();
     jest
-      .spyOn(device.services.zipExtractor, 'extractArchive')
+      .spyOn(device.services.zipArchiver, 'extractArchive')
       .mockRejectedValue(new TypeError('undefined is not a function'));
     await pressButton('Download');
     return device;

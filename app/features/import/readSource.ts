@@ -6,7 +6,7 @@ import { assertWithinLimit, REQUISITION_LIMITS } from '@forepeak/domain/table/li
 import { TableError } from '@forepeak/domain/table/tableError';
 
 import type { FileSystem, PickedDocument } from '@app/services/types';
-import { discardPath } from '@app/transfer/files';
+import { readPickedFile } from '@app/transfer/files';
 
 /** A parsed file or pasted text. Its cells stay in closures, because the store would freeze each one. */
 export interface OpenedSource {
@@ -36,21 +36,6 @@ function assertReadableSize(sizeBytes: number | null): void {
   assertWithinLimit(REQUISITION_LIMITS, 'fileBytes', sizeBytes ?? 0);
 }
 
-async function readDocumentBytes(
-  pickedDocument: PickedDocument,
-  fileSystem: FileSystem,
-): Promise<Uint8Array> {
-  assertReadableSize(pickedDocument.sizeBytes);
-  const copyPath = await pickedDocument.copyToCache();
-  try {
-    // The document's provider may have reported no size.
-    assertReadableSize(await fileSystem.getFileSize(copyPath));
-    return await fileSystem.readBytes(copyPath);
-  } finally {
-    await discardPath(fileSystem, copyPath);
-  }
-}
-
 function createSource(
   reader: typeof Reader,
   document: RequisitionDocument,
@@ -68,7 +53,9 @@ export async function openPickedDocument(
   fileSystem: FileSystem,
 ): Promise<OpenedSource | EncodingQuestion> {
   const { fileName } = pickedDocument;
-  const bytes = await readDocumentBytes(pickedDocument, fileSystem);
+  const bytes = await readPickedFile(fileSystem, pickedDocument, assertReadableSize, path =>
+    fileSystem.readBytes(path),
+  );
   const reader = await loadReader();
   const result = reader.openRequisitionFile(bytes);
   if (result.status === 'opened') return createSource(reader, result.document, fileName);

@@ -1,3 +1,4 @@
+import { LABELLED_CODE } from '../codes';
 import { MAX_TEXT_LENGTHS } from '../requisition/schema';
 import { CLOTHING_SIZES, createClothingClauses } from '../search/clothingSizes';
 import { getEditDistance } from '../search/editDistance';
@@ -40,7 +41,9 @@ export function isClothingTerm({ text }: Term): boolean {
 }
 
 export function scanDescription(text: string): Token[] {
-  const normalizedText = normalizeText(text.slice(0, MAX_TEXT_LENGTHS.description));
+  const normalizedText = normalizeText(
+    text.slice(0, MAX_TEXT_LENGTHS.description).replace(LABELLED_CODE, ''),
+  );
   return scanTokens(normalizedText.replace(CLOTHING_SIZES, normalizeClothingSize));
 }
 

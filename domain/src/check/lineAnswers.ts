@@ -104,9 +104,10 @@ function createItemAnswer(
 function listMatchAnswers(line: CheckedLine, matches?: MatchesByDescription): LineAnswer[] {
   const { candidates = [], isSure = false } = matches?.get(line.description) ?? {};
   return candidates
-    .slice(0, isSure ? 1 : undefined)
-    .filter(item => item.code !== line.item?.code)
-    .map(item => createItemAnswer(isSure ? 'sureMatch' : 'closeMatch', line, item));
+    .map((item, index) =>
+      createItemAnswer(isSure && index === 0 ? 'sureMatch' : 'closeMatch', line, item),
+    )
+    .filter(({ fix }) => fix.item?.code !== line.item?.code);
 }
 
 /** `1,200` is 1200 or 1.2. */
@@ -159,9 +160,16 @@ export function listAnswers(line: CheckedLine, matches?: MatchesByDescription): 
   return status === 'unitMismatch' ? listUnitAnswers(line, quantity, item) : [];
 }
 
+/** Omits the close matches that follow a sure match. */
+export function listLikelyAnswers(line: CheckedLine, matches: MatchesByDescription): LineAnswer[] {
+  const answers = listAnswers(line, matches);
+  const hasSureMatch = answers[0]?.kind === 'sureMatch';
+  return hasSureMatch ? answers.filter(({ kind }) => kind !== 'closeMatch') : answers;
+}
+
 /** Returns a line's proposed corrections as text, for a reader who cannot tap them. */
 export function listCorrections(line: CheckedLine, matches: MatchesByDescription): string[] {
-  return listAnswers(line, matches)
+  return listLikelyAnswers(line, matches)
     .filter(answer => answer.kind !== 'confirmItem')
     .map(({ kind, title, detail, sum, fix }) => {
       const text =

@@ -1,4 +1,4 @@
-import { CODE_LABEL } from '../codes';
+import { LABELLED_CODE } from '../codes';
 import { splitAppendedDetails } from '../form/appendedDetails';
 import { joinTexts } from '../joinTexts';
 import { type DecimalSeparator, MAX_QUANTITY } from '../quantities';
@@ -23,7 +23,6 @@ interface TableContext {
 
 /** What the formulas of a blank form show. */
 export const BLANK_VALUE = /^(?:|0|-+|#[A-Z/]+[!?]?)$/;
-const LABELLED_CODE = new RegExp(String.raw`${CODE_LABEL.source}\d\d[ .-]?\d\d[ .-]?\d\d\b`, 'i');
 /** `F10.02.004` or `ENG-0042`, which no typing error makes of an IMPA code. */
 const LETTERED_CODE = /^(?!impa)(?:[a-z]{2,}[ ./-]?\d|[a-z](?:[ ./-]?\d){7})/i;
 const DATE_VALUE = /^\d{4}-\d\d-\d\d$/;

@@ -1,3 +1,4 @@
+import { expect } from '@jest/globals';
 import fc from 'fast-check';
 import { unzipSync } from 'fflate';
 
@@ -14,10 +15,10 @@ import {
 import { GLOVES, ONIONS, SHACKLE, TEST_ITEMS } from '@test/factories/items';
 import { createLine, createLines, createNonCatalogueLine } from '@test/factories/requisitions';
 import { createInMemoryCatalogueDb } from '@test/fakes/inMemoryCatalogueDb';
+import { readRequisitionFile } from '@test/support/readRequisition';
 import { readWorkbookRows } from '@test/support/readWorkbook';
 
 import { createLineContent } from '../check/lineContent';
-import { readRequisitionFile } from '../check/readRequisition';
 import { checkRequisition } from '../check/report';
 import { normalizeCellText } from '../export/cellText';
 import { EMPTY_HEADER } from '../requisition/requisition';

@@ -1,21 +1,27 @@
 import { cpSync, rmSync } from 'node:fs';
 
+import { expect } from '@jest/globals';
+
 import { IMAGE_KEY_PATTERN, type Release, type RemoteFile } from '@forepeak/domain/release';
 import { getReleaseFilePath } from '@forepeak/publisher/releases/latestCatalogue';
 
 import { installFile } from '@app/data/archives/installFile';
 import { getDatabasePath } from '@app/data/catalogue/catalogueFiles';
+import { selectHasAllBytes } from '@app/data/catalogue/pendingRelease';
 import {
   selectCatalogueDb,
   selectInstalledRelease,
   selectPendingRelease,
 } from '@app/data/catalogue/slice';
 import { checkLatestRelease, startCatalogueDownload } from '@app/data/catalogue/thunks';
+import { selectCatalogueDownload } from '@app/data/downloads/slice';
 import { countImages, getChosenPlans } from '@app/data/images/downloadPlan';
 import { refreshImageInventory } from '@app/data/images/inventory';
 import { selectCategoryChoice, selectImageJob } from '@app/data/images/slice';
 import { startImageJob } from '@app/data/images/thunks';
+import { flushWrites } from '@app/data/persistence/thunks';
 import { selectCart } from '@app/data/requisitions/selectors';
+import type { RootState } from '@app/store/types';
 import { isDownloadRunning } from '@app/transfer/downloadStatus';
 import { SHACKLE } from '@test/factories/items';
 import { createLine, createTestRequisition } from '@test/factories/requisitions';
@@ -48,12 +54,11 @@ interface Scenario {
   expectedCallName: string;
 }
 
-function waitForDownloads(store: AppStore) {
+function waitForState(store: AppStore, isExpected: (state: RootState) => boolean) {
   return new Promise<void>(resolve => {
-    const resolveIfStopped = () =>
-      !Object.values(store.getState().downloads).some(isDownloadRunning) && resolve();
-    store.subscribe(resolveIfStopped);
-    resolveIfStopped();
+    const resolveIfExpected = () => isExpected(store.getState()) && resolve();
+    store.subscribe(resolveIfExpected);
+    resolveIfExpected();
   });
 }
 
@@ -64,7 +69,7 @@ async function downloadRelease(store: AppStore) {
     if (!selectInstalledRelease(state) || selectPendingRelease(state))
       store.dispatch(startCatalogueDownload());
     else if (selectImageJob(state)) await store.dispatch(startImageJob());
-    await waitForDownloads(store);
+    await waitForState(store, ({ downloads }) => !Object.values(downloads).some(isDownloadRunning));
   }
 }
 
@@ -73,6 +78,8 @@ async function installPickedFile(store: AppStore, device: TestDevice) {
   const pickedDocument = await device.services.documentPicker.pickDocument();
   const attemptInstall = () => store.dispatch(installFile(pickedDocument!, async () => true));
   await attemptInstall().catch(attemptInstall);
+  // On screen, a failed write of the chosen categories is shown and retried.
+  await store.dispatch(flushWrites());
 }
 
 /** Launches the app offline, and returns the catalogue and the cart that it finds. */
@@ -80,6 +87,12 @@ async function inspectDevice(device: TestDevice) {
   const { fileSystem } = device.services;
   device.setIsConnected(false);
   const { result } = await runProcess(device, async store => {
+    // A complete download is installed at launch, even offline.
+    await waitForState(
+      store,
+      current =>
+        !(selectHasAllBytes(current) && isDownloadRunning(selectCatalogueDownload(current))),
+    );
     const state = store.getState();
     const release = selectInstalledRelease(state);
     const plans = await store.dispatch(refreshImageInventory());
@@ -148,7 +161,7 @@ async function prepareArchiveUpdate(): Promise<Scenario> {
   await runProcess(scenario.initialDevice, downloadRelease);
   // The publisher writes no patch from a missing database.
   rmSync(getReleaseFilePath(scenario.backend.releasesDirectory, scenario.release.url));
-  const release = await offerUpdate(scenario, { items: [SHACKLE] });
+  const release = await offerUpdate(scenario, { items: [SHACKLE], notice: null, formFile: null });
   return { ...scenario, release, downloadedFile: release.archive };
 }
 

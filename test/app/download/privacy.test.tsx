@@ -1,5 +1,6 @@
 import { writeFileSync } from 'node:fs';
 
+import { expect } from '@jest/globals';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { ROPE, SHACKLE } from '@test/factories/items';
@@ -44,7 +45,7 @@ it('contacts only the backend during a full session, and sends only the app vers
     `/catalogue/${backend.firstRelease.archive!.url}`,
     '/catalogue/latest?appVersion=1.2.3',
     '/catalogue/latest?appVersion=1.2.3',
-    `/catalogue/${update.archive!.url}`,
+    `/catalogue/${update.patches![0]!.url}`,
     expect.stringMatching(/^\/images\/[0-9a-f]+\.svg$/),
   ]);
   expect(globalFetch).not.toHaveBeenCalled();

@@ -1,6 +1,7 @@
 import { readdirSync, writeFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 
+import { expect } from '@jest/globals';
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { GLOVES, ONIONS, ROPE, SHACKLE } from '@test/factories/items';
@@ -81,6 +82,7 @@ describe('item screen', () => {
     writeFileSync(`${directory}/${readdirSync(directory).find(name => name.endsWith('.svg'))}`, '');
 
     await openItem(ROPE);
+    await fireEvent(await screen.findByTestId('cached-image'), 'error');
 
     expect(await screen.findByTestId('diagram')).toBeOnTheScreen();
   });

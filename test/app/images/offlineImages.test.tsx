@@ -1,5 +1,6 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 
+import { expect } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 
 import { LATEST_MANIFEST_FILE_NAME } from '@forepeak/domain/release';
@@ -37,9 +38,11 @@ async function expectResumedArchive(backend: TestBackend) {
 async function installFromFile(backend: TestBackend) {
   const device = createTestDevice(backend.url);
   device.pickedFilePath = getArchivePath(backend, backend.firstRelease);
+  device.setIsConnected(false);
   await launchApp(device);
   await pressButton('Install from file');
   await expectHomeScreen();
+  await setIsConnected(device, true);
   return device;
 }
 

@@ -95,7 +95,13 @@ export class ImageCache {
       if (this.hasImage(imageKey)) return this.fileSystem.removePath(sourcePath);
       await this.evictImages(this.capacityBytes - sizeBytes);
       if (this.sizesByKey.size === 0) await this.fileSystem.createDirectory(this.directory);
-      await this.fileSystem.moveFile(sourcePath, this.getFilePath(imageKey));
+      try {
+        await this.fileSystem.moveFile(sourcePath, this.getFilePath(imageKey));
+      } catch (error) {
+        // A failed move can leave a file that would block the next attempt.
+        await this.removeImage(imageKey);
+        throw error;
+      }
       this.sizesByKey.set(imageKey, sizeBytes);
       this.totalBytes += sizeBytes;
     });

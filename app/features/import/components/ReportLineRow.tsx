@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
-import type { MatchesByDescription } from '@forepeak/domain/check/itemMatches';
-import { listAnswers } from '@forepeak/domain/check/lineAnswers';
+import type { LineAnswer } from '@forepeak/domain/check/lineAnswers';
 import type { CheckedLine, LineFix } from '@forepeak/domain/check/types';
 
 import { AppText } from '@app/components/AppText/AppText';
@@ -25,19 +24,19 @@ import { LineSummary } from './LineSummary';
 
 interface ReportLineRowProps {
   line: CheckedLine;
-  matches: MatchesByDescription;
+  answers: LineAnswer[];
   onAnswer: (fix: LineFix) => void;
   onPress?: () => void;
 }
 
 /** A line, its finding and the likely answers, in the report and on the line's own screen. */
-export function ReportLineRow({ line, matches, onAnswer, onPress }: ReportLineRowProps): ReactNode {
+export function ReportLineRow({ line, answers, onAnswer, onPress }: ReportLineRowProps): ReactNode {
   const { decimalSeparator } = useServices().config;
   const location = useAppSelector(state => selectLineLocation(state, line));
   const isChanged = useAppSelector(state => selectIsLineChanged(state, line));
   // The summary already says "No code".
   const reason = line.status === 'noCode' && line.isImportable ? '' : line.reason;
-  const answers = listAnswers(line, matches).map(({ title, detail, sum, fix }) => ({
+  const rowAnswers = answers.map(({ title, detail, sum, fix }) => ({
     title,
     detail,
     sum,
@@ -45,7 +44,7 @@ export function ReportLineRow({ line, matches, onAnswer, onPress }: ReportLineRo
   }));
 
   return (
-    <AnswerRow answers={answers}>
+    <AnswerRow answers={rowAnswers}>
       <RowFrame
         aria-label={joinLabelParts([
           location,

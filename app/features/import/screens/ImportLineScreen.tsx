@@ -2,6 +2,7 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { useIsFocused } from '@react-navigation/native';
 import { useForm, useFormState } from 'react-hook-form';
 
+import { listAnswers } from '@forepeak/domain/check/lineAnswers';
 import { previewFix } from '@forepeak/domain/check/reportChanges';
 import type { LineFix } from '@forepeak/domain/check/types';
 
@@ -80,7 +81,7 @@ export function ImportLineScreen({ navigation, route }: RootScreenProps<'ImportL
       {/* A new finding starts at the top, where its reason is. */}
       <ScreenScrollView key={line.reason}>
         <ListGroup footer={describeLineDetails(line, stock => formatWithUnit(stock, line.unit))}>
-          <ReportLineRow line={line} matches={matches} onAnswer={chooseAnswer} />
+          <ReportLineRow line={line} answers={listAnswers(line, matches)} onAnswer={chooseAnswer} />
           <CommandRow icon="magnify" title="Search or type a code" onPress={openSearch} />
         </ListGroup>
         <MatchStatus {...matchStatus} />

@@ -1,5 +1,7 @@
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
 
+import { listLikelyAnswers } from '@forepeak/domain/check/lineAnswers';
+
 import { GroupedList } from '@app/components/GroupedList/GroupedList';
 import { ListGroup } from '@app/components/ListGroup/ListGroup';
 import { CommandRow } from '@app/components/ListRow/CommandRow';
@@ -69,7 +71,7 @@ export function ImportReportScreen({ navigation }: RootScreenProps<'ImportReport
         return (
           <ReportLineRow
             line={row.line}
-            matches={matches}
+            answers={listLikelyAnswers(row.line, matches)}
             onAnswer={fix => commands.chooseFix(row.line, fix)}
             onPress={() => commands.openLine(row.line)}
           />

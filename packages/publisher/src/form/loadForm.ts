@@ -1,7 +1,7 @@
 import path from 'node:path';
 
 import type { CompanyForm } from '@forepeak/domain/catalogue/types';
-import { readRequisitionFile } from '@forepeak/domain/check/readRequisition';
+import { openRequisitionFile, readRequisition } from '@forepeak/domain/check/readRequisition';
 import { formatPlaceholders, HEADER_FIELDS, LINE_FIELDS } from '@forepeak/domain/form/fields';
 import { fillForm } from '@forepeak/domain/form/fillForm';
 import { hasPageCountLimit } from '@forepeak/domain/form/formSheet';
@@ -19,12 +19,14 @@ interface LoadedForm {
   warnings: string[];
 }
 
-async function canImportLines(filledBytes: Uint8Array, lines: LineContent[]): Promise<boolean> {
+function canImportLines(filledBytes: Uint8Array, lines: LineContent[]): boolean {
   try {
-    const source = await readRequisitionFile(filledBytes);
+    const file = openRequisitionFile(filledBytes);
+    const result = file.status === 'opened' ? readRequisition(file.document) : null;
     return (
-      source.lines.map(line => [line.code, line.unit, line.quantity]).join() ===
-      lines.map(line => [line.itemCode, line.unitSnapshot, line.quantity]).join()
+      result?.status === 'read' &&
+      result.source.lines.map(line => [line.code, line.unit, line.quantity]).join() ===
+        lines.map(line => [line.itemCode, line.unitSnapshot, line.quantity]).join()
     );
   } catch (error) {
     if (error instanceof TableError) return false;
@@ -51,7 +53,7 @@ export async function loadForm(formFile: string): Promise<LoadedForm> {
       `The form lacks ${formatPlaceholders(headerFields)}. ${headerOutcome}`,
     hasPageCountLimit(lineSheet) &&
       'The form is scaled to a fixed number of pages, so a long requisition prints too small. In Page Layout, set Height to Automatic.',
-    !(await canImportLines(filledBytes, content.lines)) &&
+    !canImportLines(filledBytes, content.lines) &&
       'The filled form does not import as it was written. Head its columns "IMPA code", "Description", "Unit" and "Quantity", and delete any spare line rows.',
   ];
   return {

@@ -1,5 +1,7 @@
 import { writeFileSync } from 'node:fs';
 
+import { expect } from '@jest/globals';
+
 import {
   createBoltRows,
   createDiagram,
@@ -112,13 +114,18 @@ describe('a release whose database is corrupt', () => {
   });
 
   it('is not replaced by default, because the removals are unknown', async () => {
-    await expect(publisher.publishRows([HOOK], { version: '2', notice: null })).rejects.toThrow(
-      'or pass --allow-removals.',
-    );
+    await expect(
+      publisher.publishRows([HOOK], { version: '2', notice: null, formFile: null }),
+    ).rejects.toThrow('or pass --allow-removals.');
   });
 
   it('is replaced with allowRemovals', async () => {
-    await publisher.publishRows([HOOK], { version: '2', notice: null, allowRemovals: true });
+    await publisher.publishRows([HOOK], {
+      version: '2',
+      notice: null,
+      formFile: null,
+      allowRemovals: true,
+    });
 
     expect(await publisher.readItems()).toMatchObject([{ name: 'Eye hook' }]);
   });
