@@ -10,6 +10,7 @@ import { CartQuantitiesScreen } from '@app/features/cart/screens/CartQuantitiesS
 import { HeaderEditorScreen } from '@app/features/cart/screens/HeaderEditorScreen';
 import { LineEditorScreen } from '@app/features/cart/screens/LineEditorScreen';
 import { OrderFromHistoryScreen } from '@app/features/cart/screens/OrderFromHistoryScreen';
+import { OrderSizesScreen } from '@app/features/catalogue/screens/OrderSizesScreen';
 import { DeliveryNoteScreen } from '@app/features/delivery/screens/DeliveryNoteScreen';
 import { DeliveryScreen } from '@app/features/delivery/screens/DeliveryScreen';
 import { DownloadScreen } from '@app/features/download/screens/DownloadScreen';
@@ -50,6 +51,7 @@ export function RootNavigator(): ReactNode {
             >
               <Stack.Screen name="CartQuantities" component={CartQuantitiesScreen} />
               <Stack.Screen name="OrderFromHistory" component={OrderFromHistoryScreen} />
+              <Stack.Screen name="OrderSizes" component={OrderSizesScreen} />
               <Stack.Screen name="Delivery" component={DeliveryScreen} />
               <Stack.Screen name="Restore" component={RestoreScreen} />
               <Stack.Screen name="ImportFile" component={ImportFileScreen} />

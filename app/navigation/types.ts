@@ -2,6 +2,7 @@ import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigat
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { CheckedLine } from '@forepeak/domain/check/types';
+import type { ItemText } from '@forepeak/domain/requisition/schema';
 
 import type { PickedDocument } from '@app/services/types';
 
@@ -31,11 +32,12 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   AddQuantity: { code: string; name: string; unit: string };
   HeaderEditor: undefined;
-  /** Without `lineId`, it creates a non-catalogue line. */
-  LineEditor: { lineId?: string; description?: string };
+  /** Without `lineId`, it creates a non-catalogue line that starts with `text`. */
+  LineEditor: { lineId?: string; text?: Partial<ItemText> };
   VesselEditor: undefined;
   CartQuantities: undefined;
   OrderFromHistory: undefined;
+  OrderSizes: { subsectionId: string };
   Delivery: { requisitionId: string };
   DeliveryNote: { requisitionId: string; orderIndex: number; lineName: string; note: string };
   Restore: undefined;

@@ -1,6 +1,6 @@
 import type { QuantityFieldKind } from '@forepeak/domain/requisition/quantityEntry';
 
-import type { Tone } from '@app/theme/colors';
+import type { BadgeProps } from '@app/components/Badge/Badge';
 
 export interface SheetField {
   /** Starts the field's accessibility label. */
@@ -17,7 +17,7 @@ export interface SheetRowContent {
   /** Shown in place of `title`, which stays in the accessibility labels. */
   shortTitle?: string;
   detail: string;
-  badge?: { label: string; tone: Tone };
+  badge?: BadgeProps;
   unit: string;
   fields: SheetField[];
   /** Adds a checkbox that enters `quantity` in the first field, or empties that field. */

@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { getItemKey } from '@forepeak/domain/requisition/history';
 import { listItemCodes } from '@forepeak/domain/requisition/lines';
 import { sortLines } from '@forepeak/domain/requisition/requisition';
 import type { CartLine, Requisition, RequisitionHeader } from '@forepeak/domain/requisition/schema';
@@ -54,9 +55,9 @@ const selectLinesById = createSelector(
   [selectLines],
   lines => new Map(lines.map(line => [line.id, line])),
 );
-const selectLinesByCode = createSelector(
+export const selectLinesByItemKey = createSelector(
   [selectLines],
-  lines => new Map(lines.map(line => [line.itemCode, line])),
+  lines => new Map(lines.map(line => [getItemKey(line), line])),
 );
 
 export function selectLineById(state: RootState, lineId: string): CartLine | undefined {
@@ -64,7 +65,7 @@ export function selectLineById(state: RootState, lineId: string): CartLine | und
 }
 
 export function selectLineByCode(state: RootState, itemCode: string): CartLine | undefined {
-  return selectLinesByCode(state).get(itemCode);
+  return selectLinesByItemKey(state).get(itemCode);
 }
 
 /** Returns the cart's name, or null while it is the only requisition. */

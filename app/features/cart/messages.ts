@@ -1,5 +1,6 @@
 import { describeQuantityError } from '@forepeak/domain/quantityErrors';
 import type { LineRuleError, LineWarning } from '@forepeak/domain/requisition/lines';
+import { hasStalePortions } from '@forepeak/domain/requisition/mergeLines';
 import {
   type ItemText,
   type LineContent,
@@ -8,6 +9,7 @@ import {
   type RequisitionHeader,
 } from '@forepeak/domain/requisition/schema';
 
+import type { BadgeProps } from '@app/components/Badge/Badge';
 import { formatDate, joinDetails } from '@app/text/format';
 
 export function describeLineRuleError({ rule, lineContent }: LineRuleError): string {
@@ -58,4 +60,11 @@ export function describeItemText(text: ItemText): string {
     text.itemCode ?? 'No IMPA code',
     describeLineDetails({ ...text, remainingOnBoard: null }, String),
   ]);
+}
+
+/** Returns the badge of a line whose remark splits another quantity than the line has. */
+export function getRemarkBadge(line: LineContent | undefined): BadgeProps | undefined {
+  return line && hasStalePortions(line)
+    ? { tone: 'danger', label: 'The remark adds up to another quantity' }
+    : undefined;
 }

@@ -3,11 +3,12 @@ import type { SearchMatch } from '@forepeak/domain/catalogue/types';
 
 import type { ItemRowProps } from '@app/features/catalogue/components/ItemRow';
 
+import type { PastLineRowProps } from './components/PastLineRow';
 import type { SizesRowProps } from './components/SizesRow';
 import type { SearchResults } from './queries';
 import { createMatchRow } from './resultGroups';
 
-export type ResultRow = ItemRowProps | SizesRowProps;
+export type ResultRow = ItemRowProps | SizesRowProps | PastLineRowProps;
 
 /** This many matches fit on the screen, so folding them would only cost a tap. */
 const MAX_UNFOLDED_MATCH_COUNT = 6;

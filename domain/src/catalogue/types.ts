@@ -138,6 +138,8 @@ export interface SearchResult extends MatchResult {
 
 export interface SearchOptions {
   categoryId?: string;
+  /** The numeric codes of items that were ordered before. They rank higher by relevance. */
+  orderedCodes?: ReadonlySet<number>;
 }
 
 export interface FuzzySearchOptions extends SearchOptions {

@@ -1,4 +1,4 @@
-import type { CatalogueDb, ItemSummary } from '../catalogue/types';
+import type { CatalogueDb, ItemSummary, SearchOptions } from '../catalogue/types';
 import {
   isAccessoryName,
   listMissingTerms,
@@ -15,6 +15,11 @@ export interface ItemMatches {
 }
 
 export type MatchesByDescription = Map<string, ItemMatches>;
+
+interface MatchOptions extends Pick<SearchOptions, 'orderedCodes'> {
+  cache?: MatchesByDescription;
+  signal?: { aborted: boolean };
+}
 
 const CANDIDATE_COUNT = 3;
 const COMPARED_ITEM_COUNT = 20;
@@ -57,8 +62,12 @@ function findSureItem(description: string, items: ItemSummary[]): ItemSummary | 
 export async function findItemMatches(
   { description }: Pick<SourceLine, 'description'>,
   catalogue: CatalogueDb,
+  orderedCodes?: ReadonlySet<number>,
 ): Promise<ItemMatches> {
-  const { items } = await catalogue.findFuzzyMatches(description, { limit: COMPARED_ITEM_COUNT });
+  const { items } = await catalogue.findFuzzyMatches(description, {
+    limit: COMPARED_ITEM_COUNT,
+    orderedCodes,
+  });
   const sureItem = findSureItem(description, items);
   const rankedItems = sureItem ? [sureItem, ...items.filter(item => item !== sureItem)] : items;
   return { candidates: rankedItems.slice(0, CANDIDATE_COUNT), isSure: sureItem !== undefined };
@@ -71,15 +80,12 @@ export async function findItemMatches(
 export async function findLineMatches(
   lines: CheckedLine[],
   catalogue: CatalogueDb,
-  {
-    cache = new Map(),
-    signal,
-  }: { cache?: MatchesByDescription; signal?: { aborted: boolean } } = {},
+  { cache = new Map(), signal, orderedCodes }: MatchOptions = {},
 ): Promise<MatchesByDescription> {
   for (const line of lines) {
     if (signal?.aborted) break;
     if (needsItemMatches(line) && !cache.has(line.description)) {
-      cache.set(line.description, await findItemMatches(line, catalogue));
+      cache.set(line.description, await findItemMatches(line, catalogue, orderedCodes));
     }
   }
   return new Map(cache);

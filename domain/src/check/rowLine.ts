@@ -44,7 +44,7 @@ function appendText(text: string, otherText: string): string {
 }
 
 /** Returns the text that names the item, without its size and colour columns. */
-export function getItemText(table: Table, row: Row): string {
+export function readItemName(table: Table, row: Row): string {
   return ITEM_TEXT_FIELDS.reduce(
     (text, field) => appendText(text, getJoinedText(table, row, field)),
     '',
@@ -58,7 +58,7 @@ function readDescription(table: Table, row: Row): string {
       const detail = `${table.headings[index]?.replace(/:$/, '')}: ${text}`;
       return BLANK_VALUE.test(text) ? description : appendText(description, detail);
     },
-    getItemText(table, row),
+    readItemName(table, row),
   );
 }
 

@@ -11,7 +11,7 @@ import { getCell, hasColumn, type Table } from '../table/table';
 import { assertAlignedRow, hasPageNumber, isUnitValue } from '../table/tableChecks';
 import { isKnownUnit } from '../units';
 import { isFormLabel } from './headerFields';
-import { BLANK_VALUE, createLineReader, getItemText } from './rowLine';
+import { BLANK_VALUE, createLineReader, readItemName } from './rowLine';
 import { listTableWarnings } from './tableColumns';
 import type { ClassifiedRows, SkippedRow, SourceLine } from './types';
 
@@ -99,7 +99,7 @@ function isContinuationRow(table: Table, row: Row, group: LineGroup): boolean {
   const isAdjacent = group[group.length - 1]?.rowNumber === row.rowNumber - 1;
   if (!isAdjacent || VALUE_FIELDS.some(hasOwnValue) || isFormRow(row)) return false;
 
-  const text = getItemText(table, row);
+  const text = readItemName(table, row);
   if (text === '') return true;
   const [label = '', value] = text.split(':', 2);
   return (

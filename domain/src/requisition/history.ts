@@ -69,6 +69,8 @@ export interface OrderHistory {
   entries: HistoryEntry[];
   /** The last order of each catalogue item, by any department. */
   entriesByCode: ReadonlyMap<string, HistoryEntry>;
+  /** The keys of `entriesByCode`, as the search takes them. */
+  orderedCodes: ReadonlySet<number>;
   /** The last order of each non-catalogue item, by any department. */
   nonCatalogueEntries: HistoryEntry[];
 }
@@ -80,6 +82,7 @@ export function createOrderHistory(allEntries: HistoryEntry[]): OrderHistory {
   return {
     entries,
     entriesByCode: indexFirstEntries(codedEntries, getItemKey),
+    orderedCodes: new Set(codedEntries.map(entry => Number(entry.itemCode))),
     nonCatalogueEntries: [...indexFirstEntries(uncodedEntries, getItemKey).values()],
   };
 }

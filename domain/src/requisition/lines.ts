@@ -2,7 +2,7 @@ import type { ItemSummary } from '../catalogue/types';
 import { type QuantityError, validateQuantity } from '../quantities';
 import { areUnitsEqual } from '../units';
 import { hasOverlongText, mergeLines } from './mergeLines';
-import { type CartLine, type LineContent, MAX_LINE_COUNT } from './schema';
+import { type CartLine, type ItemText, type LineContent, MAX_LINE_COUNT } from './schema';
 
 export type LineRule = QuantityError | 'tooManyLines' | 'differentUnit' | 'textTooLong';
 
@@ -88,7 +88,7 @@ export function restoreLine(lines: CartLine[], deletedLine: CartLine, index: num
   return [...lines.slice(0, index), deletedLine, ...lines.slice(index)];
 }
 
-export function listItemCodes(lines: LineContent[]): string[] {
+export function listItemCodes(lines: ItemText[]): string[] {
   return lines.flatMap(line => line.itemCode ?? []);
 }
 

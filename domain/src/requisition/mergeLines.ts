@@ -20,16 +20,29 @@ function parsePortion(text: string, unit: string): Portion | null {
   return { quantity: Number(quantityText), remark: remark === EMPTY_REMARK_TEXT ? '' : remark };
 }
 
-/** Reads back what `formatPortions` wrote. Any other remark applies to the whole quantity. */
-function listPortions({ quantity, remark, unitSnapshot }: LineContent): Portion[] {
+/** Reads back what `formatPortions` wrote. Any other remark has no portions. */
+function parsePortions(remark: string, unit: string): Portion[] {
   const texts = remark.split(PORTION_SEPARATOR);
-  const portions = texts.flatMap(text => parsePortion(text, unitSnapshot) ?? []);
-  const remainder = portions.reduce(
-    (sum, portion) => addQuantities(sum, -portion.quantity),
-    quantity,
-  );
-  if (portions.length < texts.length || remainder < 0)
-    return [{ quantity, remark: texts.join('; ') }];
+  const portions = texts.flatMap(text => parsePortion(text, unit) ?? []);
+  return portions.length === texts.length ? portions : [];
+}
+
+function sumPortions(portions: Portion[]): number {
+  return portions.reduce((sum, portion) => addQuantities(sum, portion.quantity), 0);
+}
+
+/** Returns whether a merged line's quantity has since changed, so that its remark contradicts it. */
+export function hasStalePortions({ quantity, remark, unitSnapshot }: LineContent): boolean {
+  const portions = remark.includes(PORTION_SEPARATOR) ? parsePortions(remark, unitSnapshot) : [];
+  return portions.length > 0 && sumPortions(portions) !== quantity;
+}
+
+/** A remark without portions applies to the whole quantity. */
+function listPortions({ quantity, remark, unitSnapshot }: LineContent): Portion[] {
+  const portions = parsePortions(remark, unitSnapshot);
+  const remainder = addQuantities(quantity, -sumPortions(portions));
+  if (portions.length === 0 || remainder < 0)
+    return [{ quantity, remark: remark.replaceAll(PORTION_SEPARATOR, '; ') }];
   return remainder > 0 ? [...portions, { quantity: remainder, remark: '' }] : portions;
 }
 

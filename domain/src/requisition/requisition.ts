@@ -1,7 +1,7 @@
 import { createTextFilter } from '../search/textFilter';
 import { areUnitsEqual } from '../units';
 import type { ItemLookup } from './lines';
-import type { CartLine, LineContent, Requisition, RequisitionHeader } from './schema';
+import type { CartLine, ItemText, LineContent, Requisition, RequisitionHeader } from './schema';
 
 export const EMPTY_HEADER: RequisitionHeader = {
   vesselName: '',
@@ -95,7 +95,7 @@ export function applyDefaultVessel(
 }
 
 /** Returns the lines whose code or text matches `filterText`. */
-export function filterLines(lines: CartLine[], filterText: string): CartLine[] {
+export function filterLines<Line extends ItemText>(lines: Line[], filterText: string): Line[] {
   const isMatch = createTextFilter(filterText);
   return lines.filter(line =>
     isMatch(

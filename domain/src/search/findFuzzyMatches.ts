@@ -2,6 +2,7 @@ import type {
   FuzzyMatchResult,
   FuzzySearchOptions,
   ItemSummary,
+  SearchOptions,
   Substitution,
 } from '../catalogue/types';
 import { CODE_LENGTH, parseCodePrefix } from '../codes';
@@ -16,7 +17,7 @@ import { normalizeText } from './normalizeText';
 import { resolveClauses } from './postings';
 import { parseQuery, scanQuery } from './queryTerms';
 import { type RankedItem, rerankItems } from './rerankItems';
-import { scoreClauses } from './scoreClauses';
+import { promoteOrderedCodes, scoreClauses } from './scoreClauses';
 import type { SearchContext } from './searchContext';
 import { createSizeClauses } from './sizeClauses';
 import { listSizeValues } from './sizeValues';
@@ -53,11 +54,11 @@ function getSearchedTerms(clauses: Clause[]): Set<string> {
   return new Set(listClauseTerms(clauses).map(term => term.replace(DESCRIPTION_MARKER, '')));
 }
 
-/** Ranks items by how much of `query` they match. `categoryId` may be empty. */
+/** Ranks items by how much of `query` they match. */
 export async function rankItems(
   context: SearchContext,
   query: string,
-  categoryId: string,
+  { categoryId = '', orderedCodes }: SearchOptions,
 ): Promise<Ranking> {
   const { connection, itemCount } = context;
   // The digit pairs of a spelled code are not sizes.
@@ -81,7 +82,8 @@ export async function rankItems(
     itemCount,
     categoryId,
   );
-  const candidates = await readCandidates(context, scoreClauses(clauses, itemCount));
+  const scoredGroups = promoteOrderedCodes(scoreClauses(clauses, itemCount), orderedCodes);
+  const candidates = await readCandidates(context, scoredGroups);
   const typedSizes = sizes.map(size => listSizeValues(size, typedWords));
   return { clauses, rankedItems: rerankItems(candidates, clauses, typedSizes) };
 }
@@ -102,7 +104,7 @@ export function createFuzzyResult(
 export async function findFuzzyMatches(
   context: SearchContext,
   query: string,
-  { categoryId = '', limit }: FuzzySearchOptions = {},
+  options: FuzzySearchOptions = {},
 ): Promise<FuzzyMatchResult> {
-  return createFuzzyResult(await rankItems(context, query, categoryId), limit);
+  return createFuzzyResult(await rankItems(context, query, options), options.limit);
 }

@@ -12,6 +12,10 @@ export interface ScoredCodes {
 const FREQUENCY_SMOOTHING = 0.001;
 /** An item below this fraction of the best score is not a close match. */
 const MIN_SCORE_RATIO = 0.4;
+/** An item that lacks a typed word or size scores less than this, and history must not lift it. */
+const MIN_PROMOTED_SCORE_RATIO = 0.9;
+const ORDERED_FACTOR = 1.3;
+
 const CODE_COUNT = 10 ** CODE_LENGTH;
 /** Scores are summed as 16-bit integers. The longest query scores under 2,000 before scaling. */
 const SCORE_SCALE = 32;
@@ -58,6 +62,25 @@ export function scoreClauses(clauses: ResolvedClause[], itemCount: number): Scor
     }
   }
   return groupByTotal(scoredCodes, totals, maxTotal * MIN_SCORE_RATIO);
+}
+
+/** Moves each of `orderedCodes` that scores well into a group of its own, ahead of the others. */
+export function promoteOrderedCodes(
+  groups: ScoredCodes[],
+  orderedCodes: ReadonlySet<number> | undefined,
+): ScoredCodes[] {
+  if (!orderedCodes?.size) return groups;
+  const minScore = (groups[0]?.score ?? 0) * MIN_PROMOTED_SCORE_RATIO;
+  return groups
+    .flatMap(({ codes, score }) => {
+      const promotedCodes = score < minScore ? [] : codes.filter(code => orderedCodes.has(code));
+      if (promotedCodes.length === 0) return { codes, score };
+      return [
+        { codes: promotedCodes, score: score * ORDERED_FACTOR },
+        { codes: codes.filter(code => !orderedCodes.has(code)), score },
+      ];
+    })
+    .sort((first, second) => second.score - first.score);
 }
 
 function groupByTotal(codes: number[], totals: Uint16Array, minTotal: number): ScoredCodes[] {

@@ -53,14 +53,14 @@ function listBestMatches(
 export async function searchItems(
   context: SearchContext,
   query: string,
-  { categoryId = '' }: SearchOptions = {},
+  { categoryId = '', orderedCodes }: SearchOptions = {},
 ): Promise<SearchResult> {
   const { connection, familyCodes } = context;
   const criteria = await readMatchCriteria(connection, query);
   const { matches, isTruncated } = await findMatches(connection, criteria, { categoryId });
   const { clauses, rankedItems } =
     matches.length === 0 || isRankable(query, criteria.codePrefix)
-      ? await rankItems(context, query, categoryId)
+      ? await rankItems(context, query, { categoryId, orderedCodes })
       : { clauses: [], rankedItems: [] };
 
   const matchCodes =

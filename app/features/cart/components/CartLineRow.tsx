@@ -16,7 +16,7 @@ import { joinLabelParts } from '@app/text/format';
 import { useIsLargeText } from '@app/theme/metrics';
 
 import { useLineDeletion } from '../hooks/useLineDeletion';
-import { describeLineDetails, describeLineWarning } from '../messages';
+import { describeLineDetails, describeLineWarning, getRemarkBadge } from '../messages';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete line' }];
 
@@ -39,6 +39,7 @@ export const CartLineRow = memo(function CartLineRow({
 
   const warning = getLineWarning(line, itemLookup);
   const warningText = warning && describeLineWarning(warning);
+  const remarkBadge = getRemarkBadge(line);
   const codeText = line.itemCode ?? 'No IMPA code';
   const quantityText = formatWithUnit(line.quantity, line.unitSnapshot);
   const detailsText = describeLineDetails(line, stock => formatWithUnit(stock, line.unitSnapshot));
@@ -52,6 +53,7 @@ export const CartLineRow = memo(function CartLineRow({
           quantityText,
           detailsText,
           warningText,
+          remarkBadge?.label,
         ])}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={event =>
@@ -77,6 +79,7 @@ export const CartLineRow = memo(function CartLineRow({
           </AppText>
         )}
         {warningText && <Badge tone="warning" label={warningText} />}
+        {remarkBadge && <Badge {...remarkBadge} />}
       </RowFrame>
     </SwipeToDelete>
   );

@@ -1,18 +1,18 @@
-import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 
-import { getItemKey, type HistoryEntry } from '@forepeak/domain/requisition/history';
+import type { HistoryEntry } from '@forepeak/domain/requisition/history';
 import type { CartLine, ItemText } from '@forepeak/domain/requisition/schema';
 
 import type { RowGroup } from '@app/components/GroupedList/GroupedList';
 import { QuantitySheet } from '@app/components/QuantitySheet/QuantitySheet';
 import type { SheetRowContent } from '@app/components/QuantitySheet/types';
 import { addCartLines, deleteCartLines, updateCartLine } from '@app/data/requisitions/lineThunks';
-import { selectLines } from '@app/data/requisitions/selectors';
+import { selectLinesByItemKey } from '@app/data/requisitions/selectors';
 import { useAppDispatch, useAppSelector } from '@app/store/hooks';
 
 import { useLastOrderFormatter } from '../hooks/useLastOrderFormatter';
 import { useLineDeletion } from '../hooks/useLineDeletion';
-import { describeItemText, describeLineRuleError } from '../messages';
+import { describeItemText, describeLineRuleError, getRemarkBadge } from '../messages';
 
 export interface OrderableItem extends Pick<SheetRowContent, 'shortTitle' | 'badge'> {
   /** The result of `getItemKey`. */
@@ -34,8 +34,7 @@ export function OrderSheet({ title, header, groups }: OrderSheetProps): ReactNod
   const dispatch = useAppDispatch();
   const { deleteLines } = useLineDeletion();
   const formatLastOrder = useLastOrderFormatter();
-  const lines = useAppSelector(selectLines);
-  const linesByKey = useMemo(() => new Map(lines.map(line => [getItemKey(line), line])), [lines]);
+  const linesByKey = useAppSelector(selectLinesByItemKey);
   // Such a line may hold a remark or a count, so it is removed only by a confirmed 0.
   const [initialLinesByKey] = useState<ReadonlyMap<string, CartLine>>(linesByKey);
 
@@ -55,7 +54,7 @@ export function OrderSheet({ title, header, groups }: OrderSheetProps): ReactNod
       detail: [describeItemText(shownText), lastOrder && formatLastOrder(lastOrder)]
         .filter(Boolean)
         .join('\n'),
-      badge,
+      badge: badge ?? getRemarkBadge(line),
       unit: shownText.unitSnapshot,
       fields: [{ label: 'Order', kind, value: line?.quantity ?? null }],
     };

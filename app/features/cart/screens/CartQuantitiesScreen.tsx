@@ -10,7 +10,7 @@ import { selectSortedLines } from '@app/data/requisitions/selectors';
 import { useAppDispatch, useAppSelector } from '@app/store/hooks';
 
 import { useLineDeletion } from '../hooks/useLineDeletion';
-import { describeItemText, describeLineRuleError } from '../messages';
+import { describeItemText, describeLineRuleError, getRemarkBadge } from '../messages';
 
 const STOCK_FIELD_INDEX = 0;
 
@@ -18,6 +18,7 @@ function describeLine(line: CartLine): SheetRowContent {
   return {
     title: line.nameSnapshot,
     detail: describeItemText(line),
+    badge: getRemarkBadge(line),
     unit: line.unitSnapshot,
     fields: [
       { label: 'On board', caption: 'On board', kind: 'stock', value: line.remainingOnBoard },

@@ -18,18 +18,16 @@ import { useLineDeletion } from '../hooks/useLineDeletion';
 import { formatLineValues, type LineFormValues, parseLineValues } from '../lineForm';
 import { describeLineRuleError } from '../messages';
 
-function createNonCatalogueLine(description: string): LineContent {
-  return {
-    itemCode: null,
-    nameSnapshot: description,
-    unitSnapshot: 'PCS',
-    quantity: 1,
-    ...EMPTY_LINE_DETAILS,
-  };
-}
+const NEW_LINE: LineContent = {
+  itemCode: null,
+  nameSnapshot: '',
+  unitSnapshot: 'PCS',
+  quantity: 1,
+  ...EMPTY_LINE_DETAILS,
+};
 
 export function LineEditorScreen({ route }: RootScreenProps<'LineEditor'>): ReactNode {
-  const { lineId, description = '' } = route.params;
+  const { lineId, text } = route.params;
   const dispatch = useAppDispatch();
   const { decimalSeparator } = useServices().config;
   const showSnackbar = useSnackbar();
@@ -37,7 +35,7 @@ export function LineEditorScreen({ route }: RootScreenProps<'LineEditor'>): Reac
   const targetName = useAppSelector(selectTargetName);
   const storedLine = useAppSelector(state => (lineId ? selectLineById(state, lineId) : undefined));
   // A deleted line stays on screen while the modal closes.
-  const [line] = useState(storedLine ?? createNonCatalogueLine(description));
+  const [line] = useState(storedLine ?? { ...NEW_LINE, ...text });
   const form = useForm({
     defaultValues: formatLineValues(line, decimalSeparator),
     mode: 'onTouched',

@@ -3,7 +3,7 @@ import { type ReactNode, useMemo } from 'react';
 import type { CatalogueDb } from '@forepeak/domain/catalogue/types';
 import { getCategoryId } from '@forepeak/domain/codes';
 import { getItemKey, type HistoryEntry } from '@forepeak/domain/requisition/history';
-import { getLineWarning, type ItemLookup } from '@forepeak/domain/requisition/lines';
+import { getLineWarning, type ItemLookup, listItemCodes } from '@forepeak/domain/requisition/lines';
 import { getItemText } from '@forepeak/domain/requisition/orders';
 import { DEPARTMENT_LABELS } from '@forepeak/domain/requisition/schema';
 
@@ -46,10 +46,7 @@ async function loadHistoryGroups(
   if (!entries) return undefined;
   const [categories, itemLookup] = await Promise.all([
     catalogueDb.listCategories(),
-    loadItemLookup(
-      catalogueDb,
-      entries.flatMap(entry => entry.itemCode ?? []),
-    ),
+    loadItemLookup(catalogueDb, listItemCodes(entries)),
   ]);
   const items = entries.map(entry => createOrderableItem(entry, itemLookup));
 

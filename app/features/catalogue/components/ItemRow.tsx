@@ -10,7 +10,9 @@ import { Badge } from '@app/components/Badge/Badge';
 import { HighlightedText } from '@app/components/HighlightedText/HighlightedText';
 import { IconButton } from '@app/components/IconButton/IconButton';
 import { RowFrame } from '@app/components/RowFrame/RowFrame';
+import { selectOrderHistory } from '@app/data/requisitions/orderHistory';
 import { selectLineByCode } from '@app/data/requisitions/selectors';
+import { useLastOrderFormatter } from '@app/features/cart/hooks/useLastOrderFormatter';
 import { RowThumbnail } from '@app/features/images/components/RowThumbnail';
 import { useCachedImageKey } from '@app/features/images/hooks/useCachedImageKey';
 import { useQuantityFormatter } from '@app/hooks/useQuantityFormatter';
@@ -48,6 +50,9 @@ export const ItemRow = memo(function ItemRow({
   const cartLine = useAppSelector(state => selectLineByCode(state, code));
   const cartLabel =
     cartLine && `In cart: ${formatWithUnit(cartLine.quantity, cartLine.unitSnapshot)}`;
+  const formatLastOrder = useLastOrderFormatter();
+  const lastOrder = useAppSelector(state => selectOrderHistory(state)?.entriesByCode.get(code));
+  const historyLabel = !cartLine && lastOrder && formatLastOrder(lastOrder);
 
   function openItem(): void {
     Keyboard.dismiss();
@@ -56,7 +61,14 @@ export const ItemRow = memo(function ItemRow({
 
   return (
     <RowFrame
-      aria-label={joinLabelParts([name, code, unit, isCloseMatch && CLOSE_MATCH_LABEL, cartLabel])}
+      aria-label={joinLabelParts([
+        name,
+        code,
+        unit,
+        isCloseMatch && CLOSE_MATCH_LABEL,
+        cartLabel,
+        historyLabel,
+      ])}
       onPress={openItem}
       leading={cachedImageKey && <RowThumbnail imageKey={cachedImageKey} />}
       trailingButton={
@@ -85,6 +97,7 @@ export const ItemRow = memo(function ItemRow({
         </AppText>
         {isCloseMatch && <Badge tone="warning" label={CLOSE_MATCH_LABEL} />}
         {cartLabel && <Badge tone="success" label={cartLabel} />}
+        {historyLabel && <Badge tone="neutral" label={historyLabel} />}
       </View>
     </RowFrame>
   );
@@ -94,7 +107,7 @@ export function renderItemRow(row: ItemRowProps): ReactNode {
   return <ItemRow {...row} />;
 }
 
-export function getItemKey({ item }: ItemRowProps): string {
+export function getItemRowKey({ item }: ItemRowProps): string {
   return item.code;
 }
 

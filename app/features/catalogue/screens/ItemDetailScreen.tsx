@@ -17,13 +17,15 @@ import {
   selectIsFavourite,
   toggleFavourite,
 } from '@app/data/preferences/savedItems';
+import { useOrderHistory } from '@app/data/requisitions/orderHistory';
 import { AddToCartForm } from '@app/features/cart/components/AddToCartForm';
+import { useLastOrderFormatter } from '@app/features/cart/hooks/useLastOrderFormatter';
 import { ItemImages } from '@app/features/images/components/ItemImages';
 import type { TabScreenProps } from '@app/navigation/types';
 import { useAppDispatch, useAppSelector } from '@app/store/hooks';
 
 import { ItemFacts } from '../components/ItemFacts';
-import { getItemKey, type ItemRowProps, renderItemRow } from '../components/ItemRow';
+import { getItemRowKey, type ItemRowProps, renderItemRow } from '../components/ItemRow';
 import { LevelHeading } from '../components/LevelHeading';
 import { createItemGroups } from '../itemGroups';
 
@@ -46,7 +48,7 @@ function listSiblings(
 }
 
 /** Opening another size changes this route's `code`, so that Back still returns to the list. */
-export function ItemDetailScreen({ route }: TabScreenProps<'ItemDetail'>): ReactNode {
+export function ItemDetailScreen({ navigation, route }: TabScreenProps<'ItemDetail'>): ReactNode {
   const { code } = route.params;
   const dispatch = useAppDispatch();
   const isFavourite = useAppSelector(state => selectIsFavourite(state, code));
@@ -56,6 +58,8 @@ export function ItemDetailScreen({ route }: TabScreenProps<'ItemDetail'>): React
     () => listSiblings(subsectionItems ?? [], item?.code),
     [subsectionItems, item],
   );
+  const formatLastOrder = useLastOrderFormatter();
+  const lastOrder = useOrderHistory()?.entriesByCode.get(item?.code ?? '');
   const nameOffsetRef = useRef(Infinity);
   const [isNameHidden, setIsNameHidden] = useState(false);
 
@@ -78,6 +82,7 @@ export function ItemDetailScreen({ route }: TabScreenProps<'ItemDetail'>): React
       >
         <LevelHeading
           name={item.name}
+          details={lastOrder && [formatLastOrder(lastOrder)]}
           category={item.category}
           section={item.section}
           subsection={item.subsection}
@@ -85,7 +90,14 @@ export function ItemDetailScreen({ route }: TabScreenProps<'ItemDetail'>): React
       </View>
       <ItemImages title={item.name} imageKeys={item.imageKeys} />
       <ItemFacts item={item} />
-      <GroupHeader hasLargeTitle title={siblings.title} />
+      <GroupHeader
+        hasLargeTitle
+        title={siblings.title}
+        action={{
+          label: 'Add several',
+          onPress: () => navigation.navigate('OrderSizes', { subsectionId: item.subsection.id }),
+        }}
+      />
     </>
   ) : (
     <QueryFallback query={query} />
@@ -103,7 +115,7 @@ export function ItemDetailScreen({ route }: TabScreenProps<'ItemDetail'>): React
       <GroupedList
         header={header}
         groups={siblings.groups}
-        getRowKey={getItemKey}
+        getRowKey={getItemRowKey}
         renderRow={renderItemRow}
         scrollResetKey={item?.code}
         onScroll={({ nativeEvent }) =>

@@ -9,6 +9,7 @@ import { QueryFallback } from '@app/components/QueryFallback/QueryFallback';
 import { Screen } from '@app/components/Screen/Screen';
 import { SearchField } from '@app/components/SearchField/SearchField';
 import { useCatalogueQuery } from '@app/data/catalogue/hooks';
+import { useOrderHistory } from '@app/data/requisitions/orderHistory';
 import { loadSearchResults, SEARCH_DELAY_MS } from '@app/features/search/queries';
 import { createResultGroups } from '@app/features/search/resultGroups';
 import { useDebouncedValue } from '@app/hooks/useDebouncedValue';
@@ -26,7 +27,8 @@ export function ImportItemSearchScreen({ route }: RootScreenProps<'ImportItemSea
 
   const defaultQuery = (line.description || line.codeText).slice(0, MAX_QUERY_LENGTH);
   const query = useDebouncedValue(text.trim() || defaultQuery, SEARCH_DELAY_MS);
-  const request = useMemo(() => ({ query }), [query]);
+  const history = useOrderHistory();
+  const request = useMemo(() => ({ query, history }), [query, history]);
   const results = useCatalogueQuery(loadSearchResults, request);
   const groups = results.data ? createResultGroups(results.data) : [];
   const isLoaded = results.data !== undefined;

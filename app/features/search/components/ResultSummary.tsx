@@ -37,7 +37,7 @@ export function ResultSummary({
 }: ResultSummaryProps): ReactNode {
   const hasMatches = results.matches.length > 0;
   const hasCloseMatches = results.closeMatches.items.length > 0;
-  if (!hasMatches && !hasCloseMatches) {
+  if (!hasMatches && !hasCloseMatches && results.pastLines.length === 0) {
     const message = results.request.categoryId
       ? 'Try other words, or turn off the category filter.'
       : 'Try fewer or other words, or add it without a code.';

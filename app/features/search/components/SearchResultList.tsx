@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 
 import { foldMatches } from '@forepeak/domain/catalogue/families';
+import { getItemKey } from '@forepeak/domain/requisition/history';
 
-import { GroupedList } from '@app/components/GroupedList/GroupedList';
+import { GroupedList, type RowGroup } from '@app/components/GroupedList/GroupedList';
 import { ListGroup } from '@app/components/ListGroup/ListGroup';
 import { CommandRow } from '@app/components/ListRow/CommandRow';
 import { ItemRow } from '@app/features/catalogue/components/ItemRow';
@@ -14,6 +15,7 @@ import { PAGE_MARGIN } from '@app/theme/metrics';
 import type { SearchResults } from '../queries';
 import { createResultGroups } from '../resultGroups';
 import { createSizeRows, type ResultRow } from '../sizeRows';
+import { PastLineRow } from './PastLineRow';
 import { ResultSummary } from './ResultSummary';
 import { SizesRow } from './SizesRow';
 
@@ -26,6 +28,7 @@ interface Expansion {
 const INITIAL_EXPANSION: Expansion = { showsCloseMatches: false, toggledCodes: [] };
 
 function getRowKey(row: ResultRow): string {
+  if ('pastLine' in row) return getItemKey(row.pastLine);
   return 'item' in row ? row.item.code : `sizes:${row.sizes[0].code}`;
 }
 
@@ -36,7 +39,7 @@ export const SearchResultList = memo(function SearchResultList({
   results: SearchResults;
 }): ReactNode {
   const navigation = useNavigation<TabNavigation>();
-  const { request, matches } = results;
+  const { request, matches, pastLines, terms } = results;
   const foldedMatches = useMemo(() => foldMatches(matches), [matches]);
   const [expansion, setExpansion] = useState({ ...INITIAL_EXPANSION, request });
   if (expansion.request !== request) setExpansion({ ...INITIAL_EXPANSION, request });
@@ -49,6 +52,12 @@ export const SearchResultList = memo(function SearchResultList({
     return foldedRows.length > 0 ? { ...group, rows: foldedRows } : group;
   });
 
+  const pastLineGroup = {
+    key: 'pastLines',
+    title: 'Ordered before, without a code',
+    rows: pastLines.map(pastLine => ({ pastLine, terms })),
+  };
+
   function toggleSizes(code: string): void {
     setExpansion({
       ...expansion,
@@ -59,6 +68,7 @@ export const SearchResultList = memo(function SearchResultList({
   }
 
   function renderRow(row: ResultRow): ReactNode {
+    if ('pastLine' in row) return <PastLineRow {...row} />;
     if ('sizes' in row) return <SizesRow {...row} onPress={() => toggleSizes(row.sizes[0].code)} />;
     return (
       <View style={row.differingText !== undefined && styles.size}>
@@ -78,7 +88,9 @@ export const SearchResultList = memo(function SearchResultList({
           }
         />
       }
-      groups={groups}
+      groups={groups.flatMap<RowGroup<ResultRow>>(group =>
+        group.key === 'best' ? [group, pastLineGroup] : group,
+      )}
       getRowKey={getRowKey}
       renderRow={renderRow}
       footer={
@@ -86,7 +98,9 @@ export const SearchResultList = memo(function SearchResultList({
           <CommandRow
             icon="playlist-plus"
             title="Add non-catalogue item"
-            onPress={() => navigation.navigate('LineEditor', { description: request.query })}
+            onPress={() =>
+              navigation.navigate('LineEditor', { text: { nameSnapshot: request.query } })
+            }
           />
         </ListGroup>
       }

@@ -7,6 +7,7 @@ import { QueryFallback } from '@app/components/QueryFallback/QueryFallback';
 import { Screen } from '@app/components/Screen/Screen';
 import { SearchField } from '@app/components/SearchField/SearchField';
 import { useCatalogueQuery } from '@app/data/catalogue/hooks';
+import { useOrderHistory } from '@app/data/requisitions/orderHistory';
 import { useDebouncedValue } from '@app/hooks/useDebouncedValue';
 import type { TabScreenProps } from '@app/navigation/types';
 
@@ -24,7 +25,8 @@ export function SearchScreen({ navigation, route }: TabScreenProps<'Search'>): R
   const [categoryId, setCategoryId] = useState<string>();
 
   const query = useDebouncedValue(text.trim(), SEARCH_DELAY_MS);
-  const request = useMemo(() => ({ query, categoryId }), [query, categoryId]);
+  const history = useOrderHistory();
+  const request = useMemo(() => ({ query, categoryId, history }), [query, categoryId, history]);
   const results = useCatalogueQuery(loadSearchResults, request);
 
   const shouldFocus = route.params?.shouldFocus;
