@@ -10,6 +10,7 @@ import { CartQuantitiesScreen } from '@app/features/cart/screens/CartQuantitiesS
 import { HeaderEditorScreen } from '@app/features/cart/screens/HeaderEditorScreen';
 import { LineEditorScreen } from '@app/features/cart/screens/LineEditorScreen';
 import { OrderFromHistoryScreen } from '@app/features/cart/screens/OrderFromHistoryScreen';
+import { ReplacementQuantityScreen } from '@app/features/cart/screens/ReplacementQuantityScreen';
 import { OrderSizesScreen } from '@app/features/catalogue/screens/OrderSizesScreen';
 import { DeliveryNoteScreen } from '@app/features/delivery/screens/DeliveryNoteScreen';
 import { DeliveryScreen } from '@app/features/delivery/screens/DeliveryScreen';
@@ -62,6 +63,7 @@ export function RootNavigator(): ReactNode {
             <Stack.Group screenOptions={{ presentation: 'modal' }}>
               <Stack.Screen name="HeaderEditor" component={HeaderEditorScreen} />
               <Stack.Screen name="LineEditor" component={LineEditorScreen} />
+              <Stack.Screen name="ReplacementQuantity" component={ReplacementQuantityScreen} />
               <Stack.Screen name="DeliveryNote" component={DeliveryNoteScreen} />
               <Stack.Screen name="VesselEditor" component={VesselEditorScreen} />
               <Stack.Screen name="ImportLine" component={ImportLineScreen} />

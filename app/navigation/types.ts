@@ -1,8 +1,9 @@
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { ItemSummary } from '@forepeak/domain/catalogue/types';
 import type { CheckedLine } from '@forepeak/domain/check/types';
-import type { ItemText } from '@forepeak/domain/requisition/schema';
+import type { CartLine, ItemText } from '@forepeak/domain/requisition/schema';
 
 import type { PickedDocument } from '@app/services/types';
 
@@ -30,10 +31,12 @@ export type TabParamList = {
 export type RootStackParamList = {
   Download: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  AddQuantity: { code: string; name: string; unit: string };
+  AddQuantity: { item: ItemSummary };
   HeaderEditor: undefined;
   /** Without `lineId`, it creates a non-catalogue line that starts with `text`. */
   LineEditor: { lineId?: string; text?: Partial<ItemText> };
+  /** Asks for the quantity of a replacement that has another unit than the line. */
+  ReplacementQuantity: { line: CartLine; replacement: ItemSummary };
   VesselEditor: undefined;
   CartQuantities: undefined;
   OrderFromHistory: undefined;

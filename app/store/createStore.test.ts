@@ -1,3 +1,5 @@
+import { expect } from '@jest/globals';
+
 import { selectSavedItems } from '@app/data/preferences/savedItems';
 import { selectSettings } from '@app/data/preferences/settings';
 import { selectCart } from '@app/data/requisitions/selectors';
@@ -68,7 +70,10 @@ it('opens everything stored in format version 1', async () => {
     })
   ).store.getState();
 
-  expect(selectSettings(state)).toEqual(VERSION_1_VALUES.settings);
+  expect(selectSettings(state)).toEqual({
+    ...VERSION_1_VALUES.settings,
+    prefersStandardLayout: false,
+  });
   expect(selectSavedItems(state)).toEqual(VERSION_1_VALUES.savedItems);
   expect(selectCart(state)).toMatchObject(VERSION_1_VALUES[`requisition/${REQUISITION_ID}`]);
 });

@@ -1,10 +1,11 @@
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import type { Release } from '@forepeak/domain/release';
 import { publishCatalogue } from '@forepeak/publisher/publishCatalogue';
 
+import { createSampleForm } from './sampleForm';
 import { writeSampleImages } from './sampleImages';
 import { writeSampleItemList } from './sampleItemList';
 
@@ -20,6 +21,8 @@ export async function publishSampleCatalogue(
   try {
     const itemsFile = path.join(sourceDirectory, 'items.csv');
     const imagesDirectory = path.join(sourceDirectory, 'images');
+    const formFile = path.join(sourceDirectory, 'PUR-04 Stores requisition.xlsx');
+    await writeFile(formFile, await createSampleForm());
     await writeSampleItemList(itemsFile);
     await writeSampleImages(imagesDirectory);
     const { release } = await publishCatalogue({
@@ -27,6 +30,7 @@ export async function publishSampleCatalogue(
       version: options.version ?? DEFAULT_VERSION,
       releasesDirectory,
       imagesDirectory,
+      formFile,
       notice: SAMPLE_NOTICE,
     });
     return release;

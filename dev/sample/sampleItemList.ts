@@ -2,8 +2,10 @@ import { writeFile } from 'node:fs/promises';
 
 import Papa from 'papaparse';
 
+import { ANNOTATION_FIELDS } from '@forepeak/domain/catalogue/optionalTables';
 import { STANDARD_CATEGORY_NAMES } from '@forepeak/domain/categories';
 
+import { annotateRows } from './annotations';
 import { assignCodes } from './numbering';
 import { createScaledRows } from './scaledRows';
 import { expandSections } from './sections';
@@ -20,6 +22,7 @@ const COLUMNS = [
   'section',
   'subsection',
   'image',
+  ...ANNOTATION_FIELDS,
 ];
 
 /** Returns the sample's rows in code order, followed by `scale - 1` renamed copies of them. */
@@ -42,7 +45,7 @@ export async function writeSampleItemList(
   outputFile: string,
   options: { scale?: number } = {},
 ): Promise<void> {
-  const records = createSampleRows(options.scale).map(row => ({
+  const records = annotateRows(createSampleRows(options.scale)).map(row => ({
     ...row,
     image: row.images.join(';'),
   }));

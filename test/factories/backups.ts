@@ -8,6 +8,7 @@ export function createBackup(requisitions: Requisition[], fields: Partial<Backup
     id: randomUUID(),
     createdAt: '2027-01-05T08:00:00.000Z',
     settings: { defaultVesselName: '', defaultImoNumber: '' },
+    prefersStandardLayout: false,
     favouriteCodes: [],
     requisitions,
     ...fields,

@@ -1,4 +1,6 @@
-export interface TestItem {
+import type { ItemAnnotations } from '@forepeak/domain/catalogue/types';
+
+export interface TestItem extends ItemAnnotations {
   code: string;
   name: string;
   unit: string;

@@ -7,6 +7,7 @@ import { ACTIVE_IDS_ENTRY, getRequisitionEntry } from '@app/data/requisitions/re
 
 import { killApp, launchApp, launchWithCatalogue } from './app';
 import { openTab } from './interactions';
+import type { ReleaseOptions } from './testBackend';
 import type { TestDevice } from './testDevice';
 
 /** Replaces the device's requisitions. The first one becomes the cart. */
@@ -28,11 +29,20 @@ export function storeRequisitions(
 }
 
 /** Launches the app offline with the test catalogue and these requisitions, on the Cart tab. */
-export async function launchWithCart(
+export function launchWithCart(
   cart: Requisition,
   ...others: Requisition[]
 ): ReturnType<typeof launchWithCatalogue> {
-  const { device, backend } = await launchWithCatalogue();
+  return launchReleaseWithCart({}, cart, ...others);
+}
+
+/** `launchWithCart` for another catalogue. */
+export async function launchReleaseWithCart(
+  releaseOptions: ReleaseOptions,
+  cart: Requisition,
+  ...others: Requisition[]
+): ReturnType<typeof launchWithCatalogue> {
+  const { device, backend } = await launchWithCatalogue(releaseOptions);
   await killApp();
   storeRequisitions(device, cart, ...others);
   await launchApp(device);

@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import Papa from 'papaparse';
 
+import { ANNOTATION_FIELDS } from '@forepeak/domain/catalogue/optionalTables';
 import type { Release } from '@forepeak/domain/release';
 import { publishCatalogue } from '@forepeak/publisher/publishCatalogue';
 
@@ -11,7 +12,16 @@ import { TEST_ITEMS, type TestItem } from '@test/factories/items';
 
 import { addCleanupTask, createTemporaryDirectory } from './cleanup';
 
-const COLUMNS = ['code', 'name', 'unit', 'description', 'section', 'subsection', 'image'];
+const COLUMNS = [
+  'code',
+  'name',
+  'unit',
+  'description',
+  'section',
+  'subsection',
+  'image',
+  ...ANNOTATION_FIELDS,
+];
 
 /** A deployment serves under a secret path, so every App test does too. */
 const BASE_PATH = '/4f1c9a7e';
@@ -20,6 +30,7 @@ export interface ReleaseOptions {
   items?: TestItem[];
   version?: string;
   notice?: string;
+  formFile?: string;
   imagesDirectory?: string;
 }
 

@@ -11,12 +11,20 @@ import { PAGE_MARGIN, SHEET_SHAPE } from '@app/theme/metrics';
 interface BottomSheetProps {
   title: string;
   subtitle: string;
+  /** Scrolls with the title, so that the form stays above the keyboard. */
+  notice?: ReactNode;
   onClose: () => void;
   children: ReactNode;
 }
 
 /** The content of a transparent modal route: a short form above the keyboard. */
-export function BottomSheet({ title, subtitle, onClose, children }: BottomSheetProps): ReactNode {
+export function BottomSheet({
+  title,
+  subtitle,
+  notice,
+  onClose,
+  children,
+}: BottomSheetProps): ReactNode {
   const colors = useThemeColors();
   const topInset = useSafeAreaInsets().top;
   const bottomInset = useBottomInset();
@@ -33,20 +41,19 @@ export function BottomSheet({ title, subtitle, onClose, children }: BottomSheetP
           { backgroundColor: colors.surface, paddingBottom: bottomInset + PAGE_MARGIN },
         ]}
       >
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          alwaysBounceVertical={false}
-          contentContainerStyle={styles.header}
-        >
-          <View style={styles.titles}>
-            <AppText role="heading" variant="strong">
-              {title}
-            </AppText>
-            <AppText variant="code" color="secondaryText">
-              {subtitle}
-            </AppText>
+        <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+          <View style={styles.header}>
+            <View style={styles.titles}>
+              <AppText role="heading" variant="strong">
+                {title}
+              </AppText>
+              <AppText variant="code" color="secondaryText">
+                {subtitle}
+              </AppText>
+            </View>
+            <IconButton icon="close" label="Cancel" color="secondaryText" onPress={onClose} />
           </View>
-          <IconButton icon="close" label="Cancel" color="secondaryText" onPress={onClose} />
+          {notice}
         </ScrollView>
         <View style={styles.content}>{children}</View>
       </View>

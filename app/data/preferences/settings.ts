@@ -9,10 +9,17 @@ const settingsSchema = z.object({
   defaultVesselName: requisitionHeaderSchema.shape.vesselName,
   defaultImoNumber: requisitionHeaderSchema.shape.imoNumber,
   lastExportAt: z.iso.datetime().nullable(),
+  /** Applies only while the catalogue has a company form. */
+  prefersStandardLayout: z.boolean(),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 
-const initialState: Settings = { defaultVesselName: '', defaultImoNumber: '', lastExportAt: null };
+const initialState: Settings = {
+  defaultVesselName: '',
+  defaultImoNumber: '',
+  lastExportAt: null,
+  prefersStandardLayout: false,
+};
 
 export const settingsSlice = createSlice({
   name: 'settings',
@@ -33,7 +40,12 @@ export const { updateSettings } = settingsSlice.actions;
 export const { selectSettings } = settingsSlice.selectors;
 
 export const persistedSettings = createPersistedState({
-  entry: { key: 'settings', formatVersion: 1, schema: settingsSchema },
+  entry: {
+    key: 'settings',
+    formatVersion: 2,
+    schema: settingsSchema,
+    migrations: { 1: settings => ({ ...(settings as object), prefersStandardLayout: false }) },
+  },
   selectValue: selectSettings,
   restoreValue: settingsSlice.actions.restoreSettings,
 });

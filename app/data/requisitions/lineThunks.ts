@@ -1,8 +1,10 @@
 import { v4 as createUuid } from 'uuid';
 
+import type { ItemSummary } from '@forepeak/domain/catalogue/types';
 import {
   addLines,
   LineRuleError,
+  replaceLineItem,
   restoreLine,
   updateLine,
 } from '@forepeak/domain/requisition/lines';
@@ -42,6 +44,33 @@ export function updateCartLine(
   changes: Partial<Omit<LineContent, 'itemCode'>>,
 ): LineThunk {
   return changeLines(lines => updateLine(lines, lineId, changes));
+}
+
+export function replaceCartItem(lineId: string, item: ItemSummary, quantity: number): LineThunk {
+  const { code: itemCode, name: nameSnapshot, unit: unitSnapshot } = item;
+  return changeLines(lines =>
+    replaceLineItem(lines, lineId, {
+      id: createUuid(),
+      itemCode,
+      nameSnapshot,
+      unitSnapshot,
+      quantity,
+    }),
+  );
+}
+
+/** Applies `change`. The returned `undoChange` does nothing once the lines have changed again. */
+export function applyUndoableChange(
+  change: LineThunk,
+): AppThunk<{ error: LineRuleError | null; undoChange: LineThunk }> {
+  return (dispatch, getState) => {
+    const previousLines = selectLines(getState());
+    const error = dispatch(change);
+    const changedLines = selectLines(getState());
+    const undoChange: LineThunk = () =>
+      selectLines(getState()) === changedLines ? dispatch(changeLines(() => previousLines)) : null;
+    return { error, undoChange };
+  };
 }
 
 export interface DeletedLine {

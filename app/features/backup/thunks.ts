@@ -26,9 +26,10 @@ const loadDeviceData: AppThunk<Promise<DeviceData>> = async (
   { persistence },
 ) => {
   const state = getState();
-  const { defaultVesselName, defaultImoNumber } = selectSettings(state);
+  const { defaultVesselName, defaultImoNumber, prefersStandardLayout } = selectSettings(state);
   const data: DeviceData = {
     settings: { defaultVesselName, defaultImoNumber },
+    prefersStandardLayout,
     favouriteCodes: selectSavedItems(state).favouriteCodes,
     requisitions: [selectCart(state)],
     unreadableIds: [],
@@ -81,9 +82,8 @@ export function previewRestore(backup: Backup): AppThunk<Promise<RestorePlan>> {
  */
 export function restoreBackup(backup: Backup): AppThunk<Promise<void>> {
   return async (dispatch, getState, { persistence }) => {
-    const { newRequisitions, copies, favouriteCodes, settings } = await dispatch(
-      previewRestore(backup),
-    );
+    const { newRequisitions, copies, favouriteCodes, settings, setsStandardLayout } =
+      await dispatch(previewRestore(backup));
     // Reorders come first: without them, their source would offer the same shortages again.
     const requisitions = [...newRequisitions, ...copies].sort(
       (first, second) =>
@@ -94,6 +94,7 @@ export function restoreBackup(backup: Backup): AppThunk<Promise<void>> {
       dispatch(addOtherRequisition(requisition.id));
     }
     if (favouriteCodes.length > 0) dispatch(addFavourites(favouriteCodes));
+    if (setsStandardLayout) dispatch(updateSettings({ prefersStandardLayout: true }));
     if (settings) {
       dispatch(updateSettings(settings));
       if (isUnused(selectCart(getState()))) dispatch(fillDefaultVessel());

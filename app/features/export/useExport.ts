@@ -17,9 +17,9 @@ interface ExportTask {
   startExport: () => void;
 }
 
-/** Runs `saveWorkbook`, which returns the name of the file that it saved, and shares that file. */
+/** Runs `saveWorkbook`, which returns the name of any file that it saved, and shares that file. */
 export function useExport(
-  saveWorkbook: (catalogueDb: CatalogueDb) => AppThunk<Promise<string>>,
+  saveWorkbook: (catalogueDb: CatalogueDb) => AppThunk<Promise<string | null>>,
 ): ExportTask {
   const dispatch = useAppDispatch();
   const services = useServices();
@@ -29,6 +29,7 @@ export function useExport(
 
   async function exportAndShare(): Promise<void> {
     const fileName = await dispatch(saveWorkbook(catalogueDb));
+    if (fileName === null) return;
     try {
       await shareExportedFile(services, fileName);
     } catch (error) {

@@ -70,6 +70,7 @@ const backupSchema = z.object({
     defaultVesselName: z.string().max(1_000),
     defaultImoNumber: requisitionHeaderSchema.shape.imoNumber,
   }),
+  prefersStandardLayout: z.boolean(),
   favouriteCodes: z.array(z.string().regex(/^\d{6}$/)).max(MAX_FAVOURITE_COUNT),
   requisitions: z.array(requisitionSchema),
 });

@@ -4,7 +4,7 @@ import { type Requisition, requisitionSchema } from '../requisition/schema';
 import { getOriginalId } from '../requisition/shortages';
 import type { Backup } from './backupFile';
 
-export interface DeviceData extends Pick<Backup, 'requisitions' | 'favouriteCodes' | 'settings'> {
+export interface DeviceData extends Omit<Backup, 'id' | 'createdAt'> {
   /** Ids of stored requisitions that cannot be parsed. They are not overwritten either. */
   unreadableIds: string[];
 }
@@ -19,6 +19,8 @@ export interface RestorePlan {
   favouriteCodes: string[];
   /** Null if the device keeps its own. */
   settings: Backup['settings'] | null;
+  /** True if the backup has the standard layout chosen, and the device has the default. */
+  setsStandardLayout: boolean;
 }
 
 /** The fields that hold a user's work. Parsing also puts their keys in one order. */
@@ -50,6 +52,7 @@ export function planRestore(backup: Backup, device: DeviceData): RestorePlan {
     presentCount: 0,
     favouriteCodes: [...new Set(backup.favouriteCodes)].filter(code => !deviceCodes.has(code)),
     settings: hasVessel(backup.settings) && !hasVessel(device.settings) ? backup.settings : null,
+    setsStandardLayout: backup.prefersStandardLayout && !device.prefersStandardLayout,
   };
 
   for (const requisition of backup.requisitions) {

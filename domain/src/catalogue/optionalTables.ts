@@ -52,13 +52,25 @@ export async function addOptionalTables(
   const tableNames = await queryJsonValues<string>(connection, TABLE_NAMES_SQL);
   const fields = ANNOTATION_FIELDS.filter(field => tableNames.includes(ANNOTATION_TABLES[field]));
 
+  async function addAnnotations(items: ItemSummary[]): Promise<void> {
+    for (const field of fields) await annotateItems(connection, field, items);
+    const replacedItems = items.filter(item => item.replacedBy);
+    if (replacedItems.length === 0) return;
+    const replacements = await base.getItems(replacedItems.map(item => item.replacedBy ?? ''));
+    for (const field of fields) await annotateItems(connection, field, replacements);
+    const replacementsByCode = new Map(replacements.map(item => [item.code, item]));
+    for (const item of replacedItems)
+      item.replacement = replacementsByCode.get(item.replacedBy ?? '');
+  }
+
   function annotateQuery<Parameters extends unknown[], Result>(
     runQuery: (...parameters: Parameters) => Promise<Result>,
     listItems: (result: Result) => ItemSummary[],
   ): typeof runQuery {
+    if (fields.length === 0) return runQuery;
     return async (...parameters) => {
       const result = await runQuery(...parameters);
-      for (const field of fields) await annotateItems(connection, field, listItems(result));
+      await addAnnotations(listItems(result));
       return result;
     };
   }

@@ -44,6 +44,8 @@ export interface ItemSummary extends ItemAnnotations {
   name: string;
   unit: string;
   imageKeys: string[];
+  /** The item that `replacedBy` names. */
+  replacement?: ItemSummary;
 }
 
 export interface Item extends ItemSummary {

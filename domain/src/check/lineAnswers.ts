@@ -1,7 +1,10 @@
+import { describeItemWarning } from '../catalogue/itemWarning';
 import type { ItemSummary } from '../catalogue/types';
+import { joinTexts } from '../joinTexts';
 import { roundQuantity, validateQuantity } from '../quantities';
 import { areUnitsEqual, isWholeCountUnit } from '../units';
 import type { MatchesByDescription } from './itemMatches';
+import { getExtraText } from './lineContent';
 import { findPackSize } from './packSizes';
 import type { CheckedLine, LineFix, QuantityReading } from './types';
 import { convertQuantity } from './unitConversion';
@@ -12,6 +15,7 @@ export interface LineAnswer {
     | 'fittingItem'
     | 'sureMatch'
     | 'closeMatch'
+    | 'replacement'
     | 'confirmItem'
     | 'conversion'
     | 'keepNumber'
@@ -95,7 +99,7 @@ function createItemAnswer(
   return {
     kind,
     title: `${kind === 'confirmItem' ? 'Keep' : 'Use'} ${item.code}`,
-    detail: `${item.name} (${item.unit})`,
+    detail: joinTexts([`${item.name} (${item.unit})`, describeItemWarning(item)]),
     sum: conversion?.detail,
     fix: { item, ...conversion?.fix },
   };
@@ -108,6 +112,19 @@ function listMatchAnswers(line: CheckedLine, matches?: MatchesByDescription): Li
       createItemAnswer(isSure && index === 0 ? 'sureMatch' : 'closeMatch', line, item),
     )
     .filter(({ fix }) => fix.item?.code !== line.item?.code);
+}
+
+function listWarningAnswers(line: CheckedLine, { code, replacement }: ItemSummary): LineAnswer[] {
+  const keepAnswer: LineAnswer = {
+    kind: 'confirmItem',
+    title: `Keep ${code}`,
+    detail: 'Despite the warning',
+    fix: { acceptedCode: code },
+  };
+  if (!replacement) return [keepAnswer];
+  const answer = createItemAnswer('replacement', line, replacement);
+  // The old item's name must not reach the supplier as a remark.
+  return [{ ...answer, fix: { ...answer.fix, description: getExtraText(line) } }, keepAnswer];
 }
 
 /** `1,200` is 1200 or 1.2. */
@@ -152,6 +169,7 @@ export function listAnswers(line: CheckedLine, matches?: MatchesByDescription): 
       : listMatchAnswers(line, matches);
     return [...otherItemAnswers, createItemAnswer('confirmItem', line, item)];
   }
+  if (status === 'itemWarning') return listWarningAnswers(line, item);
   if (status === 'duplicate') {
     const detail = 'Its code moves to the remark';
     return [{ kind: 'separateLine', title: 'Keep separate', detail, fix: { item: null } }];

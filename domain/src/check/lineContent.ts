@@ -43,9 +43,14 @@ function hasExtraTerms(text: string, name: string): boolean {
  * The item's name replaces the description, so a colour or size written there joins the remark.
  * Merged lines share one remark, so they omit the first words if the name has them.
  */
-function getDescriptionRemark({ description, item }: MatchedLine, isMerged: boolean): string {
+function getDescriptionRemark(line: MatchedLine, isMerged: boolean): string {
+  const extraText = getExtraText(line);
+  return extraText && !isMerged ? `Listed as ${line.description}` : extraText;
+}
+
+/** Returns the description from its first word that adds to the item's name. It may be empty. */
+export function getExtraText({ description, item }: MatchedLine): string {
   if (!item || !hasExtraTerms(description, item.name)) return '';
-  if (!isMerged) return `Listed as ${description}`;
   const words = description.split(' ');
   const firstExtraIndex = words.findIndex(
     word => /\d/.test(word) || LABELS.has(word.toLowerCase()) || hasExtraTerms(word, item.name),

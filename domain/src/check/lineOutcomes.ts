@@ -1,3 +1,4 @@
+import { describeItemWarning } from '../catalogue/itemWarning';
 import type { ItemSummary } from '../catalogue/types';
 import { MAX_QUANTITY, validateQuantity } from '../quantities';
 import { describeQuantityError } from '../quantityErrors';
@@ -80,6 +81,8 @@ function getMismatchReason(
 function getItemOutcome(line: MatchedLine, item: ItemSummary): LineOutcome {
   if (line.mismatch)
     return rejectLine('descriptionMismatch', getMismatchReason(line.mismatch, item));
+  const warningText = describeItemWarning(item);
+  if (warningText && line.acceptedCode !== item.code) return rejectLine('itemWarning', warningText);
   if (line.unit !== '' && !areUnitsEqual(line.unit, item.unit)) {
     return rejectLine('unitMismatch', `The catalogue's unit is ${item.unit}, not ${line.unit}.`);
   }

@@ -21,6 +21,7 @@ export interface StatusGroup {
 const STATUS_TITLES: [LineStatus, string][] = [
   ['unknownCode', 'Unknown code'],
   ['descriptionMismatch', 'Code and description differ'],
+  ['itemWarning', 'Warning from the office'],
   ['unitMismatch', 'Different unit'],
   ['invalidQuantity', 'Invalid quantity'],
   ['noCode', 'No code'],

@@ -54,8 +54,12 @@ function replaceUnit(line: MatchedLine, unit: string): MatchedLine {
   return { ...line, unit, remark: joinTexts([remark, stockRemark]), remainingOnBoard: null };
 }
 
-function applyFix(line: MatchedLine, { item, quantity, unit, description }: LineFix): MatchedLine {
+function applyFix(
+  line: MatchedLine,
+  { item, acceptedCode, quantity, unit, description }: LineFix,
+): MatchedLine {
   let fixedLine = item === undefined ? line : replaceItem(line, item);
+  if (acceptedCode) fixedLine = { ...fixedLine, acceptedCode };
   if (unit !== undefined) fixedLine = replaceUnit(fixedLine, unit.trim());
   if (description !== undefined) fixedLine = { ...fixedLine, description: description.trim() };
   if (quantity === undefined) return fixedLine;

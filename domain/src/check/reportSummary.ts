@@ -7,7 +7,7 @@ export interface ReportSummary {
   lineCount: number;
   /** Lines that cannot be imported until they are changed. */
   unfixedCount: number;
-  /** Lines that may be right as they are: description mismatches, and duplicates that merge. */
+  /** Lines that may be right as they are: description mismatches, warnings, and duplicates that merge. */
   reviewCount: number;
   /** Lines that would be imported as non-catalogue items. */
   uncodedCount: number;
@@ -21,7 +21,11 @@ export interface ReportSummary {
 }
 
 function needsReview({ status, isImportable }: CheckedLine): boolean {
-  return status === 'descriptionMismatch' || (status === 'duplicate' && isImportable);
+  return (
+    status === 'descriptionMismatch' ||
+    status === 'itemWarning' ||
+    (status === 'duplicate' && isImportable)
+  );
 }
 
 export function summarizeReport({

@@ -76,6 +76,7 @@ export type LineStatus =
   | 'ok'
   | 'unknownCode'
   | 'descriptionMismatch'
+  | 'itemWarning'
   | 'unitMismatch'
   | 'invalidQuantity'
   | 'duplicate'
@@ -98,6 +99,8 @@ export interface MatchedLine extends SourceLine {
   item: ItemSummary | null;
   /** Null if the description agrees with `item`, or the user has chosen `item`. */
   mismatch: DescriptionMismatch | null;
+  /** The code of the item that the user has kept despite its warning. */
+  acceptedCode?: string;
 }
 
 export interface LineOutcome {
@@ -122,6 +125,7 @@ export interface CheckReport extends SourceRequisition {
 export interface LineFix {
   /** The item that the user has chosen or confirmed, or null for a non-catalogue line. */
   item?: ItemSummary | null;
+  acceptedCode?: string;
   quantity?: number;
   /** Choosing an item never changes a stated unit: only this field does. */
   unit?: string;

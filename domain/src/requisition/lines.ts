@@ -88,6 +88,22 @@ export function restoreLine(lines: CartLine[], deletedLine: CartLine, index: num
   return [...lines.slice(0, index), deletedLine, ...lines.slice(index)];
 }
 
+/**
+ * Gives a line another item, or merges it into that item's line. Its stock figure counted the old
+ * item, and is cleared.
+ */
+export function replaceLineItem(
+  lines: CartLine[],
+  lineId: string,
+  replacement: Pick<CartLine, 'id' | 'itemCode' | 'nameSnapshot' | 'unitSnapshot' | 'quantity'>,
+): CartLine[] {
+  const index = lines.findIndex(({ id }) => id === lineId);
+  const line = lines[index];
+  if (!line) return lines;
+  const otherLines = lines.filter(otherLine => otherLine !== line);
+  return restoreLine(otherLines, { ...line, ...replacement, remainingOnBoard: null }, index);
+}
+
 export function listItemCodes(lines: ItemText[]): string[] {
   return lines.flatMap(line => line.itemCode ?? []);
 }

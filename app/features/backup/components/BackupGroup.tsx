@@ -44,7 +44,7 @@ export function BackupGroup(): ReactNode {
     <>
       <ListGroup
         title="Backup and handover"
-        footer="One file holds your requisitions, receipts, favourites and default vessel. Keep it off this phone, or give it to your relief."
+        footer="One file holds your requisitions, receipts, favourites and settings. Keep it off this phone, or give it to your relief."
       >
         <ActionRow
           tile={{ icon: 'content-save', color: 'green' }}

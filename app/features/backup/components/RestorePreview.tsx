@@ -42,6 +42,7 @@ export function RestorePreview({ createdAt, plan, hasAdditions }: RestorePreview
               : 'Not changed'
           }
         />
+        {plan.setsStandardLayout && <ListRow title="Export to Excel" detail="Standard layout" />}
       </ListGroup>
     </>
   );

@@ -49,8 +49,18 @@ const REJECTION_TEXTS: Record<BackupErrorReason, { title: string; advice: string
   },
 };
 
-function hasAdditions({ newRequisitions, copies, favouriteCodes, settings }: RestorePlan): boolean {
-  return newRequisitions.length + copies.length + favouriteCodes.length > 0 || settings !== null;
+function hasAdditions({
+  newRequisitions,
+  copies,
+  favouriteCodes,
+  settings,
+  setsStandardLayout,
+}: RestorePlan): boolean {
+  return (
+    newRequisitions.length + copies.length + favouriteCodes.length > 0 ||
+    settings !== null ||
+    setsStandardLayout
+  );
 }
 
 export function RestoreScreen(): ReactNode {

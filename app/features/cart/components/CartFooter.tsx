@@ -13,6 +13,7 @@ import { TextButton, type TextButtonProps } from '@app/components/TextButton/Tex
 import { selectCartSummary } from '@app/data/requisitions/selectors';
 import { exportCart } from '@app/features/export/thunks';
 import { useExport } from '@app/features/export/useExport';
+import { useLayoutQuestion } from '@app/features/export/useLayoutQuestion';
 import type { TabNavigation } from '@app/navigation/types';
 import { useAppSelector } from '@app/store/hooks';
 import { formatDateTime } from '@app/text/format';
@@ -41,7 +42,10 @@ function StatusLine({ text, isWarning, action }: StatusLineProps): ReactNode {
 
 export function CartFooter({ onEditQuantities }: { onEditQuantities: () => void }): ReactNode {
   const navigation = useNavigation<TabNavigation>();
-  const { isRunning, errorMessage, startExport } = useExport(exportCart);
+  const requestLayout = useLayoutQuestion();
+  const { isRunning, errorMessage, startExport } = useExport(catalogueDb =>
+    exportCart(catalogueDb, requestLayout),
+  );
   const { id, header, lineCount, status, exportedAt, isChangedSinceExport } =
     useAppSelector(selectCartSummary);
   const isEmpty = lineCount === 0;

@@ -3,10 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 
 import { getLineWarning, type ItemLookup } from '@forepeak/domain/requisition/lines';
+import { areUnitsEqual } from '@forepeak/domain/units';
 
+import { AnswerRow } from '@app/components/AnswerRow/AnswerRow';
 import { AppText } from '@app/components/AppText/AppText';
 import { Badge } from '@app/components/Badge/Badge';
 import { RowFrame } from '@app/components/RowFrame/RowFrame';
+import { useSnackbar } from '@app/components/Snackbar/Snackbar';
 import { SwipeToDelete } from '@app/components/SwipeToDelete/SwipeToDelete';
 import { selectLineById } from '@app/data/requisitions/selectors';
 import { useQuantityFormatter } from '@app/hooks/useQuantityFormatter';
@@ -15,8 +18,11 @@ import { useAppSelector } from '@app/store/hooks';
 import { joinLabelParts } from '@app/text/format';
 import { useIsLargeText } from '@app/theme/metrics';
 
+import { useItemReplacement } from '../hooks/useItemReplacement';
 import { useLineDeletion } from '../hooks/useLineDeletion';
 import { describeLineDetails, describeLineWarning, getRemarkBadge } from '../messages';
+import { ItemNotes, listItemNotes } from './ItemNotes';
+import { listReplacementAnswers } from './ItemWarningRow';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete line' }];
 
@@ -35,8 +41,11 @@ export const CartLineRow = memo(function CartLineRow({
   const { deleteLines } = useLineDeletion();
   const isLargeText = useIsLargeText();
   const line = useAppSelector(state => selectLineById(state, lineId));
+  const showSnackbar = useSnackbar();
+  const replaceItem = useItemReplacement();
   if (!line) return null;
 
+  const item = itemLookup.get(line.itemCode ?? '');
   const warning = getLineWarning(line, itemLookup);
   const warningText = warning && describeLineWarning(warning);
   const remarkBadge = getRemarkBadge(line);
@@ -44,44 +53,56 @@ export const CartLineRow = memo(function CartLineRow({
   const quantityText = formatWithUnit(line.quantity, line.unitSnapshot);
   const detailsText = describeLineDetails(line, stock => formatWithUnit(stock, line.unitSnapshot));
 
+  const answers = listReplacementAnswers(item, replacement => {
+    if (!areUnitsEqual(replacement.unit, line.unitSnapshot)) {
+      return navigation.navigate('ReplacementQuantity', { line, replacement });
+    }
+    const message = replaceItem(line, replacement, line.quantity);
+    if (message) showSnackbar({ text: message });
+  });
+
   return (
-    <SwipeToDelete rowKey={lineId} onDelete={() => deleteLines([line])}>
-      <RowFrame
-        aria-label={joinLabelParts([
-          line.nameSnapshot,
-          codeText,
-          quantityText,
-          detailsText,
-          warningText,
-          remarkBadge?.label,
-        ])}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={event =>
-          event.nativeEvent.actionName === 'delete' && deleteLines([line])
-        }
-        onPress={() => navigation.navigate('LineEditor', { lineId })}
-      >
-        <View style={!isLargeText && styles.columns}>
-          <AppText variant="subhead" style={!isLargeText && styles.name}>
-            <AppText variant="code" color="secondaryText">
-              {codeText}
+    <AnswerRow answers={answers}>
+      <SwipeToDelete rowKey={lineId} onDelete={() => deleteLines([line])}>
+        <RowFrame
+          aria-label={joinLabelParts([
+            line.nameSnapshot,
+            codeText,
+            quantityText,
+            ...listItemNotes(item),
+            detailsText,
+            warningText,
+            remarkBadge?.label,
+          ])}
+          accessibilityActions={ACCESSIBILITY_ACTIONS}
+          onAccessibilityAction={event =>
+            event.nativeEvent.actionName === 'delete' && deleteLines([line])
+          }
+          onPress={() => navigation.navigate('LineEditor', { lineId })}
+        >
+          <View style={!isLargeText && styles.columns}>
+            <AppText variant="subhead" style={!isLargeText && styles.name}>
+              <AppText variant="code" color="secondaryText">
+                {codeText}
+              </AppText>
+              {'  '}
+              <AppText variant="subhead">{line.nameSnapshot}</AppText>
             </AppText>
-            {'  '}
-            <AppText variant="subhead">{line.nameSnapshot}</AppText>
-          </AppText>
-          <AppText variant="strong" color="primary" style={!isLargeText && styles.quantity}>
-            {quantityText}
-          </AppText>
-        </View>
-        {detailsText !== '' && (
-          <AppText variant="footnote" color="secondaryText">
-            {detailsText}
-          </AppText>
-        )}
-        {warningText && <Badge tone="warning" label={warningText} />}
-        {remarkBadge && <Badge {...remarkBadge} />}
-      </RowFrame>
-    </SwipeToDelete>
+            <AppText variant="strong" color="primary" style={!isLargeText && styles.quantity}>
+              {quantityText}
+            </AppText>
+          </View>
+          <ItemNotes item={item} />
+          {detailsText !== '' && (
+            <AppText variant="footnote" color="secondaryText">
+              {detailsText}
+            </AppText>
+          )}
+          {warningText && <Badge tone="warning" label={warningText} />}
+          {remarkBadge && <Badge {...remarkBadge} />}
+        </RowFrame>
+      </SwipeToDelete>
+    </AnswerRow>
   );
 });
 

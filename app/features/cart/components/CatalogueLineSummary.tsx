@@ -2,6 +2,7 @@ import { type ReactNode, useMemo } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 
+import { describeItemWarning } from '@forepeak/domain/catalogue/itemWarning';
 import type { ItemSummary } from '@forepeak/domain/catalogue/types';
 import { getLineWarning } from '@forepeak/domain/requisition/lines';
 
@@ -29,6 +30,8 @@ export function CatalogueLineSummary({ itemCode, form }: CatalogueLineSummaryPro
   });
   const itemLookup = useItemLookup(useMemo(() => [itemCode], [itemCode]));
   const warning = getLineWarning({ itemCode, unitSnapshot }, itemLookup);
+  const item = itemLookup.get(itemCode);
+  const itemWarningText = describeItemWarning(item);
   const isInCatalogue = warning?.kind !== 'missingItem';
 
   function openItem(): void {
@@ -70,10 +73,11 @@ export function CatalogueLineSummary({ itemCode, form }: CatalogueLineSummaryPro
           }}
         />
       )}
+      {itemWarningText !== '' && <Banner tone="danger" title={itemWarningText} />}
       <ListGroup>
         <ListRow
           title={nameSnapshot}
-          subtitle={joinDetails([itemCode, unitSnapshot])}
+          subtitle={joinDetails([item?.localName, itemCode, unitSnapshot])}
           hasChevron={isInCatalogue}
           onPress={isInCatalogue ? openItem : undefined}
         />

@@ -1,5 +1,7 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 
+import { describeItemWarning } from '@forepeak/domain/catalogue/itemWarning';
+import type { ItemAnnotations } from '@forepeak/domain/catalogue/types';
 import type { HistoryEntry } from '@forepeak/domain/requisition/history';
 import type { CartLine, ItemText } from '@forepeak/domain/requisition/schema';
 
@@ -18,6 +20,7 @@ export interface OrderableItem extends Pick<SheetRowContent, 'shortTitle' | 'bad
   /** The result of `getItemKey`. */
   key: string;
   text: ItemText;
+  annotations?: ItemAnnotations | null;
   lastOrder?: HistoryEntry;
 }
 
@@ -41,20 +44,26 @@ export function OrderSheet({ title, header, groups }: OrderSheetProps): ReactNod
   function describeItem({
     key,
     text,
+    annotations,
     lastOrder,
     shortTitle,
     badge,
   }: OrderableItem): SheetRowContent {
     const line = linesByKey.get(key);
     const shownText = line ?? text;
+    const warningText = describeItemWarning(annotations);
     const kind = initialLinesByKey.has(key) ? 'required' : 'optional';
     return {
       title: shownText.nameSnapshot,
       shortTitle,
-      detail: [describeItemText(shownText), lastOrder && formatLastOrder(lastOrder)]
+      detail: [
+        annotations?.localName,
+        describeItemText(shownText),
+        lastOrder && formatLastOrder(lastOrder),
+      ]
         .filter(Boolean)
         .join('\n'),
-      badge: badge ?? getRemarkBadge(line),
+      badge: warningText ? { tone: 'danger', label: warningText } : (badge ?? getRemarkBadge(line)),
       unit: shownText.unitSnapshot,
       fields: [{ label: 'Order', kind, value: line?.quantity ?? null }],
     };

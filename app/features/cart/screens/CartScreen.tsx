@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import { shallowEqual } from 'react-redux';
 
+import { describeItemWarning } from '@forepeak/domain/catalogue/itemWarning';
 import { formatCount } from '@forepeak/domain/counts';
 import { getLineWarning } from '@forepeak/domain/requisition/lines';
 import { filterLines } from '@forepeak/domain/requisition/requisition';
 
+import { Banner } from '@app/components/Banner/Banner';
 import { Button } from '@app/components/Button/Button';
 import { EmptyState } from '@app/components/EmptyState/EmptyState';
 import { GroupedList, type RowGroup } from '@app/components/GroupedList/GroupedList';
@@ -53,6 +55,8 @@ export function CartScreen({ navigation }: TabScreenProps<'Cart'>): ReactNode {
   const warningCount = useAppSelector(
     state => selectLines(state).filter(line => getLineWarning(line, itemLookup)).length,
   );
+  const itemWarningCount = [...itemLookup.values()].filter(describeItemWarning).length;
+
   const isFiltering = filterText !== '';
 
   const hasFilterField = lineCount >= MIN_FILTERABLE_LINE_COUNT || isFiltering;
@@ -84,6 +88,12 @@ export function CartScreen({ navigation }: TabScreenProps<'Cart'>): ReactNode {
           value={filterText}
           onChangeText={setFilterText}
           action={sortAction}
+        />
+      )}
+      {itemWarningCount > 0 && (
+        <Banner
+          tone="danger"
+          title={`Your office warns about ${formatCount(itemWarningCount, 'line')}`}
         />
       )}
       {warningCount > 0 && (

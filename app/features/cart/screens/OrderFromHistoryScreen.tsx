@@ -33,6 +33,7 @@ function createOrderableItem(lastOrder: HistoryEntry, itemLookup: ItemLookup): O
       ...getItemText(lastOrder),
       ...(item && { nameSnapshot: item.name, unitSnapshot: item.unit }),
     },
+    annotations: item,
     lastOrder,
     badge: warning ? { tone: 'warning', label: describeLineWarning(warning) } : undefined,
   };

@@ -12,6 +12,7 @@ import { IconButton } from '@app/components/IconButton/IconButton';
 import { RowFrame } from '@app/components/RowFrame/RowFrame';
 import { selectOrderHistory } from '@app/data/requisitions/orderHistory';
 import { selectLineByCode } from '@app/data/requisitions/selectors';
+import { ItemNotes, listItemNotes } from '@app/features/cart/components/ItemNotes';
 import { useLastOrderFormatter } from '@app/features/cart/hooks/useLastOrderFormatter';
 import { RowThumbnail } from '@app/features/images/components/RowThumbnail';
 import { useCachedImageKey } from '@app/features/images/hooks/useCachedImageKey';
@@ -65,6 +66,7 @@ export const ItemRow = memo(function ItemRow({
         name,
         code,
         unit,
+        ...listItemNotes(item),
         isCloseMatch && CLOSE_MATCH_LABEL,
         cartLabel,
         historyLabel,
@@ -76,7 +78,7 @@ export const ItemRow = memo(function ItemRow({
           icon="plus-circle-outline"
           iconSize={28}
           label={`Add ${code} to cart`}
-          onPress={() => navigation.navigate('AddQuantity', { code, name, unit })}
+          onPress={() => navigation.navigate('AddQuantity', { item })}
         />
       }
     >
@@ -90,6 +92,7 @@ export const ItemRow = memo(function ItemRow({
           terms={terms}
         />
       )}
+      <ItemNotes item={item} terms={terms} />
       <MatchExcerpt name={name} description={matchedDescription} terms={terms} />
       <View style={styles.details}>
         <AppText variant="code" color="secondaryText">

@@ -9,11 +9,17 @@ import { CatalogueBreadcrumb, type CatalogueBreadcrumbProps } from './CatalogueB
 
 interface LevelHeadingProps extends CatalogueBreadcrumbProps {
   name: string;
+  localName?: string;
   details?: string[];
 }
 
 /** The breadcrumb and the full name, which is often too long for the screen's header. */
-export function LevelHeading({ name, details, ...breadcrumbProps }: LevelHeadingProps): ReactNode {
+export function LevelHeading({
+  name,
+  localName,
+  details,
+  ...breadcrumbProps
+}: LevelHeadingProps): ReactNode {
   return (
     <View style={styles.container}>
       <CatalogueBreadcrumb {...breadcrumbProps} />
@@ -21,6 +27,7 @@ export function LevelHeading({ name, details, ...breadcrumbProps }: LevelHeading
         <AppText role="heading" variant="title" style={styles.name}>
           {name}
         </AppText>
+        {localName ? <AppText>{localName}</AppText> : null}
         {details && (
           <AppText variant="subhead" color="secondaryText">
             {joinDetails(details)}

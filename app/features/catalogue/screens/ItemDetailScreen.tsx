@@ -2,11 +2,14 @@ import { type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { splitFamilyNames } from '@forepeak/domain/catalogue/families';
+import { describeItemWarning } from '@forepeak/domain/catalogue/itemWarning';
 import type { ItemSummary } from '@forepeak/domain/catalogue/types';
 
 import { AppText } from '@app/components/AppText/AppText';
+import { Badge } from '@app/components/Badge/Badge';
 import { GroupedList, type RowGroup } from '@app/components/GroupedList/GroupedList';
 import { GroupHeader } from '@app/components/ListGroup/GroupHeader';
+import { ListGroup } from '@app/components/ListGroup/ListGroup';
 import { QueryFallback } from '@app/components/QueryFallback/QueryFallback';
 import { Screen } from '@app/components/Screen/Screen';
 import type { HeaderAction } from '@app/components/Screen/ScreenHeader';
@@ -19,6 +22,7 @@ import {
 } from '@app/data/preferences/savedItems';
 import { useOrderHistory } from '@app/data/requisitions/orderHistory';
 import { AddToCartForm } from '@app/features/cart/components/AddToCartForm';
+import { ItemWarningRow } from '@app/features/cart/components/ItemWarningRow';
 import { useLastOrderFormatter } from '@app/features/cart/hooks/useLastOrderFormatter';
 import { ItemImages } from '@app/features/images/components/ItemImages';
 import type { TabScreenProps } from '@app/navigation/types';
@@ -60,6 +64,7 @@ export function ItemDetailScreen({ navigation, route }: TabScreenProps<'ItemDeta
   );
   const formatLastOrder = useLastOrderFormatter();
   const lastOrder = useOrderHistory()?.entriesByCode.get(item?.code ?? '');
+  const warningText = describeItemWarning(item);
   const nameOffsetRef = useRef(Infinity);
   const [isNameHidden, setIsNameHidden] = useState(false);
 
@@ -82,12 +87,21 @@ export function ItemDetailScreen({ navigation, route }: TabScreenProps<'ItemDeta
       >
         <LevelHeading
           name={item.name}
+          localName={item.localName}
           details={lastOrder && [formatLastOrder(lastOrder)]}
           category={item.category}
           section={item.section}
           subsection={item.subsection}
         />
       </View>
+      {warningText !== '' && (
+        <ListGroup>
+          <ItemWarningRow
+            item={item}
+            onReplace={replacement => navigation.setParams({ code: replacement.code })}
+          />
+        </ListGroup>
+      )}
       <ItemImages title={item.name} imageKeys={item.imageKeys} />
       <ItemFacts item={item} />
       <GroupHeader
@@ -106,6 +120,7 @@ export function ItemDetailScreen({ navigation, route }: TabScreenProps<'ItemDeta
   const footer = item && (
     <>
       {isNameHidden && <AppText variant="label">{item.name}</AppText>}
+      {isNameHidden && warningText !== '' && <Badge tone="danger" label={warningText} />}
       <AddToCartForm key={item.code} item={item} />
     </>
   );

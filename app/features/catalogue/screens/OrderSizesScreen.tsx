@@ -30,6 +30,7 @@ export function OrderSizesScreen({ route }: RootScreenProps<'OrderSizes'>): Reac
         rows: group.rows.map(({ item, differingText }): OrderableItem => ({
           key: item.code,
           text: getItemText(createItemLine(item, 1)),
+          annotations: item,
           shortTitle: differingText && preventSizeBreaks(differingText),
           lastOrder: history?.entriesByCode.get(item.code),
         })),

@@ -6,6 +6,7 @@ import type { ItemSummary } from '@forepeak/domain/catalogue/types';
 import { AppText } from '@app/components/AppText/AppText';
 import { HighlightedText } from '@app/components/HighlightedText/HighlightedText';
 import { RowFrame } from '@app/components/RowFrame/RowFrame';
+import { ItemNotes, listItemNotes } from '@app/features/cart/components/ItemNotes';
 import { joinDetails, joinLabelParts } from '@app/text/format';
 
 interface ItemChoiceRowProps {
@@ -19,10 +20,16 @@ interface ItemChoiceRowProps {
 export function ItemChoiceRow({ item, terms, onSelect }: ItemChoiceRowProps): ReactNode {
   return (
     <RowFrame
-      aria-label={joinLabelParts([`Use ${item.code}`, item.name, item.unit])}
+      aria-label={joinLabelParts([
+        `Use ${item.code}`,
+        item.name,
+        item.unit,
+        ...listItemNotes(item),
+      ])}
       onPress={() => onSelect(item)}
     >
       <HighlightedText text={item.name} terms={terms} />
+      <ItemNotes item={item} terms={terms} />
       <View style={styles.lastLine}>
         <AppText variant="code" color="secondaryText">
           {joinDetails([item.code, item.unit])}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import type { LineAnswer } from '@forepeak/domain/check/lineAnswers';
 import type { CheckedLine, LineFix } from '@forepeak/domain/check/types';
 
+import { AnswerRow } from '@app/components/AnswerRow/AnswerRow';
 import { AppText } from '@app/components/AppText/AppText';
 import { Badge } from '@app/components/Badge/Badge';
 import { Icon } from '@app/components/Icon/Icon';
@@ -19,7 +20,6 @@ import {
 } from '../messages';
 import { getLineTone } from '../reportGroups';
 import { selectIsLineChanged, selectLineLocation } from '../selectors';
-import { AnswerRow } from './AnswerRow';
 import { LineSummary } from './LineSummary';
 
 interface ReportLineRowProps {

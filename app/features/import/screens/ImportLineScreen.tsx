@@ -4,7 +4,7 @@ import { useForm, useFormState } from 'react-hook-form';
 
 import { listAnswers } from '@forepeak/domain/check/lineAnswers';
 import { previewFix } from '@forepeak/domain/check/reportChanges';
-import type { LineFix } from '@forepeak/domain/check/types';
+import type { LineFix, LineStatus } from '@forepeak/domain/check/types';
 
 import { Button } from '@app/components/Button/Button';
 import { GroupHeader } from '@app/components/ListGroup/GroupHeader';
@@ -29,6 +29,9 @@ import { useLineCommands } from '../hooks/useLineCommands';
 import { useLineMatches } from '../hooks/useLineMatches';
 import { selectIsLineChanged, selectOriginalLine, selectReport } from '../selectors';
 
+/** The item is settled before its quantity. */
+const ITEM_QUESTION_STATUSES: LineStatus[] = ['unknownCode', 'descriptionMismatch', 'itemWarning'];
+
 /**
  * Offers the fixes for a line's current finding. Until the line is importable, they change only the
  * copy in the route's parameters.
@@ -43,7 +46,7 @@ export function ImportLineScreen({ navigation, route }: RootScreenProps<'ImportL
   const originalLine = useAppSelector(state => selectOriginalLine(state, line));
   const isChanged = useAppSelector(state => selectIsLineChanged(state, line));
   const { matches, ...matchStatus } = useLineMatches(useMemo(() => [line], [line]));
-  const hasQuantityField = line.status !== 'unknownCode' && line.status !== 'descriptionMismatch';
+  const hasQuantityField = !ITEM_QUESTION_STATUSES.includes(line.status);
   useAnnouncement(line.reason);
 
   const { control, getValues, handleSubmit } = useForm({

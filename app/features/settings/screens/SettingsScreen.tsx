@@ -11,6 +11,7 @@ import { BackupGroup } from '@app/features/backup/components/BackupGroup';
 import { BackgroundDownloadBar } from '@app/features/download/components/BackgroundDownloadBar';
 import { CatalogueSettings } from '@app/features/download/components/CatalogueSettings';
 import { DeleteCatalogueGroup } from '@app/features/download/components/DeleteCatalogueGroup';
+import { ExportLayoutGroup } from '@app/features/export/components/ExportLayoutGroup';
 import { OfflineImagesRow } from '@app/features/images/components/OfflineImagesRow';
 import { useErrorLogSharing } from '@app/hooks/useErrorLogSharing';
 import type { TabScreenProps } from '@app/navigation/types';
@@ -40,6 +41,7 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>): Reac
           />
           <OfflineImagesRow onPress={() => navigation.navigate('OfflineImages')} />
         </ListGroup>
+        <ExportLayoutGroup />
         <BackupGroup />
         <CatalogueSettings />
         <ListGroup

@@ -1,15 +1,16 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { LineAnswer } from '@forepeak/domain/check/lineAnswers';
-
 import { AppText } from '@app/components/AppText/AppText';
 import { Touchable } from '@app/components/Touchable/Touchable';
 import { joinLabelParts } from '@app/text/format';
 import { useThemeColors } from '@app/theme/colors';
 import { MIN_TOUCH_SIZE, PAGE_MARGIN, useIsLargeText } from '@app/theme/metrics';
 
-export interface RowAnswer extends Pick<LineAnswer, 'title' | 'detail' | 'sum'> {
+export interface RowAnswer {
+  title: string;
+  detail: string;
+  sum?: string;
   onPress: () => void;
 }
 
