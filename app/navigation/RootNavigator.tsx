@@ -15,6 +15,7 @@ import { OrderSizesScreen } from '@app/features/catalogue/screens/OrderSizesScre
 import { DeliveryNoteScreen } from '@app/features/delivery/screens/DeliveryNoteScreen';
 import { DeliveryScreen } from '@app/features/delivery/screens/DeliveryScreen';
 import { DownloadScreen } from '@app/features/download/screens/DownloadScreen';
+import { InstallFileScreen } from '@app/features/download/screens/InstallFileScreen';
 import { ImageViewerScreen } from '@app/features/images/screens/ImageViewerScreen';
 import { ImportColumnsScreen } from '@app/features/import/screens/ImportColumnsScreen';
 import { ImportFileScreen } from '@app/features/import/screens/ImportFileScreen';
@@ -26,35 +27,39 @@ import { VesselEditorScreen } from '@app/features/settings/screens/VesselEditorS
 import { useAppSelector } from '@app/store/hooks';
 import { useLibraryThemes } from '@app/theme/libraryThemes';
 
+import { OpenedDocumentRouter } from './OpenedDocumentRouter';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
-/** Without a catalogue, the download screen is the only route. */
+const PUSHED_SCREEN_OPTIONS = {
+  headerBackButtonDisplayMode: 'minimal',
+  // On iOS, this menu would skip the question about unsaved changes.
+  headerBackButtonMenuEnabled: false,
+} as const;
+
+/** Without a catalogue, the download screen replaces the tabs. */
 export function RootNavigator(): ReactNode {
   const theme = useLibraryThemes().navigation;
   const catalogueStatus = useAppSelector(selectCatalogueStatus);
   if (catalogueStatus === 'loading') return null;
+  const hasCatalogue = catalogueStatus === 'open';
 
   return (
     <NavigationContainer theme={theme}>
-      <Stack.Navigator screenOptions={{ headerShown: HAS_NATIVE_HEADER }}>
-        {catalogueStatus === 'open' ? (
+      <Stack.Navigator
+        screenOptions={{ headerShown: HAS_NATIVE_HEADER }}
+        layout={props => <OpenedDocumentRouter {...props} />}
+      >
+        {hasCatalogue ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false }} />
-            {/* The back button's menu on iOS would skip the question about unsaved changes. */}
-            <Stack.Group
-              screenOptions={{
-                headerBackButtonDisplayMode: 'minimal',
-                headerBackButtonMenuEnabled: false,
-              }}
-            >
+            <Stack.Group screenOptions={PUSHED_SCREEN_OPTIONS}>
               <Stack.Screen name="CartQuantities" component={CartQuantitiesScreen} />
               <Stack.Screen name="OrderFromHistory" component={OrderFromHistoryScreen} />
               <Stack.Screen name="OrderSizes" component={OrderSizesScreen} />
               <Stack.Screen name="Delivery" component={DeliveryScreen} />
-              <Stack.Screen name="Restore" component={RestoreScreen} />
               <Stack.Screen name="ImportFile" component={ImportFileScreen} />
               <Stack.Screen name="PasteList" component={PasteListScreen} />
               <Stack.Screen name="ImportColumns" component={ImportColumnsScreen} />
@@ -85,6 +90,11 @@ export function RootNavigator(): ReactNode {
         ) : (
           <Stack.Screen name="Download" component={DownloadScreen} />
         )}
+        {/* The key closes these when a catalogue is installed, so that the tabs open. */}
+        <Stack.Group navigationKey={String(hasCatalogue)} screenOptions={PUSHED_SCREEN_OPTIONS}>
+          <Stack.Screen name="InstallFile" component={InstallFileScreen} />
+          <Stack.Screen name="Restore" component={RestoreScreen} />
+        </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>
   );

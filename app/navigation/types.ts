@@ -29,7 +29,8 @@ export type TabParamList = {
 };
 
 export type RootStackParamList = {
-  Download: undefined;
+  Download: { hasPendingList: boolean } | undefined;
+  InstallFile: { document: PickedDocument };
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   AddQuantity: { item: ItemSummary };
   HeaderEditor: undefined;
@@ -43,7 +44,7 @@ export type RootStackParamList = {
   OrderSizes: { subsectionId: string };
   Delivery: { requisitionId: string };
   DeliveryNote: { requisitionId: string; orderIndex: number; lineName: string; note: string };
-  Restore: undefined;
+  Restore: { document: PickedDocument } | undefined;
   /** With `document`, the check starts at once, without the picker. */
   ImportFile: { document: PickedDocument } | undefined;
   PasteList: undefined;

@@ -5,9 +5,10 @@ import type { DocumentPicker } from '@app/services/types';
 import { convertUriToPath } from './paths';
 
 /** An Android provider may report no name, or one that is not a valid file name. */
-const DEFAULT_FILE_NAME = 'document';
+export const DEFAULT_FILE_NAME = 'document';
 
-async function copyToCache(uri: string): Promise<string> {
+/** On iOS this moves the file, so there `uri` must be the app's own copy. */
+export async function importToCache(uri: string): Promise<string> {
   // Each call copies into a new directory, and reports a failure in its result.
   const [result] = await keepLocalCopy({
     files: [{ uri, fileName: DEFAULT_FILE_NAME }],
@@ -24,7 +25,7 @@ export const documentPicker: DocumentPicker = {
       return {
         fileName: name ?? DEFAULT_FILE_NAME,
         sizeBytes: size ?? null,
-        copyToCache: () => copyToCache(uri),
+        copyToCache: () => importToCache(uri),
       };
     } catch (error) {
       if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return null;

@@ -11,6 +11,7 @@ import { documentPicker } from './documentPicker';
 import { createFileSystem } from './fileSystem';
 import { fileTransfer } from './fileTransfer';
 import { haptics } from './haptics';
+import { createOpenedDocuments } from './openedDocuments';
 import { createShareSheet } from './shareSheet';
 import { sqlDriver } from './sqlDriver';
 import { WakeLock } from './WakeLock';
@@ -30,6 +31,7 @@ export async function createServices(): Promise<Services> {
     haptics,
     // This is SQLite. On iOS, the library's default instance can lose a value in a failed write.
     keyValueStorage: createAsyncStorage('forepeak'),
+    openedDocuments: createOpenedDocuments(fileSystem),
     shareSheet: createShareSheet(fileSystem),
     sqlDriver,
     WakeLock,

@@ -119,6 +119,14 @@ export interface DocumentPicker {
   pickDocument(): Promise<PickedDocument | null>;
 }
 
+export interface OpenedDocuments {
+  /**
+   * Calls `listener` once for each document that another app opens with this one, also the one that
+   * launched it. Returns the unsubscribe function.
+   */
+  subscribe(listener: (openedDocument: PickedDocument) => void): () => void;
+}
+
 export interface Clipboard {
   readText(): Promise<string>;
   writeText(text: string): void;
@@ -167,6 +175,7 @@ export interface Services {
   fileTransfer: FileTransfer;
   haptics: Haptics;
   keyValueStorage: KeyValueStorage;
+  openedDocuments: OpenedDocuments;
   shareSheet: ShareSheet;
   sqlDriver: SqlDriver;
   /** Keeps the screen on while mounted. */

@@ -1,4 +1,10 @@
-import type { DocumentPicker, FileSystem, ShareSheet } from '@app/services/types';
+import type {
+  DocumentPicker,
+  FileSystem,
+  OpenedDocuments,
+  PickedDocument,
+  ShareSheet,
+} from '@app/services/types';
 
 /** Hands the file over as a browser download. */
 export function createBrowserShareSheet(fileSystem: FileSystem): ShareSheet {
@@ -23,6 +29,18 @@ function chooseFile(): Promise<File | undefined> {
   });
 }
 
+function createDocument(fileSystem: FileSystem, file: File): PickedDocument {
+  return {
+    fileName: file.name,
+    sizeBytes: file.size,
+    async copyToCache() {
+      const copyPath = `${fileSystem.cacheDirectory}/${crypto.randomUUID()}`;
+      await fileSystem.writeBytes(copyPath, new Uint8Array(await file.arrayBuffer()));
+      return copyPath;
+    },
+  };
+}
+
 export function createBrowserDocumentPicker(fileSystem: FileSystem): DocumentPicker {
   return {
     async pickDocument() {
@@ -30,15 +48,28 @@ export function createBrowserDocumentPicker(fileSystem: FileSystem): DocumentPic
       if (!file) return null;
       // The app benchmark times an import from this mark.
       performance.mark('userAction');
-      return {
-        fileName: file.name,
-        sizeBytes: file.size,
-        async copyToCache() {
-          const copyPath = `${fileSystem.cacheDirectory}/${crypto.randomUUID()}`;
-          await fileSystem.writeBytes(copyPath, new Uint8Array(await file.arrayBuffer()));
-          return copyPath;
+      return createDocument(fileSystem, file);
+    },
+  };
+}
+
+/** Dropping a file on the page stands in for "Open with Forepeak". */
+export function createDroppedDocuments(fileSystem: FileSystem): OpenedDocuments {
+  return {
+    subscribe(listener) {
+      const controller = new AbortController();
+      const { signal } = controller;
+      addEventListener('dragover', event => event.preventDefault(), { signal });
+      addEventListener(
+        'drop',
+        event => {
+          event.preventDefault();
+          const file = event.dataTransfer?.files[0];
+          if (file) listener({ ...createDocument(fileSystem, file), sizeBytes: null });
         },
-      };
+        { signal },
+      );
+      return () => controller.abort();
     },
   };
 }

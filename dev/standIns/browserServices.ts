@@ -6,7 +6,11 @@ import type { Services } from '@app/services/types';
 
 import packageJson from '../../package.json';
 import { BrowserDatePicker } from './BrowserDatePicker';
-import { createBrowserDocumentPicker, createBrowserShareSheet } from './browserFileDialogs';
+import {
+  createBrowserDocumentPicker,
+  createBrowserShareSheet,
+  createDroppedDocuments,
+} from './browserFileDialogs';
 import { createBrowserFileSystem } from './browserFileSystem';
 import { createBrowserFileTransfer } from './browserFileTransfer';
 import { createBrowserSqlDriver } from './browserSqlDriver';
@@ -45,6 +49,7 @@ export async function createBrowserServices(): Promise<{
       removeItem: key => del(key),
       getAllKeys: () => keys<string>(),
     },
+    openedDocuments: createDroppedDocuments(fileSystem),
     shareSheet: createBrowserShareSheet(fileSystem),
     sqlDriver: createBrowserSqlDriver(sqlite3, fileSystem),
     WakeLock: () => null,

@@ -1,6 +1,8 @@
 import { existsSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 
+import { expect } from '@jest/globals';
+
 import { listLinkedPackages, readProjectFile, resolveProjectPath } from './project';
 
 const RESOURCE_DIRECTORY = 'android/app/src/main/res';
@@ -42,6 +44,14 @@ it('has only the network permissions after merging the manifests of its librarie
   expect([...mergedNames].sort()).toEqual([
     'android.permission.ACCESS_NETWORK_STATE',
     'android.permission.INTERNET',
+  ]);
+});
+
+it('registers only content URIs of spreadsheet, zip and JSON types', () => {
+  const values = [...manifest.matchAll(/<data android:\w+="([^"]+)"/g)].map(([, value]) => value);
+
+  expect(values.filter(value => !/sheet|excel|csv|separated|zip|json/.test(value))).toEqual([
+    'content',
   ]);
 });
 

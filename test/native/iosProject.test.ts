@@ -2,6 +2,7 @@ import { existsSync, readdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import plist from '@expo/plist';
+import { expect } from '@jest/globals';
 import sharp from 'sharp';
 import xcode from 'xcode';
 
@@ -105,6 +106,16 @@ it('patches blob-util to a serial delegate queue, so that a body is complete whe
   const sourcePath = 'node_modules/react-native-blob-util/ios/ReactNativeBlobUtilNetwork.mm';
 
   expect(readProjectFile(sourcePath)).toContain('maxConcurrentOperationCount = 1;');
+});
+
+it('registers as an alternate viewer of spreadsheets, zip and JSON only', () => {
+  const [{ LSHandlerRank, LSItemContentTypes }] = infoPlist.CFBundleDocumentTypes;
+
+  expect(LSHandlerRank).toBe('Alternate');
+  expect(LSItemContentTypes.filter(type => !/sheet|excel|separated/.test(type))).toEqual([
+    'public.zip-archive',
+    'public.json',
+  ]);
 });
 
 it('shows the documents directory in the Files app', () => {

@@ -11,6 +11,7 @@ import type { PickedDocument, Services } from '@app/services/types';
 import { createSwitchableNetwork } from '@dev/standIns/switchableNetwork';
 import { createZipArchiver } from '@dev/standIns/zipArchiver';
 import { FakeDatePicker } from '@test/fakes/FakeDatePicker';
+import { createFakeOpenedDocuments } from '@test/fakes/fakeOpenedDocuments';
 import { createMemoryStorage } from '@test/fakes/memoryStorage';
 import { createNodeFileSystem } from '@test/fakes/nodeFileSystem';
 import { nodeFileTransfer } from '@test/fakes/nodeFileTransfer';
@@ -25,6 +26,8 @@ export interface TestDevice {
   sharedFiles: { filePath: string; mimeType: string }[];
   /** The file that the user picks next. Null cancels the picker. */
   pickedFilePath: string | null;
+  /** Opens a file from another app. If the app is not running, its next launch receives it. */
+  openFile(filePath: string): Promise<void>;
   clipboardText: string;
   hapticTickCount: number;
   setIsConnected(isConnected: boolean): void;
@@ -49,12 +52,15 @@ export function createTestDevice(catalogueUrl: string): TestDevice {
   const storedValues = new Map<string, string>();
   const fileSystem = createNodeFileSystem(createTemporaryDirectory(), () => device.freeBytes);
   const { connectivity, fileTransfer, setIsConnected } = createSwitchableNetwork(nodeFileTransfer);
+  const openedDocuments = createFakeOpenedDocuments();
 
   const device: TestDevice = {
     storedValues,
     freeBytes: 8_000_000_000,
     sharedFiles: [],
     pickedFilePath: null,
+    openFile: async filePath =>
+      openedDocuments.openDocument(await createPickedDocument(filePath, fileSystem.cacheDirectory)),
     clipboardText: '',
     hapticTickCount: 0,
     setIsConnected,
@@ -77,6 +83,7 @@ export function createTestDevice(catalogueUrl: string): TestDevice {
       fileTransfer,
       haptics: { playTick: () => void (device.hapticTickCount += 1) },
       keyValueStorage: createMemoryStorage(storedValues),
+      openedDocuments,
       shareSheet: { shareFile: async file => void device.sharedFiles.push(file) },
       sqlDriver: { openReadOnly: async filePath => openNodeSqlConnection(filePath) },
       WakeLock: () => createElement(View, { testID: 'wakeLock' }),

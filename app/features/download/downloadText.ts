@@ -48,3 +48,7 @@ export function selectOfferText(state: RootState): string {
     sizeTexts.filter(Boolean).join(' + ') || 'Nothing to download',
   ]);
 }
+
+export function describeInstallStep(imagePercent: number | null): string {
+  return imagePercent === null ? 'Checking the file' : `Saving images: ${imagePercent}%`;
+}

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 
 import {
   assertBackupSize,
@@ -20,10 +20,13 @@ import { Screen } from '@app/components/Screen/Screen';
 import { ScreenScrollView } from '@app/components/Screen/ScreenScrollView';
 import { useCloseScreen } from '@app/components/Screen/useCloseScreen';
 import { useSnackbar } from '@app/components/Snackbar/Snackbar';
+import { selectCatalogueStatus } from '@app/data/catalogue/slice';
 import { useReportedTask } from '@app/hooks/useReportedTask';
 import { logError } from '@app/log/errorLog';
+import type { RootScreenProps } from '@app/navigation/types';
 import { useServices } from '@app/services/ServicesContext';
-import { useAppDispatch } from '@app/store/hooks';
+import type { PickedDocument } from '@app/services/types';
+import { useAppDispatch, useAppSelector } from '@app/store/hooks';
 import { BYTES_PER_MEGABYTE } from '@app/text/format';
 import { readPickedFile } from '@app/transfer/files';
 
@@ -63,19 +66,19 @@ function hasAdditions({
   );
 }
 
-export function RestoreScreen(): ReactNode {
+export function RestoreScreen({ route }: RootScreenProps<'Restore'>): ReactNode {
   const dispatch = useAppDispatch();
   const { documentPicker, fileSystem } = useServices();
   const closeScreen = useCloseScreen();
   const showSnackbar = useSnackbar();
+  const hasCatalogue = useAppSelector(selectCatalogueStatus) === 'open';
   const reading = useReportedTask('readBackup');
   const restoring = useReportedTask('restoreBackup');
   const [preview, setPreview] = useState<{ backup: Backup; plan: RestorePlan } | null>(null);
   const [rejection, setRejection] = useState<BackupErrorReason | null>(null);
   const canRestore = preview !== null && hasAdditions(preview.plan);
 
-  async function chooseFile(): Promise<void> {
-    const pickedDocument = await documentPicker.pickDocument();
+  async function previewDocument(pickedDocument: PickedDocument | null): Promise<void> {
     if (!pickedDocument) return;
     setPreview(null);
     setRejection(null);
@@ -94,9 +97,19 @@ export function RestoreScreen(): ReactNode {
     }
   }
 
+  const routeDocument = route.params?.document;
+  const startPreview = useEffectEvent((pickedDocument: PickedDocument) =>
+    reading.startTask(() => previewDocument(pickedDocument)),
+  );
+  useEffect(() => {
+    if (routeDocument) startPreview(routeDocument);
+  }, [routeDocument]);
+
   async function restoreAndClose(backup: Backup): Promise<void> {
     await dispatch(restoreBackup(backup));
-    showSnackbar({ text: 'Restored. Open Requisitions from the Cart.' });
+    showSnackbar({
+      text: `Restored. ${hasCatalogue ? 'Open Requisitions from the Cart.' : 'Now install the catalogue.'}`,
+    });
     closeScreen();
   }
 
@@ -114,7 +127,9 @@ export function RestoreScreen(): ReactNode {
           label="Choose file"
           isDisabled={restoring.isRunning}
           isLoading={reading.isRunning}
-          onPress={() => reading.startTask(chooseFile)}
+          onPress={() =>
+            reading.startTask(() => documentPicker.pickDocument().then(previewDocument))
+          }
         />
         {canRestore && (
           <Button

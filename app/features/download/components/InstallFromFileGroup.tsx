@@ -10,11 +10,8 @@ import { useServices } from '@app/services/ServicesContext';
 import { useAppSelector } from '@app/store/hooks';
 import { isDownloadRunning } from '@app/transfer/downloadStatus';
 
+import { describeInstallStep } from '../downloadText';
 import { useFileInstall } from '../hooks/useFileInstall';
-
-function describeStep(imagePercent: number | null): string {
-  return imagePercent === null ? 'Checking the file' : `Saving images: ${imagePercent}%`;
-}
 
 export function InstallFromFileGroup(): ReactNode {
   const { documentPicker } = useServices();
@@ -35,7 +32,7 @@ export function InstallFromFileGroup(): ReactNode {
         <ActionRow
           tile={{ icon: 'usb-flash-drive', color: 'orange' }}
           title="Install from file"
-          subtitle={fileInstall ? describeStep(fileInstall.imagePercent) : undefined}
+          subtitle={fileInstall ? describeInstallStep(fileInstall.imagePercent) : undefined}
           isBusy={fileInstall !== null}
           isDisabled={isDownloading}
           onPress={() => startTask(pickAndInstallFile)}

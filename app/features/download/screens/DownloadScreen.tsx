@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 
+import { Banner } from '@app/components/Banner/Banner';
 import { Button } from '@app/components/Button/Button';
 import { Screen } from '@app/components/Screen/Screen';
 import { ScreenScrollView } from '@app/components/Screen/ScreenScrollView';
 import { selectCatalogueStatus, selectIsInstallingFile } from '@app/data/catalogue/slice';
 import { loadCatalogue, startCatalogueDownload } from '@app/data/catalogue/thunks';
 import { selectCatalogueDownload } from '@app/data/downloads/slice';
+import type { RootScreenProps } from '@app/navigation/types';
 import { useAppDispatch, useAppSelector } from '@app/store/hooks';
 import { isDownloadRunning } from '@app/transfer/downloadStatus';
 
@@ -41,10 +43,17 @@ function DownloadButtons(): ReactNode {
   );
 }
 
-export function DownloadScreen(): ReactNode {
+export function DownloadScreen({ route }: RootScreenProps<'Download'>): ReactNode {
   return (
     <Screen title="Forepeak" footer={<DownloadButtons />}>
       <ScreenScrollView>
+        {route.params?.hasPendingList && (
+          <Banner
+            tone="primary"
+            title="Your list needs the catalogue"
+            message="It is checked as soon as the catalogue is installed."
+          />
+        )}
         <Introduction />
         <CatalogueProgress />
         <SizesGroup />
