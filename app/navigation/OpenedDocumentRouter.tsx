@@ -12,12 +12,13 @@ import { useStableCallback } from '@app/hooks/useStableCallback';
 import { catchAndLog } from '@app/log/errorLog';
 import { useServices } from '@app/services/ServicesContext';
 import type { FileSystem, PickedDocument } from '@app/services/types';
+import type { CachedFile } from '@app/transfer/files';
 
 import type { RootStackParamList } from './types';
 
 interface CopiedDocument {
   kind: DocumentKind;
-  document: PickedDocument;
+  file: CachedFile;
 }
 
 const SCREEN_NAMES = {
@@ -38,7 +39,7 @@ async function copyDocument(
     prefixLength > 0 ? await fileSystem.readRange(copyPath, 0, prefixLength) : new Uint8Array();
   return {
     kind: getDocumentKind(prefix),
-    document: { fileName, sizeBytes, copyToCache: async () => copyPath },
+    file: { fileName, filePath: copyPath, sizeBytes },
   };
 }
 
@@ -62,17 +63,17 @@ export function OpenedDocumentRouter({
   const { fileSystem, openedDocuments } = useServices();
   const showSnackbar = useSnackbar();
   // The latest of each kind, so that a list outlasts the catalogue file that it waits for.
-  const [pendingDocuments] = useState(() => new Map<DocumentKind, PickedDocument>());
+  const [pendingDocuments] = useState(() => new Map<DocumentKind, CachedFile>());
   const screenName = state.routes[state.index]?.name;
 
   const openPendingDocument = useStableCallback(() => {
     if (state.index > 0) return;
-    for (const [kind, document] of pendingDocuments) {
+    for (const [kind, file] of pendingDocuments) {
       if (kind === 'list' && screenName === 'Download') {
         navigation.dispatch(CommonActions.setParams({ hasPendingList: true }));
       } else {
         pendingDocuments.delete(kind);
-        navigation.dispatch(StackActions.push(SCREEN_NAMES[kind], { document }));
+        navigation.dispatch(StackActions.push(SCREEN_NAMES[kind], { file }));
         return;
       }
     }
@@ -85,7 +86,7 @@ export function OpenedDocumentRouter({
       });
       return;
     }
-    pendingDocuments.set(copiedDocument.kind, copiedDocument.document);
+    pendingDocuments.set(copiedDocument.kind, copiedDocument.file);
     if (state.index > 0) navigation.dispatch(StackActions.popToTop());
     else openPendingDocument();
   });

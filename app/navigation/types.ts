@@ -5,7 +5,7 @@ import type { ItemSummary } from '@forepeak/domain/catalogue/types';
 import type { CheckedLine } from '@forepeak/domain/check/types';
 import type { CartLine, ItemText } from '@forepeak/domain/requisition/schema';
 
-import type { PickedDocument } from '@app/services/types';
+import type { CachedFile } from '@app/transfer/files';
 
 /** The screens inside the tabs. Each tab's stack has its own first screen and shares the rest. */
 export type TabStackParamList = {
@@ -30,7 +30,7 @@ export type TabParamList = {
 
 export type RootStackParamList = {
   Download: { hasPendingList: boolean } | undefined;
-  InstallFile: { document: PickedDocument };
+  InstallFile: { file: CachedFile };
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   AddQuantity: { item: ItemSummary };
   HeaderEditor: undefined;
@@ -44,9 +44,9 @@ export type RootStackParamList = {
   OrderSizes: { subsectionId: string };
   Delivery: { requisitionId: string };
   DeliveryNote: { requisitionId: string; orderIndex: number; lineName: string; note: string };
-  Restore: { document: PickedDocument } | undefined;
-  /** With `document`, the check starts at once, without the picker. */
-  ImportFile: { document: PickedDocument } | undefined;
+  Restore: { file: CachedFile } | undefined;
+  /** With `file`, the check starts at once, without the picker. */
+  ImportFile: { file: CachedFile } | undefined;
   PasteList: undefined;
   ImportColumns: { reason: string } | undefined;
   ImportReport: undefined;

@@ -97,3 +97,19 @@ export async function removeEntriesExcept(
     if (!keptNames.includes(name)) await fileSystem.removePath(`${directory}/${name}`);
   }
 }
+
+/** A document's copy in the cache directory. It is plain data, so it can be a route's parameter. */
+export interface CachedFile {
+  fileName: string;
+  filePath: string;
+  sizeBytes: number;
+}
+
+/** The document can be read once, because its reader removes the copy. */
+export function createCachedDocument({
+  fileName,
+  filePath,
+  sizeBytes,
+}: CachedFile): PickedDocument {
+  return { fileName, sizeBytes, copyToCache: async () => filePath };
+}

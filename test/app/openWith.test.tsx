@@ -29,7 +29,7 @@ function createFile(content: string | Uint8Array) {
 
 function createBackupFile() {
   const requisitions = [createTestRequisition([createLine()], { reference: 'HANDOVER' })];
-  return createFile(serializeBackup(createBackup({ requisitions })));
+  return createFile(serializeBackup(createBackup(requisitions)));
 }
 
 /** Launches the app for the first time, by opening the file that `getFilePath` returns. */

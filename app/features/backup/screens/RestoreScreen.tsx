@@ -28,7 +28,7 @@ import { useServices } from '@app/services/ServicesContext';
 import type { PickedDocument } from '@app/services/types';
 import { useAppDispatch, useAppSelector } from '@app/store/hooks';
 import { BYTES_PER_MEGABYTE } from '@app/text/format';
-import { readPickedFile } from '@app/transfer/files';
+import { createCachedDocument, readPickedFile } from '@app/transfer/files';
 
 import { RestorePreview } from '../components/RestorePreview';
 import { previewRestore, restoreBackup } from '../thunks';
@@ -97,13 +97,13 @@ export function RestoreScreen({ route }: RootScreenProps<'Restore'>): ReactNode 
     }
   }
 
-  const routeDocument = route.params?.document;
+  const routeFile = route.params?.file;
   const startPreview = useEffectEvent((pickedDocument: PickedDocument) =>
     reading.startTask(() => previewDocument(pickedDocument)),
   );
   useEffect(() => {
-    if (routeDocument) startPreview(routeDocument);
-  }, [routeDocument]);
+    if (routeFile) startPreview(createCachedDocument(routeFile));
+  }, [routeFile]);
 
   async function restoreAndClose(backup: Backup): Promise<void> {
     await dispatch(restoreBackup(backup));

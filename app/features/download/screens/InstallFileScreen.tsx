@@ -20,6 +20,7 @@ import { useReportedTask } from '@app/hooks/useReportedTask';
 import type { RootScreenProps } from '@app/navigation/types';
 import { useAppSelector } from '@app/store/hooks';
 import { formatDate, joinDetails } from '@app/text/format';
+import { createCachedDocument } from '@app/transfer/files';
 
 import { describeInstallStep } from '../downloadText';
 import { useFileInstall } from '../hooks/useFileInstall';
@@ -57,7 +58,9 @@ export function InstallFileScreen({
     );
 
   const startInstall = useEffectEvent(() =>
-    startTask(() => installDocument(route.params.document, confirmInstall).then(closeScreen)),
+    startTask(() =>
+      installDocument(createCachedDocument(route.params.file), confirmInstall).then(closeScreen),
+    ),
   );
   useEffect(() => startInstall(), []);
   // Leaving the screen answers No.

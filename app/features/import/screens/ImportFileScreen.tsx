@@ -11,6 +11,7 @@ import { ScreenScrollView } from '@app/components/Screen/ScreenScrollView';
 import type { RootScreenProps } from '@app/navigation/types';
 import { useServices } from '@app/services/ServicesContext';
 import type { PickedDocument } from '@app/services/types';
+import { createCachedDocument } from '@app/transfer/files';
 
 import { useSourceCheck } from '../hooks/useSourceCheck';
 import { type EncodingQuestion, type OpenedSource, openPickedDocument } from '../readSource';
@@ -30,13 +31,13 @@ export function ImportFileScreen({ route }: RootScreenProps<'ImportFile'>): Reac
     return null;
   }
 
-  const routeDocument = route.params?.document;
+  const routeFile = route.params?.file;
   const checkDocument = useEffectEvent((pickedDocument: PickedDocument) =>
     checkSource(() => openDocument(pickedDocument)),
   );
   useEffect(() => {
-    if (routeDocument) checkDocument(routeDocument);
-  }, [routeDocument]);
+    if (routeFile) checkDocument(createCachedDocument(routeFile));
+  }, [routeFile]);
 
   const footer = (
     <Button
