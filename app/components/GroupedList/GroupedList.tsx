@@ -103,7 +103,8 @@ export function GroupedList<Row>({
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       onLayout={handleLayout}
-      keyboardDismissMode="on-drag"
+      // A revealed row holds the focused field, which scrolling must not blur.
+      keyboardDismissMode={revealedRow ? 'none' : 'on-drag'}
       // Otherwise the list follows a row that stays in new results, and hides the rows above it.
       maintainVisibleContentPosition={{ disabled: true }}
     />

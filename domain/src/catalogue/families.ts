@@ -107,9 +107,9 @@ export function groupByProduct(items: ItemSummary[]): ItemSummary[][] {
   ).map(group => group.flat());
 }
 
-/** Puts no-break spaces inside each size, so that `1 1/2"` never wraps to a line of `1/2"`. */
+/** Makes each size's spaces and hyphens non-breaking, so that `1-1/2"` never wraps to `1/2"`. */
 export function preventSizeBreaks(name: string): string {
   return splitIntoParts(name)
-    .map(part => part.replace(/ /g, '\u00a0'))
+    .map(part => part.replace(/ /g, '\u00a0').replace(/-(?=\d)/g, '\u2011'))
     .join(' ');
 }
