@@ -1,8 +1,9 @@
+import { type NonEmptyArray, splitIntoRuns } from '../collections';
 import { isClothingSize } from '../search/clothingSizes';
 import { getSizeUnit } from '../search/sizeUnits';
 import type { ItemSummary, SearchMatch } from './types';
 
-export type Run<Value> = [Value, ...Value[]];
+export type Run<Value> = NonEmptyArray<Value>;
 
 export interface FamilyNames {
   /** The words that every name starts or ends with. May be empty. */
@@ -79,16 +80,10 @@ export function splitFamilyNames(names: string[]): FamilyNames {
 }
 
 function groupConsecutive<Value>(values: Value[], getKey: (value: Value) => unknown): Run<Value>[] {
-  const runs: Run<Value>[] = [];
-  let previousKey: unknown;
-  for (const value of values) {
-    const key = getKey(value);
-    const lastRun = runs[runs.length - 1];
-    if (lastRun && key === previousKey) lastRun.push(value);
-    else runs.push([value]);
-    previousKey = key;
-  }
-  return runs;
+  const entries = values.map(value => ({ value, key: getKey(value) }));
+  return splitIntoRuns(entries, (previous, next) => previous.key === next.key).map(
+    ([first, ...others]) => [first.value, ...others.map(({ value }) => value)],
+  );
 }
 
 /** Groups consecutive sizes of one product. The groups, concatenated, are `matches`. */

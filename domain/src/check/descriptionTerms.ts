@@ -21,10 +21,6 @@ export interface Term {
   spellings: string[][];
 }
 
-export const COLOURS = new Set(
-  'black blue brown gray green grey orange pink purple red white yellow'.split(' '),
-);
-
 /** Shorter words that differ in one letter are often other products: `gasket`, `basket`. */
 const MIN_MISSPELLED_LENGTH = 7;
 

@@ -1,7 +1,7 @@
 import type { CatalogueDb, Item, ItemSummary, NameRangeQuery } from '../catalogue/types';
+import { COLOURS } from '../search/words';
 import { isKnownUnit } from '../units';
 import {
-  COLOURS,
   isAccessoryName,
   isClothingTerm,
   listMissingTerms,

@@ -12,7 +12,7 @@ import { CLOTHING_SIZES, createClothingClauses } from './clothingSizes';
 import { getDocumentTerms } from './documentTerms';
 import { DESCRIPTION_MARKER } from './indexFormat';
 import { MAX_QUERY_LENGTH } from './limits';
-import { splitUnspacedText } from './localNameTerms';
+import { splitUnspacedName } from './localNameTerms';
 import { normalizeText } from './normalizeText';
 import { resolveClauses } from './postings';
 import { parseQuery, scanQuery } from './queryTerms';
@@ -66,7 +66,7 @@ export async function rankItems(
   const text =
     codePrefix?.length === CODE_LENGTH
       ? codePrefix
-      : normalizeText(splitUnspacedText(query)).trim().slice(0, MAX_QUERY_LENGTH);
+      : normalizeText(splitUnspacedName(query)).trim().slice(0, MAX_QUERY_LENGTH);
   const { words, sizes } = parseQuery(scanQuery(text.replace(CLOTHING_SIZES, ',')));
   const typedWords = words
     .filter(word => !sizes.some(size => size.suffix === word && getRatingUnit(size)))

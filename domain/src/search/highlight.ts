@@ -1,4 +1,5 @@
 import { listTermOccurrences } from './documentTerms';
+import { hasUnspacedText } from './localNameTerms';
 import { normalizeText } from './normalizeText';
 import { getQueryReadings, matchesTerm } from './queryTerms';
 
@@ -40,7 +41,16 @@ function findMatchRanges(text: string, terms: string[]): MatchRange[] {
   if (terms.length === 0) return [];
   const sourceOffsets = getSourceOffsets(text);
   const ranges: MatchRange[] = [];
-  for (const occurrence of listTermOccurrences(normalizeText(text))) {
+  const normalizedText = normalizeText(text);
+  // No word boundary limits a match in Chinese or Japanese.
+  const unspacedOccurrences = terms.filter(hasUnspacedText).flatMap(term => {
+    const start = normalizedText.indexOf(term);
+    return start < 0 ? [] : { term, start, end: start + term.length };
+  });
+  const wordOccurrences = listTermOccurrences(normalizedText).filter(
+    ({ term }) => !hasUnspacedText(term),
+  );
+  for (const occurrence of [...unspacedOccurrences, ...wordOccurrences]) {
     const term = terms.find(candidate => matchesTerm(occurrence.term, candidate));
     if (term === undefined) continue;
     const start = sourceOffsets[occurrence.start] ?? text.length;

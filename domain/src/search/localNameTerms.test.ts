@@ -1,7 +1,10 @@
+import { expect } from '@jest/globals';
 import fc from 'fast-check';
 
 import { GLOVES, ROPE, SHACKLE } from '@test/factories/items';
 import { createInMemoryCatalogueDb } from '@test/fakes/inMemoryCatalogueDb';
+
+import { getQueryTerms, splitHighlightedText } from './highlight';
 
 async function searchItems(glovesFields, query) {
   const catalogue = await createInMemoryCatalogueDb([
@@ -58,4 +61,23 @@ it('finds a Chinese word in the name of an item that has no local name', async (
   const { matches } = await searchItems({ name: 'Gloves 工作紗手套' }, '工作紗');
 
   expect(matches).toMatchObject([{ code: GLOVES.code }]);
+});
+
+it('ranks a name that ends with the typed word above one that only contains it', async () => {
+  const catalogue = await createInMemoryCatalogueDb([
+    { ...GLOVES, localName: '工作紗手套' },
+    { ...SHACKLE, name: 'Socket', localName: '扳手套筒' },
+  ]);
+
+  const { items } = await catalogue.findFuzzyMatches('手套');
+
+  expect(items[0].code).toBe(GLOVES.code);
+});
+
+it('highlights the typed characters within a name', () => {
+  expect(splitHighlightedText('工作手套L', getQueryTerms('手套'))).toEqual([
+    { text: '工作', isMatch: false },
+    { text: '手套', isMatch: true },
+    { text: 'L', isMatch: false },
+  ]);
 });

@@ -11,11 +11,17 @@ function listBigrams(run: string): string[] {
   return Array.from(text, (_, index) => text.slice(index, index + 2));
 }
 
-/** Returns the index terms of a local name: `紗手套` has `紗手`, `手套` and `套`. */
+export function hasUnspacedText(text: string): boolean {
+  return text.search(UNSPACED_RUN) >= 0;
+}
+
+/** `紗手套` becomes `紗手 手套 套`. The lone character marks the end, where a name has its main noun. */
+export function splitUnspacedName(name: string): string {
+  return name.replace(UNSPACED_RUN, run => ` ${listBigrams(run).join(' ')} `);
+}
+
 export function getLocalNameTerms(localName: string): string[] {
-  return getDocumentTerms(
-    localName.replace(UNSPACED_RUN, run => ` ${listBigrams(run).join(' ')} `),
-  );
+  return getDocumentTerms(splitUnspacedName(localName));
 }
 
 /** Spells `query` in the terms of local names. Text in other scripts is unchanged. */

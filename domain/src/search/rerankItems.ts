@@ -1,4 +1,5 @@
 import { getCategoryId } from '../codes';
+import { listGroups } from '../collections';
 import type { Candidate } from './candidates';
 import { isEquivalent } from './clauses';
 import { getNameFactor, getQueryWords } from './nameFactor';
@@ -23,17 +24,6 @@ const MAX_SIZE_BONUS = 0.2;
 const REPEAT_PENALTY = 0.06;
 const MAX_REPEAT_PENALTY = 0.4;
 
-function groupBy<Value>(values: Value[], getKey: (value: Value) => string): [Value, ...Value[]][] {
-  const groups = new Map<string, [Value, ...Value[]]>();
-  for (const value of values) {
-    const key = getKey(value);
-    const group = groups.get(key);
-    if (group) group.push(value);
-    else groups.set(key, [value]);
-  }
-  return [...groups.values()];
-}
-
 function compareScores(first: RankedItem, second: RankedItem): number {
   return second.score - first.score;
 }
@@ -46,11 +36,11 @@ function getNameKey({ item }: Candidate): string {
 /** The category with the most good candidates holds the main line: steel pipes, not a smoker's. */
 function getProductLineFactors(candidates: Candidate[]): Map<string, number> {
   const minScore = (candidates[0]?.score ?? 0) * MIN_GOOD_SCORE_RATIO;
-  const goodRuns = groupBy(candidates, ({ familyId }) => familyId)
+  const goodRuns = listGroups(candidates, ({ familyId }) => familyId)
     .map(([bestCandidate]) => bestCandidate)
     .filter(({ score }) => score >= minScore);
   return new Map(
-    groupBy(goodRuns, ({ familyId }) => getCategoryId(familyId)).map(runs => {
+    listGroups(goodRuns, ({ familyId }) => getCategoryId(familyId)).map(runs => {
       const itemCount = runs.reduce((sum, run) => sum + run.runLength, 0);
       const bonus = (MAX_PRODUCT_LINE_BONUS * itemCount) / (itemCount + HALF_BONUS_ITEM_COUNT);
       return [getCategoryId(runs[0].familyId), 1 + bonus];
@@ -78,7 +68,7 @@ function penalizeRepeats(sizes: RankedItem[]): RankedItem[] {
 
 /** Among items that have the same typed words, gives the best scores to those of the typed size. */
 function promoteTypedSizes(rankedItems: RankedItem[]): RankedItem[] {
-  return groupBy(rankedItems, ({ wordMatches }) => wordMatches.join()).flatMap(group => {
+  return listGroups(rankedItems, ({ wordMatches }) => wordMatches.join()).flatMap(group => {
     const scores = group.sort(compareScores).map(({ score }) => score);
     return [
       ...group.filter(({ hasTypedSizes }) => hasTypedSizes),
@@ -98,7 +88,7 @@ export function rerankItems(
   const productClauses = clauses.filter(clause => clause.kind === 'product');
   const productLineFactors = getProductLineFactors(candidates);
 
-  const rankedItems = groupBy(candidates, getNameKey).flatMap(product => {
+  const rankedItems = listGroups(candidates, getNameKey).flatMap(product => {
     const [{ item, familyId, familyName }] = product;
     const productFactor =
       getNameFactor(item.name, familyName, queryWords) *

@@ -2,7 +2,7 @@ import { type Alternative, type Clause, createAlternatives } from './clauses';
 import { DESCRIPTION_MARKER } from './indexFormat';
 import type { QuerySpellings, WordSpelling } from './spelling';
 import { findSynonyms } from './synonymLookup';
-import { isStopWord, listDerivedForms, listInflections, listPluralForms } from './words';
+import { COLOURS, isStopWord, listDerivedForms, listInflections, listPluralForms } from './words';
 
 /** Alternatives to a typed phrase. Each one satisfies the clause of every word in the phrase. */
 interface PhraseAlternatives {
@@ -33,7 +33,6 @@ const MEASURE_WORDS = new Set(
 const MEASURE_WORD_WEIGHT = 0.3;
 /** A letter usually labels a size (`L = 250`). These name a shape: `O-ring`, `V-belt`, `U-bolt`. */
 const SHAPE_LETTERS = new Set('couvy');
-const COLORS = new Set('black blue brown gray green grey orange red white yellow'.split(' '));
 /** In `red mop with handle`, the product counts more than the colour and what follows `with`. */
 const QUALIFIER_WEIGHT = 0.7;
 const MIN_PART_LENGTH = 3;
@@ -94,7 +93,7 @@ function getClauseWeight(word: string, precedingWords: string[]): number {
   const isSizeLabel = word.length === 1 && !SHAPE_LETTERS.has(word);
   if (isSizeLabel || MEASURE_WORDS.has(word)) return MEASURE_WORD_WEIGHT;
   const isQualifier =
-    COLORS.has(word) || precedingWords.includes('with') || precedingWords.includes('for');
+    COLOURS.has(word) || precedingWords.includes('with') || precedingWords.includes('for');
   return isQualifier ? QUALIFIER_WEIGHT : 1;
 }
 

@@ -5,6 +5,10 @@ const REQUEST_WORDS =
   'best brand equivalent good need needed please quality required similar urgent urgently use';
 const STOP_WORDS = new Set(`${FUNCTION_WORDS} ${REQUEST_WORDS}`.split(' '));
 
+export const COLOURS = new Set(
+  'black blue brown gray green grey orange pink purple red white yellow'.split(' '),
+);
+
 const IRREGULAR_SINGULARS = new Map([
   ['feet', 'foot'],
   ['halves', 'half'],

@@ -1,8 +1,8 @@
 import type { Item } from '@forepeak/domain/catalogue/types';
 import { getCategoryId } from '@forepeak/domain/codes';
+import { groupBy } from '@forepeak/domain/collections';
 import { CATALOGUE_SCHEMA_VERSION, type Release } from '@forepeak/domain/release';
 
-import { groupBy } from './collections';
 import { buildDatabase } from './database/buildDatabase';
 import { loadForm } from './form/loadForm';
 import { buildCatalogueContent } from './hierarchy/buildCatalogueContent';

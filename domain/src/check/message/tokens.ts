@@ -1,7 +1,7 @@
 import { CODE_LABEL } from '../../codes';
 import { getSizeUnit } from '../../search/sizeUnits';
+import { COLOURS } from '../../search/words';
 import { isKnownUnit, isWholeCountUnit } from '../../units';
-import { COLOURS } from '../descriptionTerms';
 import { DAY_AND_MONTH, KEYWORDS, NUMBER_WORDS } from './vocabulary';
 
 export type TokenKind =

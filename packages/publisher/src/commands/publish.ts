@@ -41,11 +41,13 @@ function printProgress(progress: PublishProgress): void {
   }
 }
 
-/** The summary is last, so that a long list does not scroll it out of view. */
+/** The changes are first, so that a long list does not scroll the rest out of view. */
 function printReport(report: ReleaseReport, summaryLines: string[]): void {
+  const changeLines = listChangeLines(report);
+  if (changeLines.length > 0) console.log(changeLines.join('\n'));
   const warningLines = listWarningLines(report);
   if (warningLines.length > 0) console.error(warningLines.join('\n'));
-  console.log([...listChangeLines(report), ...summaryLines].join('\n'));
+  console.log(summaryLines.join('\n'));
 }
 
 async function runPublish(itemsFile: string, commandOptions: PublishCommandOptions): Promise<void> {

@@ -38,7 +38,7 @@ function formatCounts(countsByNoun: Record<string, number>): string {
     .join(', ');
 }
 
-/** Repeats the counts of the warnings, because the list of changes can scroll them out of view. */
+/** Repeats the counts of the warnings, which themselves go to standard error. */
 function formatWarningCounts(report: ReleaseReport): string {
   return formatCounts({
     'form warning': report.formWarnings.length,

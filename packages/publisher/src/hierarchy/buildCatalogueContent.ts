@@ -7,8 +7,8 @@ import type {
 } from '@forepeak/domain/catalogue/types';
 import { STANDARD_CATEGORY_NAMES } from '@forepeak/domain/categories';
 import { getCategoryId, getSectionId } from '@forepeak/domain/codes';
+import { groupBy, sortBySize, splitIntoRuns } from '@forepeak/domain/collections';
 
-import { groupBy, sortBySize, splitIntoRuns } from '../collections';
 import { findCorrections } from './correctSpelling';
 import { addImpliedNouns } from './impliedNouns';
 import { nameSiblings } from './nameSiblings';

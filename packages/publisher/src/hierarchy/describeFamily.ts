@@ -1,4 +1,5 @@
-import { groupBy, sortBySize, takeWhile } from '../collections';
+import { groupBy, sortBySize, takeWhile } from '@forepeak/domain/collections';
+
 import { countItems, formatList, listEntries, type ListEntry, MAX_NAME_LENGTH } from './nameLists';
 import { isAttribute, isWord, type Token } from './nameTokens';
 import type { ParsedName } from './parseName';

@@ -1,4 +1,5 @@
-import { groupBy, sortBySize, takeWhile } from '../collections';
+import { groupBy, sortBySize, takeWhile } from '@forepeak/domain/collections';
+
 import { describeFamily } from './describeFamily';
 import { countItems, formatList, listEntries, MAX_NAME_LENGTH } from './nameLists';
 import { isMetal, isWord, type Token } from './nameTokens';

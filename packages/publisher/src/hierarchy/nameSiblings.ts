@@ -1,4 +1,5 @@
-import { groupBy } from '../collections';
+import { groupBy } from '@forepeak/domain/collections';
+
 import { describeGroup } from './describeGroup';
 import { isWord, type Token } from './nameTokens';
 import type { ParsedName } from './parseName';

@@ -1,4 +1,5 @@
-import { takeWhile } from '../collections';
+import { takeWhile } from '@forepeak/domain/collections';
+
 import { isWord, type Token } from './nameTokens';
 import { DOMINANT_NOUNS, PRODUCT_NOUNS, SECONDARY_NOUNS } from './vocabulary';
 

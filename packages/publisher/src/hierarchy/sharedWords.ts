@@ -1,4 +1,5 @@
-import { countValues } from '../collections';
+import { countValues } from '@forepeak/domain/collections';
+
 import { isWord, type Token } from './nameTokens';
 import type { ParsedName } from './parseName';
 

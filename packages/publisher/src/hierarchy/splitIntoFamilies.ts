@@ -1,4 +1,5 @@
-import { splitIntoRuns } from '../collections';
+import { splitIntoRuns } from '@forepeak/domain/collections';
+
 import type { ParsedName } from './parseName';
 
 /** The words of one name weigh 1 in total, so a new family must explain more than one item. */

@@ -1,7 +1,7 @@
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 
-import { groupBy } from '../collections';
+import { groupBy } from '@forepeak/domain/collections';
 
 /** Returns the files that an image name can mean, as paths relative to the images directory. */
 type ImageFinder = (imageName: string) => string[];

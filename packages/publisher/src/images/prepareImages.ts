@@ -4,9 +4,9 @@ import path from 'node:path';
 
 import pMap from 'p-map';
 
+import { groupBy } from '@forepeak/domain/collections';
 import type { RowLocation } from '@forepeak/domain/table/sheet';
 
-import { groupBy } from '../collections';
 import { PublishError } from '../publishError';
 import type { OutputFile } from '../releases/files';
 import { loadConversionCache, type PublishedImage } from './conversionCache';

@@ -1,12 +1,12 @@
 import { ANNOTATION_FIELDS } from '@forepeak/domain/catalogue/optionalTables';
 import type { ItemAnnotations } from '@forepeak/domain/catalogue/types';
+import { countValues } from '@forepeak/domain/collections';
 import { formatCount } from '@forepeak/domain/counts';
 import { readItemList } from '@forepeak/domain/table/itemList';
 import { ITEM_LIST_LIMITS } from '@forepeak/domain/table/limits';
 import type { RowLocation } from '@forepeak/domain/table/sheet';
 import { isKnownUnit } from '@forepeak/domain/units';
 
-import { countValues } from '../collections';
 import type { SourceItem } from '../hierarchy/buildCatalogueContent';
 import { type ImageReport, type PreparedImages, prepareImages } from '../images/prepareImages';
 import { PublishError } from '../publishError';

@@ -1,7 +1,6 @@
+import { groupBy, splitIntoRuns } from '@forepeak/domain/collections';
 import { inflectNoun } from '@forepeak/domain/counts';
 import { formatRowLocation, type RowLocation } from '@forepeak/domain/table/sheet';
-
-import { groupBy, splitIntoRuns } from '../collections';
 
 export interface RowError {
   row: RowLocation;

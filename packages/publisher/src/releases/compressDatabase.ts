@@ -1,3 +1,4 @@
+import { groupBy } from '@forepeak/domain/collections';
 import { createPatch } from '@forepeak/domain/patch/createPatch';
 import {
   type AddedImages,
@@ -7,7 +8,6 @@ import {
   type Release,
 } from '@forepeak/domain/release';
 
-import { groupBy } from '../collections';
 import { listAddedImages, type ReleaseImages } from './addedImages';
 import { deflateInParallel } from './deflate';
 import { readReleaseDatabase } from './latestCatalogue';

@@ -1,4 +1,4 @@
-type NonEmptyArray<Value> = [Value, ...Value[]];
+export type NonEmptyArray<Value> = [Value, ...Value[]];
 
 /** Groups `values` by key. Keys and values keep their order. */
 export function groupBy<Value, Key>(
@@ -13,6 +13,13 @@ export function groupBy<Value, Key>(
     else groups.set(key, [value]);
   }
   return groups;
+}
+
+export function listGroups<Value>(
+  values: Value[],
+  getKey: (value: Value) => unknown,
+): NonEmptyArray<Value>[] {
+  return [...groupBy(values, getKey).values()];
 }
 
 /** Returns the values before the first one for which `isIncluded` returns false. */
