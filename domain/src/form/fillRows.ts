@@ -4,10 +4,10 @@ import { formatColumnLetters } from '../table/sheet';
 import { getRowHeight, measureCellArea } from './cellArea';
 import { readCellStyle } from './cellStyles';
 import type { CellTemplate } from './cellTemplate';
-import { fillCell } from './fillCell';
+import { fillCell, type FilledCell } from './fillCell';
 import { FormError } from './formError';
 import type { FormCell, FormRow, FormSheet } from './formSheet';
-import type { FormValues } from './formValues';
+import type { FormValue, FormValues } from './formValues';
 import type { Form } from './readForm';
 import { type CellRange, formatRange, offsetRows, parseRange } from './references';
 import {
@@ -55,8 +55,13 @@ function createTemplateWriter(
   const style = readCellStyle(form.styleSheet, element.attribs.s);
   const area = measureCellArea(sheet, row, cell, style.canOverflow && !isLineRow);
   const templateCell = { element, template, style, area };
+  // Units, quantities and empty values repeat on many lines.
+  const filledCells = new Map<FormValue | undefined, FilledCell>();
   return (_rowNumber, values) => {
-    const { type, children, styleIndex, wrappedHeight } = fillCell(form, templateCell, values);
+    const soleValue = template.soleField && values[template.soleField];
+    const filledCell = filledCells.get(soleValue) ?? fillCell(form, templateCell, values);
+    if (soleValue !== undefined) filledCells.set(soleValue, filledCell);
+    const { type, children, styleIndex, wrappedHeight } = filledCell;
     if (wrappedHeight > 0 && area.overflowRange) changes.addedMerges.push(area.overflowRange);
     return {
       attributes: { s: styleIndex, ...(type !== 'n' && { t: type }) },

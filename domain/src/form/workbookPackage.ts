@@ -133,7 +133,7 @@ export function openWorkbookPackage(fileBytes: Uint8Array): WorkbookPackage {
         const xml = part && serializeXml(part.tree);
         files[name] = [
           xml && xml !== part.originalXml ? strToU8(xml) : bytes,
-          { level: COMPRESSED_IMAGE_PATH.test(path) ? 0 : 3 },
+          { level: COMPRESSED_IMAGE_PATH.test(path) ? 0 : 2 },
         ];
       }
       return zipSync(files);
