@@ -2,6 +2,7 @@ import { open } from '@op-engineering/op-sqlite';
 
 import type { SqlValue } from '@forepeak/domain/catalogue/sqlConnection';
 
+import { catchAndLog } from '@app/log/errorLog';
 import type { SqlDriver } from '@app/services/types';
 
 import { splitPath } from './paths';
@@ -21,7 +22,7 @@ export const sqlDriver: SqlDriver = {
       },
       async close() {
         // Closing interrupts a running query.
-        await Promise.allSettled([lastQuery]);
+        await catchAndLog('finishLastQuery', lastQuery);
         database.close();
       },
     };
