@@ -94,12 +94,17 @@ describe('offline', () => {
     await waitFor(() => expect(listItemRowLabels()).toEqual([`${GLOVES.name}, 190210, 24 PRS`]));
   });
 
-  it('lists the recently viewed items and the favourites', async () => {
+  it('lists the recently viewed, favourite and exported items', async () => {
+    const viewedCodes = [ROPE.code, GLOVES.code];
+    const favouriteCodes = [GLOVES.code];
+    const exportedCodes = [ROPE.code, ONIONS.code];
     await launchWithVersion1Data();
 
     await openTab('Search');
 
-    await waitFor(() => expect(listVisibleCodes()).toEqual([ROPE.code, GLOVES.code, GLOVES.code]));
+    await waitFor(() =>
+      expect(listVisibleCodes()).toEqual([...viewedCodes, ...favouriteCodes, ...exportedCodes]),
+    );
   });
 
   it('shows the default vessel', async () => {

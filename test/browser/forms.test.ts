@@ -13,6 +13,7 @@ it('focuses a date field and a picker without an error', async () => {
   await phone.addItem(ROPE.code, '2');
   await phone.openTab('Cart');
   await phone.pressButton(/^Edit requisition details/);
+  await phone.pressButton(/^More details/);
   await phone.pressButton(/^Required by/);
 
   await page.getByLabel('Calendar').focus();

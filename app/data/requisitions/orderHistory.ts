@@ -46,11 +46,12 @@ const selectHistoryCache = (state: RootState): HistoryCache | null =>
 const updateHistoryCache: AppThunk<Promise<void>> = async (dispatch, getState, { persistence }) => {
   const previousCache =
     selectHistoryCache(getState()) ??
-    (await catchAndLog('loadHistory', loadHistoryCache(persistence)));
+    (await catchAndLog('loadHistory', loadHistoryCache(persistence))) ??
+    EMPTY_CACHE;
   await dispatch(completeIndex());
 
   const currentKeys = new Set(selectAllSummaries(getState()).map(getExportKey));
-  const validCache = previousCache?.exportKeys.every(key => currentKeys.has(key))
+  const validCache = previousCache.exportKeys.every(key => currentKeys.has(key))
     ? previousCache
     : EMPTY_CACHE;
   const cachedKeys = new Set(validCache.exportKeys);
