@@ -19,8 +19,8 @@ const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'docs/screenshots');
 const SETTLE_DELAY_MS = 1_000;
 
 const CART_LINES = [
-  { query: 'bow shackle galvanised 16mm', quantity: '12' },
-  { query: 'gloves leather xl', quantity: '24' },
+  { query: 'bow shackle galvanised 2t', quantity: '12' },
+  { query: 'work gloves leather size 10', quantity: '24' },
   { query: 'onion', quantity: '37.5' },
 ];
 
@@ -52,7 +52,7 @@ async function captureScreens(page: Page): Promise<void> {
   }
   await page.getByText(/^Added /).waitFor({ state: 'hidden' });
 
-  await phone.searchCatalogue('galv shackle 16mm');
+  await phone.searchCatalogue('shackle');
   await saveScreenshot(page, 'search', 'dark');
   await phone.pressButton(/^Bow shackle/);
   await saveScreenshot(page, 'item', 'light');

@@ -1,3 +1,4 @@
+import { expect } from '@jest/globals';
 import fc from 'fast-check';
 
 import { foldMatches, groupByProduct, preventSizeBreaks, splitFamilyNames } from './families';
@@ -9,6 +10,8 @@ describe('splitFamilyNames', () => {
     [['Stud, M8 x 40 mm', 'Stud, M8 x 50 mm'], 'Stud', ['M8 x 40 mm', 'M8 x 50 mm']],
     [['Bend 1 1/2"', 'Bend 1 1/4"'], 'Bend', ['1 1/2"', '1 1/4"']],
     [['Cord 6 mm tarred', 'Cord 8 mm tarred'], 'Cord tarred', ['6 mm', '8 mm']],
+    [['Hook, 2 t WLL', 'Hook, 5 t WLL'], 'Hook, WLL', ['2 t', '5 t']],
+    [['Parka, size M', 'Parka, size XL'], 'Parka', ['size M', 'size XL']],
     [['Deck mop', 'Deck mop head'], 'Deck', ['mop', 'mop head']],
     [['Leeks', 'Kale'], '', ['Leeks', 'Kale']],
     [['Deck mop'], '', ['Deck mop']],

@@ -17,12 +17,18 @@ export interface FamilyNames {
 const MIN_GROUPED_SIZE_COUNT = 4;
 const SIZE_WORD = /^(?:size|small|medium|large|dia|diam|no|[sml])$/;
 
-/** Returns whether `word` continues the size that `part` ends with: `10 mm`, `M8 x 40`, `1 1/2`. */
+/** The index keeps `t` as a word, since it also occurs in model names. */
+function isUnitWord(word: string): boolean {
+  const spelling = word.toLowerCase().replace(/[,.;)]+$/, '');
+  return spelling === 't' || getSizeUnit(spelling) !== undefined;
+}
+
+/** Returns whether `word` continues the size in `part`: `size 9`, `10 mm`, `M8 x 40`, `1 1/2`. */
 function continuesSize(part: string, word: string): boolean {
+  if (part.toLowerCase() === 'size') return true;
   if (!/\d/.test(part)) return false;
   if (/^[x×](?:\d|$)/i.test(word) || / [x×]$/i.test(part)) return true;
-  const isUnit = getSizeUnit(word.toLowerCase().replace(/[,.;)]+$/, '')) !== undefined;
-  return /\d$/.test(part) && (isUnit || /^\d+\/\d/.test(word));
+  return /\d$/.test(part) && (isUnitWord(word) || /^\d+\/\d/.test(word));
 }
 
 /** Splits `name` at white space, except inside a size. */
@@ -40,7 +46,7 @@ function getProductKey(name: string): string {
   return splitIntoParts(name.toLowerCase())
     .flatMap(part => part.split(/[,;:(]/))
     .filter(part => !/\d/.test(part))
-    .flatMap(part => part.split(/[!-@]/))
+    .flatMap(part => part.split(/[ -@]/))
     .filter(word => !SIZE_WORD.test(word) && !isClothingSize(word))
     .join('');
 }
