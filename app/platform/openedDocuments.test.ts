@@ -16,7 +16,7 @@ const fileSystem = {
   copyFile: jest.fn(),
 };
 
-function subscribe(launchUri = null, openedDocuments = createOpenedDocuments(fileSystem)) {
+function recordDocuments(launchUri = null, openedDocuments = createOpenedDocuments(fileSystem)) {
   const documents = [];
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(launchUri);
   const addEventListener = jest.spyOn(Linking, 'addEventListener');
@@ -27,15 +27,15 @@ function subscribe(launchUri = null, openedDocuments = createOpenedDocuments(fil
 it('reports the document that launched the app to the first subscriber only', async () => {
   const openedDocuments = createOpenedDocuments(fileSystem);
 
-  const first = subscribe(ATTACHMENT_URI, openedDocuments);
-  const second = subscribe(ATTACHMENT_URI, openedDocuments);
+  const first = recordDocuments(ATTACHMENT_URI, openedDocuments);
+  const second = recordDocuments(ATTACHMENT_URI, openedDocuments);
 
   await waitFor(() => expect(first.documents).toHaveLength(1));
   expect(second.documents).toEqual([]);
 });
 
 it('reports a document that is opened while the app runs', () => {
-  const { documents, openUri } = subscribe();
+  const { documents, openUri } = recordDocuments();
 
   openUri(ATTACHMENT_URI);
 
@@ -45,7 +45,7 @@ it('reports a document that is opened while the app runs', () => {
 it.each(['https://example.com/list.xlsx', isIos ? 'content://mail/17' : 'file:///data/app.db'])(
   'ignores %s',
   uri => {
-    const { documents, openUri } = subscribe();
+    const { documents, openUri } = recordDocuments();
 
     openUri(uri);
 
@@ -54,7 +54,7 @@ it.each(['https://example.com/list.xlsx', isIos ? 'content://mail/17' : 'file://
 );
 
 it('takes an attachment through the picker library', async () => {
-  const { documents, openUri } = subscribe();
+  const { documents, openUri } = recordDocuments();
   documentPickerModule.keepLocalCopy.mockResolvedValue([
     { status: 'success', localUri: 'file:///app/Caches/1/document' },
   ]);
@@ -66,7 +66,7 @@ it('takes an attachment through the picker library', async () => {
 
 if (isIos) {
   it('copies a document that is opened in place, which the picker library would move', async () => {
-    const { documents, openUri } = subscribe();
+    const { documents, openUri } = recordDocuments();
     openUri('file:///private/shared/Deck%20stores.xlsx');
 
     const copyPath = await documents[0].copyToCache();
